@@ -1,0 +1,30 @@
+from collections.abc import Iterable
+from typing import NamedTuple
+
+from saygist.analysis.scoring.contracts import MistakeCertainty, ScoringTopic
+
+
+class Finding(NamedTuple):
+    """A false claim between two token indexes of the transcript, both inclusive."""
+
+    first_index: int
+    last_index: int
+    correction: str
+
+
+def get_certainty(topic: ScoringTopic) -> MistakeCertainty:
+    """Only an authored rubric is reliable enough to call a claim an error."""
+    return MistakeCertainty.ERROR if topic.rubric else MistakeCertainty.DOUBT
+
+
+def merge_findings(findings: Iterable[Finding]) -> list[Finding]:
+    """Keeps the first of the findings that overlap or share a correction, in transcript order."""
+    kept: list[Finding] = []
+    for finding in findings:
+        if not any(
+            finding.correction == other.correction
+            or (finding.first_index <= other.last_index and other.first_index <= finding.last_index)
+            for other in kept
+        ):
+            kept.append(finding)
+    return sorted(kept)

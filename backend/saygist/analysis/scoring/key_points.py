@@ -1,0 +1,64 @@
+"""Finds the part of a transcript that best conveys each key point."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from saygist.analysis.scoring.arithmetic import scale_between
+from saygist.analysis.scoring.passage import Term
+from saygist.analysis.scoring.topic_profile import KeyPointProfile
+
+WINDOW_TOKEN_COUNT = 20
+FULL_EVIDENCE_WEIGHT = 4.0
+NO_CREDIT_STRENGTH = 0.3
+FULL_CREDIT_STRENGTH = 0.6
+CONVEYED_CREDIT = 0.5
+
+
+@dataclass(frozen=True)
+class KeyPointMatch:
+    """`credit` runs from 0 to 1. The indexes are of the first and last matched tokens."""
+
+    key_point: KeyPointProfile
+    credit: float
+    first_index: int
+    last_index: int
+
+    @property
+    def is_conveyed(self) -> bool:
+        return self.credit >= CONVEYED_CREDIT
+
+
+def match_key_point(key_point: KeyPointProfile, terms: Sequence[Term]) -> KeyPointMatch:
+    """`terms` is in transcript order."""
+    hits = [term for term in terms if term.concept in key_point.weights]
+    wording_weights = [
+        sum(key_point.weights[concept] for concept in wording) for wording in key_point.wordings
+    ]
+    best_strength, best_window = 0.0, hits[:0]
+    end = 0
+    for start, first in enumerate(hits):
+        previous_end = end
+        while end < len(hits) and hits[end].token_index - first.token_index < WINDOW_TOKEN_COUNT:
+            end += 1
+        if end == previous_end:
+            continue
+        concepts = {term.concept for term in hits[start:end]}
+        strength = _measure_strength(key_point, wording_weights, concepts)
+        if strength > best_strength:
+            best_strength, best_window = strength, hits[start:end]
+    if not best_window:
+        return KeyPointMatch(key_point, 0, 0, 0)
+    credit = scale_between(best_strength, NO_CREDIT_STRENGTH, FULL_CREDIT_STRENGTH)
+    return KeyPointMatch(key_point, credit, best_window[0].token_index, best_window[-1].token_index)
+
+
+def _measure_strength(
+    key_point: KeyPointProfile, wording_weights: Sequence[float], concepts: set[str]
+) -> float:
+    """Averages the recall of the closest wording and the evidence pooled from all wordings."""
+    get_weight = key_point.weights.__getitem__
+    recall = max(
+        sum(map(get_weight, concepts & wording)) / total_weight
+        for wording, total_weight in zip(key_point.wordings, wording_weights, strict=True)
+    )
+    return (recall + sum(map(get_weight, concepts)) / FULL_EVIDENCE_WEIGHT) / 2

@@ -1,0 +1,113 @@
+"""Scores the shape of an explanation: opening, order, causal links, example and close."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import combinations
+
+from saygist.analysis.scoring.key_points import KeyPointMatch
+from saygist.analysis.scoring.passage import Passage
+from saygist.analysis.scoring.tips import Tip, escape_markdown
+from saygist.analysis.scoring.topic_profile import TopicProfile
+
+OPENING_TOKEN_COUNT = 25
+CLOSING_TOKEN_COUNT = 30
+FULL_CAUSAL_LINK_COUNT = 2
+# Some pairs of key points are as good in either order.
+FULL_ORDERED_PAIR_SHARE = 0.7
+OVERALL_POINTS_PER_SUB_SCORE_POINT = 2
+
+_DEFINING_VERB = re.compile(
+    r"\b(is|are|was|were|means?|refers?|happens?|describes?|says?|explains?|works?|began|started)\b"
+)
+_CAUSAL_LINK = re.compile(
+    r"\b(because|therefore|since|thus|hence|caus(e|es|ed|ing)|as a result|due to|thanks to"
+    r"|(leads?|led|leading) to|(that|which|this) (is why|means|meant|makes|made|lets)|the reason"
+    r"|(?<!okay )(?<!ok )(?<!^)"
+    r"so (that|the|a|an|it|they|you|we|he|she|if|when|there|their|your|its))\b"
+)
+_EXAMPLE = re.compile(
+    r"\b(for (example|instance)|an example|example (is|of|was)|such as|imagine|suppose|picture a"
+    r"|think (of|about)|say (you|a|the|i|we|there)|like (a|an|when|how|if|with|in|the)"
+    r"|(things|stuff) like|as (in|when|with))\b"
+)
+_CLOSE = re.compile(
+    r"\b(in (short|summary|the end|conclusion|a nutshell|other words)|to sum|overall|ultimately"
+    r"|so|(that|which|this) is (\w+ )?(why|how|what)|the (\w+ )?(point|lesson|idea|result|takeaway)"
+    r"|bottom line|today|finally|eventually|therefore)\b"
+)
+
+
+@dataclass(frozen=True)
+class StructureAssessment:
+    """`points` runs from 0 to 10."""
+
+    points: float
+    tips: list[Tip]
+
+
+def assess_structure(
+    profile: TopicProfile, speech: Passage, matches: Sequence[KeyPointMatch]
+) -> StructureAssessment:
+    words = [token.word for token in speech.tokens]
+    text = " ".join(words)
+    conveyed = [match for match in matches if match.is_conveyed]
+    first_label = escape_markdown(conveyed[0].key_point.label) if conveyed else ""
+    # Each criterion is its maximum points, the share earned and the advice for the remainder.
+    criteria = [
+        (
+            2.5,
+            _rate_opening(profile, speech, conveyed),
+            "**Open with what it is.** Start with one sentence that sums up "
+            f"“{escape_markdown(profile.topic.title)}”, then add the detail.",
+        ),
+        (
+            2.5,
+            _rate_order(conveyed),
+            f"**Build it up in order.** Begin with “{first_label}”, so that each point "
+            "rests on the one before.",
+        ),
+        (
+            2.0,
+            min(1, len(_CAUSAL_LINK.findall(text)) / FULL_CAUSAL_LINK_COUNT),
+            "**Say why, not just what.** Link your points with “because” or “which means”.",
+        ),
+        (
+            1.5,
+            bool(_EXAMPLE.search(text)),
+            "**Add an example.** One “for example…” gives your listener something to picture.",
+        ),
+        (
+            1.5,
+            bool(_CLOSE.search(" ".join(words[OPENING_TOKEN_COUNT:][-CLOSING_TOKEN_COUNT:]))),
+            "**Land the ending.** Keep five seconds for a last line that starts “So, in short…”.",
+        ),
+    ]
+    tips = [
+        Tip(points * (1 - share) * OVERALL_POINTS_PER_SUB_SCORE_POINT, advice)
+        for points, share, advice in criteria
+        if share <= 0.5 and conveyed
+    ]
+    return StructureAssessment(sum(points * share for points, share, _ in criteria), tips)
+
+
+def _rate_opening(
+    profile: TopicProfile, speech: Passage, conveyed: Sequence[KeyPointMatch]
+) -> float:
+    title_concepts = {term.concept for term in profile.title.terms}
+    names_topic = any(
+        term.concept in title_concepts and term.token_index < OPENING_TOKEN_COUNT
+        for term in speech.terms
+    )
+    opening = " ".join(token.word for token in speech.tokens[:OPENING_TOKEN_COUNT])
+    starts_with_key_point = any(match.first_index < OPENING_TOKEN_COUNT for match in conveyed)
+    return min(1, (names_topic + bool(_DEFINING_VERB.search(opening)) + starts_with_key_point) / 2)
+
+
+def _rate_order(conveyed: Sequence[KeyPointMatch]) -> float:
+    """`conveyed` is in the rubric's order. A single point cannot be out of order."""
+    pairs = list(combinations([match.first_index for match in conveyed], 2))
+    if not pairs:
+        return 1
+    ordered_share = sum(first <= second for first, second in pairs) / len(pairs)
+    return min(1, ordered_share / FULL_ORDERED_PAIR_SHARE)

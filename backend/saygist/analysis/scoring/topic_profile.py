@@ -1,0 +1,149 @@
+"""Compiles a topic into the weighted terms that a transcript is matched against."""
+
+import re
+import textwrap
+from collections import Counter
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import NamedTuple
+
+from saygist.analysis.scoring.contracts import ScoringTopic
+from saygist.analysis.scoring.corpus import Corpus
+from saygist.analysis.scoring.passage import Passage, Term, parse_passage
+from saygist.content.models import KeyPoint, Keyword
+
+MAX_DERIVED_KEY_POINT_COUNT = 6
+MAX_DERIVED_LABEL_LENGTH = 140
+TITLE_TERM_FACTOR = 0.3
+GUIDE_QUESTION_TERM_FACTOR = 0.8
+BASE_TERM_WEIGHT = 0.25
+
+_SENTENCE_END = re.compile(r"(?<=[.!?])\s+(?![a-z])|\n+")
+
+# The library's texts recur in every request, so each is parsed once.
+parse_topic_text = lru_cache(maxsize=4096)(parse_passage)
+
+
+@dataclass(frozen=True)
+class KeyPointProfile:
+    """`wordings` holds the concepts of each wording, and `weights` covers all of them."""
+
+    label: str
+    follow_up_question: str
+    wordings: Sequence[frozenset[str]]
+    weights: Mapping[str, float]
+
+
+class Statement(NamedTuple):
+    """A true sentence about the topic, and the text that corrects a contradiction of it."""
+
+    passage: Passage
+    correction: str
+
+
+class KeywordIndex:
+    """Gives a keyword's term and all its aliases one shared concept."""
+
+    def __init__(self, keywords: Sequence[Keyword]) -> None:
+        self.weights = {f"#{keyword.term}": keyword.weight for keyword in keywords}
+        self._phrases: dict[str, list[tuple[list[str], str]]] = {}
+        for keyword in keywords:
+            for phrase in (keyword.term, *keyword.aliases):
+                if stems := [token.stem for token in parse_topic_text(phrase).tokens]:
+                    self._phrases.setdefault(stems[0], []).append((stems, f"#{keyword.term}"))
+
+    def find_terms(self, passage: Passage) -> list[Term]:
+        stems = [token.stem for token in passage.tokens]
+        return [
+            Term(concept, index + len(phrase) - 1)
+            for index, stem in enumerate(stems)
+            if stem in self._phrases
+            for phrase, concept in self._phrases[stem]
+            if stems[index : index + len(phrase)] == phrase
+        ]
+
+
+class TopicProfile:
+    def __init__(self, topic: ScoringTopic, corpus: Corpus) -> None:
+        self.topic = topic
+        self.corpus = corpus
+        self.title = parse_topic_text(topic.title)
+        self.summary = parse_topic_text(topic.reference_summary)
+        self.guide_questions = [parse_topic_text(text) for text in topic.guide_questions]
+        self.keyword_index = KeywordIndex(topic.keywords)
+        self._title_concepts = {term.concept for term in self.title.terms}
+        self._question_concepts = {
+            term.concept for question in self.guide_questions for term in question.terms
+        }
+        key_points = list_key_points(topic)
+        self.misconceptions = topic.rubric.misconceptions if topic.rubric else []
+        self.key_points = self._compile_key_points(key_points)
+        self.statements = _list_statements(topic, key_points)
+
+    def get_weight(self, concept: str) -> float:
+        """Rare concepts weigh most. Those that the learner was shown weigh less."""
+        weight = BASE_TERM_WEIGHT + (1 - BASE_TERM_WEIGHT) * self.corpus.get_rarity(concept)
+        if concept in self._title_concepts:
+            return weight * TITLE_TERM_FACTOR
+        return weight * GUIDE_QUESTION_TERM_FACTOR if concept in self._question_concepts else weight
+
+    def _collect_concepts(self, text: str) -> frozenset[str]:
+        passage = parse_topic_text(text)
+        terms = (*passage.terms, *self.keyword_index.find_terms(passage))
+        return frozenset([term.concept for term in terms])
+
+    def _compile_key_points(self, key_points: Sequence[KeyPoint]) -> list[KeyPointProfile]:
+        all_wordings = [
+            [self._collect_concepts(text) for text in (point.label, *point.wordings)]
+            for point in key_points
+        ]
+        vocabularies = [frozenset[str]().union(*wordings) for wordings in all_wordings]
+        # A concept that several key points share says less about which one was meant.
+        use_counts = Counter(concept for vocabulary in vocabularies for concept in vocabulary)
+        weights = {
+            concept: self.get_weight(concept) / use_count**0.5
+            for concept, use_count in use_counts.items()
+        }
+        return [
+            KeyPointProfile(
+                point.label,
+                point.follow_up_question,
+                [wording for wording in wordings if wording],
+                {concept: weights[concept] for concept in vocabulary},
+            )
+            for point, wordings, vocabulary in zip(
+                key_points, all_wordings, vocabularies, strict=True
+            )
+        ]
+
+
+def list_key_points(topic: ScoringTopic) -> list[KeyPoint]:
+    return topic.rubric.key_points if topic.rubric else _derive_key_points(topic.reference_summary)
+
+
+def split_sentences(text: str) -> list[str]:
+    return [sentence.strip() for sentence in _SENTENCE_END.split(text) if sentence.strip()]
+
+
+def _list_statements(topic: ScoringTopic, key_points: Sequence[KeyPoint]) -> list[Statement]:
+    corrections = {text: text for text in split_sentences(topic.reference_summary)}
+    if topic.rubric:
+        for point in key_points:
+            corrections[point.label] = f"{point.label}."
+            corrections |= {text: f"{point.label}: {text}." for text in point.wordings}
+        corrections |= {item.correction: item.correction for item in topic.rubric.misconceptions}
+    return [Statement(parse_topic_text(text), shown) for text, shown in corrections.items()]
+
+
+def _derive_key_points(summary: str) -> list[KeyPoint]:
+    """Takes the sentences of `summary` that have the most terms, in their original order."""
+    sentences = [text for text in split_sentences(summary) if parse_topic_text(text).terms]
+    by_term_count = sorted(sentences, key=lambda text: -len(parse_topic_text(text).terms))
+    selected = by_term_count[:MAX_DERIVED_KEY_POINT_COUNT]
+    key_points = []
+    for sentence in dict.fromkeys(text for text in sentences if text in selected):
+        label = textwrap.shorten(sentence, MAX_DERIVED_LABEL_LENGTH, placeholder="…").rstrip(".")
+        question = f"How would you put this in your own words: “{label}”?"
+        key_points.append(KeyPoint(label=label, wordings=[sentence], follow_up_question=question))
+    return key_points
