@@ -176,7 +176,7 @@ topics:
       - {term: army, weight: 2, aliases: [military, disarm, troops]}
       - {term: League of Nations, weight: 2, aliases: [league]}
       - {term: humiliate, weight: 2, aliases: [resentment, humiliation, resent, angry, bitter]}
-      - {term: Hitler, weight: 3, aliases: [Nazi]}
+      - {term: Hitler, weight: 3, aliases: [Nazi, Nazis]}
     referenceSummary: >-
       The Treaty of Versailles, signed in 1919, set the peace terms for Germany after the First
       World War. France wanted security and compensation, America's President Wilson wanted a fair
@@ -255,7 +255,7 @@ topics:
       - {term: Versailles, weight: 2, aliases: [treaty, reparations]}
       - {term: Weimar, weight: 1, aliases: [republic]}
       - {term: Depression, weight: 3, aliases: [unemployment, crash, economic crisis, economy]}
-      - {term: Nazi, weight: 3, aliases: [National Socialist]}
+      - {term: Nazi, weight: 3, aliases: [Nazis, National Socialist]}
       - {term: propaganda, weight: 2, aliases: [speech, rally]}
       - {term: Jew, weight: 2, aliases: [scapegoat, communist, Jewish, antisemitism]}
       - {term: chancellor, weight: 3, aliases: [Hindenburg, appoint]}
@@ -330,11 +330,11 @@ topics:
       - Which surprising deal came next, and which attack was the last straw?
       - What was happening in Asia?
     keywords:
-      - {term: Hitler, weight: 3, aliases: [Nazi]}
+      - {term: Hitler, weight: 3, aliases: [Nazi, Nazis]}
       - {term: Versailles, weight: 2, aliases: [treaty]}
       - {term: living space, weight: 2, aliases: [Lebensraum, expand, territory, expansion]}
       - {term: Czechoslovakia, weight: 2, aliases: [Austria, Sudetenland, Rhineland]}
-      - {term: appeasement, weight: 3, aliases: [appease, Munich, Chamberlain, gave in, let him]}
+      - {term: appeasement, weight: 3, aliases: [appease, Munich, Chamberlain, gave in]}
       - {term: Soviet, weight: 2, aliases: [Stalin, pact, USSR]}
       - {term: Poland, weight: 3, aliases: [1939, Polish]}
       - {term: Britain, weight: 2, aliases: [France, British]}
@@ -408,7 +408,7 @@ topics:
       - Who else was targeted?
       - How did the world respond afterwards?
     keywords:
-      - {term: Nazi, weight: 3, aliases: [Hitler, SS]}
+      - {term: Nazi, weight: 3, aliases: [Nazis, Hitler, SS]}
       - {term: Jew, weight: 3, aliases: [Jewish]}
       - {term: antisemitism, weight: 2, aliases: [anti semitism, racist, race, hatred, inferior]}
       - {term: Nuremberg, weight: 2, aliases: [rights, law, trial]}
