@@ -29,9 +29,9 @@ topics:
       already home to tens of millions of Indigenous people. The Spanish wanted gold, land and
       converts, and they conquered and enslaved those they met. Portugal, England and France
       followed with colonies of their own. The greatest killer was disease, such as smallpox, to
-      which Americans had no immunity. Together with violence and hunger, it cut many populations by
-      up to ninety per cent. The voyages also began a vast exchange: potatoes, maize and tomatoes
-      went east, while horses, wheat and enslaved Africans were taken west.
+      which Indigenous people had no immunity. Together with violence and hunger, it cut many
+      populations by up to ninety per cent. The voyages also began a vast exchange: potatoes, maize
+      and tomatoes went east, while horses, wheat and enslaved Africans were taken west.
     rubric:
       keyPoints:
         - label: He sailed for Asia in 1492
