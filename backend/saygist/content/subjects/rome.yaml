@@ -322,14 +322,14 @@ topics:
       - {term: Pax Romana, weight: 3, aliases: [packs Romana, 200 years, two centuries, stability]}
       - {term: trade, weight: 2, aliases: [commerce, prosperity, merchant]}
     referenceSummary: >-
-      Augustus was Rome's first emperor. Born Octavius and known as Octavian, he was Julius Caesar's
-      adopted heir, and he ended the civil wars by defeating Antony and Cleopatra in 31 BC.
-      Remembering Caesar's fate, he avoided looking like a king. He kept the Senate and called
-      himself first citizen, while controlling the money and the army. Over forty years he created a
-      permanent paid force, reformed taxes in the provinces, and built roads and temples. This began
-      the Pax Romana, about two hundred years of relative stability in which trade and cities
-      flourished around the Mediterranean. But that peace rested on force. Frontier wars continued,
-      revolts were crushed, and Romans had exchanged political freedom for order.
+      Augustus was Rome's first emperor. First known as Octavian, he was Julius Caesar's adopted
+      heir, and he ended the civil wars by defeating Antony and Cleopatra in 31 BC. Remembering
+      Caesar's fate, he avoided looking like a king. He kept the Senate and called himself first
+      citizen, while controlling the money and the army. Over forty years he created a permanent
+      paid force, reformed taxes in the provinces, and built roads and temples. This began the Pax
+      Romana, about two hundred years of relative stability in which trade and cities flourished
+      around the Mediterranean. But that peace rested on force. Frontier wars continued, revolts
+      were crushed, and Romans had exchanged political freedom for order.
     rubric:
       keyPoints:
         - label: Caesar's heir won the civil wars
