@@ -108,7 +108,7 @@ topics:
       not farm. By about 3200 BC, Uruk, in Sumer, held tens of thousands of people. Each city
       centred on a temple, later raised on a stepped tower called a ziggurat. Tracking all that
       grain and labour led to writing: cuneiform marks pressed into clay, used first for accounts
-      and later for stories such as Gilgamesh. Kings ruled rival city states, and Hammurabi of
+      and later for stories such as Gilgamesh. Kings ruled rival city states, and later Hammurabi of
       Babylon set out a famous collection of laws. We still use their counting in sixties whenever
       we tell the time.
     rubric:
