@@ -5,7 +5,7 @@ topics:
   - id: t204
     title: Why the First World War began
     category: history
-    difficulty: 2
+    difficulty: 1
     prerequisiteIds: []
     relatedIds: [t205, t206, t226]
     guideQuestions:
@@ -321,8 +321,8 @@ topics:
   - id: t208
     title: Why the Second World War began
     category: history
-    difficulty: 1
-    prerequisiteIds: [t204]
+    difficulty: 2
+    prerequisiteIds: [t206]
     relatedIds: [t210, t207, t209]
     guideQuestions:
       - Who wanted to overturn the last peace, and what else did he want?
@@ -398,7 +398,7 @@ topics:
   - id: t209
     title: The Holocaust
     category: history
-    difficulty: 2
+    difficulty: 3
     prerequisiteIds: [t207, t208]
     relatedIds: [t210, t207, t239]
     guideQuestions:
