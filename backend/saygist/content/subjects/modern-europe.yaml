@@ -239,7 +239,7 @@ topics:
   - id: t200
     title: The Enlightenment
     category: history
-    difficulty: 3
+    difficulty: 2
     prerequisiteIds: [t198, t199]
     relatedIds: [t201, t220, t234, t256]
     guideQuestions:
@@ -394,7 +394,7 @@ topics:
   - id: t202
     title: Napoleon's rise and fall
     category: history
-    difficulty: 2
+    difficulty: 3
     prerequisiteIds: [t201]
     relatedIds: [t203, t186, t204]
     guideQuestions:
