@@ -82,9 +82,9 @@ topics:
   - id: t212
     title: How the Cold War began
     category: history
-    difficulty: 2
-    prerequisiteIds: [t211]
-    relatedIds: [t213, t214, t210, t238]
+    difficulty: 1
+    prerequisiteIds: []
+    relatedIds: [t213, t214, t210, t211]
     guideQuestions:
       - Which two powers were left on top in 1945, and how did their systems differ?
       - What happened to the lands that Stalin's army occupied?
