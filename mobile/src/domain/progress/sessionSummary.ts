@@ -1,0 +1,62 @@
+import type { PracticeSession, PracticeSessionSummary } from '../types';
+
+export function summarizeSession(session: PracticeSession): PracticeSessionSummary {
+  const { inDepthScore } = session;
+  return {
+    id: session.id,
+    topicId: session.topicId,
+    topicTitle: session.topicTitle,
+    category: session.category,
+    difficulty: session.difficulty,
+    isReview: session.isReview,
+    state: session.state,
+    submittedAt: session.submittedAt,
+    localDate: session.localDate,
+    timezone: session.timezone,
+    isPassed: session.isPassed,
+    keywordScore: session.keywordScore?.score ?? null,
+    inDepth: inDepthScore && {
+      overall: inDepthScore.overall,
+      informativeness: inDepthScore.informativeness,
+      accuracy: inDepthScore.accuracy,
+      structure: inDepthScore.structure,
+      delivery: inDepthScore.delivery,
+    },
+  };
+}
+
+/** Returns the in-depth score when there is one, else the keyword score, else null. */
+export function getOverallScore(summary: PracticeSessionSummary): number | null {
+  return summary.inDepth?.overall ?? summary.keywordScore;
+}
+
+/** A session only advances from submitted to scored or failed, and then to scored in depth. */
+function getStage(summary: PracticeSessionSummary): number {
+  if (summary.inDepth) return 2;
+  return summary.state === 'submitted' ? 0 : 1;
+}
+
+/** True when `incoming` is an older version of the session than `current`. */
+export function isStaleSummary(
+  incoming: PracticeSessionSummary,
+  current: PracticeSessionSummary | undefined,
+): boolean {
+  return current !== undefined && getStage(incoming) < getStage(current);
+}
+
+/** Orders sessions by submission time, identically on every device. */
+export function compareSessions(a: PracticeSessionSummary, b: PracticeSessionSummary): number {
+  return Date.parse(a.submittedAt) - Date.parse(b.submittedAt) || (a.id < b.id ? -1 : 1);
+}
+
+/** Returns the scored session on the same topic that precedes `sessionId` in sorted `sessions`. */
+export function findPreviousSession(
+  sessions: readonly PracticeSessionSummary[],
+  sessionId: string,
+  topicId: string,
+): PracticeSessionSummary | undefined {
+  const topicSessions = sessions.filter(
+    (session) => session.topicId === topicId && session.state === 'scored',
+  );
+  return topicSessions[topicSessions.findIndex(({ id }) => id === sessionId) - 1];
+}

@@ -1,0 +1,58 @@
+const UNITS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
+  fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+export interface ParsedNumber {
+  value: number;
+  /** The index of the first word after the number. */
+  endIndex: number;
+}
+
+type NumberParser = (words: readonly string[], index: number) => ParsedNumber | null;
+
+const parseBelowHundred: NumberParser = (words, index) => {
+  const unit = UNITS.indexOf(words[index] ?? '');
+  if (unit >= 0) return { value: unit, endIndex: index + 1 };
+  const tensIndex = TENS.indexOf(words[index] ?? '');
+  if (tensIndex < 0) return null;
+  const tens = (tensIndex + 2) * 10;
+  const nextUnit = UNITS.indexOf(words[index + 1] ?? '');
+  return nextUnit >= 1 && nextUnit <= 9
+    ? { value: tens + nextUnit, endIndex: index + 2 }
+    : { value: tens, endIndex: index + 1 };
+};
+
+/** Extends `parseSmaller` to "<smaller> <scaleWord> [and] <smaller>". */
+function createScaleParser(
+  scaleWord: string,
+  scale: number,
+  parseSmaller: NumberParser,
+): NumberParser {
+  return (words, index) => {
+    const multiplier = parseSmaller(words, index);
+    if (!multiplier || words[multiplier.endIndex] !== scaleWord) return multiplier;
+    const scaleEndIndex = multiplier.endIndex + 1;
+    const remainder = parseSmaller(words, scaleEndIndex + (words[scaleEndIndex] === 'and' ? 1 : 0));
+    return {
+      value: multiplier.value * scale + (remainder?.value ?? 0),
+      endIndex: remainder?.endIndex ?? scaleEndIndex,
+    };
+  };
+}
+
+const parseBelowThousand = createScaleParser('hundred', 100, parseBelowHundred);
+const parseBelowMillion = createScaleParser('thousand', 1000, parseBelowThousand);
+
+/** Parses a year spoken in two halves: "seventeen eighty nine", "nineteen oh five". */
+const parseYear: NumberParser = (words, index) => {
+  const century = parseBelowHundred(words, index);
+  if (!century || century.value < 10 || century.value > 20) return null;
+  const hasZero = words[century.endIndex] === 'oh';
+  const year = parseBelowHundred(words, century.endIndex + (hasZero ? 1 : 0));
+  if (!year || year.value < 10 !== hasZero) return null;
+  return { value: century.value * 100 + year.value, endIndex: year.endIndex };
+};
+
+/** Parses the English number that starts at `words[index]`, or returns null if none does. */
+export const parseNumberWords: NumberParser = (words, index) =>
+  parseYear(words, index) ?? parseBelowMillion(words, index);
