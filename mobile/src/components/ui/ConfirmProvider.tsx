@@ -1,0 +1,49 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ConfirmContext, type Confirm, type ConfirmOptions } from '../../hooks/useConfirm';
+import { t } from '../../locales/i18n';
+import { layout } from '../../styles/layout';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+
+interface ConfirmRequest extends ConfirmOptions {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+/** iOS presents one modal at a time, so close any other sheet before asking for confirmation. */
+export function ConfirmProvider({ children }: { children: ReactNode }) {
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const confirm = useCallback<Confirm>(
+    (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
+    [],
+  );
+
+  function settleRequest(isConfirmed: boolean) {
+    request?.resolve(isConfirmed);
+    setRequest(null);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && (
+        <BottomSheet isVisible title={request.title} onClose={() => settleRequest(false)}>
+          <AppText color="textSecondary">{request.message}</AppText>
+          <View style={layout.tightStack}>
+            <Button
+              label={request.confirmLabel}
+              variant={request.isDestructive ? 'danger' : 'primary'}
+              onPress={() => settleRequest(true)}
+            />
+            <Button
+              label={request.cancelLabel ?? t('common.cancel')}
+              variant="plain"
+              onPress={() => settleRequest(false)}
+            />
+          </View>
+        </BottomSheet>
+      )}
+    </ConfirmContext>
+  );
+}

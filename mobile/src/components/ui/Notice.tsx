@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { useStyles } from '../../styles/ui/Notice.styles';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface NoticeProps {
+  message: string;
+  tone?: 'neutral' | 'warning' | 'danger';
+  icon?: IconName;
+  actions?: NoticeAction[];
+}
+
+/** An inline status or error, with what the user can do about it. */
+export function Notice({ message, tone = 'neutral', icon, actions = [] }: NoticeProps) {
+  const styles = useStyles();
+  const isNeutral = tone === 'neutral';
+  return (
+    <View role={isNeutral ? undefined : 'alert'} style={[styles.notice, styles[tone]]}>
+      <Icon
+        name={icon ?? (isNeutral ? 'information-circle-outline' : 'alert-circle-outline')}
+        size={18}
+        color={isNeutral ? 'textSecondary' : tone}
+      />
+      <View style={layout.fill}>
+        <AppText variant="caption">{message}</AppText>
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map(({ label, onPress }) => (
+              <Touchable key={label} label={label} onPress={onPress}>
+                <AppText variant="captionStrong" style={styles.actionLabel}>
+                  {label}
+                </AppText>
+              </Touchable>
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

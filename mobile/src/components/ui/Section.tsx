@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { useStyles } from '../../styles/ui/Section.styles';
+import { AppText } from './AppText';
+
+interface SectionProps {
+  title: string;
+  detail?: string;
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, detail, trailing, children }: SectionProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      <View style={layout.row}>
+        <AppText role="heading" variant="section" style={layout.fill}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        ) : null}
+        {trailing}
+      </View>
+      {children}
+    </View>
+  );
+}

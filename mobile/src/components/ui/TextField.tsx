@@ -1,0 +1,62 @@
+import { useState, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { layout } from '../../styles/layout';
+import { useTheme } from '../../styles/theme';
+import { useStyles } from '../../styles/ui/TextField.styles';
+import { AppText } from './AppText';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+  hint?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={layout.tightStack}>
+      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+        <AppText aria-hidden variant="label" color="textSecondary" style={styles.label}>
+          {label}
+        </AppText>
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textSecondary}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, props.multiline && styles.multiline, style]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+      </View>
+      {error || hint ? (
+        <AppText
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'danger' : 'textSecondary'}
+          style={styles.message}
+        >
+          {error ?? hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

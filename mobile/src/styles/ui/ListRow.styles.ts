@@ -1,0 +1,5 @@
+import { createStyles, spacing } from '../theme';
+
+export const useStyles = createStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+}));

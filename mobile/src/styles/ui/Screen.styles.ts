@@ -1,0 +1,12 @@
+import { createStyles, sizes, spacing } from '../theme';
+
+export const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+}));
