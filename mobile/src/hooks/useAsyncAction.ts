@@ -1,0 +1,35 @@
+import { useRef, useState } from 'react';
+import { getErrorMessage } from '../services/api/apiError';
+
+export interface AsyncAction<Arguments extends unknown[]> {
+  /** Does nothing while an earlier call is running. */
+  run: (...args: Arguments) => void;
+  isRunning: boolean;
+  /** The latest failure, as text for the user. */
+  error: string | null;
+  clearError: () => void;
+}
+
+export function useAsyncAction<Arguments extends unknown[]>(
+  action: (...args: Arguments) => Promise<unknown>,
+  describeError: (error: unknown) => string = getErrorMessage,
+): AsyncAction<Arguments> {
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+
+  function run(...args: Arguments): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    setError(null);
+    action(...args)
+      .catch((cause: unknown) => setError(describeError(cause)))
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsRunning(false);
+      });
+  }
+
+  return { run, isRunning, error, clearError: () => setError(null) };
+}

@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { renewToken } from '../store/authActions';
+import { countUnsentItems, subscribeToOutbox } from '../store/sync/outbox';
+import { useAccount } from './useAccount';
+import { useIsOnline } from './useApp';
+import { useForeground } from './useForeground';
+
+/** Lets the screen that follows a change appear before any request starts. */
+const SEND_DELAY_MS = 1000;
+const RETRY_INTERVAL_MS = 20_000;
+
+/** Syncs on launch, on reconnection, on return to the app and after each local change. */
+export function useBackgroundSync(): void {
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const hasToken = useStore(account.credentials, ({ token }) => token !== null);
+
+  useForeground(() => void account.sync.run());
+
+  useEffect(() => {
+    if (!isOnline || !hasToken) return;
+    const { outbox, sync } = account;
+    const hasUnsentWork = () =>
+      countUnsentItems(outbox) > 0 || outbox.scores.getState().entries.length > 0;
+
+    void sync.run();
+    renewToken(account).catch((error: unknown) => console.warn('Token renewal failed.', error));
+
+    let sendTimeout: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = subscribeToOutbox(outbox, () => {
+      clearTimeout(sendTimeout);
+      if (hasUnsentWork()) sendTimeout = setTimeout(() => void sync.run(), SEND_DELAY_MS);
+    });
+    const retryInterval = setInterval(() => {
+      if (hasUnsentWork() || !sync.getState().isServerReachable) void sync.run();
+    }, RETRY_INTERVAL_MS);
+
+    return () => {
+      unsubscribe();
+      clearTimeout(sendTimeout);
+      clearInterval(retryInterval);
+    };
+  }, [account, hasToken, isOnline]);
+}

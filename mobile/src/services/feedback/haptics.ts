@@ -1,0 +1,11 @@
+import * as Haptics from 'expo-haptics';
+
+const PLAY_BY_CUE = {
+  tick: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};
+
+export function playHaptic(cue: keyof typeof PLAY_BY_CUE): void {
+  PLAY_BY_CUE[cue]().catch((error: unknown) => console.warn(`Haptic cue "${cue}" failed.`, error));
+}
