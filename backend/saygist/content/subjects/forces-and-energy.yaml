@@ -126,7 +126,7 @@ topics:
         - wordings:
             - heavier objects always fall faster
             - the hammer lands first even in a vacuum
-            - light things fall more slowly because gravity ignores them
+            - twice the weight falls twice as fast
           correction: Without air resistance, all objects fall with the same acceleration.
         - wordings:
             - there is no gravity in space
