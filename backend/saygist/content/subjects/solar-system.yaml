@@ -24,7 +24,7 @@ topics:
       - {term: asteroid, weight: 1, aliases: [comet, Kuiper]}
       - {term: Pluto, weight: 2, aliases: [dwarf]}
     referenceSummary: >-
-      Eight planets orbit the Sun, held by its gravity. The inner four, Mercury, Venus, Earth and Mars, are small and rocky. Beyond the asteroid belt come the big ones. Jupiter is a gas giant, heavier than all the others combined, and so is ringed Saturn made mostly of gas, while Uranus and Neptune are ice giants. The divide goes back four and a half billion years, to the disc of gas and dust from which they formed. Near the Sun, only rock and metal could stay solid. Further out ice survived too, so planets grew large enough to capture gas. Leftovers remain as comets and small worlds like Pluto, which was reclassified as a dwarf planet because it hasn't cleared its neighbourhood.
+      Eight planets orbit the Sun, held by its gravity. The inner four, Mercury, Venus, Earth and Mars, are small and rocky. Beyond the asteroid belt come the big ones. Jupiter, heavier than all the others combined, is a gas giant, and so is ringed Saturn, while Uranus and Neptune are ice giants. The divide goes back four and a half billion years, to the disc of gas and dust from which they formed. Near the Sun, only rock and metal could stay solid. Further out ice survived too, so planets grew large enough to capture gas. Leftovers remain as comets and small worlds like Pluto, which was reclassified as a dwarf planet because it hasn't cleared its neighbourhood.
     rubric:
       keyPoints:
         - label: Eight planets orbit the Sun
