@@ -14,7 +14,7 @@ topics:
       - What three things might you look at when judging an action?
       - How would those three views handle an everyday case, such as a lie?
     keywords:
-      - {term: right and wrong, weight: 3, aliases: [right or wrong, good and bad, good or bad, right thing]}
+      - {term: right and wrong, weight: 3, aliases: [right or wrong, right from wrong, good and evil, right thing]}
       - {term: moral, weight: 2, aliases: [morality, morally, immoral]}
       - {term: reason, weight: 1, aliases: [argument, justify]}
       - {term: law, weight: 2, aliases: [illegal, lawful]}
@@ -82,7 +82,7 @@ topics:
       - {term: virtue, weight: 3, aliases: [character, virtuous, wisdom, courage]}
       - {term: judgement, weight: 2, aliases: [interpretation, opinion, reaction, react, respond]}
       - {term: emotion, weight: 2, aliases: [feeling, anger, passion, emotional]}
-      - {term: accept, weight: 2, aliases: [acceptance, let go]}
+      - {term: accept, weight: 2, aliases: [acceptance, let go, stop worrying, not worry]}
       - {term: calm, weight: 2, aliases: [tranquillity, peace, serenity, resilience]}
       - {term: Marcus Aurelius, weight: 2, aliases: [Seneca, Epictetus, Zeno]}
       - {term: Athens, weight: 1, aliases: [Greek, Greece, Roman, Rome]}
@@ -427,7 +427,7 @@ topics:
       - {term: Rawls, weight: 2, aliases: [John Rawls, Rawl, Rolls]}
       - {term: society, weight: 2, aliases: [social contract, original position]}
       - {term: rich or poor, weight: 3, aliases: [rich, class, race, gender, talent]}
-      - {term: fair, weight: 3, aliases: [fairness, impartial, unbiased, fairly]}
+      - {term: fair, weight: 3, aliases: [fairness, impartial, unbiased, bias, self interest]}
       - {term: liberty, weight: 2, aliases: [freedom, basic rights, equal rights]}
       - {term: inequality, weight: 2, aliases: [unequal, difference principle, earn more]}
       - {term: worst off, weight: 3, aliases: [least advantaged, poorest, the bottom, least well off, disadvantaged]}
