@@ -152,7 +152,7 @@ topics:
     keywords:
       - {term: source, weight: 3, aliases: [author, who published, who posted, who is behind]}
       - {term: emotion, weight: 3, aliases: [emotional, angry, anger, outrage, fear]}
-      - {term: fact-check, weight: 3, aliases: [verify, cross check, fact checker, lateral reading, double check]}
+      - {term: fact-check, weight: 3, aliases: [verify, check, confirm, fact checker, lateral reading]}
       - {term: reliable, weight: 2, aliases: [trusted, credible, reputable, trustworthy, independent]}
       - {term: context, weight: 2, aliases: [date, original, old photo]}
       - {term: reverse image search, weight: 1, aliases: [image search, reverse search]}
