@@ -214,8 +214,8 @@ topics:
       - {term: purpose, weight: 3, aliases: [destiny, plan, meaningless, absurd]}
       - {term: freedom, weight: 3, aliases: [free, liberty]}
       - {term: choice, weight: 3, aliases: [choose, decision, create your own, create our own]}
-      - {term: responsibility, weight: 2, aliases: [responsible, no excuses]}
-      - {term: anxiety, weight: 1, aliases: [angst, anguish, dread]}
+      - {term: responsibility, weight: 2, aliases: [responsible, excuse, blame]}
+      - {term: anxiety, weight: 1, aliases: [angst, anguish, dread, scary, frightening]}
       - {term: bad faith, weight: 1, aliases: [self deception, lie to ourselves, pretend]}
       - {term: authentic, weight: 2, aliases: [authenticity, authentically, true to yourself]}
     referenceSummary: >-
@@ -279,7 +279,7 @@ topics:
       - {term: God is dead, weight: 3, aliases: [death of God, God was dead, killed God]}
       - {term: Christian, weight: 2, aliases: [Christianity, religion, religious, faith]}
       - {term: values, weight: 3, aliases: [morality, moral, right and wrong]}
-      - {term: overcome, weight: 2, aliases: [create, get beyond, rise above]}
+      - {term: overcome, weight: 2, aliases: [create, get beyond, get past, rise above, make your own]}
       - {term: Übermensch, weight: 2, aliases: [Ubermensch, overman, superman, uber mensch]}
       - {term: eternal recurrence, weight: 1, aliases: [eternal return, over and over, again and again, amor fati]}
     referenceSummary: >-
