@@ -359,7 +359,7 @@ topics:
       - {term: interest rate, weight: 3, aliases: [rate, yield]}
       - {term: zero, weight: 1, aliases: [rock bottom, any lower, lower bound]}
       - {term: new money, weight: 3, aliases: [create, print, reserves]}
-      - {term: bond, weight: 3, aliases: [gilt, government debt, treasuries]}
+      - {term: bond, weight: 3, aliases: [gilt, debt, treasuries, financial assets]}
       - {term: borrowing, weight: 2, aliases: [lend, loan, spending, stimulate]}
       - {term: inflation, weight: 2, aliases: [inflationary, rising prices]}
       - {term: inequality, weight: 2, aliases: [rich, wealthy, bubble, asset prices]}
