@@ -276,7 +276,7 @@ topics:
       - How does it decide what to charge you?
       - Why do you bear part of a loss yourself, and what is worth insuring?
     keywords:
-      - {term: premium, weight: 3, aliases: [monthly fee, regular payment, small amount, monthly payment]}
+      - {term: premium, weight: 3, aliases: [fee, regular payment, small amount, monthly payment, pay every month]}
       - {term: risk, weight: 3, aliases: [risky, riskier, chance]}
       - {term: pool, weight: 3, aliases: [pot, spread, many people, lots of people]}
       - {term: claim, weight: 3, aliases: [payout, pay out]}
