@@ -79,11 +79,11 @@ topics:
       - What makes the quoted figures move?
       - What does the news mean when it says the market rose?
     keywords:
-      - {term: share, weight: 3, aliases: [equity, piece of a company, ownership]}
+      - {term: share, weight: 2, aliases: [equity, piece, slice, stake, ownership]}
       - {term: IPO, weight: 2, aliases: [initial public offering, go public, goes public, flotation, listing]}
       - {term: exchange, weight: 2, aliases: [Nasdaq, NYSE, broker]}
       - {term: investor, weight: 2, aliases: [trader, buyer, seller]}
-      - {term: price, weight: 3, aliases: [value, valuation]}
+      - {term: price, weight: 3, aliases: [value, valuation, worth]}
       - {term: supply and demand, weight: 2, aliases: [demand, want to buy, bid]}
       - {term: expectation, weight: 2, aliases: [expect, future, profit, earnings]}
       - {term: index, weight: 2, aliases: [S&P, S and P, FTSE, footsie, Dow]}
