@@ -15,10 +15,10 @@ topics:
       - How does today's AI differ from the all-round minds of science fiction?
     keywords:
       - {term: computer, weight: 2, aliases: [software, program]}
-      - {term: human, weight: 3, aliases: [person, humanlike]}
+      - {term: human, weight: 3, aliases: [brain, humanlike, like a person]}
       - {term: rules, weight: 2, aliases: [instructions, hand coded, expert system]}
       - {term: machine learning, weight: 3, aliases: [learn, train]}
-      - {term: data, weight: 3, aliases: [examples, dataset]}
+      - {term: data, weight: 3, aliases: [of examples, dataset]}
       - {term: pattern, weight: 2, aliases: [statistics, statistical, regularity]}
       - {term: chatbot, weight: 2, aliases: [ChatGPT, chat GPT, assistant, recommendation, spam filter, face recognition]}
       - {term: general, weight: 1, aliases: [narrow, AGI, specific task]}

@@ -97,7 +97,7 @@ topics:
       - {term: choice, weight: 2, aliases: [decision, choose, action, decide]}
       - {term: pressure, weight: 1, aliases: [stakes, dilemma, crisis]}
       - {term: arc, weight: 3, aliases: [change, grow, transform, ark]}
-      - {term: empathy, weight: 2, aliases: [relate, relatable, root for, empathise, care, understand]}
+      - {term: empathy, weight: 2, aliases: [relate, relatable, root for, empathise, care, understand them]}
     referenceSummary: >-
       A compelling character is one whose next move we need to see. First, they want something
       badly, and an obstacle stands in the way, which gives them a reason to act. Second, they have
@@ -338,7 +338,7 @@ topics:
       - {term: represent, weight: 3, aliases: [stand for, stands in for, signify]}
       - {term: abstract, weight: 2, aliases: [idea, concept, theme, deeper meaning]}
       - {term: context, weight: 1, aliases: [culture, repetition, recurring, tradition]}
-      - {term: vivid, weight: 2, aliases: [image, picture, emotion, feel, memorable]}
+      - {term: vivid, weight: 2, aliases: [image, picture, emotion, feel it, memorable]}
     referenceSummary: >-
       Metaphor and symbolism both let one thing mean another. A metaphor invites us to compare two
       unlike things by saying that one is the other. Time is a thief is not literal, but it carries

@@ -15,13 +15,13 @@ topics:
       - What does a rising figure signal, and what does it leave out?
     keywords:
       - {term: gross domestic product, weight: 3, aliases: [domestic product, national output, national income]}
-      - {term: goods and services, weight: 3, aliases: [goods, services, everything produced, output]}
+      - {term: goods and services, weight: 3, aliases: [goods, services, produce, production, output]}
       - {term: spending, weight: 2, aliases: [consumption, consumer, expenditure, investment]}
       - {term: inflation, weight: 2, aliases: [rising prices, price rises, price changes, real terms]}
-      - {term: per person, weight: 2, aliases: [per capita, per head, population]}
+      - {term: per person, weight: 2, aliases: [per capita, per head, population, number of people]}
       - {term: growth, weight: 2, aliases: [growing, expanding, size of the economy]}
       - {term: unpaid work, weight: 1, aliases: [unpaid, housework, childcare, volunteering]}
-      - {term: wellbeing, weight: 2, aliases: [well being, happiness, quality of life, inequality]}
+      - {term: wellbeing, weight: 2, aliases: [well being, happiness, happy, quality of life, inequality]}
     referenceSummary: >-
       GDP, or gross domestic product, is the value of all the final goods and services produced
       in a country in a year. Only finished items count, so a loaf is included but its flour is
