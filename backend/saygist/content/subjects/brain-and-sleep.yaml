@@ -76,7 +76,7 @@ topics:
       - What does the rest of the body gain?
       - How much do adults need, and what suffers when they get less?
     keywords:
-      - {term: brain, weight: 2, aliases: [neuron, mind]}
+      - {term: brain, weight: 2, aliases: [neuron, neural, nervous system]}
       - {term: memory, weight: 3, aliases: [remember, consolidate, learning]}
       - {term: waste, weight: 2, aliases: [toxin, clean, flush, glymphatic, clear out]}
       - {term: repair, weight: 3, aliases: [restore, recover, heal, recharge, recovery]}
@@ -316,7 +316,7 @@ topics:
       - What happens when you bring it back to mind?
     keywords:
       - {term: attention, weight: 2, aliases: [encode, encoding, focus, notice]}
-      - {term: short-term, weight: 2, aliases: [working, temporary, few seconds]}
+      - {term: short-term, weight: 2, aliases: [temporary, briefly, few seconds]}
       - {term: long-term, weight: 2, aliases: [permanent, consolidation, consolidate]}
       - {term: neuron, weight: 3, aliases: [brain cell, nerve cell, neural]}
       - {term: connection, weight: 3, aliases: [synapse, pathway, wire together, link]}

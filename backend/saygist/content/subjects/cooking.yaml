@@ -21,7 +21,7 @@ topics:
       - {term: umami, weight: 2, aliases: [savoury, you mommy, glutamate]}
       - {term: smell, weight: 3, aliases: [aroma, nose, olfactory, scent]}
       - {term: texture, weight: 2, aliases: [temperature, crunch, mouthfeel, pain]}
-      - {term: brain, weight: 2, aliases: [mind, cortex]}
+      - {term: brain, weight: 2, aliases: [nerve, cortex]}
     referenceSummary: >-
       Flavour is something the brain builds from several senses. Taste buds all over the tongue detect five basic tastes, which are sweet, salty, sour, bitter and umami, or savoury. They are a rough guide to food, with sweetness signalling energy and bitterness warning of poison. Most of the detail, however, comes from smell. As you chew, aromas rise from the back of your mouth into your nose, and that is how you tell a strawberry from a raspberry. It is also why meals seem bland when you have a cold. Texture, temperature and even colour add more, while chilli triggers heat and pain sensors rather than taste. Good cooks use all of this, for example by brightening a rich stew with lemon.
     rubric:
@@ -199,7 +199,7 @@ topics:
       - {term: enzyme, weight: 2, aliases: [ripen, overripe]}
       - {term: oxygen, weight: 2, aliases: [oxidation, air, rancid, oxidise]}
       - {term: fridge, weight: 3, aliases: [refrigerate, freeze, cold, refrigerator, freezer]}
-      - {term: salt, weight: 2, aliases: [dry, pickle, vinegar, canning]}
+      - {term: salt, weight: 2, aliases: [dry, pickle, vinegar, tinned]}
       - {term: poisoning, weight: 1, aliases: [toxin, sick, salmonella, ill]}
     referenceSummary: >-
       Food spoils mainly because other living things start eating it. Bacteria, yeast and mould multiply quickly given warmth and moisture, and their waste makes it sour, slimy or smelly. Chemistry plays a part too. The food's own enzymes keep working, so bananas go mushy, and oxygen turns fats rancid. Every way of preserving food blocks one of these causes. A fridge slows growth and a freezer pauses it. Drying, salt and sugar take away available water, vinegar adds acid, and canning kills microbes and seals out new ones. That is why honey lasts for years but milk only days. However, the germs that cause food poisoning often leave no smell or taste, so follow use-by dates rather than trusting your nose.

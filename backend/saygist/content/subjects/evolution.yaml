@@ -382,7 +382,7 @@ topics:
       - {term: RNA, weight: 3, aliases: [R N A, ribozyme]}
       - {term: copy, weight: 3, aliases: [replicate, replication, reproduce, self-replicating]}
       - {term: membrane, weight: 2, aliases: [bubble, cell, protocell, lipid]}
-      - {term: hypothesis, weight: 1, aliases: [nobody knows, don't know, unknown, mystery, uncertain]}
+      - {term: hypothesis, weight: 1, aliases: [nobody knows, no one knows, unknown, mystery, uncertain]}
     referenceSummary: >-
       Life appeared on Earth at least three and a half billion years ago, probably through chemistry that slowly grew more complex. First, simple molecules had to form building blocks. The Miller and Urey experiment showed that sparks in a mix of gases can make amino acids, and meteorites carry them too. These may have gathered in warm ponds or at a deep sea vent, with energy to drive reactions. The key step was a molecule that could copy itself. RNA is the favourite, because it both stores information and speeds up reactions. Once copies varied, natural selection could begin. Fatty molecules naturally form bubbles, which could have supplied a membrane for the first cells. This is still a hypothesis, since nobody has yet recreated the whole path.
     rubric:

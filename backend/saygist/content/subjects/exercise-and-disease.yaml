@@ -374,7 +374,7 @@ topics:
     title: How new medicines are tested
     category: health
     difficulty: 3
-    prerequisiteIds: [t036]
+    prerequisiteIds: [t142]
     relatedIds: [t143, t146, t256]
     guideQuestions:
       - Where is a drug tried before any person takes it?

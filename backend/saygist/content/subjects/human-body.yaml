@@ -381,7 +381,7 @@ topics:
     title: Why we age
     category: health
     difficulty: 3
-    prerequisiteIds: [t019]
+    prerequisiteIds: [t043, t044]
     relatedIds: [t046, t041, t050]
     guideQuestions:
       - What builds up in us over the decades, and in which parts?

@@ -325,7 +325,7 @@ topics:
       - {term: feeling, weight: 3, aliases: [emotion, feel, mood]}
       - {term: cycle, weight: 2, aliases: [loop, vicious circle, spiral, pattern]}
       - {term: distortion, weight: 2, aliases: [catastrophising, negative, unhelpful, all or nothing, distorted]}
-      - {term: evidence, weight: 3, aliases: [challenge, reframe, question, realistic, balanced]}
+      - {term: evidence, weight: 3, aliases: [challenge, reframe, really true, realistic, balanced]}
       - {term: exposure, weight: 2, aliases: [experiment, face your fear, facing, small steps]}
       - {term: homework, weight: 1, aliases: [practise, practice, diary, worksheet]}
       - {term: anxiety, weight: 2, aliases: [depression, phobia, panic, insomnia]}

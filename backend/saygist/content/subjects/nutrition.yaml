@@ -206,7 +206,7 @@ topics:
       - {term: burn, weight: 2, aliases: [expend, expenditure, spend]}
       - {term: fat, weight: 3, aliases: [adipose, reserves]}
       - {term: deficit, weight: 2, aliases: [surplus, eat less, eat more, excess, balance]}
-      - {term: metabolism, weight: 3, aliases: [metabolic, at rest, resting, basal]}
+      - {term: metabolism, weight: 3, aliases: [metabolic, at rest, basal, staying alive]}
       - {term: exercise, weight: 2, aliases: [activity, movement, workout, active]}
       - {term: appetite, weight: 2, aliases: [hunger, hungry, hungrier, craving, leptin]}
       - {term: gene, weight: 1, aliases: [genetic, sleep, environment]}

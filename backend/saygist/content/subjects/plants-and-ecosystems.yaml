@@ -79,7 +79,7 @@ topics:
       - {term: producer, weight: 3, aliases: [plant, grass, algae]}
       - {term: consumer, weight: 2, aliases: [herbivore, rabbit, prey, grazer]}
       - {term: predator, weight: 3, aliases: [carnivore, meat eater, fox, hunter]}
-      - {term: ten per cent, weight: 2, aliases: [10 percent, tenth, lost, heat]}
+      - {term: ten per cent, weight: 2, aliases: [10 percent, tenth, energy is lost, heat, pyramid]}
       - {term: decomposer, weight: 2, aliases: [fungi, bacteria, decompose, rot]}
       - {term: web, weight: 2, aliases: [network, interconnected]}
     referenceSummary: >-

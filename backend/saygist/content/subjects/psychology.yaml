@@ -20,7 +20,7 @@ topics:
       - {term: reward, weight: 3, aliases: [payoff, dopamine, feels good, pleasure]}
       - {term: repetition, weight: 3, aliases: [repeat, over and over, again and again, consistent]}
       - {term: brain, weight: 2, aliases: [basal ganglia, neural, pathway]}
-      - {term: environment, weight: 2, aliases: [surroundings, context, friction, easy, out of sight]}
+      - {term: environment, weight: 2, aliases: [surroundings, context, friction, make it easy, out of sight]}
     referenceSummary: >-
       A habit is a behaviour that has become automatic, so you do it without deciding. It follows a loop. A cue, such as a time, place or feeling, sets off a routine, which brings a reward. You feel bored, for example, pick up your phone and get a little hit of novelty. With repetition in the same setting, the brain links the cue directly to the action, which saves effort. That takes about two months on average, though it varies enormously. Because habits run on cues, changing your environment works better than willpower. To build one, start small and attach it to something you already do. To break one, remove the cue or swap in a different routine that gives a similar reward.
     rubric:
@@ -79,7 +79,7 @@ topics:
       - {term: relief, weight: 3, aliases: [feel better, reward, gratification, pleasure]}
       - {term: future, weight: 2, aliases: [present bias, long-term, short-term, tomorrow]}
       - {term: guilt, weight: 2, aliases: [stress, shame, guilty, panic]}
-      - {term: small step, weight: 3, aliases: [break it down, five minutes, just start, chunk, small, tiny]}
+      - {term: small step, weight: 3, aliases: [break it down, five minutes, just start, chunk, start small, smaller, tiny]}
       - {term: distraction, weight: 1, aliases: [phone, deadline, timer]}
     referenceSummary: >-
       Procrastination is putting something off even though you know you will be worse off. It is less about laziness than about emotion. A task stirs up boredom, anxiety or self-doubt, so we avoid it and get instant relief. That relief wins because the mind values the present more than the future, and it teaches us to dodge again. But the task remains, now with added guilt, which makes it even harder to face. A student afraid of writing a bad essay, for example, suddenly cleans the kitchen. The way out is to make starting less painful. Choose one small step, promise just five minutes, and put each distraction out of reach. Forgiving yourself helps too, because motivation usually follows action.
@@ -140,7 +140,7 @@ topics:
       - {term: cramming, weight: 2, aliases: [cram, all-nighter, night before]}
       - {term: explain, weight: 2, aliases: [own words, teach, Feynman, elaborate]}
       - {term: interleaving, weight: 1, aliases: [mix, interleave, shuffle]}
-      - {term: sleep, weight: 2, aliases: [rest, nap]}
+      - {term: sleep, weight: 2, aliases: [asleep, nap]}
     referenceSummary: >-
       We forget most new material quickly unless we use it, so good study is about making memory work. Rereading and highlighting feel productive, but they mainly create familiarity. Retrieval works far better. Close the book and pull the answer from memory, for example with flashcards, then check it. The second key is spacing. Three short sessions days apart beat one night of cramming, because recalling something half forgotten strengthens it most. It also helps to explain ideas in your own words, which exposes gaps, and to try interleaving, or mixing different kinds of problem. Then get some sleep, when the brain makes learning last. These methods feel harder than reading, and that effort is exactly why they work.
     rubric:
