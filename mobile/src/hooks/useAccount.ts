@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { isProActive } from '../domain/account/entitlement';
+import type { ActiveSession } from '../domain/practice/activeSession';
 import { getLocalDate, type LocalDate } from '../domain/time/localDate';
 import type { PracticeSessionSummary, Topic, User } from '../domain/types';
 import type { Account } from '../store/account';
@@ -34,6 +35,10 @@ export function useToday(): LocalDate {
 /** Every session of the user, sorted by submission time. */
 export function useSessions(): PracticeSessionSummary[] {
   return useStore(useAccount().history, (state) => state.sessions);
+}
+
+export function useActiveSession(): ActiveSession | null {
+  return useStore(useAccount().practice, (state) => state.activeSession);
 }
 
 export function useTopic(topicId: string | undefined): Topic | undefined {

@@ -4,12 +4,15 @@ import { createSingleFlight } from '../../services/async/singleFlight';
 import type { Account } from '../account';
 import { createPersistedStore } from '../persistedStore';
 import { applyChanges } from './applyChanges';
+import { countUnsentItems } from './outbox';
 
 const STATUS_UNAUTHORIZED = 401;
 
 interface SyncState {
   /** Whether the latest attempt reached the server. Null before the first one ends. */
   isServerReachable: boolean | null;
+  /** True when the latest full attempt left work unsent. */
+  isDelayed: boolean;
   /** False until this phone has received the user's whole history once. */
   hasPulled: boolean;
 }
@@ -21,7 +24,7 @@ export interface Sync extends StoreApi<SyncState> {
   sendScoreRequests(): Promise<void>;
 }
 
-type SyncedData = Omit<Account, 'services' | 'practice' | 'sync' | 'scoring'>;
+type SyncedData = Omit<Account, 'services' | 'practice' | 'drafts' | 'sync' | 'scoring'>;
 
 export function createSync(data: SyncedData): Sync {
   const { api, credentials, outbox, partition } = data;
@@ -31,6 +34,7 @@ export function createSync(data: SyncedData): Sync {
   if (partition.unreadableKeys.length > 0) position.setState({ cursor: null });
   const store = createStore<SyncState>(() => ({
     isServerReachable: null,
+    isDelayed: false,
     hasPulled: position.getState().cursor !== null,
   }));
 
@@ -76,11 +80,13 @@ export function createSync(data: SyncedData): Sync {
 
   return {
     ...store,
-    run: () =>
-      runAttempt(async () => {
+    async run() {
+      await runAttempt(async () => {
         await outbox.records.drain();
         await Promise.all([pullChanges(), outbox.scores.drain(), sendRecordings()]);
-      }),
+      });
+      store.setState({ isDelayed: countUnsentItems(outbox) > 0 });
+    },
     sendScoreRequests: () => runAttempt(sendScores),
   };
 }

@@ -1,0 +1,81 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { ConfirmProvider } from './components/ui/ConfirmProvider';
+import { ErrorBoundary } from './components/ui/ErrorBoundary';
+import { ToastHost } from './components/ui/ToastHost';
+import { AppContext } from './hooks/useApp';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './services/types';
+import { loadAppStore, refreshServerConfig, type AppStore } from './store/appStore';
+import { layout } from './styles/layout';
+import { darkTheme, lightTheme, ThemeContext } from './styles/theme';
+
+function LoadedApp({ app }: { app: AppStore }) {
+  const systemScheme = useColorScheme();
+  const themePreference = useStore(app.device, (state) => state.theme);
+  const scheme = themePreference === 'system' ? systemScheme : themePreference;
+
+  useEffect(
+    () =>
+      app.services.network.subscribe((isOnline) => {
+        app.runtime.setState({ isOnline });
+        if (!isOnline) return;
+        refreshServerConfig(app).catch((error: unknown) => {
+          console.warn('The server configuration was not refreshed.', error);
+        });
+      }),
+    [app],
+  );
+
+  return (
+    <AppContext value={app}>
+      <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>
+        <ConfirmProvider>
+          <RootNavigator />
+          <ToastHost />
+        </ConfirmProvider>
+      </ThemeContext>
+    </AppContext>
+  );
+}
+
+type LoadResult = { app: AppStore } | { error: unknown };
+
+/** The splash screen stays until the stored state has loaded. */
+function AppLoader({ services }: { services: Services }) {
+  const [result, setResult] = useState<LoadResult | null>(null);
+
+  useEffect(() => {
+    loadAppStore(services)
+      .then(
+        (app) => setResult({ app }),
+        (error: unknown) => setResult({ error }),
+      )
+      .finally(() => SplashScreen.hide());
+  }, [services]);
+
+  if (result === null) return null;
+  if ('error' in result) throw result.error;
+  return (
+    <ErrorBoundary>
+      <LoadedApp app={result.app} />
+    </ErrorBoundary>
+  );
+}
+
+/** The outer boundary retries loading. The inner one keeps the loaded state, saved or not. */
+export function App({ services }: { services: Services }) {
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary>
+          <AppLoader services={services} />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

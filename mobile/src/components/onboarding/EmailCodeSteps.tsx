@@ -1,0 +1,92 @@
+import { SIGN_IN_CODE_LENGTH } from '../../domain/account/signInInput';
+import type { EmailCodeForm } from '../../hooks/onboarding/useEmailCodeForm';
+import { t } from '../../locales/i18n';
+import { useStyles } from '../../styles/onboarding/EmailCodeSteps.styles';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { TextField } from '../ui/TextField';
+import { StepIntro } from './StepIntro';
+
+interface EmailCodeStepsProps {
+  form: EmailCodeForm;
+  /** Says why the address is needed. */
+  emailMessage: string;
+}
+
+function EmailStep({ form, emailMessage }: EmailCodeStepsProps) {
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        <Button
+          label={t('onboarding.email.send')}
+          onPress={form.sendCode}
+          isLoading={form.isSending}
+        />
+      }
+    >
+      <StepIntro title={t('onboarding.email.title')} message={emailMessage} />
+      <TextField
+        label={t('onboarding.email.label')}
+        placeholder={t('onboarding.email.placeholder')}
+        value={form.email}
+        error={form.error}
+        onChangeText={form.changeEmail}
+        onSubmitEditing={form.sendCode}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        autoFocus
+      />
+    </Screen>
+  );
+}
+
+function CodeStep({ form }: { form: EmailCodeForm }) {
+  const styles = useStyles();
+  const { resendInSeconds: seconds } = form;
+  return (
+    <Screen
+      header={<ScreenHeader onLeave={form.editEmail} />}
+      footer={
+        <Button
+          label={t('onboarding.code.verify')}
+          onPress={form.verifyCode}
+          isDisabled={form.code.length < SIGN_IN_CODE_LENGTH}
+          isLoading={form.isVerifying}
+        />
+      }
+    >
+      <StepIntro
+        title={t('onboarding.code.title')}
+        message={t('onboarding.code.message', { email: form.email.trim() })}
+      />
+      <TextField
+        label={t('onboarding.code.label')}
+        value={form.code}
+        error={form.error}
+        onChangeText={form.changeCode}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        style={styles.codeInput}
+        autoFocus
+      />
+      <Button
+        label={
+          seconds > 0 ? t('onboarding.code.resendIn', { seconds }) : t('onboarding.code.resend')
+        }
+        variant="plain"
+        onPress={form.sendCode}
+        isDisabled={seconds > 0}
+        isLoading={form.isSending}
+      />
+    </Screen>
+  );
+}
+
+export function EmailCodeSteps(props: EmailCodeStepsProps) {
+  return props.form.isCodeSent ? <CodeStep form={props.form} /> : <EmailStep {...props} />;
+}

@@ -1,0 +1,58 @@
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useRef } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { formatDuration } from '../../locales/format';
+import { t } from '../../locales/i18n';
+import { getErrorMessage } from '../../services/api/apiError';
+import { showToast } from '../../services/feedback/toast';
+import { useStyles } from '../../styles/practice/PlaybackButton.styles';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+interface PlaybackButtonProps {
+  durationSec: number;
+  /** Called on the first play. Resolves to null when the recording does not exist. */
+  loadUri: () => Promise<string | null>;
+}
+
+export function PlaybackButton({ durationSec, loadUri }: PlaybackButtonProps) {
+  const styles = useStyles();
+  const player = useAudioPlayer();
+  const status = useAudioPlayerStatus(player);
+  const isLoadedRef = useRef(false);
+
+  const playing = useAsyncAction(async () => {
+    try {
+      if (!isLoadedRef.current) {
+        const uri = await loadUri();
+        if (uri === null) return showToast(t('practice.playback.missing'));
+        player.replace({ uri });
+        isLoadedRef.current = true;
+      } else if (status.didJustFinish || status.currentTime >= status.duration) {
+        await player.seekTo(0);
+      }
+      player.play();
+    } catch (error) {
+      showToast(getErrorMessage(error));
+    }
+  });
+
+  return (
+    <Touchable
+      label={t(status.playing ? 'practice.playback.pause' : 'practice.playback.play')}
+      onPress={status.playing ? () => player.pause() : () => playing.run()}
+      style={styles.button}
+    >
+      {playing.isRunning ? (
+        <ActivityIndicator size="small" />
+      ) : (
+        <Icon name={status.playing ? 'pause' : 'play'} size={15} />
+      )}
+      <AppText variant="captionStrong">
+        {formatDuration(status.playing ? status.currentTime : durationSec)}
+      </AppText>
+    </Touchable>
+  );
+}

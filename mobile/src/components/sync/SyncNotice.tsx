@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useApp';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useOutbox } from '../../hooks/useOutbox';
+import { t } from '../../locales/i18n';
+import {
+  countUnsentItems,
+  discardRejectedTasks,
+  findRejection,
+  listQueues,
+} from '../../store/sync/outbox';
+import { Notice } from '../ui/Notice';
+
+function RejectionNotice({ reason }: { reason: string }) {
+  const { outbox } = useAccount();
+  const confirm = useConfirm();
+
+  async function discardAfterConfirmation(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('sync.discardTitle'),
+      message: t('sync.discardMessage'),
+      confirmLabel: t('sync.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) discardRejectedTasks(outbox);
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      message={t('sync.rejected', { reason })}
+      actions={[
+        {
+          label: t('common.retry'),
+          onPress: () => listQueues(outbox).forEach((queue) => queue.clearRejections()),
+        },
+        { label: t('sync.discard'), onPress: () => void discardAfterConfirmation() },
+      ]}
+    />
+  );
+}
+
+/** Shows the most important reason, if any, why work has not reached the server. */
+export function SyncNotice() {
+  const { credentials, sync } = useAccount();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isTokenExpired = useStore(credentials, ({ token }) => token === null);
+  const isDelayed = useStore(sync, (state) => state.isDelayed);
+  const unsentCount = useOutbox(countUnsentItems);
+  const rejection = useOutbox(findRejection);
+
+  if (isTokenExpired) {
+    const signIn = { label: t('sync.signIn'), onPress: () => navigation.navigate('SignIn') };
+    return <Notice tone="warning" message={t('sync.expired')} actions={[signIn]} />;
+  }
+  if (rejection) return <RejectionNotice reason={rejection} />;
+  if (unsentCount > 0 && (isDelayed || !isOnline)) {
+    return (
+      <Notice
+        icon="cloud-upload-outline"
+        message={t('sync.waiting', { count: unsentCount })}
+        actions={isOnline ? [{ label: t('sync.sendNow'), onPress: () => void sync.run() }] : []}
+      />
+    );
+  }
+  return isOnline ? null : <Notice icon="cloud-offline-outline" message={t('sync.offline')} />;
+}

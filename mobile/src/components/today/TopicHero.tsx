@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Topic } from '../../domain/types';
+import { formatDifficulty } from '../../locales/format';
+import { t } from '../../locales/i18n';
+import { layout } from '../../styles/layout';
+import { useStyles } from '../../styles/today/TopicHero.styles';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { ICON_BY_CATEGORY } from '../ui/CategoryIcon';
+import { Icon, type IconName } from '../ui/Icon';
+import { Ripples } from '../ui/Ripples';
+
+interface TopicHeroProps {
+  topic: Topic;
+  overline: string;
+  details: { icon: IconName; text: string }[];
+  /** The buttons. */
+  children: ReactNode;
+}
+
+export function TopicHero({ topic, overline, details, children }: TopicHeroProps) {
+  const styles = useStyles();
+  return (
+    <Card variant="hero">
+      <View style={styles.ripples}>
+        <Ripples size={230}>
+          <Icon name={ICON_BY_CATEGORY[topic.category]} size={34} color="accent" />
+        </Ripples>
+      </View>
+      <View style={styles.badges}>
+        <Badge label={t(`common.category.${topic.category}`)} tone="accent" />
+        <Badge
+          label={formatDifficulty(topic.difficulty)}
+          tone="warning"
+          icon="speedometer-outline"
+        />
+      </View>
+      <View style={layout.tightStack}>
+        <AppText variant="overline" color="textSecondary">
+          {overline}
+        </AppText>
+        <AppText role="heading" variant="title" testID="hero-topic-title">
+          {topic.title}
+        </AppText>
+      </View>
+      <View style={styles.details}>
+        {details.map(({ icon, text }) => (
+          <View key={icon} style={styles.detail}>
+            <Icon name={icon} size={15} color="textSecondary" />
+            <AppText variant="caption" color="textSecondary" style={layout.shrink}>
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </Card>
+  );
+}

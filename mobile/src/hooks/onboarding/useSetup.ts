@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { t } from '../../locales/i18n';
+import { showToast } from '../../services/feedback/toast';
+import { updateUser } from '../../store/profileActions';
+import { useAccount, useUser } from '../useAccount';
+import { useAsyncAction } from '../useAsyncAction';
+
+type SetupStep = 'microphone' | 'languageModel' | 'reminder';
+
+export function useSetup() {
+  const account = useAccount();
+  const { recorder, push } = account.services;
+  const [step, setStep] = useState<SetupStep>('microphone');
+  const [reminderTime, setReminderTime] = useState(useUser().reminderTime);
+
+  function finishSetup(remindersOn: boolean): void {
+    updateUser(account, { reminderTime, remindersOn });
+    account.profile.setState({ isSetupComplete: true });
+  }
+
+  const allowMicrophone = useAsyncAction(async () => {
+    const isGranted = (await recorder.requestPermission()) === 'granted';
+    const canDownload = isGranted && (await recorder.getTranscriptionSupport()) === 'downloadable';
+    setStep(canDownload ? 'languageModel' : 'reminder');
+  });
+
+  function downloadLanguageModel(): void {
+    recorder.downloadLanguageModel().catch(() => showToast(t('onboarding.languageModel.failed')));
+    setStep('reminder');
+  }
+
+  const enableReminders = useAsyncAction(async () => finishSetup(await push.register()));
+
+  return {
+    step,
+    reminderTime,
+    setReminderTime,
+    allowMicrophone,
+    downloadLanguageModel,
+    skipToReminder: () => setStep('reminder'),
+    enableReminders,
+    skipReminders: () => finishSetup(false),
+  };
+}

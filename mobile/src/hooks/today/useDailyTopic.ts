@@ -1,0 +1,37 @@
+import { useLayoutEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { getAssignedTopicId, MAX_REROLL_COUNT } from '../../domain/topics/dailyTopic';
+import { ensureDailyTopic } from '../../store/dailyTopicActions';
+import { useAccount, useIsPro, useSessions, useToday, useTopic } from '../useAccount';
+
+export function useDailyTopic() {
+  const account = useAccount();
+  const today = useToday();
+  const isPro = useIsPro();
+  const sessions = useSessions();
+  const assignment = useStore(account.practice, (state) => state.assignment);
+  const category = useStore(account.practice, (state) => (isPro ? state.category : null));
+  // On a new phone the choice waits for the history, so that it can exclude recent topics.
+  const canChoose = useStore(
+    account.sync,
+    (state) => state.hasPulled || state.isServerReachable !== null,
+  );
+  const topic = useTopic(getAssignedTopicId(assignment, category));
+
+  useLayoutEffect(() => {
+    if (canChoose) ensureDailyTopic(account);
+  }, [account, canChoose, category, today]);
+
+  const todaySessions = useMemo(
+    () => sessions.filter(({ localDate, state }) => localDate === today && state !== 'failed'),
+    [sessions, today],
+  );
+
+  return {
+    topic,
+    category,
+    remainingRerollCount: MAX_REROLL_COUNT - (assignment?.rerollCount ?? 0),
+    hasPractisedToday: todaySessions.length > 0,
+    finishedSession: todaySessions.filter(({ topicId }) => topicId === topic?.id).at(-1),
+  };
+}

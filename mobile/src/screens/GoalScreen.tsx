@@ -1,0 +1,3 @@
+export function GoalScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SavedContentScreen() {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { Benefit } from '../components/onboarding/Benefit';
+import { AppText } from '../components/ui/AppText';
+import { BrandMark } from '../components/ui/BrandMark';
+import { Button } from '../components/ui/Button';
+import { Screen } from '../components/ui/Screen';
+import { Touchable } from '../components/ui/Touchable';
+import { t } from '../locales/i18n';
+import type { ScreenProps } from '../navigation/routes';
+import { layout } from '../styles/layout';
+import { useStyles } from '../styles/onboarding/Welcome.styles';
+
+const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const styles = useStyles();
+  return (
+    <Screen variant="hero">
+      <View style={styles.pitch}>
+        <BrandMark height={120} />
+        <View style={styles.headline}>
+          <AppText variant="overline" color="accent">
+            {t('onboarding.welcome.brand')}
+          </AppText>
+          <AppText role="heading" variant="display">
+            {t('onboarding.welcome.headline')}
+          </AppText>
+        </View>
+        <View style={layout.stack}>
+          <Benefit icon="book-outline" text={t('onboarding.welcome.study')} />
+          <Benefit icon="mic-outline" text={t('onboarding.welcome.explain')} />
+          <Benefit icon="checkmark-done-outline" text={t('onboarding.welcome.see')} />
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t('onboarding.welcome.email')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+        <View style={styles.links}>
+          {LEGAL_DOCUMENTS.map((document) => (
+            <Touchable
+              key={document}
+              role="link"
+              label={t(`onboarding.welcome.${document}`)}
+              onPress={() => navigation.navigate('Legal', { document })}
+            >
+              <AppText variant="caption" color="textSecondary" align="center">
+                {t(`onboarding.welcome.${document}`)}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { createStyles, spacing } from '../theme';
+
+export const useStyles = createStyles(() => ({
+  illustration: {
+    flexGrow: 1,
+    minHeight: 96,
+    maxHeight: 280,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+  },
+  ripples: { position: 'absolute' },
+}));

@@ -1,0 +1,13 @@
+import { createStyles, radii, spacing } from '../theme';
+
+export const useStyles = createStyles(({ colors }) => ({
+  question: { flexDirection: 'row', gap: spacing.md },
+  number: {
+    width: spacing.xl,
+    height: spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.inset,
+  },
+}));
