@@ -1,0 +1,45 @@
+from typing import Any
+
+import sqlalchemy as sa
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.orm import sessionmaker
+
+from saygist.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 5
+
+
+def parse_database_url(database_url: str) -> sa.URL:
+    return sa.make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def _build_engine_options(settings: DatabaseSettings) -> dict[str, Any]:
+    return {
+        "url": parse_database_url(settings.database_url),
+        "pool_size": settings.database_pool_size,
+        "max_overflow": 0,
+        "pool_timeout": POOL_TIMEOUT_SECONDS,
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    }
+
+
+class AsyncDatabase:
+    """The API's connections. `autocommit` saves the two round trips of BEGIN and COMMIT."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_async_engine(**_build_engine_options(settings))
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.begin = async_sessionmaker(self.engine, expire_on_commit=False).begin
+        self.autocommit = async_sessionmaker(self.autocommit_engine, expire_on_commit=False)
+
+
+class SyncDatabase:
+    """The connections of a worker or a command."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = sa.create_engine(**_build_engine_options(settings), pool_pre_ping=True)
+        autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.begin = sessionmaker(self.engine, expire_on_commit=False).begin
+        self.autocommit = sessionmaker(autocommit_engine, expire_on_commit=False)

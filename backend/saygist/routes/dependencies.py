@@ -1,0 +1,50 @@
+"""Every dependency is a coroutine, because FastAPI runs a plain function in a worker thread."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from saygist.database.accounts import UserRow
+from saygist.errors import UnauthorizedError
+from saygist.services import tokens, users
+from saygist.services.context import Context
+
+
+async def get_context(connection: HTTPConnection) -> Context:
+    context: Context = connection.app.state.context
+    return context
+
+
+AppContext = Annotated[Context, Depends(get_context)]
+
+
+async def get_token_user_id(
+    request: Request,
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+) -> UUID:
+    """Does not query the database: the caller must check that the user still exists."""
+    if credentials is None:
+        raise UnauthorizedError
+    context = await get_context(request)
+    return tokens.decode_token(context.settings, credentials.credentials)
+
+
+TokenUserId = Annotated[UUID, Depends(get_token_user_id)]
+
+
+async def get_current_user(context: AppContext, user_id: TokenUserId) -> UserRow:
+    return await users.get_user(context, user_id)
+
+
+async def get_client_address(request: Request) -> str:
+    """Uvicorn takes the address from `X-Forwarded-For` when the peer is a trusted proxy."""
+    return request.client.host if request.client else "unknown"
+
+
+CurrentUser = Annotated[UserRow, Depends(get_current_user)]
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,0 +1,108 @@
+from uuid import UUID
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+
+from saygist.database.accounts import DeletionRow, UserRow
+from saygist.database.practice import PracticeSessionRow, ScoreJobRow
+from saygist.schemas.changes import DeletionKind
+from saygist.schemas.jobs import JobStatus
+from saygist.schemas.sessions import (
+    PASSING_SCORE,
+    PracticeSession,
+    PracticeSessionInput,
+    SessionState,
+)
+from saygist.services.context import Context
+from saygist.services.ownership import find_owned_row, get_owned_row, lock_user
+
+INPUT_COLUMN_NAMES = ["id", "user_id", "is_passed", *PracticeSessionInput.model_fields]
+
+
+def _build_insert_statement() -> sa.Executable:
+    """Locks the user, allocates a revision and inserts a new session, in one round trip.
+
+    It inserts nothing when the user is absent or the id is used or deleted. The statement cannot
+    see a tombstone that commits while it waits for the lock, so it also inserts nothing when
+    `history_deletion_count` of the locked row differs from the value in its snapshot.
+    """
+    columns = PracticeSessionRow.__table__.c
+    parameters = {
+        name: sa.bindparam(f"new_{name}", type_=columns[name].type) for name in INPUT_COLUMN_NAMES
+    }
+    snapshot = UserRow.__table__.alias("snapshot")
+    snapshot_count = sa.select(snapshot.c.history_deletion_count).where(
+        snapshot.c.id == parameters["user_id"]
+    )
+    has_tombstone = sa.exists().where(
+        DeletionRow.user_id == parameters["user_id"],
+        DeletionRow.kind == DeletionKind.SESSION,
+        DeletionRow.id == parameters["id"],
+    )
+    owner = (
+        sa.update(UserRow)
+        .where(
+            UserRow.id == parameters["user_id"],
+            UserRow.history_deletion_count == snapshot_count.scalar_subquery(),
+            ~has_tombstone,
+        )
+        .values(revision=UserRow.revision + 1)
+        .returning(UserRow.revision)
+        .cte("owner")
+    )
+    return (
+        insert(PracticeSessionRow)
+        .from_select([*parameters, "revision"], sa.select(*parameters.values(), owner.c.revision))
+        .on_conflict_do_nothing()
+        .returning(PracticeSessionRow.id)
+    )
+
+
+INSERT_STATEMENT = _build_insert_statement()
+
+
+async def save_session(
+    context: Context, user_id: UUID, session_id: UUID, session: PracticeSessionInput
+) -> None:
+    is_passed = session.keyword_score is not None and session.keyword_score.score >= PASSING_SCORE
+    values = {**dict(session), "id": session_id, "user_id": user_id, "is_passed": is_passed}
+    async with context.database.autocommit_engine.connect() as connection:
+        parameters = {f"new_{name}": value for name, value in values.items()}
+        if await connection.scalar(INSERT_STATEMENT, parameters):
+            return
+
+    async with context.database.begin() as db:
+        user = await lock_user(db, user_id)
+        row = await find_owned_row(db, PracticeSessionRow, user_id, session_id)
+        if row is None:
+            db.add(PracticeSessionRow(**values, revision=user.allocate_revision()))
+        elif row.state is SessionState.SUBMITTED and session.state is not SessionState.SUBMITTED:
+            row.state = session.state
+            row.transcript = session.transcript or row.transcript
+            row.keyword_score = session.keyword_score
+            row.is_passed = row.is_passed or is_passed
+            row.revision = user.allocate_revision()
+
+
+def build_session(row: PracticeSessionRow, score_status: JobStatus | None) -> PracticeSession:
+    fields = {
+        name: getattr(row, name) for name in PracticeSession.model_fields if name != "score_status"
+    }
+    return PracticeSession(**fields, score_status=score_status)
+
+
+def select_sessions(user_id: UUID) -> sa.Select[PracticeSessionRow, JobStatus]:
+    return (
+        sa.select(PracticeSessionRow, ScoreJobRow.job_status)
+        .outerjoin(ScoreJobRow)
+        .where(PracticeSessionRow.user_id == user_id)
+    )
+
+
+async def get_session(context: Context, user_id: UUID, session_id: UUID) -> PracticeSession:
+    async with context.database.autocommit() as db:
+        statement = select_sessions(user_id).where(PracticeSessionRow.id == session_id)
+        if result := (await db.execute(statement)).first():
+            return build_session(*result)
+        # Raises the error for the missing session, unless it has been saved in the meantime.
+        return build_session(await get_owned_row(db, PracticeSessionRow, user_id, session_id), None)
