@@ -67,6 +67,7 @@ class Settings(DatabaseSettings, EngineSettings):
     hourly_codes_per_email: PositiveInt = 6
     hourly_codes_per_client: PositiveInt = 60
     hourly_sign_ins_per_client: PositiveInt = 200
+    daily_codes_per_email: PositiveInt = 20
     daily_score_quota: PositiveInt = 200
     daily_transcription_quota: PositiveInt = 200
     daily_goal_quota: PositiveInt = 100

@@ -8,6 +8,7 @@ from saygist.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 5
+TCP_TIMEOUT_MILLISECONDS = 10_000
 
 
 def parse_database_url(database_url: str) -> sa.URL:
@@ -21,7 +22,10 @@ def _build_engine_options(settings: DatabaseSettings) -> dict[str, Any]:
         "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        "connect_args": {
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
+        },
     }
 
 

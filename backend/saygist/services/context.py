@@ -7,8 +7,11 @@ from dataclasses import dataclass
 
 import kombu.exceptions
 import sqlalchemy as sa
+from redis import ConnectionError as RedisConnectionError
 from redis import RedisError
-from redis.asyncio import Redis
+from redis.asyncio import BlockingConnectionPool, Redis
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 
 from saygist.database.connections import AsyncDatabase
 from saygist.services.files import FileStore
@@ -18,6 +21,8 @@ from saygist.services.job_queue import REDIS_OPTIONS, JobQueue
 from saygist.services.purchases import PurchaseVerifier
 from saygist.services.rate_limits import RateLimiter
 from saygist.settings import Settings
+
+REDIS_POOL_TIMEOUT_SECONDS = 2
 
 # Failures of PostgreSQL, Redis, the network or the file directory, which a retry can resolve.
 INFRASTRUCTURE_ERRORS: tuple[type[Exception], ...] = (
@@ -60,7 +65,15 @@ class Context:
 
 @asynccontextmanager
 async def open_context(settings: Settings, services: ApiServices) -> AsyncIterator[Context]:
-    redis = Redis.from_url(settings.redis_url, **REDIS_OPTIONS)
+    redis = Redis.from_pool(
+        BlockingConnectionPool.from_url(
+            settings.redis_url,
+            timeout=REDIS_POOL_TIMEOUT_SECONDS,
+            # The retry replaces a pooled connection that a restart of Redis has closed.
+            retry=Retry(NoBackoff(), retries=1, supported_errors=(RedisConnectionError,)),
+            **REDIS_OPTIONS,
+        )
+    )
     context = Context(
         settings=settings,
         services=services,

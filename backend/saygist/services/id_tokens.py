@@ -47,7 +47,7 @@ class IdTokenVerifier:
         try:
             claims = jwt.decode(
                 id_token,
-                (await asyncio.to_thread(self._fetch_key, provider, id_token)).key,
+                await asyncio.to_thread(self._fetch_key, provider, id_token),
                 ALGORITHMS,
                 audience=provider.client_id,
                 issuer=provider.issuer,

@@ -25,6 +25,6 @@ class RateLimiter:
         if not await self._limiter.hit(RateLimitItemPerHour(limit), name, key):
             raise RateLimitedError
 
-    async def consume_daily_quota(self, name: str, user_id: UUID, quota: int) -> None:
-        if not await self._limiter.hit(RateLimitItemPerDay(quota), name, str(user_id)):
+    async def consume_daily_quota(self, name: str, key: UUID | str, quota: int) -> None:
+        if not await self._limiter.hit(RateLimitItemPerDay(quota), name, str(key)):
             raise QuotaExceededError

@@ -26,8 +26,12 @@ async def send_code(context: Context, email: str, client_address: str) -> None:
     await context.rate_limiter.consume_hourly_limit(
         "codes_per_client", client_address, settings.hourly_codes_per_client
     )
+    email_hash = _hash_with_secret(settings, email)
     await context.rate_limiter.consume_hourly_limit(
-        "codes_per_email", _hash_with_secret(settings, email), settings.hourly_codes_per_email
+        "codes_per_email", email_hash, settings.hourly_codes_per_email
+    )
+    await context.rate_limiter.consume_daily_quota(
+        "codes_per_email", email_hash, settings.daily_codes_per_email
     )
     code = f"{secrets.randbelow(1_000_000):06d}"
     values = {

@@ -1,0 +1,121 @@
+import os
+
+from celery.exceptions import SoftTimeLimitExceeded
+
+from saygist.schemas.jobs import JobKind
+from saygist.services.job_queue import RUN_JOB_TASK_NAME
+from saygist.services.worker.recovery import MAX_RUN_COUNT, recover_stale_jobs
+from saygist.services.worker.sweep import sweep_orphans
+from tests.api.factories import create_id, wait_until
+from tests.api.storage import execute_sql, list_stored_files, wait_for_idle_worker
+
+
+def make_import_stale(worker, import_id, job_status, run_count):
+    statement = """
+        UPDATE imports SET job_status = :job_status, run_count = :run_count,
+            heartbeat_at = now() - interval '1 hour'
+        WHERE id = :id
+    """
+    execute_sql(worker, statement, id=import_id, job_status=job_status, run_count=run_count)
+
+
+def create_file(path):
+    path.parent.mkdir(parents=True, exist_ok=True)
+    path.write_bytes(b"orphan")
+    return path
+
+
+def make_files_old(directory):
+    for path in directory.rglob("*"):
+        os.utime(path, (0, 0))
+
+
+def test_duplicate_message_does_not_run_a_job_again(user, worker, engines):
+    goal_id = user.create_goal()["id"]
+
+    worker.job_queue.celery.tasks[RUN_JOB_TASK_NAME](JobKind.GOAL, goal_id)
+
+    assert engines.planner.plan_goal.call_count == 1
+
+
+def test_job_whose_message_was_lost_is_sent_again(user, worker):
+    import_id = user.create_import()
+    make_import_stale(worker, import_id, "queued", run_count=0)
+
+    recover_stale_jobs(worker)
+
+    assert user.wait_for_import(import_id)["status"] == "ready"
+
+
+def test_job_whose_worker_died_is_run_again(user, worker):
+    import_id = user.create_import()
+    make_import_stale(worker, import_id, "running", run_count=1)
+
+    recover_stale_jobs(worker)
+
+    assert user.wait_for_import(import_id)["status"] == "ready"
+
+
+def test_job_that_repeatedly_loses_its_worker_fails(user, worker):
+    import_id = user.create_import()
+    make_import_stale(worker, import_id, "running", run_count=MAX_RUN_COUNT)
+
+    recover_stale_jobs(worker)
+
+    assert user.get_json(f"/imports/{import_id}")["error"]["code"] == "interrupted"
+
+
+def test_replaced_run_cannot_write_its_result(user, worker, engines):
+    engines.pause()
+    import_id = user.upload_import().json()["id"]
+    wait_until(lambda: engines.reader.read_notes.called)
+    make_import_stale(worker, import_id, "running", run_count=1)
+
+    recover_stale_jobs(worker)
+    wait_until(lambda: engines.reader.read_notes.call_count == 2)
+    engines.resume()
+    wait_for_idle_worker()
+
+    assert engines.analyzer.analyze_notes.call_count == 1
+
+
+def test_running_job_renews_its_heartbeat(user, worker, engines, monkeypatch):
+    monkeypatch.setattr(worker.settings, "job_stale_seconds", 0.1)
+    engines.pause()
+    import_id = user.upload_import().json()["id"]
+    wait_until(lambda: engines.reader.read_notes.called)
+
+    make_import_stale(worker, import_id, "running", run_count=1)
+
+    query = "SELECT 1 FROM imports WHERE id = :id AND heartbeat_at > now() - interval '1 minute'"
+    assert wait_until(lambda: execute_sql(worker, query, id=import_id))
+
+
+def test_job_past_its_time_limit_fails_with_a_timeout(user, engines):
+    engines.reader.read_notes.side_effect = SoftTimeLimitExceeded
+
+    assert user.get_json(f"/imports/{user.create_import()}")["error"]["code"] == "timeout"
+
+
+def test_sweep_removes_only_files_without_a_row(user, worker, settings):
+    user.create_recorded_session()
+    user.create_import()
+    referenced_files = set(list_stored_files(worker, user))
+    create_file(worker.files.get_recording_path(user.id, create_id()))
+    create_file(worker.files.get_import_path(user.id, create_id(), 0))
+    create_file(worker.files.staging_directory / create_id() / "0")
+    file_of_deleted_user = create_file(worker.files.get_recording_path(create_id(), create_id()))
+    make_files_old(settings.file_directory)
+
+    sweep_orphans(worker)
+
+    assert set(list_stored_files(worker, user)) == referenced_files
+    assert not file_of_deleted_user.exists()
+
+
+def test_sweep_keeps_a_file_whose_row_may_not_have_committed_yet(user, worker):
+    path = create_file(worker.files.get_recording_path(user.id, create_id()))
+
+    sweep_orphans(worker)
+
+    assert path.exists()
