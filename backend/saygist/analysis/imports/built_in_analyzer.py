@@ -1,0 +1,111 @@
+"""Turns notes into a test, a topic or a program from their structure alone."""
+
+from saygist.analysis.book_search import infer_category
+from saygist.analysis.imports.contracts import Classification, ImportProposal
+from saygist.analysis.imports.failures import check_text_length, create_failure
+from saygist.analysis.imports.notes.blocks import Block, infer_headings, parse_blocks
+from saygist.analysis.imports.notes.classification import (
+    classify_notes,
+    describe_program,
+    describe_test,
+)
+from saygist.analysis.imports.notes.languages import LANGUAGE_NAMES
+from saygist.analysis.imports.notes.pairs import PairSet, collect_pairs, create_test_proposal
+from saygist.analysis.imports.notes.reading_list import complete_books, extract_books
+from saygist.analysis.imports.notes.sections import Division, Section, divide_notes
+from saygist.analysis.imports.notes.titles import clean_heading, find_title_index
+from saygist.analysis.imports.notes.topics import build_topic
+from saygist.content.models import Category, TopicContent
+
+_CATEGORY_SAMPLE_LENGTH = 6000
+
+
+class BuiltInAnalyzer:
+    def analyze_notes(
+        self, text: str, classification: Classification | None = None
+    ) -> ImportProposal:
+        check_text_length(text)
+        blocks = parse_blocks(text)
+        pairs = collect_pairs(blocks)
+        title_index = find_title_index(blocks)
+        title = None if title_index is None else clean_heading(blocks[title_index].text)
+        outline = infer_headings(blocks)
+        sections, division = divide_notes(outline)
+        # The text between the title and the first section is front matter.
+        if len(sections) > 3 and sections[0].title == title and title_index is not None:
+            is_sibling = sum(block.level == outline[title_index].level for block in outline) > 2
+            sections = sections if is_sibling else sections[1:]
+        match classification or classify_notes(pairs, sections, division):
+            case Classification.TEST:
+                return _propose_test(title, pairs)
+            case Classification.PROGRAM:
+                return _propose_program(title, outline, sections, division)
+            case Classification.TOPIC:
+                return _propose_topic(title, [b for i, b in enumerate(outline) if i != title_index])
+
+
+def _propose_test(title: str | None, pairs: PairSet) -> ImportProposal:
+    if not pairs.items:
+        raise create_failure("no_pairs")
+    proposal = create_test_proposal(title or "", describe_test(pairs), pairs.items)
+    if not title:
+        languages = (proposal.question_language, proposal.answer_language)
+        name = next((LANGUAGE_NAMES[tag] for tag in languages if tag in LANGUAGE_NAMES), None)
+        is_vocabulary = name and proposal.is_reversible
+        first_prompt = clean_heading(pairs.items[0].q)
+        proposal.title = f"{name} vocabulary" if is_vocabulary else f"Test: {first_prompt} …"
+    return proposal
+
+
+def _propose_topic(title: str | None, blocks: list[Block]) -> ImportProposal:
+    topic = build_topic(title, blocks, Category.OTHER)
+    if topic is None:
+        raise create_failure("no_topic")
+    topic.category = infer_category(_describe_subject(topic.title, [topic]))
+    return ImportProposal(
+        classification=Classification.TOPIC,
+        reason="Your notes cover one subject that you can explain in a minute.",
+        title=topic.title,
+        topics=[topic],
+    )
+
+
+def _propose_program(
+    title: str | None, blocks: list[Block], sections: list[Section], division: Division
+) -> ImportProposal:
+    topics = [topic for section in sections if (topic := _build_step(section))]
+    if len(topics) < 2:
+        raise create_failure("no_steps")
+    _number_repeated_titles(topics)
+    title = title or f"{topics[0].title} and more"
+    subject = _describe_subject(title, topics)
+    category = infer_category(subject)
+    for topic in topics:
+        topic.category = category
+    return ImportProposal(
+        classification=Classification.PROGRAM,
+        reason=describe_program(len(topics), division),
+        title=title,
+        topics=topics,
+        books=complete_books(extract_books(blocks), subject, category),
+    )
+
+
+def _build_step(section: Section) -> TopicContent | None:
+    return build_topic(section.title, section.blocks, Category.OTHER) or build_topic(
+        section.title, [Block(section.title or "")], Category.OTHER
+    )
+
+
+def _number_repeated_titles(topics: list[TopicContent]) -> None:
+    titles = [topic.title for topic in topics]
+    for index, topic in enumerate(topics):
+        if titles.count(topic.title) > 1:
+            topic.title += f" ({titles[: index + 1].count(topic.title)})"
+
+
+def _describe_subject(title: str, topics: list[TopicContent]) -> str:
+    terms = [keyword.term for topic in topics for keyword in topic.keywords]
+    summaries = [topic.reference_summary for topic in topics]
+    parts = [title, title, *(topic.title for topic in topics), *terms, *summaries]
+    return ". ".join(parts)[:_CATEGORY_SAMPLE_LENGTH]

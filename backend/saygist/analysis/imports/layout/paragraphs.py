@@ -1,0 +1,102 @@
+"""Joins the wrapped lines of paragraphs, across columns and pages."""
+
+from dataclasses import dataclass
+from itertools import pairwise
+
+from saygist.analysis.imports.layout.geometry import Line
+from saygist.analysis.imports.patterns import (
+    LIST_MARKER,
+    SENTENCE_END,
+    count_words,
+    join_wrapped_text,
+    starts_entry,
+    starts_item,
+)
+
+
+@dataclass
+class Paragraph:
+    text: str
+    lines: list[Line]
+    page_index: int
+    is_recognized: bool
+
+
+def append_paragraphs(
+    paragraphs: list[Paragraph], lines: list[Line], page_index: int, is_recognized: bool
+) -> None:
+    line_spacing = _measure_line_spacing(lines)
+    size_tolerance = 0.3 if is_recognized else 0.12
+    for line in lines:
+        last = paragraphs[-1] if paragraphs else None
+        if last and _continues_paragraph(last, line, line_spacing, size_tolerance):
+            last.text = join_wrapped_text(last.text, line.text)
+            last.lines.append(line)
+        else:
+            paragraphs.append(Paragraph(line.text, [line], page_index, is_recognized))
+
+
+def _measure_line_spacing(lines: list[Line]) -> float:
+    """Returns the lower quartile of the baseline distances, in multiples of the font size."""
+    distances = ((lower.baseline - upper.baseline) / lower.size for upper, lower in pairwise(lines))
+    spacings = sorted(distance for distance in distances if distance > 0.9)
+    return spacings[len(spacings) // 4] if spacings else 1.2
+
+
+def _continues_paragraph(
+    paragraph: Paragraph, line: Line, line_spacing: float, size_tolerance: float
+) -> bool:
+    first, previous = paragraph.lines[0], paragraph.lines[-1]
+    if line.is_table_row or previous.is_table_row or "\t" in line.text or starts_item(line.text):
+        return False
+    if abs(line.size - previous.size) > size_tolerance * previous.size:
+        return False
+    is_mid_sentence = line.text[0].islower() and not SENTENCE_END.search(previous.text)
+    is_indented = not line.starts_column and line.left > first.left + 0.5 * line.size
+    if _starts_next_entry(paragraph, line) and not is_indented:
+        return False
+    is_cut_off = _is_full(previous, line) and not SENTENCE_END.search(previous.text)
+    keeps_style = previous.words[-1].style is line.words[0].style
+    if line.starts_column:
+        is_long = count_words(previous.text) >= 9 and count_words(line.text) >= 5
+        return is_cut_off and keeps_style and (is_mid_sentence or is_long)
+    if not 0 < line.baseline - previous.baseline <= (line_spacing + 0.3) * line.size:
+        return False
+    if LIST_MARKER.match(paragraph.text) and line.left < first.left - 0.5 * line.size:
+        return is_cut_off and is_mid_sentence
+    if previous.is_bold != line.is_bold:
+        return is_cut_off and (is_mid_sentence or keeps_style or previous.text[-1] in "-–—")
+    if previous.text.count("(") > previous.text.count(")") and ")" in line.text:
+        return True
+    if SENTENCE_END.search(previous.text):
+        return _is_full(previous, line) and not _starts_after_sentence(paragraph, line)
+    width_share = (previous.right - previous.left) / max(previous.column_right - previous.left, 1)
+    is_prose = count_words(previous.text) >= 7 and width_share > 0.55
+    return _is_full(previous, line, is_indented) or (is_mid_sentence and is_prose)
+
+
+def _starts_next_entry(paragraph: Paragraph, line: Line) -> bool:
+    if not starts_entry(line.text):
+        return False
+    is_same_case = line.text[0].islower() == paragraph.text[0].islower()
+    return starts_entry(paragraph.text) and is_same_case
+
+
+def _starts_after_sentence(paragraph: Paragraph, line: Line) -> bool:
+    """Whether indentation, a label or a bold term starts a paragraph after a full last line."""
+    previous = paragraph.lines[-1]
+    shift = (line.left - previous.left) / line.size
+    if len(paragraph.lines) > 1 and abs(shift) > 0.7:
+        return True
+    if count_words(line.text) <= 4 and line.text[-1].isalnum():
+        return True
+    has_bold_term = line.words[0].is_bold and not previous.words[-1].is_bold
+    return has_bold_term or (previous.text.endswith("?") and len(paragraph.lines) <= 2)
+
+
+def _is_full(previous: Line, line: Line, is_indented: bool = False) -> bool:
+    """Whether the first word of `line` would not have fitted at the end of `previous`."""
+    word = line.words[0]
+    word_width = min(word.right - word.left, 8 * line.size)
+    is_wide = previous.right - previous.left > (7 if is_indented else 11) * previous.size
+    return is_wide and previous.right + word_width + line.size > previous.column_right

@@ -1,0 +1,87 @@
+"""Removes page numbers, and the headers and footers that repeat across pages."""
+
+import re
+from collections import Counter
+from collections.abc import Hashable
+
+from saygist.analysis.imports.layout.geometry import PageLayout, Row
+
+_MARGIN_SHARE = 0.16
+_MAX_MARGIN_ROW_COUNT = 3
+_BROWSER_STAMP = re.compile(r"(?:https?|file)://|[\d/.-]{6,10},? \d{1,2}:\d\d")
+_PAGE_NUMBER = re.compile(r"\W*(?:page |p\. ?|slide )?\d{1,3}(?: ?(?:/|of) ?\d{1,3})?\W*", re.I)
+
+
+def remove_running_headers(
+    pages: list[tuple[PageLayout, list[Row]]], body_size: float
+) -> list[list[Row]]:
+    candidates = [
+        {
+            index: _create_signatures(rows[index], page, page_index)
+            for index in _find_margin_rows(page, rows)
+        }
+        for page_index, (page, rows) in enumerate(pages)
+    ]
+    counts = Counter(
+        signature for candidate in candidates for signature in set().union(*candidate.values())
+    )
+    min_count = max(2, 0.35 * len(pages))
+    result = []
+    for (page, rows), candidate in zip(pages, candidates, strict=True):
+        removed = {
+            index
+            for index, signatures in candidate.items()
+            if _PAGE_NUMBER.fullmatch(_get_text(rows[index]))
+            or _BROWSER_STAMP.match(_get_text(rows[index]))
+            or (
+                any(counts[signature] >= min_count for signature in signatures)
+                and not _is_title(rows, index, page, body_size, is_first_page=not result)
+            )
+        }
+        result.append([row for index, row in enumerate(rows) if index not in removed])
+    return result
+
+
+def _is_title(
+    rows: list[Row], index: int, page: PageLayout, body_size: float, is_first_page: bool
+) -> bool:
+    """A slide's title may repeat, and so may the only title of a document."""
+    fragment = rows[index][0]
+    if page.is_recognized or len(rows[index]) > 1 or fragment.baseline > page.height / 2:
+        return False
+    is_largest = all(row[0].size <= fragment.size for row in rows) and fragment.size > body_size
+    return fragment.size >= 1.4 * body_size or (is_first_page and is_largest)
+
+
+def _get_text(row: Row) -> str:
+    return " ".join(fragment.text for fragment in row)
+
+
+def _find_margin_rows(page: PageLayout, rows: list[Row]) -> list[int]:
+    """Returns the outer rows that a blank line or the page's edge sets apart from the body."""
+    found: list[int] = []
+    for indexes in (range(len(rows)), range(len(rows) - 1, -1, -1)):
+        for count, index in enumerate(indexes[:_MAX_MARGIN_ROW_COUNT], start=1):
+            fragment = rows[index][0]
+            edge_distance = min(fragment.baseline, page.height - fragment.baseline) / page.height
+            if edge_distance > _MARGIN_SHARE:
+                break
+            inner = rows[indexes[count]][0].baseline if count < len(rows) else page.height / 2
+            if edge_distance < 0.05 or abs(inner - fragment.baseline) > 1.9 * fragment.size:
+                found += indexes[:count]
+    return found
+
+
+def _create_signatures(row: Row, page: PageLayout, page_index: int) -> set[Hashable]:
+    """A running row repeats its text, or ends in a number that advances with the page."""
+    position = round(row[0].baseline / page.height * (4 if page.is_recognized else 50))
+    text = _get_text(row)
+    signatures: set[Hashable] = {(position, re.sub(r"\d+", "0", text))}
+    if 1 < len(row) <= 3:
+        signatures |= {(position, fragment.text) for fragment in row if len(fragment.words) >= 3}
+        signatures |= {
+            (position, int(fragment.text) - page_index)
+            for fragment in (row[0], row[-1])
+            if fragment.text.isdecimal() and len(fragment.text) <= 4
+        }
+    return signatures

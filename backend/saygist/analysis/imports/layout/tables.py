@@ -1,0 +1,131 @@
+"""Turns the rows of a table, ruled or not, into logical rows of whole cells."""
+
+from bisect import bisect_right
+from collections import defaultdict
+from functools import reduce
+from itertools import pairwise
+from statistics import mean
+
+from saygist.analysis.imports.layout.fragments import create_line
+from saygist.analysis.imports.layout.geometry import Line, PageLayout, Row
+from saygist.analysis.imports.patterns import count_words, join_wrapped_text
+
+_Cells = list[str]
+
+
+def read_table(rows: list[Row], page: PageLayout) -> list[Line]:
+    boundaries = _find_column_boundaries(rows)
+    grid = [_assign_cells(row, boundaries) for row in rows]
+    if count_ruled_rows(rows, page):
+        breaks = _find_ruled_breaks(rows, page)
+    else:
+        breaks = _find_unruled_breaks(rows, grid, boundaries)
+    starts = [0, *(index + 1 for index, is_break in enumerate(breaks) if is_break), len(rows)]
+    lines = []
+    for start, end in pairwise(starts):
+        cells = [reduce(join_wrapped_text, column) for column in zip(*grid[start:end], strict=True)]
+        line = create_line(rows[start])
+        line.is_table_row = sum(map(bool, cells)) > 1
+        line.text = "\t".join(cells).rstrip() if line.is_table_row else "".join(cells)
+        lines.append(line)
+    return lines
+
+
+def count_ruled_rows(rows: list[Row], page: PageLayout) -> int:
+    """Returns 0 unless horizontal rules separate the logical rows, not just a header."""
+    breaks = _find_ruled_breaks(rows, page)
+    break_count = sum(breaks)
+    bands = "".join("|" if is_break else "." for is_break in breaks).split("|")
+    is_ruled = break_count >= 2 and max(map(len, bands)) < max(4, len(rows) / 2)
+    return break_count + 1 if is_ruled and break_count >= len(rows) / 8 else 0
+
+
+def _find_ruled_breaks(rows: list[Row], page: PageLayout) -> list[bool]:
+    left, right = min(row[0].left for row in rows), max(row[-1].right for row in rows)
+    coverage: defaultdict[int, set[int]] = defaultdict(set)
+    step = max((right - left) / 20, 1)
+    for rule in page.horizontal_rules:
+        start, end = max(rule.start, left) - left, min(rule.end, right) - left
+        coverage[round(rule.position)].update(range(round(start / step), round(end / step)))
+    positions = sorted(position for position, steps in coverage.items() if len(steps) >= 17)
+    bands = [bisect_right(positions, row[0].baseline - row[0].size / 3) for row in rows]
+    return [upper != lower for upper, lower in pairwise(bands)]
+
+
+def _find_column_boundaries(rows: list[Row]) -> list[float]:
+    """Returns the abscissas between columns. A few merged cells may cross one."""
+    fragments = [fragment for row in rows if len(row) > 1 for fragment in row]
+    if len(fragments) < len(rows):
+        fragments = [fragment for row in rows for fragment in row]
+    events = sorted([(f.left, 1) for f in fragments] + [(f.right - 1, -1) for f in fragments])
+    tolerance = len(rows) // 12
+    boundaries: list[float] = []
+    depth = 0
+    valley: tuple[int, float] | None = None
+    has_column = False
+    for x, change in events:
+        if change > 0 and has_column and depth <= tolerance and (not valley or depth <= valley[0]):
+            valley = (depth, x - 0.5)
+        depth += change
+        if depth > tolerance:
+            has_column = True
+            if valley:
+                boundaries.append(valley[1])
+                valley = None
+    return boundaries
+
+
+def _get_column_index(left: float, size: float, boundaries: list[float]) -> int:
+    return bisect_right(boundaries, left + size / 2)
+
+
+def _assign_cells(row: Row, boundaries: list[float]) -> _Cells:
+    cells = [""] * (len(boundaries) + 1)
+    for fragment in row:
+        index = _get_column_index(fragment.left, fragment.size, boundaries)
+        cells[index] = f"{cells[index]} {fragment.text}".lstrip()
+    return cells
+
+
+def _find_unruled_breaks(
+    rows: list[Row], grid: list[_Cells], boundaries: list[float]
+) -> list[bool]:
+    """Splits at padding where the table has it, and otherwise at each new first cell."""
+    line_pitch = _measure_line_pitch(rows, boundaries)
+    is_padded = [
+        lower[0].baseline - upper[0].baseline > line_pitch + 0.22 * lower[0].size
+        for upper, lower in pairwise(rows)
+    ]
+    first_cells = [cells[0] for cells in grid if cells[0]] or [""]
+    has_padding = sum(is_padded) >= 0.3 * len(first_cells)
+    is_capitalized = mean(not cell[:1].islower() for cell in first_cells) >= 0.6
+    breaks = []
+    for (upper, lower), is_padded_row in zip(pairwise(grid), is_padded, strict=True):
+        is_complete = sum(map(bool, lower)) > 1
+        if is_padded_row or not lower[0]:
+            is_break = is_padded_row or (all(lower[1:]) and len(lower) > 2 and _is_short(upper))
+        elif has_padding:
+            is_break = is_complete and bool(upper[0]) and _is_short(upper)
+        else:
+            is_break = not (lower[0][0] == "(" or (is_capitalized and lower[0][0].islower()))
+            is_break = is_break or (is_complete and _is_short(upper))
+        breaks.append(is_break)
+    return breaks
+
+
+def _is_short(cells: _Cells) -> bool:
+    """Whether no cell is long enough to have wrapped."""
+    return all(count_words(cell) <= 3 for cell in cells)
+
+
+def _measure_line_pitch(rows: list[Row], boundaries: list[float]) -> float:
+    """Returns the smallest distance between two lines of one column."""
+    last_baselines: dict[int, float] = {}
+    pitches = []
+    for fragment in (fragment for row in rows for fragment in row):
+        index = _get_column_index(fragment.left, fragment.size, boundaries)
+        pitch = fragment.baseline - last_baselines.get(index, fragment.baseline)
+        if pitch > 0.9 * fragment.size:
+            pitches.append(pitch)
+        last_baselines[index] = fragment.baseline
+    return min(pitches, default=0)

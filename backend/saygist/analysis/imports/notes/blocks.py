@@ -1,0 +1,135 @@
+"""Parses the editable text of notes into headings, list items, table rows and paragraphs."""
+
+import re
+import unicodedata
+from dataclasses import dataclass, replace
+
+from saygist.analysis.imports.patterns import (
+    LIST_MARKER,
+    SENTENCE_END,
+    count_words,
+    join_wrapped_text,
+    resolve_hyphens,
+    starts_entry,
+    starts_item,
+)
+
+_MAX_LINE_LENGTH = 4000
+_MAX_WRAPPED_LINE_LENGTH = 130
+_HEADING = re.compile(r"(#{1,6}) +([^\t]+)$|(#{1,6})([A-Z][a-z][^\t]*)$")
+_INVISIBLE = re.compile(r"[\x00-\x08\x0e-\x1f\xad\u200b\u200e\u200f\ufeff\ud800-\udfff]|\*\*")
+_SPACE = re.compile(r"[^\S\t\n]")
+_CELL_GAP = re.compile(r" {3,}| \| ")
+_CONTENTS_ENTRY = re.compile(r"(?:\. ?){5}\s*\d{1,3}(?:\s|$)")
+_DANGLING_END = re.compile(r"(?:,|\b(?:the|of|and|or|with|by|from|an|is|are|that|which))$")
+
+
+@dataclass(frozen=True)
+class Block:
+    """One logical line. `text` has no heading or list marker, and `level` is 0 in body text."""
+
+    text: str
+    level: int = 0
+    marker: str = ""
+
+    @property
+    def is_row(self) -> bool:
+        return "\t" in self.text
+
+    @property
+    def cells(self) -> list[str]:
+        return [cell.strip() for cell in self.text.split("\t")]
+
+    @property
+    def number(self) -> int | None:
+        digits = self.marker.strip("().．、")
+        return int(digits) if digits.isdecimal() else None
+
+
+def parse_blocks(text: str) -> list[Block]:
+    text = unicodedata.normalize("NFC", _INVISIBLE.sub("", "\n".join(text.splitlines())))
+    lines = [_normalize_spacing(line) for line in _SPACE.sub(" ", text).split("\n")]
+    if _is_table_of_contents_present(lines):
+        lines = [line for line in lines if not _CONTENTS_ENTRY.search(line)]
+    blocks = [
+        _parse_line(line[start : start + _MAX_LINE_LENGTH])
+        for line in _unwrap_lines(lines)
+        for start in range(0, len(line), _MAX_LINE_LENGTH)
+    ]
+    return [block for block in blocks if any(map(str.isalnum, block.text))]
+
+
+def infer_headings(blocks: list[Block]) -> list[Block]:
+    """Promotes the short lines that introduce prose or a list, in notes without `#` sections."""
+    if sum(block.level > 0 for block in blocks) >= 3:
+        return blocks
+    level = max((block.level for block in blocks), default=0) + 1
+    return [
+        replace(block, level=level) if _introduces_section(block, following) else block
+        for block, following in zip(blocks, [*blocks[1:], Block("")], strict=False)
+    ]
+
+
+def _introduces_section(block: Block, following: Block) -> bool:
+    return (
+        not (block.level or block.is_row or (block.marker and block.number is None))
+        and count_words(block.text) <= 7
+        and block.text[0].isupper()
+        and not SENTENCE_END.search(block.text)
+        and not (starts_entry(block.text) and not re.match(r"\w+ \d+\W", block.text))
+        and not (block.marker and following.number)
+        and (bool(following.marker) or count_words(following.text) >= 10)
+    )
+
+
+def _normalize_spacing(line: str) -> str:
+    line = line.rstrip().strip(" |")
+    content = line.lstrip()
+    if marker := LIST_MARKER.match(content):
+        return f"{marker[0].strip()} {_normalize_cells(content[marker.end() :])}"
+    return _normalize_cells(line if "\t" in content else content)
+
+
+def _normalize_cells(line: str) -> str:
+    return _CELL_GAP.sub("\t", line).replace("  ", " ")
+
+
+def _is_table_of_contents_present(lines: list[str]) -> bool:
+    """Dot leaders before ascending numbers; a list of facts has leaders too, in no order."""
+    pages = [int(m[0].strip(". \t")) for line in lines if (m := _CONTENTS_ENTRY.search(line))]
+    descent_count = sum(second < first for first, second in zip(pages, pages[1:], strict=False))
+    return descent_count <= len(pages) / 4
+
+
+def _unwrap_lines(lines: list[str]) -> list[str]:
+    """Joins the lines of text that was recognized on the phone, or typed with line breaks."""
+    result: list[str] = []
+    previous = ""
+    for line in lines:
+        if previous and line and _continues_line(previous, line):
+            result[-1] = join_wrapped_text(result[-1], line)
+        elif line:
+            result.append(line)
+        previous = line
+    return resolve_hyphens("\n".join(result)).split("\n")
+
+
+def _continues_line(previous: str, line: str) -> bool:
+    if previous[0] == "#" or line[0] == "#" or "\t" in previous + line or starts_item(line):
+        return False
+    if len(previous) > _MAX_WRAPPED_LINE_LENGTH or count_words(previous) < 5:
+        return False
+    if starts_entry(line) or SENTENCE_END.search(previous) or previous.endswith(":"):
+        return False
+    is_prose = line[0].islower() and (count_words(previous) >= 6 or count_words(line) >= 5)
+    return is_prose or _DANGLING_END.search(previous) is not None
+
+
+def _parse_line(line: str) -> Block:
+    level = 0
+    if heading := _HEADING.match(line):
+        level, line = len(heading[1] or heading[3]), heading[2] or heading[4]
+    marker = LIST_MARKER.match(line)
+    if not marker:
+        return Block(line.strip(" "), level)
+    return Block(line[marker.end() :].strip(), level, marker[0].strip())

@@ -1,0 +1,67 @@
+"""Decides from the structure of notes whether they are a test, a program or a topic."""
+
+import re
+from statistics import median
+
+from saygist.analysis.imports.contracts import Classification
+from saygist.analysis.imports.notes.pair import PairKind
+from saygist.analysis.imports.notes.pairs import PairSet
+from saygist.analysis.imports.notes.sections import Division, Section
+
+_MIN_PAIR_COUNT = 4
+_MIN_PAIR_COVERAGE = 0.55
+_MAX_TEST_ANSWER_WORD_COUNT = 90
+_MIN_PROGRAM_WORD_COUNT = 900
+_MIN_STEP_WORD_COUNT = 90
+_PAPER_HEADING = re.compile(
+    r"abstract|introduction|(?:materials and )?method\w*|results\b.*|discussion|conclusions?"
+    r"|related work|experiments?",
+    re.I,
+)
+
+
+def classify_notes(pairs: PairSet, sections: list[Section], division: Division) -> Classification:
+    is_test = (
+        len(pairs.items) >= _MIN_PAIR_COUNT
+        and pairs.coverage >= _MIN_PAIR_COVERAGE
+        and pairs.median_answer_word_count <= _MAX_TEST_ANSWER_WORD_COUNT
+    )
+    if division is Division.UNITS:
+        # The lessons of a vocabulary book are still a test; a schedule's rows are not.
+        has_many_pairs = len(pairs.items) >= 3 * len(sections) and pairs.coverage >= 0.8
+        return Classification.TEST if is_test and has_many_pairs else Classification.PROGRAM
+    if is_test:
+        return Classification.TEST
+    is_program = division is Division.HEADINGS and _has_chapters(sections)
+    return Classification.PROGRAM if is_program else Classification.TOPIC
+
+
+def describe_test(pairs: PairSet) -> str:
+    count = len(pairs.items)
+    if count == 1:
+        return "We found one question with its answer."
+    if pairs.kind is PairKind.QUESTION:
+        return f"We found {count} questions with their answers."
+    if pairs.kind is PairKind.ROW:
+        return f"We found a table of {count} things to memorise."
+    meaning = "definitions" if pairs.median_answer_word_count > 4 else "meanings"
+    return f"We found {count} terms with their {meaning}."
+
+
+def describe_program(step_count: int, division: Division) -> str:
+    return {
+        Division.UNITS: f"Your notes lay out a course in {step_count} parts.",
+        Division.HEADINGS: f"Your notes have {step_count} sections to explain one at a time.",
+        Division.LENGTH: f"We split your notes into {step_count} parts, in their own order.",
+    }[division]
+
+
+def _has_chapters(sections: list[Section]) -> bool:
+    sizes = [section.word_count for section in sections]
+    is_paper = sum(bool(_PAPER_HEADING.fullmatch(str(s.title))) for s in sections) >= 3
+    return (
+        len(sections) >= 3
+        and not is_paper
+        and sum(sizes) >= _MIN_PROGRAM_WORD_COUNT
+        and median(sizes) >= _MIN_STEP_WORD_COUNT
+    )

@@ -1,0 +1,163 @@
+"""Reads pairs from vocabulary lists and glossaries."""
+
+import re
+from collections import Counter
+from collections.abc import Iterator
+from statistics import median
+
+from saygist.analysis.imports.notes.blocks import Block
+from saygist.analysis.imports.notes.languages import LATIN, detect_language, detect_script
+from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
+from saygist.analysis.imports.patterns import SENTENCE_END, SEPARATORS, count_words
+
+_MAX_TERM_WORD_COUNT = 10
+_MAX_DEFINITION_WORD_COUNT = 90
+_MIN_STACKED_COUNT = 5
+_NOT_A_TERM = re.compile(
+    r"(?:notes?|remarks?|examples?|ex|e\.g\.|tips?|hints?|sources?|see also|directions"
+    r"|instructions|proof|nb|https?|www|slides|step \d+|fig(?:ure|\.) \d+|table \d+)",
+    re.I,
+)
+_BRACKETED = re.compile(r"\([^()]*\)|\[[^\[\]]*\]")
+_SEPARATORS = {
+    **SEPARATORS,
+    "script": re.compile(
+        r"(?<=[^\x00-\u036f\u1e00-\u1eff\u2000-\u206f])(?:\s?[(\[][^()\[\]]*[)\]])?\s(?=[A-Za-z])"
+    ),
+    "part_of_speech": re.compile(r"\s\(?(?:n|v|adj|adv|prep)\.\)?\s"),
+    "parenthesis": re.compile(r"\s\((?=[^()]+\)$)"),
+    "hyphen": re.compile(r"(?<=[^\W\d]{2})-(?=[^\W\d]{2})"),
+    "comma": re.compile(r"\s?[;,]\s?"),
+}
+# These occur in ordinary text, so they count only when most lines have one.
+_WEAK_SEPARATORS = {"script", "part_of_speech", "parenthesis", "hyphen", "comma", "long_dash"}
+
+
+def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
+    """Reads "term: meaning" lines, by the separators that these notes use most."""
+    lines = [
+        (index, text)
+        for index, block in enumerate(blocks)
+        if index not in used
+        for text in _split_side_by_side(block)
+    ]
+    splits = [_split_entry(text) for _, text in lines]
+    counts = Counter(name for split in splits for name in split)
+    body_count = sum(not blocks[index].level for index, _ in lines)
+    accepted = [
+        name
+        for name in _SEPARATORS
+        if counts[name] >= (max(0.6 * body_count, 4) if name in _WEAK_SEPARATORS else 2)
+    ]
+    accepted.sort(key=lambda name: (name in _WEAK_SEPARATORS, -round(counts[name] / len(lines), 1)))
+    has_entry_headings = sum(
+        bool(blocks[index].level and split) for (index, _), split in zip(lines, splits, strict=True)
+    ) > max(body_count, 3)
+    for (index, _), split in zip(lines, splits, strict=True):
+        name = next((name for name in accepted if name in split), None)
+        if name is None or (blocks[index].level and not has_entry_headings):
+            continue
+        is_rare = counts[name] < 0.1 * counts[accepted[0]]
+        if is_rare and not blocks[index].marker and count_words(split[name][1]) > 12:
+            continue
+        if pair := create_pair(*split[name], PairKind.ENTRY, range(index, index + 1)):
+            yield pair
+
+
+def extract_stacked_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
+    """Reads glossaries that put each term on a line of its own, above its definition."""
+    indexes = [
+        index
+        for index in range(len(blocks) - 1)
+        if used.isdisjoint((index, index + 1))
+        and _is_term(blocks[index])
+        and _is_definition(blocks[index + 1], blocks[index])
+    ]
+    single = [i for i in indexes if i + 2 == len(blocks) or _is_term(blocks[i + 2])]
+    if len(single) < max(_MIN_STACKED_COUNT, 0.7 * len(indexes)):
+        return
+    if median(count_words(blocks[index + 1].text) for index in single) > 50:
+        return
+    for index in indexes:
+        term, definition = blocks[index].text, blocks[index + 1].text
+        if pair := create_pair(term, definition, PairKind.ENTRY, range(index, index + 2)):
+            yield pair
+
+
+def extract_unseparated_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
+    """Reads a word list that lost its columns: the languages alternate, or follow each other."""
+    indexes = [i for i, block in enumerate(blocks) if i not in used and not block.level]
+    short_count = sum(count_words(blocks[index].text) <= 4 for index in indexes)
+    if len(indexes) < 12 or short_count < 0.9 * len(indexes):
+        return
+    indexes = indexes[len(indexes) % 2 :]  # The odd line is a title.
+    half = len(indexes) // 2
+    for terms, meanings in ((indexes[::2], indexes[1::2]), (indexes[:half], indexes[half:])):
+        if _are_in_different_languages(*([blocks[i].text for i in s] for s in (terms, meanings))):
+            for term, meaning in zip(terms, meanings, strict=True):
+                question, answer = blocks[term].text, blocks[meaning].text
+                positions = range(term, meaning + 1, meaning - term)
+                if pair := create_pair(question, answer, PairKind.ENTRY, positions):
+                    yield pair
+            return
+
+
+def _are_in_different_languages(terms: list[str], meanings: list[str]) -> bool:
+    scripts = [{detect_script(text) for text in side} for side in (terms, meanings)]
+    if scripts != [{LATIN}, {LATIN}]:
+        return scripts[0].isdisjoint(scripts[1])
+    languages = {detect_language(terms), detect_language(meanings)}
+    return len(languages) == 2 and None not in languages
+
+
+def _split_side_by_side(block: Block) -> list[str]:
+    cells = [cell for cell in block.cells if cell]
+    has_whole_entries = len(cells) > 1 and all(
+        _split_entry(cell).keys() - _WEAK_SEPARATORS for cell in cells
+    )
+    return cells if has_whole_entries else [block.text.strip()]
+
+
+def _split_entry(text: str) -> dict[str, tuple[str, str]]:
+    """Returns the term and the meaning that each separator in `text` would give."""
+    masked = _BRACKETED.sub(lambda match: f"({'x' * (len(match[0]) - 2)})", text[:200])
+    splits = {}
+    for name, pattern in _SEPARATORS.items():
+        match = pattern.search(text[:200] if name == "part_of_speech" else masked)
+        if not match or (name == "tab" and text.count("\t") > 1):
+            continue
+        term, meaning = text[: match.start()].strip(), text[match.end() :].strip()
+        if name == "parenthesis":
+            meaning = meaning[:-1]
+        is_short_line = count_words(text) <= 7 and not SENTENCE_END.search(text)
+        if name in ("parenthesis", "hyphen", "comma") and not is_short_line:
+            continue
+        if meaning and _can_be_term(term, masked[: match.start()]):
+            splits[name] = (term, meaning)
+    return splits
+
+
+def _can_be_term(term: str, masked_term: str) -> bool:
+    limit = _MAX_TERM_WORD_COUNT * (2 if term.istitle() or term.endswith(")") else 1)
+    return (
+        any(map(str.isalnum, term))
+        and count_words(masked_term) <= limit
+        and not _NOT_A_TERM.fullmatch(term)
+        and not re.search(r"[a-z]{4}\. [A-Z]", term)
+    )
+
+
+def _is_term(block: Block) -> bool:
+    is_label = not block.is_row and not SENTENCE_END.search(block.text)
+    return is_label and count_words(block.text) <= 6 and not _NOT_A_TERM.fullmatch(block.text[:-1])
+
+
+def _is_definition(block: Block, term: Block) -> bool:
+    word_count = count_words(block.text)
+    is_sentence = word_count > 6 or SENTENCE_END.search(block.text) is not None
+    is_subordinate = bool(term.level) or term.text.endswith(":")
+    return (
+        not (block.level or block.is_row or (block.marker and block.marker == term.marker))
+        and word_count <= _MAX_DEFINITION_WORD_COUNT
+        and (is_sentence or is_subordinate)
+    )

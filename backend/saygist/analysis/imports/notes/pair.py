@@ -1,0 +1,69 @@
+"""A question with its answer, and the cleaning that every source of pairs shares."""
+
+import re
+from dataclasses import dataclass
+from enum import StrEnum
+
+from saygist.analysis.imports.notes.sentences import split_sentences
+
+_MAX_ANSWER_LENGTH = 600
+_PART = r"(?:[nvfm]|adj|adv|prep|conj|pron|interj|v[it])"
+_LEADING_PART_OF_SPEECH = re.compile(
+    rf"(?:(?:\w{{1,3}}\.?/)?[ナイ]?{_PART}\.\s+(?![a-z]\.)"
+    rf"|\((?:{_PART}\.?|noun|verb|adjective|adverb)\)[\s:–-]+)(?:\[[^\]]*\]\s*)?"
+)
+_TRAILING_PART_OF_SPEECH = re.compile(rf"\s\((?:{_PART}\.|n|v|adj|adv|noun|verb|adjective)\)$")
+_SOURCE_LINK = re.compile(r"\s?[;.] ?\(?(?:Sources?|Link|Read more)\)?\.?$|\s\(?https?://\S+$")
+_NUMBERED_SENSE = re.compile(r"(?:^|\s)\d[.)]\s")
+_FOOTNOTE_MARK = re.compile(r"(?<=[\w?.)])\s?[*†‡]{1,3}$")
+_QUOTED = re.compile(r"[‘'“\"]([^‘’“”\"]+)[’'”\"]")
+
+
+class PairKind(StrEnum):
+    QUESTION = "question"
+    ENTRY = "entry"
+    ROW = "row"
+
+
+@dataclass(frozen=True)
+class Pair:
+    """`block_indexes` are the blocks that the pair was read from."""
+
+    question: str
+    answer: str
+    kind: PairKind
+    block_indexes: range
+
+
+def create_pair(question: str, answer: str, kind: PairKind, block_indexes: range) -> Pair | None:
+    """Returns None when either side is empty, or the answer leads to something not in the text."""
+    question = _FOOTNOTE_MARK.sub("", " ".join(question.split())).rstrip(" :=–—")
+    question = _TRAILING_PART_OF_SPEECH.sub("", question)
+    answer = _clean_answer(" ".join(answer.split()))
+    if not (question and any(map(str.isalnum, answer.replace("ー", "")))) or answer.endswith(":"):
+        return None
+    if len(question) > _MAX_ANSWER_LENGTH:
+        return None
+    return Pair(question, answer, kind, block_indexes)
+
+
+def _clean_answer(answer: str) -> str:
+    if label := _LEADING_PART_OF_SPEECH.match(answer):
+        answer = answer[label.end() :]
+    answer = _SOURCE_LINK.sub("." if answer.endswith(".") else "", answer)
+    if answer.startswith(("1. ", "1) ")):
+        answer = " / ".join(filter(None, _NUMBERED_SENSE.split(answer)))
+    if quoted := _QUOTED.fullmatch(answer):
+        answer = quoted[1]
+    return _shorten_answer(answer).strip(" ;,")
+
+
+def _shorten_answer(answer: str) -> str:
+    if len(answer) <= _MAX_ANSWER_LENGTH:
+        return answer
+    shortened, *sentences = split_sentences(answer)
+    for sentence in sentences:
+        if len(shortened) + len(sentence) >= _MAX_ANSWER_LENGTH:
+            break
+        shortened += f" {sentence}"
+    return shortened

@@ -1,0 +1,167 @@
+"""Reads pairs from question sheets: labelled, numbered, multiple-choice or with an answer key."""
+
+import re
+from collections.abc import Iterator
+from itertools import pairwise
+
+from saygist.analysis.imports.notes.blocks import Block
+from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
+from saygist.analysis.imports.patterns import ANSWER_LABEL, QUESTION_LABEL, count_words
+
+_MAX_QUESTION_WORD_COUNT = 70
+_MAX_ANSWER_BLOCK_COUNT = 30
+_QUESTION_END = re.compile(r"[?？؟][\s*†”\"]*(?:\([^()]{0,40}\))?$|_{3}")
+_COMMAND = re.compile(
+    r"(?:^|[.?] )(?:Name|Define|Describe|Explain|List|State|Give|Identify|Compare|Calculate"
+    r"|Translate|What|Which|Who|When|Where|Why|How|True or false)\b"
+)
+_INLINE_LABEL = re.compile(r"\s(?:A:|Ans(?:wer)?\s?[:.–-])\s*")
+_INLINE_BREAK = re.compile(r"(?<=[?？])[\s:–—-]*+(?=\S)(?!\*)|(?<=[a-z]{2}\.) (?=[A-Z\d])")
+_KEY_HEADING = re.compile(r"(?:answers?(?: key| sheet)?|solutions?|key)(?: to .{0,40})?:?", re.I)
+_KEY_NUMBER = re.compile(r"(?:^|\s)(\d{1,3})[.)]\s")
+_OPTION_MARKER = re.compile(r"\(?([a-eA-E])[.)]\s*")
+_OPTION_REFERENCE = re.compile(r"\(?([a-eA-E])(?:[.)].*)?")
+_CORRECT_MARK = re.compile(r"^[*✓✔]\s?|\s?(?:[*✓✔]|\(correct\))$")
+
+
+def extract_question_pairs(blocks: list[Block]) -> Iterator[Pair]:
+    key_start = next(
+        (i for i, block in enumerate(blocks) if i >= 3 and _starts_key(block, blocks[i + 1 :][:1])),
+        len(blocks),
+    )
+    key = _parse_key(blocks[key_start + 1 :])
+    end = key_start if len(key) >= 3 else len(blocks)
+    starts = _find_questions(blocks[:end], has_key=end < len(blocks))
+    for start, stop in pairwise([*starts, end] if starts else []):
+        question = QUESTION_LABEL.sub("", blocks[start].text, count=1)
+        following = _take_answer_blocks(blocks[start + 1 : stop])
+        question, answer = _read_answer(question, following)
+        if end < len(blocks) and (entries := key.get(blocks[start].number or 0)):
+            answer = _resolve_option(entries.pop(0), following)
+        indexes = range(start, start + 1 + len(following))
+        if pair := create_pair(question, answer, PairKind.QUESTION, indexes):
+            yield pair
+            if stop == end < len(blocks):
+                yield Pair(pair.question, pair.answer, pair.kind, range(end, len(blocks)))
+
+
+def _starts_key(block: Block, following: list[Block]) -> bool:
+    return _KEY_HEADING.fullmatch(block.text) is not None and bool(following)
+
+
+def _parse_key(blocks: list[Block]) -> dict[int, list[str]]:
+    """Returns the answers by question number. A number repeats when each part restarts at 1."""
+    key: dict[int, list[str]] = {}
+    for block in blocks:
+        if block.number is None:
+            continue
+        first, *others = _KEY_NUMBER.split(block.text)
+        numbers = [block.number, *map(int, others[::2])]
+        is_compact = all(left < right for left, right in pairwise(numbers))
+        answers = [first, *others[1::2]] if is_compact else [block.text]
+        for number, answer in zip(numbers, answers, strict=False):
+            key.setdefault(number, []).append(answer.strip())
+    return key if 1 in key else {}
+
+
+def _find_questions(blocks: list[Block], has_key: bool) -> list[int]:
+    labelled = [index for index, block in enumerate(blocks) if QUESTION_LABEL.match(block.text)]
+    if len(labelled) >= 3:
+        return labelled
+    asking = [index for index, block in enumerate(blocks) if _asks_question(block)]
+    numbered = [i for i, block in enumerate(blocks) if block.number and not block.is_row]
+    numbered_asking = set(asking) & set(numbered)
+    if has_key or len(numbered_asking) >= max(3, len(numbered) / 2):
+        # A numbered statement is a question too, unless it is part of a numbered answer.
+        return [
+            index
+            for previous, index in pairwise([-2, *numbered])
+            if has_key or index in numbered_asking or _follows_in_sequence(blocks, previous, index)
+        ]
+    answered = [
+        index - 1
+        for index, block in enumerate(blocks)
+        if index and not block.level and not block.marker and ANSWER_LABEL.match(block.text)
+    ]
+    return sorted({*asking, *answered})
+
+
+def _follows_in_sequence(blocks: list[Block], previous: int, index: int) -> bool:
+    is_next_number = previous >= 0 and blocks[index].number == (blocks[previous].number or 0) + 1
+    return is_next_number and index > previous + 1
+
+
+def _asks_question(block: Block) -> bool:
+    if block.is_row or count_words(block.text.partition("?")[0]) > _MAX_QUESTION_WORD_COUNT:
+        return False
+    if _QUESTION_END.search(block.text):
+        return True
+    if block.number is not None:
+        return "?" in block.text or _COMMAND.search(block.text) is not None
+    return "? " in block.text and _COMMAND.match(block.text) is not None
+
+
+def _take_answer_blocks(blocks: list[Block]) -> list[Block]:
+    """Stops at a heading, or at the first unmarked line after a list of answers."""
+    taken: list[Block] = []
+    for block in blocks[:_MAX_ANSWER_BLOCK_COUNT]:
+        is_labelled = ANSWER_LABEL.match(block.text) is not None
+        ends_list = taken and taken[0].marker and not block.marker
+        is_label_line = taken and count_words(block.text) <= 5 and block is blocks[-1]
+        is_subheading = is_label_line and not block.marker and block.text[-1].isalnum()
+        if not is_labelled and (ends_list or is_subheading or (block.level and taken)):
+            break
+        taken.append(block)
+    return [] if taken and taken[0].level and len(blocks) > 1 else taken
+
+
+def _read_answer(question: str, following: list[Block]) -> tuple[str, str]:
+    if label := _INLINE_LABEL.search(question):
+        return question[: label.start()], question[label.end() :]
+    options = _parse_options(following)
+    for index, block in enumerate(following):
+        if (label := ANSWER_LABEL.match(block.text)) and not (options and block.text[1] in ".)"):
+            rest = _join_blocks([Block(block.text[label.end() :]), *following[index + 1 :]])
+            if options:
+                return question, _resolve_option(block.text[label.end() :], following)
+            return " ".join([question, *(block.text for block in following[:index])]), rest
+    if options:
+        marked = [text for text in options.values() if _CORRECT_MARK.search(text)]
+        return question, _CORRECT_MARK.sub("", marked[0]) if len(marked) == 1 else ""
+    if not _QUESTION_END.search(question) and (inline := _split_inline(question, following)):
+        return inline
+    return question, _join_blocks(following)
+
+
+def _split_inline(text: str, following: list[Block]) -> tuple[str, str] | None:
+    breaks = list(_INLINE_BREAK.finditer(text))
+    after_question = [match for match in breaks if text[match.start() - 1] in "?？"]
+    if after_question and not (following and _COMMAND.match(text[after_question[-1].end() :])):
+        match = after_question[-1]
+    elif breaks and not following:
+        match = breaks[0]
+    else:
+        return None
+    return text[: match.start()], text[match.end() :]
+
+
+def _parse_options(blocks: list[Block]) -> dict[str, str]:
+    options = {}
+    for block in blocks:
+        line = f"{block.marker} {block.text}".strip()
+        if _OPTION_MARKER.match(line):
+            parts = re.split(r"(?:^|\s)\(?([a-eA-E])[.)]\s", line)
+            options |= dict(zip(map(str.lower, parts[1::2]), parts[2::2], strict=True))
+    return options if {"a", "b"} <= options.keys() else {}
+
+
+def _resolve_option(answer: str, following: list[Block]) -> str:
+    reference = _OPTION_REFERENCE.fullmatch(answer)
+    return _parse_options(following).get(reference[1].lower(), answer) if reference else answer
+
+
+def _join_blocks(blocks: list[Block]) -> str:
+    """Short list items are alternatives, which the app's checker splits at a slash."""
+    texts = [block.text for block in blocks if block.text]
+    are_alternatives = all(block.marker and count_words(block.text) <= 20 for block in blocks)
+    return (" / " if are_alternatives else " ").join(texts)

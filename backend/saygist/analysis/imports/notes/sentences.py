@@ -1,0 +1,99 @@
+"""Extracts the sentences of notes that can be read aloud."""
+
+import re
+from dataclasses import dataclass
+
+from saygist.analysis.imports.notes.blocks import Block
+from saygist.analysis.imports.patterns import SENTENCE_END, count_words
+
+_MAX_SENTENCE_WORD_COUNT = 70
+_BOUNDARY = re.compile(
+    r"(?<!\b[A-Z]\.)(?<!\b(?:al|vs|Dr|Mr|Ms|St|cf|no|pp|Ch)\.)(?<!\b(?:e\.g|i\.e|Fig|Mrs|etc)\.)"
+    r"(?:(?<=[.!?])|(?<=[.!?][”\")]))\s+(?=[“\"(]?[A-ZÀ-ÞА-Я])|(?<=[。！？])"
+)
+_REFERENCE = re.compile(
+    r"https?:|www\.|doi\b|\w@\w|^@|\w\.(?:com|org|edu|gov|net|ly|xlsx?|csv|pdf)\b|©|\bISBN\b"
+    r"|\bet al\.?, |\bno\. \d|^(?:Fig(?:ure|\.)|Table) \d|,” |\(\d{4}\)[.:]? [A-Z]|rights reserved"
+)
+_CITATION = re.compile(r"\s?\[\d[\d, –-]*\]|\s\([A-Z][^()]{0,60}, (?:19|20)\d\d[a-z]?\)")
+_WORD = re.compile(r"[(“\"‘]?(?:[^\W\d_][^\W\d_'’/-]*(?:['’/-][^\W\d_]*)*|\d[\d,.%s–-]*)[\W]{0,3}")
+_DEFINITION = re.compile(r"((?:[^\s:–—]+ ){0,6}?[^\s:–—]+?)(?:\s?:\s?|\s[-–—]\s|[-–—]\s)(?=\S)")
+_LABEL = re.compile(
+    r"(?:remark|note|example|ex|def|definition|tip|hint|proof|theorem|nb|answer|q|a)\.?(?: \d+)?",
+    re.I,
+)
+_LEAD_IN = re.compile(r"\b(?:as follows|the following|below|above|we have|this (?:table|figure))\b")
+
+
+@dataclass(frozen=True)
+class Sentence:
+    """`term` is what the sentence defines. `opens_block` marks the start of a paragraph or item."""
+
+    text: str
+    term: str = ""
+    opens_block: bool = False
+    is_heading: bool = False
+
+    @property
+    def is_complete(self) -> bool:
+        """Whether it stands without a formula, table or list that followed it."""
+        return not (self.text.endswith((":", "?")) or _LEAD_IN.search(self.text))
+
+
+def split_sentences(text: str) -> list[str]:
+    return [sentence for sentence in _BOUNDARY.split(text) if sentence]
+
+
+def extract_sentences(blocks: list[Block]) -> list[Sentence]:
+    sentences: dict[str, Sentence] = {}
+    for block in blocks:
+        text = _CITATION.sub("", _render_row(block) if block.is_row else block.text)
+        if block.marker and len(_REFERENCE.findall(text)) >= 1 and re.search(r"\d{4}", text):
+            continue  # An entry of a reading list.
+        term = ""
+        if not block.level and (definition := _DEFINITION.match(text)):
+            if _LABEL.fullmatch(definition[1]):
+                text = text[definition.end() :]
+            elif _is_readable(definition[1]):
+                term = definition[1]
+                text = _render_definition(term, text[definition.end() :])
+        for index, part in enumerate(split_sentences(text)):
+            part = " ".join(part.split()[:_MAX_SENTENCE_WORD_COUNT])
+            if part and _is_readable(part) and not _REFERENCE.search(part):
+                sentence = Sentence(
+                    _finish(part), "" if index else term, not index, block.level > 0
+                )
+                sentences.setdefault(sentence.text.casefold(), sentence)
+            elif term and not index:
+                sentences.setdefault(term.casefold(), Sentence(f"{term}:", term, True))
+    return list(sentences.values())
+
+
+def _render_row(block: Block) -> str:
+    cells = [cell for cell in block.cells if re.search(r"[^\W\d_]{2}", cell)]
+    if len(cells) < 2 or (len(block.cells) > 3 and max(map(count_words, cells)) < 5):
+        return ""
+    return f"{cells[0]}: {', '.join(cells[1:])}"
+
+
+def _render_definition(term: str, definition: str) -> str:
+    """Omits the term when the definition's first sentence repeats it."""
+    name = term.partition(" (")[0].casefold()
+    repeats_term = name in split_sentences(definition)[0].casefold() and count_words(definition) > 7
+    return definition if repeats_term else f"{term}: {definition}"
+
+
+def _is_readable(text: str) -> bool:
+    """Whether `text` is mostly words, rather than a formula or data."""
+    tokens = text.split()
+    words = [token for token in tokens if _WORD.fullmatch(token) and len(token) > 1]
+    has_long_word = any(sum(map(str.isalpha, token)) >= 3 for token in words)
+    neutral_count = sum(token in ("a", "A", "I", "-", "–", "&", "/") for token in tokens)
+    return has_long_word and len(words) >= 0.74 * (len(tokens) - neutral_count)
+
+
+def _finish(text: str) -> str:
+    text = text.rstrip(" ,;")
+    if text.partition(" ")[0].islower():
+        text = text[0].upper() + text[1:]
+    return text if SENTENCE_END.search(text) or text.endswith(":") else f"{text}."

@@ -1,0 +1,85 @@
+"""Finds the title of notes, and recognizes the headings that teach nothing."""
+
+import re
+
+from saygist.analysis.imports.notes.blocks import Block
+from saygist.analysis.imports.patterns import SENTENCE_END, count_words, starts_entry
+
+MAX_TITLE_LENGTH = 90
+UNIT_LABEL = re.compile(
+    r"(?:week|wk|unit|module|chapter|ch|lecture|lesson|part|session|day|topic|class)s?\.? ?"
+    r"(?:\d{1,2}(?:[-–&]\d{1,2})?|[IVX]{1,4}|one|two|three|four|five|six|seven|eight|nine|ten)\b",
+    re.I,
+)
+_MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?"
+DATE = re.compile(
+    rf"\(?(?:(?:mon|tue|wed|thu|fri)[a-z]*\.?,? )?(?:{_MONTH} \d{{1,4}}(?:st|nd|rd|th)?"
+    rf"(?: ?[-–&,] ?\d{{1,4}})?|\d{{1,2}} {_MONTH}(?: \d{{4}})?|\d{{1,2}}/\d{{1,2}}(?:/\d{{2,4}})?)\b\)?",
+    re.I,
+)
+_SECTION_NUMBER = re.compile(r"(?:\d{1,2}(?:\.\d{1,2})*\.?|[IVX]{1,4}\.?(?= [A-Z])|[A-H][.:])\s+")
+_DOCUMENT_LABEL = re.compile(
+    r"(?:(?:course|class|lecture|study|revision|my) )?(?:syllabus|notes|guide|outline|handout)",
+    re.I,
+)
+READING_HEADING = re.compile(
+    r"(?:(?:further|required|recommended|suggested|optional|additional|course|core|and) )*"
+    r"(?:readings?(?: list)?|references|bibliography|(?:text ?)?books?|texts?|works cited|sources"
+    r"|literature|resources|materials)(?: (?:and|&) \w+)?",
+    re.I,
+)
+_ADMINISTRATIVE = re.compile(
+    r"(?:(?:course|class|learning|student|tentative|weekly|general|table of) )*"
+    r"(?:contents|index|description|audience|format|objectives|outcomes|goals|aims|activities"
+    r"|schedule|calendar|outline|agenda|information|logistics|prerequisites|requirements|grading"
+    r"|grades|assessments?|assignments?|homework|attendance|participation|instructors?|contact"
+    r"|office hours|acknowledge?ments?|thank you|thanks|questions|exercises|appendix|licen[cs]e"
+    r"|preface|about the authors?|wrap(?:ping)?[ -]up|evaluation|exams?|quizzes|projects?)\W*"
+    r"|(?:grading|late|attendance|course|class|university|make-?up|collaboration|honou?r) "
+    r"(?:polic\w+|work|scale|code).*|academic (?:integrity|honesty).*|.*\baccommodations?\b.*"
+    r"|(?:mid-?term|final)(?: exam\w*| review| projects?| presentations?)?(?: \d)?|exam \d"
+    r"|(?:spring|fall|winter|reading|thanksgiving) (?:break|recess|week)|no class.*|holiday|review"
+    r"|(?:student|project) presentations",
+    re.I,
+)
+
+
+def is_administrative(heading: str) -> bool:
+    heading = clean_heading(heading)
+    return bool(_ADMINISTRATIVE.fullmatch(heading) or READING_HEADING.fullmatch(heading))
+
+
+def clean_heading(heading: str) -> str:
+    """Removes the numbering and date, and turns capitals into sentence case."""
+    text = heading.strip()
+    for prefix in (UNIT_LABEL, _SECTION_NUMBER, DATE):
+        if (match := prefix.match(text)) and (rest := text[match.end() :].lstrip(" .,:–—-\t")):
+            text = rest
+    text = " ".join(text.split()).rstrip(" :.–—-")
+    if len(text) > MAX_TITLE_LENGTH:
+        text = text.partition(" (")[0]
+    if len(text) > MAX_TITLE_LENGTH:
+        text = text[:MAX_TITLE_LENGTH].rpartition(" ")[0] or text[:MAX_TITLE_LENGTH]
+    if text.isupper() and len(text) > 6:
+        return text.capitalize()
+    return text[:1].upper() + text[1:] if text.partition(" ")[0].islower() else text
+
+
+def find_title_index(blocks: list[Block]) -> int | None:
+    """The title is the top heading before the body text, or else a short first line."""
+    candidates = []
+    for index, block in enumerate(blocks[:8]):
+        is_body = block.marker or block.is_row or count_words(block.text) > 16
+        if is_body and not block.level:
+            break
+        is_label = _DOCUMENT_LABEL.fullmatch(block.text) or is_administrative(block.text)
+        is_plain_title = (
+            index <= 1
+            and count_words(block.text) <= 10
+            and block.text[0].isalnum()
+            and not (SENTENCE_END.search(block.text) or starts_entry(block.text))
+        )
+        has_word = re.search(r"[^\W\d]{2}", block.text) and not DATE.fullmatch(block.text)
+        if (block.level or is_plain_title) and has_word and not is_label:
+            candidates.append(index)
+    return min(candidates, key=lambda index: blocks[index].level or 9, default=None)

@@ -1,0 +1,145 @@
+"""Builds a topic from notes: an extractive summary, its keywords and guiding questions."""
+
+import math
+from statistics import mean
+
+from saygist.analysis.imports.notes.blocks import Block
+from saygist.analysis.imports.notes.guide_questions import choose_subjects, write_guide_questions
+from saygist.analysis.imports.notes.key_phrases import (
+    KeyPhrase,
+    Stems,
+    contains_stems,
+    get_stems,
+    rank_key_phrases,
+)
+from saygist.analysis.imports.notes.sentences import Sentence, extract_sentences
+from saygist.analysis.imports.notes.titles import clean_heading, is_administrative
+from saygist.analysis.imports.patterns import count_words
+from saygist.content.models import Category, Keyword, TopicContent
+
+_SUMMARY_WORD_COUNT = 140
+_MAX_KEYWORD_COUNT = 8
+_MIN_KEYWORD_COUNT = 3
+_CENTRAL_PHRASE_COUNT = 40
+_MAX_SENTENCE_COUNT = 500
+_DEPENDENT_OPENINGS = ("It ", "They ", "This ", "These ", "That ", "He ", "She ", "But ", "And ")
+
+
+def build_topic(title: str | None, blocks: list[Block], category: Category) -> TopicContent | None:
+    """Returns None when `blocks` have no keyword. A missing title is the top key phrase."""
+    sentences = extract_sentences(_sample_blocks(_remove_administrative_sections(blocks)))
+    phrases = rank_key_phrases(sentences)[: _CENTRAL_PHRASE_COUNT * 3]
+    if not phrases:
+        return None
+    title = title or clean_heading(phrases[0].text)
+    summary = _summarize(sentences, phrases[:_CENTRAL_PHRASE_COUNT], get_stems(title))
+    subjects = choose_subjects(sentences, summary, title)
+    questions = write_guide_questions(title, sentences, subjects, summary)
+    keywords = _choose_keywords(phrases, summary, [title, *questions])
+    if len(keywords) < _MIN_KEYWORD_COUNT + 2:
+        questions = write_guide_questions(title, [], [], summary)
+        keywords = _choose_keywords(phrases, summary, [title, *questions])
+    # A step that a syllabus only names has nothing but its title to listen for.
+    keywords = keywords or _choose_keywords(phrases, summary, [])
+    if not keywords:
+        return None
+    return TopicContent(
+        title=title,
+        category=category,
+        difficulty=_estimate_difficulty(blocks),
+        guide_questions=questions,
+        keywords=keywords,
+        reference_summary=summary,
+    )
+
+
+def _remove_administrative_sections(blocks: list[Block]) -> list[Block]:
+    kept = []
+    is_skipped = False
+    for block in blocks:
+        is_skipped = is_administrative(block.text) if block.level else is_skipped
+        if not is_skipped:
+            kept.append(block)
+    return kept if any(not block.level for block in kept) else blocks
+
+
+def _sample_blocks(blocks: list[Block]) -> list[Block]:
+    """Bounds the work on long notes, keeping their opening and an even sample of the rest."""
+    stride = math.ceil(sum(len(block.text) for block in blocks) / (100 * _MAX_SENTENCE_COUNT))
+    return blocks[:5] + blocks[5 :: max(stride, 1)]
+
+
+def _summarize(sentences: list[Sentence], phrases: list[KeyPhrase], title_stems: Stems) -> str:
+    """Greedily picks the sentences that add the most key phrases per word, in their own order."""
+    candidates = _choose_candidates(sentences)
+    weights = {f" {' '.join(phrase.stems)} ": phrase.score for phrase in phrases}
+    weights.setdefault(f" {' '.join(title_stems)} ", phrases[0].score)
+    texts = [f" {' '.join(get_stems(sentence.text))} " for sentence in candidates]
+    contents = [[phrase for phrase in weights if phrase in text] for text in texts]
+    lengths = [count_words(sentence.text) for sentence in candidates]
+    chosen: list[int] = []
+
+    def measure_gain(index: int) -> float:
+        sentence = candidates[index]
+        gain = (0.1 + sum(weights[phrase] for phrase in contents[index])) / (
+            lengths[index] + 6
+        ) ** 0.7
+        gain *= 1.3 if sentence.term or sentence.opens_block else 1
+        gain *= 2 if index == 0 else 1
+        is_dangling = sentence.text.startswith(_DEPENDENT_OPENINGS) and index - 1 not in chosen
+        return float(gain * (0.4 if is_dangling else 1))
+
+    remaining = set(range(len(candidates)))
+    budget = _SUMMARY_WORD_COUNT
+    while fitting := sorted(index for index in remaining if lengths[index] <= budget):
+        best = max(fitting, key=measure_gain)
+        chosen.append(best)
+        remaining.remove(best)
+        budget -= lengths[best]
+        for phrase in contents[best]:
+            weights[phrase] *= 0.3
+    return " ".join(candidates[index].text for index in sorted(chosen))
+
+
+def _choose_candidates(sentences: list[Sentence]) -> list[Sentence]:
+    """Prefers whole sentences, and falls back to the headings and fragments of sparse notes."""
+    complete = [sentence for sentence in sentences if sentence.is_complete]
+    prose = [s for s in complete if not s.is_heading and 6 <= count_words(s.text) <= 50]
+    heading_count = sum(sentence.is_heading for sentence in sentences)
+    if sum(count_words(s.text) for s in prose) >= 70 and len(prose) >= heading_count:
+        return prose
+    statements = [s for s in complete if count_words(s.text) >= 3]
+    if sum(count_words(s.text) for s in statements) >= 40:
+        return statements
+    return complete or sentences
+
+
+def _choose_keywords(phrases: list[KeyPhrase], summary: str, shown: list[str]) -> list[Keyword]:
+    """Keywords occur in the model answer, and in none of the texts `shown` before Result."""
+    summary_stems = get_stems(summary)
+    shown_stems = [get_stems(text) for text in shown]
+    chosen: list[KeyPhrase] = []
+    for phrase in phrases:
+        is_shown = any(contains_stems(stems, phrase.stems) for stems in shown_stems)
+        overlaps = any(_overlap(phrase.stems, other.stems) for other in chosen)
+        if not (is_shown or overlaps) and contains_stems(summary_stems, phrase.stems):
+            chosen.append(phrase)
+    chosen = chosen[:_MAX_KEYWORD_COUNT]
+    return [
+        Keyword(term=phrase.text, weight=3 - 3 * rank // len(chosen))
+        for rank, phrase in enumerate(chosen)
+    ]
+
+
+def _overlap(first: Stems, second: Stems) -> bool:
+    shared_count = len(set(first) & set(second))
+    return shared_count >= min(len(first), len(second), 2)
+
+
+def _estimate_difficulty(blocks: list[Block]) -> int:
+    """Long words and mathematical notation make notes harder."""
+    words = " ".join(block.text for block in _sample_blocks(blocks)).split()
+    long_share = mean(len(word) >= 10 and word[:10].isalpha() for word in words)
+    notation_share = mean(not set(word).isdisjoint("=∑∫√≤≥∈→^αβθλσμ") for word in words)
+    score = long_share + 2 * notation_share
+    return 1 if score < 0.06 else 2 if score < 0.16 else 3

@@ -1,0 +1,76 @@
+"""The text patterns that page layout and notes analysis share."""
+
+import re
+
+BULLETS = "•●○◦▪▫■□❒❑❖▶►▸▹➢➤➔‣⁃∙·◆◇★☆✓✔☐・"
+CJK = "\u3000-\u30ff\u3400-\u9fff\uff00-\uffef"
+SOFT_HYPHEN = "\xad"
+RIGHT_TO_LEFT = "\u0590-\u08ff"
+
+_NUMBER = r"\(?\d{1,3}[.)]|\(?[a-hA-H]\)|[a-h]\.|\(?[ivx]{1,4}[.)]"
+LIST_MARKER = re.compile(
+    rf"(?P<bullet>[{BULLETS}]\s*|[-–—*+>](?:\s+|$))"
+    rf"|(?P<number>(?:{_NUMBER})(?:\s+|$)|\d{{1,3}}[.)．、](?=[^\W\d]))"
+)
+QUESTION_LABEL = re.compile(r"(?:Q|Ques|(?i:question))\s?\.?\s?\d{0,3}\s?[:.)–-]\s*|Q\d{1,3}\s+")
+ANSWER_LABEL = re.compile(
+    r"(?!answer\.)(?:A(?!-\w)|(?i:ans|(?:correct )?answer|solution))\s?\d{0,3}\s?[:.)–-]"
+    r"(?:\s?[:–-](?=\s))?\s*|(?:→|=>|->)\s*"
+)
+# The delimiters between a term and its meaning, by name, the least ambiguous first.
+SEPARATORS = {
+    "tab": re.compile(r"\s?\t\s*"),
+    "leader": re.compile(r"\s?(?:(?:\. ?){4,}+|…{2,}+|_{3,}+)\s*"),
+    "arrow": re.compile(r"\s?(?:<?[-=]>|[→⇒↔⟶])\s*"),
+    "dash": re.compile(r"\s[-–—−~]{1,2}\s*|(?<=[^\s\d-])[-–]{1,2}\s+(?!and |or )"),
+    "colon": re.compile(r"\s?(?:(?<!\d)::?(?!//)|:(?=\s|$)|：)-?\s*"),
+    "equals": re.compile(r"\s?[=＝]\s*"),
+    "long_dash": re.compile(r"(?<=\D)[—–]\s*"),
+}
+SENTENCE_END = re.compile(r"[.!?。！？][\"”’')\]*]*$")
+_ENTRY_START = re.compile(r"(?:[^\s,.;:]+ ){0,3}[^\s,.;:]+(?:\s?[:：=→](?!//)|\s[-–—]\s|[-–—]\s)")
+_CJK_CHARACTER = re.compile(f"[{CJK}]")
+
+
+def starts_entry(text: str) -> bool:
+    """Whether `text` starts with a short term and a separator."""
+    return _ENTRY_START.match(text) is not None
+
+
+def starts_item(text: str) -> bool:
+    """Whether `text` starts with a list marker, a question label or an answer label."""
+    return any(pattern.match(text) for pattern in (LIST_MARKER, QUESTION_LABEL, ANSWER_LABEL))
+
+
+def count_words(text: str) -> int:
+    """Counts two CJK characters as one word, since those scripts have no spaces."""
+    if text.isascii():
+        return len(text.split())
+    return max(len(text.split()), len(_CJK_CHARACTER.findall(text)) // 2)
+
+
+def join_wrapped_text(first: str, second: str) -> str:
+    """Joins two lines of a paragraph, marking a hyphen at the break for `resolve_hyphens`."""
+    if not first or not second:
+        return first + second
+    if first[-1] == "-" and first[-2:-1].isalpha():
+        return first[:-1] + SOFT_HYPHEN + second if second[0].islower() else first + second
+    if _CJK_CHARACTER.match(first[-1]) and _CJK_CHARACTER.match(second):
+        return first + second
+    return f"{first} {second}"
+
+
+def resolve_hyphens(text: str) -> str:
+    """Keeps a line-end hyphen only where the rest of `text` shows the word to be a compound."""
+    if SOFT_HYPHEN not in text:
+        return text
+    words = set(re.findall(rf"[\w{SOFT_HYPHEN}]+", text.lower()))
+
+    def resolve_word(match: re.Match[str]) -> str:
+        parts = match[0].lower().split(SOFT_HYPHEN)
+        is_compound = "".join(parts) not in words and all(
+            len(part) >= 3 and part in words for part in parts
+        )
+        return match[0].replace(SOFT_HYPHEN, "-" if is_compound else "")
+
+    return re.sub(rf"\b\w+(?:{SOFT_HYPHEN}\w+)+", resolve_word, text)
