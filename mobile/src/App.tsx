@@ -13,6 +13,7 @@ import type { Services } from './services/types';
 import { loadAppStore, refreshServerConfig, type AppStore } from './store/appStore';
 import { layout } from './styles/layout';
 import { darkTheme, lightTheme, ThemeContext } from './styles/theme';
+import { logWarning } from './services/logging';
 
 function LoadedApp({ app }: { app: AppStore }) {
   const systemScheme = useColorScheme();
@@ -25,7 +26,7 @@ function LoadedApp({ app }: { app: AppStore }) {
         app.runtime.setState({ isOnline });
         if (!isOnline) return;
         refreshServerConfig(app).catch((error: unknown) => {
-          console.warn('The server configuration was not refreshed.', error);
+          logWarning('The server configuration was not refreshed.', error);
         });
       }),
     [app],

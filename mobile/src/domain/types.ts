@@ -38,4 +38,6 @@ export const CATEGORIES: readonly Category[] = [
   'other',
 ];
 
+export const SCORE_DIMENSIONS = ['informativeness', 'accuracy', 'structure', 'delivery'] as const;
+
 export const DIFFICULTIES = [1, 2, 3] as const;

@@ -5,6 +5,7 @@ import { countUnsentItems, subscribeToOutbox } from '../store/sync/outbox';
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useApp';
 import { useForeground } from './useForeground';
+import { logWarning } from '../services/logging';
 
 /** Lets the screen that follows a change appear before any request starts. */
 const SEND_DELAY_MS = 1000;
@@ -25,7 +26,7 @@ export function useBackgroundSync(): void {
       countUnsentItems(outbox) > 0 || outbox.scores.getState().entries.length > 0;
 
     void sync.run();
-    renewToken(account).catch((error: unknown) => console.warn('Token renewal failed.', error));
+    renewToken(account).catch((error: unknown) => logWarning('Token renewal failed.', error));
 
     let sendTimeout: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = subscribeToOutbox(outbox, () => {

@@ -25,6 +25,8 @@ export interface TimePickerProps {
 export interface Services {
   /** Its `baseURL` is the address of the API. */
   http: AxiosInstance;
+  /** Opens a WebSocket to `path` on the API. */
+  openSocket: (path: string) => WebSocket;
   clock: Clock;
   network: Network;
   keyValueStorage: KeyValueStorage;

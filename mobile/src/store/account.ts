@@ -7,6 +7,7 @@ import type { Api } from '../services/api/generated';
 import { uploadRecording } from '../services/api/recordings';
 import type { Partition } from '../services/storage/partition';
 import type { Services } from '../services/types';
+import { createDraftStores, type DraftStores } from './draftStores';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createPersistedStore } from './persistedStore';
 import { createPlanStore, type PlanStore } from './planStore';
@@ -42,6 +43,7 @@ export interface Account {
   history: HistoryStore;
   sessionCache: SessionCacheStore;
   plan: PlanStore;
+  drafts: DraftStores;
   outbox: Outbox;
   sync: Sync;
   /** The sessions whose in-depth score the user is waiting for. */
@@ -87,6 +89,7 @@ export function createAccount(
       assignment: null,
       category: null,
     }),
+    drafts: createDraftStores(partition),
     sync: createSync(data),
     scoring: createStore(() => ({ awaitedSessionIds: [] as string[] })),
   };

@@ -7,6 +7,7 @@ import { downloadRecording, requestTranscript } from '../services/api/recordings
 import type { Account } from './account';
 import { hasPro } from './profileActions';
 import type { CachedSession } from './sessionCacheStore';
+import { logWarning } from '../services/logging';
 
 export const IN_DEPTH_TIMEOUT_MS = 20_000;
 const STATUS_UNAUTHORIZED = 401;
@@ -76,7 +77,7 @@ export async function scoreSession(account: Account, sessionId: string): Promise
     updateSession(account, session);
   } catch (error) {
     if (isConnectionError(error) || getErrorStatus(error) === STATUS_UNAUTHORIZED) throw error;
-    console.warn(`The in-depth score of session ${sessionId} was refused.`, error);
+    logWarning(`The in-depth score of session ${sessionId} was refused.`, error);
   }
 }
 

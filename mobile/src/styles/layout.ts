@@ -7,6 +7,7 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  topRow: { flexDirection: 'row', gap: spacing.md },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   stack: { gap: spacing.md },

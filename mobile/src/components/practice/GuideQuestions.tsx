@@ -13,7 +13,7 @@ export function GuideQuestions({ questions }: { questions: readonly string[] }) 
         {t('practice.study.findOut')}
       </AppText>
       {questions.map((question, index) => (
-        <View key={index} style={styles.question}>
+        <View key={index} style={layout.topRow}>
           <View style={styles.number}>
             <AppText variant="label" maxFontSizeMultiplier={1.4}>
               {index + 1}

@@ -14,6 +14,7 @@ import type { ActiveCapture } from '../../services/speech/speechRecorder';
 import { savePracticeRecording } from '../../store/practiceActions';
 import { useAccount } from '../useAccount';
 import { useIsOnline } from '../useApp';
+import { logWarning } from '../../services/logging';
 
 const LIMIT_CHECK_INTERVAL_MS = 100;
 
@@ -39,7 +40,7 @@ export function useCapture({ topic, canServerTranscribe, onLevel }: CaptureOptio
   const captureRef = useRef<Promise<ActiveCapture> | null>(null);
 
   function handleFailure(error: unknown): void {
-    console.warn('The capture failed.', error);
+    logWarning('The capture failed.', error);
     captureRef.current = null;
     setState({ phase: 'idle', problem: 'failed' });
   }

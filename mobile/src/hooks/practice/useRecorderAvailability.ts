@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { PermissionStatus, TranscriptionSupport } from '../../services/speech/speechRecorder';
 import { useIsOnline, useServerConfig, useServices } from '../useApp';
 import { useForeground } from '../useForeground';
+import { logWarning } from '../../services/logging';
 
 export type RecorderBlocker = 'denied' | 'offline' | 'unsupported';
 
@@ -26,7 +27,7 @@ export function useRecorderAvailability() {
 
   useForeground(() => {
     refreshStatus().catch((error: unknown) => {
-      console.warn('The recorder status is unavailable.', error);
+      logWarning('The recorder status is unavailable.', error);
       setStatus({ permission: 'granted', support: 'none' });
     });
   });

@@ -1,3 +1,4 @@
+import ads from './ads.json';
 import common from './common.json';
 import goal from './goal.json';
 import imports from './imports.json';
@@ -17,6 +18,7 @@ import tests from './tests.json';
 import today from './today.json';
 
 export const en = {
+  ads,
   common,
   goal,
   imports,

@@ -5,5 +5,6 @@ export interface InterstitialAd {
 }
 
 export interface Ads {
+  /** Rejects when no ad is available. */
   loadInterstitial(): Promise<InterstitialAd>;
 }

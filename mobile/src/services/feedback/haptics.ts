@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { logWarning } from '../logging';
 
 const PLAY_BY_CUE = {
   tick: () => Haptics.selectionAsync(),
@@ -7,5 +8,5 @@ const PLAY_BY_CUE = {
 };
 
 export function playHaptic(cue: keyof typeof PLAY_BY_CUE): void {
-  PLAY_BY_CUE[cue]().catch((error: unknown) => console.warn(`Haptic cue "${cue}" failed.`, error));
+  PLAY_BY_CUE[cue]().catch((error: unknown) => logWarning(`Haptic cue "${cue}" failed.`, error));
 }

@@ -1,3 +1,5 @@
+import { logWarning } from '../logging';
+
 /** Private files that outlive the process, addressed by name. */
 export interface FileStore {
   /** Copies the file at `sourceUri`, such as a picker's or a recorder's, into the store. */
@@ -14,6 +16,6 @@ export interface FileStore {
 export function discardFile(files: FileStore, file: { name: string } | null | undefined): void {
   if (!file) return;
   files.deleteFile(file.name).catch((error: unknown) => {
-    console.warn(`Deleting file "${file.name}" failed.`, error);
+    logWarning(`Deleting file "${file.name}" failed.`, error);
   });
 }

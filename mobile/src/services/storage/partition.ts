@@ -1,5 +1,6 @@
 import { createSingleFlight } from '../async/singleFlight';
 import type { KeyValueStorage } from './keyValueStorage';
+import { logWarning } from '../logging';
 
 /** Stored with every value. A change of format raises it and migrates older values here. */
 const FORMAT_VERSION = 1;
@@ -69,7 +70,7 @@ export async function openPartition(
       await storeBatch(storage, prefix, batch);
       onWriteResult(true);
     } catch (error) {
-      console.warn(`Writing ${batch.size} values to partition "${name}" failed.`, error);
+      logWarning(`Writing ${batch.size} values to partition "${name}" failed.`, error);
       pendingValues = new Map([...batch, ...pendingValues]);
       onWriteResult(false);
     }
@@ -92,7 +93,7 @@ export async function openPartition(
     try {
       initialValues.set(key, parseValue(text));
     } catch (error) {
-      console.warn(`The value of "${storageKey}" is unreadable.`, error);
+      logWarning(`The value of "${storageKey}" is unreadable.`, error);
       unreadableKeys.push(key);
       pendingValues.set(UNREADABLE_KEY_PREFIX + key, text).set(key, undefined);
     }

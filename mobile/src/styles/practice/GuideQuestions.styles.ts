@@ -1,7 +1,6 @@
 import { createStyles, radii, spacing } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  question: { flexDirection: 'row', gap: spacing.md },
   number: {
     width: spacing.xl,
     height: spacing.xl,

@@ -1,0 +1,3 @@
+export function createBrowserNotesPicker(_: object) {
+  return {};
+}

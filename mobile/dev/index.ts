@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '../src/App';
+
+// `require` evaluates only the chosen module: the phone's native modules throw in a browser.
+const services =
+  process.env.EXPO_OS === 'web'
+    ? (
+        require('./browser/browserServices') as typeof import('./browser/browserServices')
+      ).createBrowserServices()
+    : (require('./phoneServices') as typeof import('./phoneServices')).createPhoneServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,3 @@
+export function createFakeNotesPicker(_: object) {
+  return {};
+}

@@ -1,0 +1,78 @@
+import { useEffect } from 'react';
+import { PASSING_SCORE } from '../../domain/scoring/keywordScore';
+import type { KeywordScore } from '../../domain/types';
+import { useInDepthStatus } from '../../hooks/result/useInDepthStatus';
+import { useIsPro, useTopic } from '../../hooks/useAccount';
+import { t } from '../../locales/i18n';
+import { playHaptic } from '../../services/feedback/haptics';
+import type { CachedSession } from '../../store/sessionCacheStore';
+import { StorageNotice } from '../sync/StorageNotice';
+import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
+import { Skeleton } from '../ui/Skeleton';
+import { ExplanationReview } from './ExplanationReview';
+import { FallbackNotice } from './FallbackNotice';
+import { InDepthFeedback } from './InDepthFeedback';
+import { InDepthScoreCard } from './InDepthScoreCard';
+import { KeywordLists } from './KeywordLists';
+import { KeywordScoreCard } from './KeywordScoreCard';
+import { ProUpsell } from './ProUpsell';
+import { StreakMoment } from './StreakMoment';
+
+interface ScoredResultProps {
+  entry: CachedSession;
+  keywordScore: KeywordScore;
+  isNew: boolean;
+}
+
+export function ScoredResult({ entry, keywordScore, isNew }: ScoredResultProps) {
+  const { session } = entry;
+  const { inDepthScore } = session;
+  const isPro = useIsPro();
+  const topic = useTopic(session.topicId);
+  const status = useInDepthStatus(entry);
+  const isFallback = status === 'queued' || status === 'failed';
+  const isScorePassing = (inDepthScore?.overall ?? keywordScore.score) >= PASSING_SCORE;
+  const isNewPass = isNew && isScorePassing && status !== 'waiting';
+
+  useEffect(() => {
+    if (isNewPass) playHaptic('success');
+  }, [isNewPass]);
+
+  if (status === 'waiting') {
+    return (
+      <>
+        <InDepthScoreCard score={null} />
+        <AppText role="status" color="textSecondary" align="center">
+          {t('result.inDepth.waiting')}
+        </AppText>
+        <Skeleton height={120} />
+        <Skeleton height={180} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <StorageNotice />
+      {inDepthScore ? (
+        <InDepthScoreCard score={inDepthScore} />
+      ) : (
+        <KeywordScoreCard
+          keywordScore={keywordScore}
+          transcript={session.transcript}
+          isFallback={isFallback}
+        />
+      )}
+      {isFallback && <FallbackNotice session={session} isQueued={status === 'queued'} />}
+      {session.isPassed && !isScorePassing && (
+        <Notice message={t('result.inDepth.passedOnKeywords', { score: keywordScore.score })} />
+      )}
+      {isNew && <StreakMoment />}
+      {inDepthScore && <InDepthFeedback score={inDepthScore} />}
+      <KeywordLists keywordScore={keywordScore} />
+      <ExplanationReview entry={entry} topic={topic} />
+      {!isPro && <ProUpsell />}
+    </>
+  );
+}

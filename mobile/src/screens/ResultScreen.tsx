@@ -1,0 +1,64 @@
+import { Interstitial } from '../components/result/Interstitial';
+import { NextTopicCard } from '../components/result/NextTopicCard';
+import { ScoredResult } from '../components/result/ScoredResult';
+import { FailedResult, TranscribingResult } from '../components/result/UnscoredResult';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { Skeleton } from '../components/ui/Skeleton';
+import { useInterstitial } from '../hooks/result/useInterstitial';
+import { useSessionDetails } from '../hooks/result/useSessionDetails';
+import { useIsPro } from '../hooks/useAccount';
+import { t } from '../locales/i18n';
+import type { ScreenProps } from '../navigation/routes';
+
+export function ResultScreen({ route }: ScreenProps<'Result'>) {
+  const { sessionId, isNew = false } = route.params;
+  const isPro = useIsPro();
+  const { entry, error, reload } = useSessionDetails(sessionId);
+  const keywordScore = entry?.session.keywordScore;
+  const interstitial = useInterstitial(isNew && !isPro && !!keywordScore);
+
+  if (interstitial.ad) return <Interstitial ad={interstitial.ad} onClose={interstitial.closeAd} />;
+  const header = <ScreenHeader leaveAction="close" title={entry?.session.topicTitle} />;
+
+  if (!entry && error) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('result.unavailable.title')}
+          message={error}
+        >
+          <Button label={t('common.retry')} onPress={() => reload()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (!entry || interstitial.isLoading) {
+    return (
+      <Screen header={header}>
+        <Skeleton height={142} />
+        <Skeleton height={72} />
+        <Skeleton height={220} />
+      </Screen>
+    );
+  }
+  if (!keywordScore) {
+    return (
+      <Screen header={header}>
+        {entry.session.state === 'failed' ? (
+          <FailedResult session={entry.session} />
+        ) : (
+          <TranscribingResult />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={<NextTopicCard session={entry.session} />}>
+      <ScoredResult entry={entry} keywordScore={keywordScore} isNew={isNew} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { buildProUser, buildSummary, buildTopic, buildUser } from '../../test/factories';
+import { advanceTime, pressButton, relaunchApp, renderApp, skipTime } from '../../test/renderApp';
+
+const topics = ['First', 'Second', 'Third', 'Fourth', 'Fifth'].map((title, index) =>
+  buildTopic({ id: `t${index}`, title, category: index === 4 ? 'arts' : 'health' }),
+);
+
+test('shows one topic and a streak of 0 to a new user', async () => {
+  await renderApp({ topics });
+
+  expect(screen.getByText('First')).toBeOnTheScreen();
+  expect(screen.getByText('0-day streak')).toBeOnTheScreen();
+});
+
+test('disables rerolling after three rerolls, also after a restart', async () => {
+  const device = await renderApp({ topics });
+
+  for (let count = 0; count < 3; count += 1) await pressButton(/New random topic/);
+  await relaunchApp(device);
+
+  expect(screen.getByText('Fourth')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'More new topics tomorrow' })).toBeDisabled();
+});
+
+test('shows the result once the topic of the day is done', async () => {
+  const device = await renderApp({ topics });
+
+  device.server.changes = { sessions: [buildSummary({ topicId: 't0', keywordScore: 80 })] };
+  await relaunchApp(device);
+
+  expect(screen.getByText('You passed with 80')).toBeOnTheScreen();
+});
+
+test('offers the way back into an unfinished session', async () => {
+  const device = await renderApp({ topics });
+  await pressButton('Start studying');
+  await skipTime(device, 60_000);
+
+  await relaunchApp(device);
+
+  expect(screen.getByText('14:00 left to study')).toBeOnTheScreen();
+});
+
+test('lets a Pro user choose the category without using a reroll', async () => {
+  await renderApp({ topics, user: buildProUser() });
+
+  await pressButton('Arts');
+
+  expect(screen.getByText('Fifth')).toBeOnTheScreen();
+  expect(screen.getByText('New random topic · 3 left')).toBeOnTheScreen();
+});
+
+test('hides the categories and Reports when Pro expires offline', async () => {
+  const user = buildProUser({ proExpiresAt: '2027-01-15T12:00:10.000Z' });
+  await renderApp({ topics, user, arrange: (_, device) => device.setOnline(false) });
+
+  await advanceTime(15_000);
+
+  expect(screen.queryByText('Any category')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reports' })).not.toBeOnTheScreen();
+});
+
+test('stores the time zone of the phone when the user accepts the switch', async () => {
+  const device = await renderApp({
+    user: buildUser({ timezone: 'America/New_York' }),
+    arrange: (_, { services }) => services.clock.setTimeZone('Europe/Berlin'),
+  });
+
+  await pressButton('Use Berlin time');
+  await advanceTime(1000);
+
+  expect(device.server.requests).toContainEqual({
+    route: 'PATCH /me',
+    body: { timezone: 'Europe/Berlin', skippedDates: [] },
+  });
+});

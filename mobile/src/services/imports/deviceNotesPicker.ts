@@ -1,0 +1,3 @@
+export function createDeviceNotesPicker(_: object) {
+  return {};
+}

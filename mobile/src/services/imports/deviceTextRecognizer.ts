@@ -1,0 +1,1 @@
+export const deviceTextRecognizer = { recognizeText: () => Promise.resolve(null) };

@@ -1,0 +1,3 @@
+export function createDevicePush(_: object) {
+  return { register: () => Promise.resolve(false) };
+}

@@ -1,0 +1,6 @@
+import type { Partition } from '../services/storage/partition';
+import { createPersistedStore } from './persistedStore';
+
+export function createTestRunStore(partition: Partition) {
+  return createPersistedStore(partition, 'testRun', {});
+}
