@@ -108,4 +108,11 @@ export function createConfig({ appDirectory, appId, allowsLocalHttp }: ConfigOpt
   };
 }
 
-export default createConfig({ appDirectory: '.', appId: APP_ID, allowsLocalHttp: false });
+const base = createConfig({ appDirectory: '.', appId: APP_ID, allowsLocalHttp: false });
+
+const config: ExpoConfig = {
+  ...base,
+  plugins: [...(base.plugins ?? []), './plugins/withoutDevClient.ts'],
+};
+
+export default config;
