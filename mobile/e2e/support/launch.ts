@@ -1,0 +1,61 @@
+import type { BrowserControls, BrowserOptions } from '../../dev/browser/browserServices';
+import { openPartition } from '../../src/services/storage/partition';
+import type { ProfileState } from '../../src/store/account';
+import { createMemoryStorage } from '../../test/memoryServices';
+import type { TestUser } from './users';
+
+/** The key of the token in `dev/browser/browserServices.ts`, which only a browser can load. */
+const TOKEN_KEY = 'saygist-dev/token';
+
+/** Changes to the `script` of each fake, such as `{ recorder: { permission: 'denied' } }`. */
+export type FakeScripts = {
+  [Name in keyof BrowserControls]?: BrowserControls[Name] extends { script: infer Script }
+    ? Partial<Script>
+    : never;
+};
+
+export interface LaunchState {
+  options: BrowserOptions;
+  scripts: FakeScripts;
+  storedValues: [key: string, value: string][];
+}
+
+/** Returns what the app stores for a user who has signed in. */
+export async function createStoredValues(
+  { token, api, ...user }: TestUser,
+  isSetupComplete: boolean,
+): Promise<LaunchState['storedValues']> {
+  const storage = createMemoryStorage();
+  async function storeValue(partitionName: string, key: string, value: object): Promise<void> {
+    const partition = await openPartition(storage, partitionName, () => undefined);
+    partition.write(key, value);
+    await partition.close();
+  }
+  const profile: Partial<ProfileState> = { user, isSetupComplete };
+  await storeValue('device', 'state', { signedInUser: user });
+  await storeValue(`users/${user.id}`, 'profile', profile);
+  return [...storage.values, [TOKEN_KEY, token]];
+}
+
+/** Runs in the page before each load. The stored values are written before the first only. */
+export function applyLaunchState({ options, scripts, storedValues }: LaunchState): void {
+  if (location.protocol !== 'http:' || window.top !== window) return;
+  window.saygistOptions = options;
+
+  if (!localStorage.getItem('e2e/isSeeded')) {
+    localStorage.setItem('e2e/isSeeded', 'true');
+    for (const [key, value] of storedValues) localStorage.setItem(key, value);
+  }
+
+  // The setter changes the fakes after the app creates them and before it renders.
+  let controls: Record<string, { script: object }>;
+  Object.defineProperty(window, 'saygist', {
+    get: () => controls,
+    set(value: typeof controls) {
+      controls = value;
+      for (const [name, script] of Object.entries(scripts)) {
+        Object.assign(value[name]!.script, script);
+      }
+    },
+  });
+}
