@@ -1,3 +1,5 @@
+"""`begin` opens a transaction. `autocommit` and `engine` skip BEGIN and COMMIT."""
+
 from typing import Any
 
 import sqlalchemy as sa
@@ -21,6 +23,8 @@ def _build_engine_options(settings: DatabaseSettings) -> dict[str, Any]:
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
+        "isolation_level": "AUTOCOMMIT",
+        "skip_autocommit_rollback": True,
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
@@ -30,13 +34,13 @@ def _build_engine_options(settings: DatabaseSettings) -> dict[str, Any]:
 
 
 class AsyncDatabase:
-    """The API's connections. `autocommit` saves the two round trips of BEGIN and COMMIT."""
+    """The API's connections."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = create_async_engine(**_build_engine_options(settings))
-        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
-        self.begin = async_sessionmaker(self.engine, expire_on_commit=False).begin
-        self.autocommit = async_sessionmaker(self.autocommit_engine, expire_on_commit=False)
+        transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+        self.begin = async_sessionmaker(transactional_engine, expire_on_commit=False).begin
+        self.autocommit = async_sessionmaker(self.engine, expire_on_commit=False)
 
 
 class SyncDatabase:
@@ -44,6 +48,6 @@ class SyncDatabase:
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = sa.create_engine(**_build_engine_options(settings), pool_pre_ping=True)
-        autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
-        self.begin = sessionmaker(self.engine, expire_on_commit=False).begin
-        self.autocommit = sessionmaker(autocommit_engine, expire_on_commit=False)
+        transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
+        self.begin = sessionmaker(transactional_engine, expire_on_commit=False).begin
+        self.autocommit = sessionmaker(self.engine, expire_on_commit=False)

@@ -4,8 +4,10 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
+from fastapi.openapi.models import HTTPBearer as HTTPBearerModel
 from fastapi.requests import HTTPConnection
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security.base import SecurityBase
+from fastapi.security.utils import get_authorization_scheme_param
 
 from saygist.database.accounts import UserRow
 from saygist.errors import UnauthorizedError
@@ -21,20 +23,21 @@ async def get_context(connection: HTTPConnection) -> Context:
 AppContext = Annotated[Context, Depends(get_context)]
 
 
-async def get_token_user_id(
-    request: Request,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> UUID:
+class BearerAuthentication(SecurityBase):
     """Does not query the database: the caller must check that the user still exists."""
-    if credentials is None:
-        raise UnauthorizedError
-    context = await get_context(request)
-    return tokens.decode_token(context.settings, credentials.credentials)
+
+    scheme_name = "HTTPBearer"
+    model = HTTPBearerModel()
+
+    async def __call__(self, request: Request) -> UUID:
+        scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
+        if scheme.lower() != "bearer":
+            raise UnauthorizedError
+        context = await get_context(request)
+        return tokens.decode_token(context.settings, token)
 
 
-TokenUserId = Annotated[UUID, Depends(get_token_user_id)]
+TokenUserId = Annotated[UUID, Depends(BearerAuthentication())]
 
 
 async def get_current_user(context: AppContext, user_id: TokenUserId) -> UserRow:

@@ -27,7 +27,10 @@ def _get_body_limit(path: str) -> int:
 
 
 class BodyLimitMiddleware:
-    """Refuses a body as soon as its declared or received size exceeds the limit of its path."""
+    """Refuses a body as soon as its declared or received size exceeds the limit of its path.
+
+    FastAPI's `max_body_size` is not used, because it replies in plain text.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app

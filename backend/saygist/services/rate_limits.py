@@ -14,7 +14,7 @@ from saygist.settings import Settings
 class RateLimiter:
     def __init__(self, settings: Settings, redis: Redis) -> None:
         storage = RedisStorage(
-            settings.redis_url,
+            "redis://",  # The pool holds the address.
             implementation="redispy",
             key_prefix=f"{settings.redis_key_prefix}:limits",
             connection_pool=redis.connection_pool,  # type: ignore[arg-type]

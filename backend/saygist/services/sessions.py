@@ -66,7 +66,7 @@ async def save_session(
 ) -> None:
     is_passed = session.keyword_score is not None and session.keyword_score.score >= PASSING_SCORE
     values = {**dict(session), "id": session_id, "user_id": user_id, "is_passed": is_passed}
-    async with context.database.autocommit_engine.connect() as connection:
+    async with context.database.engine.connect() as connection:
         parameters = {f"new_{name}": value for name, value in values.items()}
         if await connection.scalar(INSERT_STATEMENT, parameters):
             return

@@ -8,7 +8,7 @@ from tests.api.factories import wait_until
 
 
 def execute_sql(worker, statement, **parameters):
-    with worker.database.engine.begin() as connection:
+    with worker.database.engine.connect() as connection:
         result = connection.execute(sa.text(statement), parameters)
         return result.all() if result.returns_rows else None
 

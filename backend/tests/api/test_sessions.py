@@ -98,9 +98,9 @@ def test_late_duplicate_does_not_restore_a_deleted_session(user):
 def test_duplicate_that_waits_behind_a_deletion_does_not_restore_the_session(user, worker):
     session_id = user.create_session()
 
-    with ThreadPoolExecutor() as executor, worker.database.engine.begin() as connection:
+    with ThreadPoolExecutor() as executor, worker.database.begin() as db:
         lock = sa.text("SELECT 1 FROM practice_sessions WHERE id = :id FOR UPDATE")
-        connection.execute(lock, {"id": session_id})
+        db.execute(lock, {"id": session_id})
         executor.submit(user.delete, "/me/history")
         wait_until(lambda: len(execute_sql(worker, SELECT_BLOCKED_QUERIES)) == 1)
         duplicate = executor.submit(user.put, f"/sessions/{session_id}", json=build_session())

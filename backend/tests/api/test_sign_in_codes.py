@@ -5,6 +5,7 @@ import pytest
 
 from dev.infrastructure import find_free_port
 from saygist.clock import get_current_time
+from saygist.services import tokens
 from tests.api.api_user import request_code, verify_code
 from tests.api.factories import create_email, run_concurrently
 from tests.api.storage import execute_sql
@@ -116,6 +117,15 @@ def test_refresh_token_returns_a_valid_token(client, user):
     response = client.get("/me", headers={"Authorization": f"Bearer {token}"})
 
     assert response.json()["id"] == user.id
+
+
+def test_token_is_refused_once_it_expires_after_use(user, settings, monkeypatch):
+    user.get("/me").raise_for_status()
+    expiry = get_current_time() + timedelta(days=settings.token_lifetime_days)
+
+    monkeypatch.setattr(tokens, "get_current_time", lambda: expiry)
+
+    assert user.get("/me").status_code == 401
 
 
 @pytest.mark.parametrize(("key_suffix", "lifetime_days"), [("", -1), ("-other", 1)])
