@@ -1,6 +1,11 @@
+import type { TestRun } from '../domain/tests/testRun';
 import type { Partition } from '../services/storage/partition';
 import { createPersistedStore } from './persistedStore';
 
+interface TestRunState {
+  runByTestId: Partial<Record<string, TestRun>>;
+}
+
 export function createTestRunStore(partition: Partition) {
-  return createPersistedStore(partition, 'testRun', {});
+  return createPersistedStore<TestRunState>(partition, 'testRuns', { runByTestId: {} });
 }

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+import { listSourceFiles } from '../../domain/imports/importDraft';
+import { useAccount } from '../useAccount';
+
+export function useHasImportDraft(): boolean {
+  const { source } = useAccount().drafts.import;
+  return useStore(source, (state) => listSourceFiles(state).length > 0);
+}
