@@ -29,6 +29,8 @@ export interface ProfileState {
   isSetupComplete: boolean;
   /** The device's time zone that the user chose not to switch to. */
   declinedTimeZone: string | null;
+  /** The sessions whose medal has had its moment on Result. */
+  celebratedSessionIds: string[];
 }
 
 /** The data and connection of one signed-in user. Nothing in it is shared with another user. */
@@ -74,6 +76,7 @@ export function createAccount(
       user,
       isSetupComplete: false,
       declinedTimeZone: null,
+      celebratedSessionIds: [],
     }),
     history: createHistoryStore(partition),
     sessionCache: createSessionCacheStore(partition, services.files, (sessionId) =>

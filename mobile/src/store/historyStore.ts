@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { compareSessions, isStaleSummary } from '../domain/progress/sessionSummary';
+import { getMonth } from '../domain/time/calendar';
 import type { PracticeSessionSummary } from '../domain/types';
 import type { Partition } from '../services/storage/partition';
 
@@ -13,10 +14,6 @@ interface HistoryState {
 export interface HistoryStore extends StoreApi<HistoryState> {
   mergeSessions(summaries: readonly PracticeSessionSummary[]): void;
   removeSessions(ids: ReadonlySet<string>): void;
-}
-
-function getMonth(summary: PracticeSessionSummary): string {
-  return summary.localDate.slice(0, 'YYYY-MM'.length);
 }
 
 /** Stores one value a month, because Android limits a value to 2 MB. */
@@ -34,7 +31,7 @@ export function createHistoryStore(partition: Partition): HistoryStore {
     changed: readonly PracticeSessionSummary[],
   ): void {
     if (changed.length === 0) return;
-    for (const month of new Set(changed.map(getMonth))) {
+    for (const month of new Set(changed.map(({ localDate }) => getMonth(localDate)))) {
       const monthSessions = sessions.filter(({ localDate }) => localDate.startsWith(month));
       partition.write(KEY_PREFIX + month, monthSessions);
     }

@@ -1,9 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from './theme';
 
+const scrolledContent = {
+  flexGrow: 1,
+  paddingHorizontal: spacing.xl,
+  paddingTop: spacing.sm,
+  paddingBottom: spacing.xl,
+};
+
 /** Arrangements that many components share and that do not depend on the theme. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
@@ -12,11 +20,6 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   stack: { gap: spacing.md },
   tightStack: { gap: spacing.xs },
-  screenContent: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
-  },
+  screenContent: { ...scrolledContent, gap: spacing.lg },
+  listContent: scrolledContent,
 });

@@ -86,3 +86,9 @@ export const heroPalette: Palette = {
 export function getTint(color: string): string {
   return `${color}1F`;
 }
+
+export const medalColors = {
+  bronze: { highlight: '#E3AA7C', shade: '#A35F2C', engraving: '#4F2A0F' },
+  silver: { highlight: '#E4E8EE', shade: '#97A1B0', engraving: '#3B4454' },
+  gold: { highlight: '#F7DE7E', shade: '#C9961A', engraving: '#5E4305' },
+};

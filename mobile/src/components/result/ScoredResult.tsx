@@ -10,6 +10,7 @@ import { StorageNotice } from '../sync/StorageNotice';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
+import { Achievement } from './Achievement';
 import { ExplanationReview } from './ExplanationReview';
 import { FallbackNotice } from './FallbackNotice';
 import { InDepthFeedback } from './InDepthFeedback';
@@ -17,7 +18,6 @@ import { InDepthScoreCard } from './InDepthScoreCard';
 import { KeywordLists } from './KeywordLists';
 import { KeywordScoreCard } from './KeywordScoreCard';
 import { ProUpsell } from './ProUpsell';
-import { StreakMoment } from './StreakMoment';
 
 interface ScoredResultProps {
   entry: CachedSession;
@@ -68,7 +68,7 @@ export function ScoredResult({ entry, keywordScore, isNew }: ScoredResultProps) 
       {session.isPassed && !isScorePassing && (
         <Notice message={t('result.inDepth.passedOnKeywords', { score: keywordScore.score })} />
       )}
-      {isNew && <StreakMoment />}
+      <Achievement session={session} isNew={isNew} />
       {inDepthScore && <InDepthFeedback score={inDepthScore} />}
       <KeywordLists keywordScore={keywordScore} />
       <ExplanationReview entry={entry} topic={topic} />

@@ -6,10 +6,14 @@ import { useDailyTopic } from '../../hooks/today/useDailyTopic';
 import { useAccount, useIsPro } from '../../hooks/useAccount';
 import { useStartTopic } from '../../hooks/useStartTopic';
 import { t } from '../../locales/i18n';
-import { assignAnotherTopic, rerollDailyTopic } from '../../store/dailyTopicActions';
+import {
+  assignAnotherTopic,
+  chooseCategory,
+  rerollDailyTopic,
+} from '../../store/dailyTopicActions';
 import { Button } from '../ui/Button';
+import { CategoryPills } from '../ui/CategoryPills';
 import { Skeleton } from '../ui/Skeleton';
-import { CategoryPicker } from './CategoryPicker';
 import { TopicHero } from './TopicHero';
 
 function describeOutcome(session: PracticeSessionSummary): string {
@@ -52,7 +56,12 @@ export function DailyTopicCard() {
 
   return (
     <>
-      {isPro && <CategoryPicker category={daily.category} />}
+      {isPro && (
+        <CategoryPills
+          selected={daily.category}
+          onSelect={(category) => chooseCategory(account, category)}
+        />
+      )}
       {daily.finishedSession ? (
         <FinishedTopicCard topic={topic} session={daily.finishedSession} />
       ) : (

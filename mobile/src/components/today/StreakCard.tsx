@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { addDays, getWeekStart } from '../../domain/time/localDate';
+import { getWeekDates } from '../../domain/time/calendar';
 import { useToday } from '../../hooks/useAccount';
 import { useStreak } from '../../hooks/useStreak';
 import { formatLocalDate } from '../../locales/format';
@@ -14,7 +14,6 @@ export function StreakCard() {
   const styles = useStyles();
   const today = useToday();
   const { current, best, activeDates } = useStreak();
-  const weekDates = Array.from({ length: 7 }, (_, index) => addDays(getWeekStart(today), index));
   return (
     <Card>
       <View style={layout.tightRow}>
@@ -31,7 +30,7 @@ export function StreakCard() {
         </AppText>
       </View>
       <View style={styles.week}>
-        {weekDates.map((date) => {
+        {getWeekDates(today).map((date) => {
           const isActive = activeDates.has(date);
           const day = formatLocalDate(date, 'EEEE');
           return (

@@ -60,3 +60,14 @@ export function findPreviousSession(
   );
   return topicSessions[topicSessions.findIndex(({ id }) => id === sessionId) - 1];
 }
+
+export function getBestScores(sessions: readonly PracticeSessionSummary[]): Map<string, number> {
+  const scoreByTopicId = new Map<string, number>();
+  for (const session of sessions) {
+    const score = getOverallScore(session);
+    if (score !== null && score >= (scoreByTopicId.get(session.topicId) ?? 0)) {
+      scoreByTopicId.set(session.topicId, score);
+    }
+  }
+  return scoreByTopicId;
+}

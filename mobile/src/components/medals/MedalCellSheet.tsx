@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import {
+  getMedals,
+  MEDAL_TIERS,
+  PASS_COUNT_BY_TIER,
+  type MedalCell,
+} from '../../domain/progress/medals';
+import { formatLocalDate } from '../../locales/format';
+import { t } from '../../locales/i18n';
+import { useStyles } from '../../styles/medals/MedalCellSheet.styles';
+import { AppText } from '../ui/AppText';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { MedalImage } from './MedalImage';
+import { formatCellName, formatMedalName } from './medalText';
+import { SessionListSheet } from './SessionListSheet';
+
+function TierList({ cell }: { cell: MedalCell }) {
+  const styles = useStyles();
+  const medals = getMedals(cell);
+  return (
+    <View>
+      {MEDAL_TIERS.map((tier) => {
+        const earnedOn = medals.find((medal) => medal.tier === tier)?.session.localDate;
+        return (
+          <ListRow
+            key={tier}
+            leading={
+              <View style={!earnedOn && styles.unearned}>
+                <MedalImage tier={tier} size={40} />
+              </View>
+            }
+            title={formatMedalName(tier)}
+            subtitle={
+              earnedOn
+                ? t('medals.earnedOn', { date: formatLocalDate(earnedOn, 'd MMMM yyyy') })
+                : t('medals.remaining', { count: PASS_COUNT_BY_TIER[tier] - cell.passes.length })
+            }
+          />
+        );
+      })}
+      <Section title={t('medals.passedSessions')} detail={String(cell.passes.length)}>
+        {cell.passes.length === 0 && (
+          <AppText color="textSecondary">{t('medals.noPasses')}</AppText>
+        )}
+      </Section>
+    </View>
+  );
+}
+
+export function MedalCellSheet({ cell, onClose }: { cell: MedalCell; onClose: () => void }) {
+  return (
+    <SessionListSheet
+      title={formatCellName(cell)}
+      sessions={cell.passes}
+      header={<TierList cell={cell} />}
+      onClose={onClose}
+    />
+  );
+}

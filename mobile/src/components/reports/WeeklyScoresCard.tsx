@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import type { WeekReport } from '../../domain/progress/reports';
+import { formatLocalDate } from '../../locales/format';
+import { t } from '../../locales/i18n';
+import { layout } from '../../styles/layout';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { ScoreChart } from './ScoreChart';
+
+function ChangeBadge({ points }: { points: number }) {
+  if (points === 0) return <Badge label={t('reports.level')} />;
+  return points > 0 ? (
+    <Badge icon="arrow-up" tone="success" label={t('reports.up', { points })} />
+  ) : (
+    <Badge icon="arrow-down" label={t('reports.down', { points: -points })} />
+  );
+}
+
+export function WeeklyScoresCard({ weeks }: { weeks: readonly WeekReport[] }) {
+  const latestIndex = weeks.findLastIndex(({ averages }) => averages !== null);
+  const latest = weeks[latestIndex];
+  if (!latest?.averages)
+    return <Notice icon="stats-chart-outline" message={t('reports.noScores')} />;
+  const previous = weeks[latestIndex - 1]?.averages;
+
+  return (
+    <Card>
+      <View style={layout.tightStack}>
+        <AppText role="heading" variant="overline" color="textSecondary">
+          {latestIndex === weeks.length - 1
+            ? t('reports.thisWeek')
+            : t('reports.weekOf', { date: formatLocalDate(latest.weekStart, 'd MMM') })}
+        </AppText>
+        <View style={layout.wrap}>
+          <AppText variant="score">{latest.averages.overall}</AppText>
+          {previous && <ChangeBadge points={latest.averages.overall - previous.overall} />}
+        </View>
+      </View>
+      <ScoreChart weeks={weeks} />
+    </Card>
+  );
+}
