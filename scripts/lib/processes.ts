@@ -3,12 +3,11 @@ import path from 'node:path';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
-/** Expo then needs no network and no account, and writes no `tsconfig.json` of its own. */
+/** Expo then needs no network and no account. */
 export const EXPO_ENVIRONMENT = {
   ...process.env,
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
 export function exitWithError(message: string): never {

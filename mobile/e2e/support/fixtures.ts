@@ -36,9 +36,9 @@ async function preparePage(
   pageErrors: Error[],
 ): Promise<Phone> {
   page.on('pageerror', (error) => pageErrors.push(error));
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  return new Phone(page);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  return new Phone(page, devTools);
 }
 
 export const test = base.extend<HarnessOptions & HarnessFixtures>({

@@ -1,6 +1,8 @@
 import type { BrowserControls, BrowserOptions } from '../../dev/browser/browserServices';
+import type { PracticeSessionSummary } from '../../src/domain/types';
 import { openPartition } from '../../src/services/storage/partition';
 import type { ProfileState } from '../../src/store/account';
+import { createHistoryStore } from '../../src/store/historyStore';
 import { createMemoryStorage } from '../../test/memoryServices';
 import type { TestUser } from './users';
 
@@ -24,16 +26,15 @@ export interface LaunchState {
 export async function createStoredValues(
   { token, api, ...user }: TestUser,
   isSetupComplete: boolean,
+  history: PracticeSessionSummary[],
 ): Promise<LaunchState['storedValues']> {
   const storage = createMemoryStorage();
-  async function storeValue(partitionName: string, key: string, value: object): Promise<void> {
-    const partition = await openPartition(storage, partitionName, () => undefined);
-    partition.write(key, value);
-    await partition.close();
-  }
-  const profile: Partial<ProfileState> = { user, isSetupComplete };
-  await storeValue('device', 'state', { signedInUser: user });
-  await storeValue(`users/${user.id}`, 'profile', profile);
+  const devicePartition = await openPartition(storage, 'device', () => undefined);
+  const userPartition = await openPartition(storage, `users/${user.id}`, () => undefined);
+  devicePartition.write('state', { signedInUser: user });
+  userPartition.write('profile', { user, isSetupComplete } satisfies Partial<ProfileState>);
+  createHistoryStore(userPartition).mergeSessions(history);
+  await Promise.all([devicePartition.close(), userPartition.close()]);
   return [...storage.values, [TOKEN_KEY, token]];
 }
 

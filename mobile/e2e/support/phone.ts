@@ -1,6 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 import { MIN_STUDY_SECONDS } from '../../src/domain/practice/activeSession';
-import type { Topic } from '../../src/domain/types';
+import type { PracticeSessionSummary, Topic } from '../../src/domain/types';
 import type { Changes } from '../../src/services/api/generated';
 import { getServerUrl } from './config';
 import { applyLaunchState, createStoredValues, type FakeScripts } from './launch';
@@ -17,6 +17,8 @@ export interface OpenOptions {
   isSetupComplete?: boolean;
   /** Replaces the built-in topics. With one topic, Today offers that one. */
   topics?: Topic[];
+  /** Stored on the phone only, which is faster than `seedSessions` for a long history. */
+  history?: PracticeSessionSummary[];
   /** Applied before the first render, and again after each reload. */
   scripts?: FakeScripts;
   /** Uses the browser's microphone instead of scripted transcripts. */
@@ -25,11 +27,14 @@ export interface OpenOptions {
 
 /** The app in one browser context, with the actions that many tests share. */
 export class Phone {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly devTools: CDPSession,
+  ) {}
 
   /** With a `user`, resolves once the app has pulled that user's data. Call it once. */
   async open(options: OpenOptions = {}): Promise<void> {
-    const { user, topics, scripts = {}, isSetupComplete = true } = options;
+    const { user, topics, scripts = {}, history = [], isSetupComplete = true } = options;
     await this.page.addInitScript(applyLaunchState, {
       options: {
         apiUrl: getServerUrl('E2E_API_URL'),
@@ -37,14 +42,24 @@ export class Phone {
         topics,
       },
       scripts,
-      storedValues: user ? await createStoredValues(user, isSetupComplete) : [],
+      storedValues: user ? await createStoredValues(user, isSetupComplete, history) : [],
     });
     await Promise.all([user && this.waitForPull(), this.reload()]);
   }
 
   /** Restarts the app with its stored data. The clock keeps its adjustment. */
   async reload(): Promise<void> {
-    await this.page.goto(getServerUrl('E2E_APP_URL'), { timeout: LOAD_TIMEOUT_MS });
+    const options = { timeout: LOAD_TIMEOUT_MS };
+    const [bundle] = await Promise.all([
+      this.page.waitForResponse(
+        (response) => response.request().resourceType() === 'script',
+        options,
+      ),
+      this.page.goto(getServerUrl('E2E_APP_URL'), options),
+    ]);
+    if (bundle.status() >= 400) {
+      throw new Error(`The bundle request failed with status ${bundle.status()}. See Metro's log.`);
+    }
     await this.page.getByRole('button').first().waitFor();
   }
 
@@ -88,16 +103,23 @@ export class Phone {
     }, Object.entries(scripts));
   }
 
-  /** The app's own files stay available, as they are on a phone, so `reload` works offline. */
+  /** Only the API becomes unreachable: a phone still has the app's files, so `reload` works. */
+  private async setOffline(offline: boolean): Promise<void> {
+    const conditions = { offline, latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
+    const urlPattern = `*://${new URL(getServerUrl('E2E_API_URL')).host}/*`;
+    await this.devTools.send('Network.enable');
+    await this.devTools.send('Network.emulateNetworkConditionsByRule', {
+      matchedNetworkConditions: offline ? [{ urlPattern, ...conditions }] : [],
+    });
+    await this.devTools.send('Network.overrideNetworkState', conditions);
+  }
+
   async goOffline(): Promise<void> {
-    await this.page.route(`${getServerUrl('E2E_APP_URL')}/**`, async (route) =>
-      route.fulfill({ response: await route.fetch({ timeout: LOAD_TIMEOUT_MS }) }),
-    );
-    await this.page.context().setOffline(true);
+    await this.setOffline(true);
   }
 
   async goOnline(): Promise<void> {
-    await this.page.context().setOffline(false);
+    await this.setOffline(false);
   }
 
   async setInBackground(isInBackground: boolean): Promise<void> {

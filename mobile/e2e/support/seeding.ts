@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { STUDY_SECONDS } from '../../src/domain/practice/activeSession';
+import { summarizeSession } from '../../src/domain/progress/sessionSummary';
+import { PASSING_SCORE } from '../../src/domain/scoring/keywordScore';
 import { addDays, getLocalDate } from '../../src/domain/time/localDate';
-import type { PracticeSessionInput, Topic } from '../../src/domain/types';
+import type { PracticeSessionInput, PracticeSessionSummary, Topic } from '../../src/domain/types';
 import type { ProgramInput } from '../../src/services/api/generated';
+import { buildInDepthScore } from '../../test/factories';
 import { BUNDLED_TOPICS } from './topics';
 import type { TestUser } from './users';
 
@@ -20,7 +23,7 @@ export interface SessionSeed {
   isReview?: boolean;
 }
 
-export function createSessionInput(
+function createSessionInput(
   timezone: string,
   seed: SessionSeed,
   index: number,
@@ -53,6 +56,21 @@ export function createSessionInput(
       missed: terms.slice(coveredCount),
     },
   };
+}
+
+/** Builds one session a day, ending yesterday, with varied scores, for `OpenOptions.history`. */
+export function buildHistory(user: TestUser, sessionCount: number): PracticeSessionSummary[] {
+  return Array.from({ length: sessionCount }, (_, index) => {
+    const score = 45 + ((index * 13) % 56);
+    return summarizeSession({
+      ...createSessionInput(user.timezone, { daysAgo: index + 1, score }, index),
+      id: randomUUID(),
+      isPassed: score >= PASSING_SCORE,
+      hasRecording: false,
+      scoreStatus: user.isPro ? 'ready' : null,
+      inDepthScore: user.isPro ? buildInDepthScore({ overall: score }) : null,
+    });
+  });
 }
 
 /** Saves scored sessions through the API and returns their ids, in the order of `seeds`. */

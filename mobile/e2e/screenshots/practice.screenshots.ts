@@ -1,0 +1,241 @@
+import type { Topic } from '../../src/domain/types';
+import {
+  BUNDLED_TOPICS,
+  createEmail,
+  expect,
+  readSignInCode,
+  seedSessions,
+  seedStreak,
+  setScorerMode,
+  test,
+  VACCINES_TOPIC,
+  VACCINES_TRANSCRIPT,
+} from '../support';
+
+const topics = [VACCINES_TOPIC, ...BUNDLED_TOPICS.slice(1, 2)];
+const MISTAKEN_TRANSCRIPT = `${VACCINES_TRANSCRIPT} The vaccine gives you the disease, and mRNA vaccines change your DNA.`;
+
+function findLongestTopic(getText: (topic: Topic) => string): Topic {
+  return BUNDLED_TOPICS.reduce((longest, topic) =>
+    getText(topic).length > getText(longest).length ? topic : longest,
+  );
+}
+
+test('Welcome, Sign-in and Setup', async ({ page, phone, takeScreenshot }) => {
+  const email = createEmail();
+  const emailField = page.getByRole('textbox', { name: 'E-mail' });
+  await phone.open({
+    scripts: { recorder: { permission: 'undetermined', support: 'downloadable' } },
+  });
+  await takeScreenshot('welcome');
+
+  await phone.pressButton('Continue with e-mail');
+  await takeScreenshot('sign-in-empty');
+  await emailField.fill('learner@example');
+  await phone.pressButton('Send code');
+  await takeScreenshot('sign-in-invalid');
+  await emailField.fill(email);
+  await phone.goOffline();
+  await phone.pressButton('Send code');
+  await expect(phone.getText(/needs a connection/)).toBeVisible();
+  await takeScreenshot('sign-in-offline');
+  await phone.goOnline();
+  await phone.pressButton('Send code');
+  await expect(phone.getText('Check your inbox')).toBeVisible();
+  await takeScreenshot('sign-in-code');
+  const code = await readSignInCode(email);
+  await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
+  await expect(phone.getText(/That code is wrong/)).toBeVisible();
+  await takeScreenshot('sign-in-wrong-code');
+  await page.getByLabel('Six-digit code').fill(code);
+
+  await expect(phone.getButton('Allow microphone')).toBeVisible();
+  await takeScreenshot('setup-microphone');
+  await phone.pressButton('Allow microphone');
+  await takeScreenshot('setup-language-model');
+  await phone.pressButton('Download English');
+  await takeScreenshot('setup-reminder');
+  await phone.pressButton('Remind me');
+  await takeScreenshot('today-first-use');
+});
+
+test('a free session', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser();
+  await seedStreak(user, 4);
+  await phone.open({ user, topics: [VACCINES_TOPIC] });
+  await takeScreenshot('today-free');
+
+  await phone.pressButton('Start studying');
+  await phone.advanceClock(130);
+  await takeScreenshot('study-running');
+  await phone.pressButton('Cancel session');
+  await takeScreenshot('study-cancel');
+  await phone.pressButton('Keep going');
+  await phone.pressButton('Close');
+  await takeScreenshot('today-in-progress');
+  await phone.pressButton('Continue studying');
+  await phone.advanceClock(200);
+  await takeScreenshot('study-ready-early');
+  await phone.advanceClock(600);
+  await takeScreenshot('study-time-up');
+  await phone.finishStudy();
+
+  await takeScreenshot('record-idle');
+  await phone.setScripts({ recorder: { transcript: VACCINES_TRANSCRIPT } });
+  await phone.startRecording();
+  await takeScreenshot('record-first-seconds');
+  await phone.advanceClock(25);
+  await takeScreenshot('record-running');
+  await phone.pressButton('Stop recording');
+  await takeScreenshot('record-recorded');
+
+  await phone.pressButton('Submit');
+  await takeScreenshot('ad');
+  await phone.closeAd();
+  await takeScreenshot('result-passed');
+  await phone.pressButton('Close');
+  await takeScreenshot('today-done');
+});
+
+test('a Pro session', async ({ page, phone, createUser, takeScreenshot }) => {
+  const user = await createUser({ proDays: 30 });
+  await seedStreak(user, 11);
+  await phone.open({ user, topics: [VACCINES_TOPIC] });
+  await takeScreenshot('today-pro');
+  await phone.pressButton(/Any category/);
+  await takeScreenshot('today-category-picker');
+  await phone.reload();
+
+  await phone.pressButton('Start studying');
+  await phone.finishStudy();
+  await phone.recordExplanation(MISTAKEN_TRANSCRIPT);
+  await page.route('**/score', async (route) => {
+    await takeScreenshot('result-pro-loading');
+    await route.continue();
+  });
+  await phone.pressButton('Submit');
+  await expect(phone.getText('Key points')).toBeVisible({ timeout: 30_000 });
+  await takeScreenshot('result-pro');
+});
+
+test('a failed in-depth score', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser({ proDays: 30 });
+  await setScorerMode(user, 'timeout');
+  await phone.open({ user, topics: [VACCINES_TOPIC] });
+  await phone.completePractice();
+  await takeScreenshot('result-fallback');
+});
+
+test('offline', async ({ phone, createUser, takeScreenshot }) => {
+  await phone.open({ user: await createUser({ proDays: 30 }), topics: [VACCINES_TOPIC] });
+  await phone.goOffline();
+  await takeScreenshot('today-offline');
+  await phone.completePractice();
+  await takeScreenshot('result-pro-offline');
+  await phone.pressButton('Close');
+  await takeScreenshot('today-unsent');
+});
+
+test('a result that is not on the phone', async ({ page, phone, createUser, takeScreenshot }) => {
+  const user = await createUser();
+  await seedSessions(user, [{ daysAgo: 0, topic: VACCINES_TOPIC }]);
+  await phone.open({ user, topics: [VACCINES_TOPIC] });
+  await page.route('**/sessions/*', async (route) => {
+    await takeScreenshot('result-loading');
+    await route.abort();
+  });
+  await phone.pressButton('See your result');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await takeScreenshot('result-unavailable');
+});
+
+test('recording problems', async ({ page, phone, createUser, takeScreenshot }) => {
+  await phone.open({
+    user: await createUser(),
+    topics,
+    scripts: { recorder: { permission: 'denied' } },
+  });
+  await phone.pressButton('Start studying');
+  await phone.finishStudy();
+  await takeScreenshot('record-denied');
+
+  await phone.setInBackground(true);
+  await phone.setScripts({ recorder: { permission: 'granted' } });
+  await phone.setInBackground(false);
+  await phone.recordExplanation('');
+  await takeScreenshot('record-no-words');
+
+  await phone.setScripts({ recorder: { transcript: 'Something about germs, I think.' } });
+  await phone.startRecording();
+  await phone.advanceClock(20);
+  await page.evaluate(() => window.saygist.recorder.interrupt());
+  await takeScreenshot('record-interrupted');
+
+  await phone.startRecording();
+  await phone.pressButton('Close');
+  await takeScreenshot('record-leave');
+  await phone.pressButton('Keep recording');
+  await phone.advanceClock(60);
+  await expect(phone.getButton('Submit')).toBeVisible();
+  await phone.recordExplanation('Something about germs, I think.');
+  await takeScreenshot('record-no-retries');
+
+  await phone.pressButton('Submit');
+  await phone.closeAd();
+  await takeScreenshot('result-not-passed');
+});
+
+test('transcription on the server', async ({ page, phone, createUser, takeScreenshot }) => {
+  await phone.open({
+    user: await createUser(),
+    topics,
+    scripts: { recorder: { support: 'none' } },
+  });
+  await phone.pressButton('Start studying');
+  await phone.finishStudy();
+  await takeScreenshot('record-server-transcription');
+
+  await phone.recordExplanation(null);
+  await phone.goOffline();
+  await phone.pressButton('Submit');
+  await takeScreenshot('result-transcript-offline');
+
+  await page.route('**/transcription', async (route) => {
+    await takeScreenshot('result-transcribing');
+    await route.continue();
+  });
+  await phone.goOnline();
+  await expect(phone.getButton('Record again')).toBeVisible({ timeout: 60_000 });
+  await takeScreenshot('result-no-words');
+});
+
+test('the longest content', async ({ phone, createUser, takeScreenshot }) => {
+  const topic: Topic = {
+    ...findLongestTopic(({ referenceSummary }) => referenceSummary),
+    title: findLongestTopic(({ title }) => title).title,
+    guideQuestions: findLongestTopic(({ guideQuestions }) => guideQuestions.join()).guideQuestions,
+  };
+  await phone.open({ user: await createUser(), topics: [topic] });
+  await takeScreenshot('today-longest');
+  await phone.pressButton('Start studying');
+  await takeScreenshot('study-longest');
+  await phone.finishStudy();
+  await takeScreenshot('record-longest');
+  await phone.recordExplanation(topic.referenceSummary);
+  await phone.pressButton('Submit');
+  await phone.closeAd();
+  await takeScreenshot('result-longest');
+});
+
+test('Today with notices', async ({ page, phone, createUser, takeScreenshot }) => {
+  await phone.open({ user: await createUser({ timezone: 'America/Argentina/Buenos_Aires' }) });
+  for (const count of [3, 2, 1]) await phone.pressButton(`New random topic · ${count} left`);
+  await takeScreenshot('today-time-zone-no-rerolls');
+
+  await page.route('**/changes?*', (route) =>
+    route.fulfill({ status: 401, json: { code: 'unauthorized', message: 'Sign in again.' } }),
+  );
+  await phone.reload();
+  await expect(phone.getButton('Sign in')).toBeVisible();
+  await takeScreenshot('today-signed-out');
+});
