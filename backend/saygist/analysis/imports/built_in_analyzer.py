@@ -9,10 +9,14 @@ from saygist.analysis.imports.notes.classification import (
     describe_program,
     describe_test,
 )
+from saygist.analysis.imports.notes.key_phrases import rank_key_phrases
 from saygist.analysis.imports.notes.languages import LANGUAGE_NAMES
-from saygist.analysis.imports.notes.pairs import PairSet, collect_pairs, create_test_proposal
+from saygist.analysis.imports.notes.memorization import create_test_proposal
+from saygist.analysis.imports.notes.pair import PairKind
+from saygist.analysis.imports.notes.pairs import PairSet, collect_pairs
 from saygist.analysis.imports.notes.reading_list import complete_books, extract_books
 from saygist.analysis.imports.notes.sections import Division, Section, divide_notes
+from saygist.analysis.imports.notes.sentences import Sentence
 from saygist.analysis.imports.notes.titles import clean_heading, find_title_index
 from saygist.analysis.imports.notes.topics import build_topic
 from saygist.content.models import Category, TopicContent
@@ -35,26 +39,32 @@ class BuiltInAnalyzer:
         if len(sections) > 3 and sections[0].title == title and title_index is not None:
             is_sibling = sum(block.level == outline[title_index].level for block in outline) > 2
             sections = sections if is_sibling else sections[1:]
-        match classification or classify_notes(pairs, sections, division):
+        match classification or classify_notes(title, pairs, sections, division):
             case Classification.TEST:
-                return _propose_test(title, pairs)
+                return _propose_test(title, pairs, text)
             case Classification.PROGRAM:
                 return _propose_program(title, outline, sections, division)
             case Classification.TOPIC:
                 return _propose_topic(title, [b for i, b in enumerate(outline) if i != title_index])
 
 
-def _propose_test(title: str | None, pairs: PairSet) -> ImportProposal:
+def _propose_test(title: str | None, pairs: PairSet, text: str) -> ImportProposal:
     if not pairs.items:
         raise create_failure("no_pairs")
-    proposal = create_test_proposal(title or "", describe_test(pairs), pairs.items)
+    proposal = create_test_proposal(title or "", describe_test(pairs), pairs.items, text)
     if not title:
         languages = (proposal.question_language, proposal.answer_language)
         name = next((LANGUAGE_NAMES[tag] for tag in languages if tag in LANGUAGE_NAMES), None)
         is_vocabulary = name and proposal.is_reversible
-        first_prompt = clean_heading(pairs.items[0].q)
-        proposal.title = f"{name} vocabulary" if is_vocabulary else f"Test: {first_prompt} …"
+        proposal.title = f"{name} vocabulary" if is_vocabulary else _name_test(pairs)
     return proposal
+
+
+def _name_test(pairs: PairSet) -> str:
+    sample = [Sentence(f"{item.q} {item.a}") for item in pairs.items[:50]]
+    phrases = rank_key_phrases(sample)
+    noun = "questions" if pairs.kind is PairKind.QUESTION else "and other terms"
+    return f"{clean_heading(phrases[0].text)} {noun}" if phrases else "Imported test"
 
 
 def _propose_topic(title: str | None, blocks: list[Block]) -> ImportProposal:

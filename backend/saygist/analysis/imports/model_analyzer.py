@@ -12,7 +12,7 @@ from saygist.analysis.books import BookSource
 from saygist.analysis.imports.contracts import Classification, ImportProposal, QuestionAnswerPair
 from saygist.analysis.imports.failures import check_text_length, create_failure
 from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
-from saygist.analysis.imports.notes.pairs import create_test_proposal
+from saygist.analysis.imports.notes.memorization import create_test_proposal
 from saygist.analysis.imports.notes.reading_list import complete_books
 from saygist.analysis.language_model import LanguageModel
 from saygist.camel_model import CamelModel
@@ -101,7 +101,7 @@ class ModelAnalyzer:
             unique = {item.q: QuestionAnswerPair(q=item.q, a=item.a) for item in items}
             if not unique:
                 raise create_failure("no_pairs")
-            return create_test_proposal(analysis.title, analysis.reason, list(unique.values()))
+            return create_test_proposal(analysis.title, analysis.reason, [*unique.values()], text)
         proposal = ImportProposal(
             classification=analysis.classification,
             reason=analysis.reason,

@@ -28,7 +28,10 @@ SEPARATORS = {
     "long_dash": re.compile(r"(?<=\D)[—–]\s*"),
 }
 SENTENCE_END = re.compile(r"[.!?。！？][\"”’')\]*]*$")
-_ENTRY_START = re.compile(r"(?:[^\s,.;:]+ ){0,3}[^\s,.;:]+(?:\s?[:：=→](?!//)|\s[-–—]\s|[-–—]\s)")
+_ENTRY_START = re.compile(
+    r"(?:[^\s,.;:]+ ){0,3}[^\s,.;:]+"
+    r"(?:\s?[:：=→](?!//)|\s?[-–—]\s|\s\((?:n|v|adj|adv|noun|verb|adjective)\.?\))"
+)
 _CJK_CHARACTER = re.compile(f"[{CJK}]")
 
 

@@ -123,7 +123,7 @@ def _order_bidirectional_words(words: list[Word]) -> list[Word]:
         sorted(words, key=lambda word: word.left),
         key=lambda word: bool(_RIGHT_TO_LEFT_CHARACTER.search(word.text)),
     ):
-        ordered += reversed(list(run)) if is_right_to_left else run
+        ordered += list(run)[:: -1 if is_right_to_left else 1]
     return ordered
 
 

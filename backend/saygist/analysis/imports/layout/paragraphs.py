@@ -98,5 +98,5 @@ def _is_full(previous: Line, line: Line, is_indented: bool = False) -> bool:
     """Whether the first word of `line` would not have fitted at the end of `previous`."""
     word = line.words[0]
     word_width = min(word.right - word.left, 8 * line.size)
-    is_wide = previous.right - previous.left > (7 if is_indented else 11) * previous.size
+    is_wide = previous.column_right - previous.left > (7 if is_indented else 11) * previous.size
     return is_wide and previous.right + word_width + line.size > previous.column_right

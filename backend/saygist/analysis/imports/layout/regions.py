@@ -68,7 +68,7 @@ def _mark_column(lines: list[Line]) -> None:
     column_right = sorted(line.right for line in unmarked)[int(0.93 * len(unmarked))]
     width = column_right - min(line.left for line in unmarked)
     full_share = mean(line.right > column_right - 0.15 * width for line in unmarked)
-    if width < 26 * unmarked[0].size and full_share < 0.3:
+    if width < 26 * median(line.size for line in unmarked) and full_share < 0.3:
         column_right += width  # The longest line of a list of short lines did not wrap.
     unmarked[0].starts_column = True
     for line in unmarked:
@@ -160,10 +160,11 @@ def _is_entry_list(side: list[Fragment]) -> bool:
 
 
 def _is_prose(side: list[Fragment]) -> bool:
-    width = max(fragment.right for fragment in side) - min(fragment.left for fragment in side)
-    full_lines = [f for f in side if f.right - f.left > 0.75 * width and count_words(f.text) >= 4]
+    """Whether most of the text is in long lines that are not questions."""
+    long_length = sum(len(f.text) for f in side if count_words(f.text) >= 5)
     question_count = sum(fragment.text.endswith("?") for fragment in side)
-    return len(full_lines) >= 0.4 * len(side) and question_count < 0.3 * len(side)
+    total_length = sum(len(fragment.text) for fragment in side)
+    return long_length >= 0.55 * total_length and question_count < 0.3 * len(side)
 
 
 def _trim_table(rows: list[Row], gutter: _Gutter) -> tuple[int, int]:

@@ -26,12 +26,13 @@ def remove_running_headers(
         signature for candidate in candidates for signature in set().union(*candidate.values())
     )
     min_count = max(2, 0.35 * len(pages))
-    result = []
+    result: list[list[Row]] = []
     for (page, rows), candidate in zip(pages, candidates, strict=True):
         removed = {
             index
             for index, signatures in candidate.items()
             if _PAGE_NUMBER.fullmatch(_get_text(rows[index]))
+            or (not page.is_recognized and _is_numbered_header(rows, index))
             or _BROWSER_STAMP.match(_get_text(rows[index]))
             or (
                 any(counts[signature] >= min_count for signature in signatures)
@@ -53,6 +54,18 @@ def _is_title(
     return fragment.size >= 1.4 * body_size or (is_first_page and is_largest)
 
 
+def _is_numbered_header(rows: list[Row], index: int) -> bool:
+    """Detects a book's header or footer on a single page: a title, far from a page number."""
+    if index not in (0, len(rows) - 1) or len(rows) < 5 or len(rows[index]) != 2:
+        return False
+    first, second = rows[index]
+    neighbor = rows[1 if index == 0 else -2]
+    has_number = [f.text.isdecimal() and len(f.text) <= 3 for f in (first, second)]
+    is_distant = abs(neighbor[0].baseline - first.baseline) > 3 * first.size
+    is_spread = second.left - first.right > 2.5 * first.size
+    return sum(has_number) == 1 and is_spread and (len(neighbor) == 1 or is_distant)
+
+
 def _get_text(row: Row) -> str:
     return " ".join(fragment.text for fragment in row)
 
@@ -64,10 +77,11 @@ def _find_margin_rows(page: PageLayout, rows: list[Row]) -> list[int]:
         for count, index in enumerate(indexes[:_MAX_MARGIN_ROW_COUNT], start=1):
             fragment = rows[index][0]
             edge_distance = min(fragment.baseline, page.height - fragment.baseline) / page.height
-            if edge_distance > _MARGIN_SHARE:
+            if edge_distance > _MARGIN_SHARE and not (page.is_recognized and count == 1):
                 break
             inner = rows[indexes[count]][0].baseline if count < len(rows) else page.height / 2
-            if edge_distance < 0.05 or abs(inner - fragment.baseline) > 1.9 * fragment.size:
+            is_at_edge = edge_distance < 0.05 and not page.is_recognized  # OCR crops the page.
+            if is_at_edge or abs(inner - fragment.baseline) > 1.9 * fragment.size:
                 found += indexes[:count]
     return found
 

@@ -1,7 +1,6 @@
 """Turns the rows of a table, ruled or not, into logical rows of whole cells."""
 
 from bisect import bisect_right
-from collections import defaultdict
 from functools import reduce
 from itertools import pairwise
 from statistics import mean
@@ -42,14 +41,15 @@ def count_ruled_rows(rows: list[Row], page: PageLayout) -> int:
 
 def _find_ruled_breaks(rows: list[Row], page: PageLayout) -> list[bool]:
     left, right = min(row[0].left for row in rows), max(row[-1].right for row in rows)
-    coverage: defaultdict[int, set[int]] = defaultdict(set)
+    middles = [row[0].baseline - row[0].size / 3 for row in rows]
+    covered_steps: list[set[int]] = [set() for _ in range(len(rows) + 1)]
     step = max((right - left) / 20, 1)
     for rule in page.horizontal_rules:
         start, end = max(rule.start, left) - left, min(rule.end, right) - left
-        coverage[round(rule.position)].update(range(round(start / step), round(end / step)))
-    positions = sorted(position for position, steps in coverage.items() if len(steps) >= 17)
-    bands = [bisect_right(positions, row[0].baseline - row[0].size / 3) for row in rows]
-    return [upper != lower for upper, lower in pairwise(bands)]
+        steps = range(round(start / step), round(end / step))
+        covered_steps[bisect_right(middles, rule.position)].update(steps)
+    minimum = 12 if page.is_recognized else 17
+    return [len(steps) >= minimum for steps in covered_steps[1:-1]]
 
 
 def _find_column_boundaries(rows: list[Row]) -> list[float]:

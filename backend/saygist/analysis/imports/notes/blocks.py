@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from saygist.analysis.imports.patterns import (
     LIST_MARKER,
@@ -20,6 +21,7 @@ _HEADING = re.compile(r"(#{1,6}) +([^\t]+)$|(#{1,6})([A-Z][a-z][^\t]*)$")
 _INVISIBLE = re.compile(r"[\x00-\x08\x0e-\x1f\xad\u200b\u200e\u200f\ufeff\ud800-\udfff]|\*\*")
 _SPACE = re.compile(r"[^\S\t\n]")
 _CELL_GAP = re.compile(r" {3,}| \| ")
+_SECTION_NUMBER_TAB = re.compile(r"^(\d+(?:\.\d+)+\.?)\t(?=[^\t]+$)")
 _CONTENTS_ENTRY = re.compile(r"(?:\. ?){5}\s*\d{1,3}(?:\s|$)")
 _DANGLING_END = re.compile(r"(?:,|\b(?:the|of|and|or|with|by|from|an|is|are|that|which))$")
 
@@ -74,7 +76,7 @@ def _introduces_section(block: Block, following: Block) -> bool:
     return (
         not (block.level or block.is_row or (block.marker and block.number is None))
         and count_words(block.text) <= 7
-        and block.text[0].isupper()
+        and block.text.lstrip("0123456789. ")[:1].isupper()
         and not SENTENCE_END.search(block.text)
         and not (starts_entry(block.text) and not re.match(r"\w+ \d+\W", block.text))
         and not (block.marker and following.number)
@@ -84,6 +86,7 @@ def _introduces_section(block: Block, following: Block) -> bool:
 
 def _normalize_spacing(line: str) -> str:
     line = line.rstrip().strip(" |")
+    line = _SECTION_NUMBER_TAB.sub(r"\1 ", line)
     content = line.lstrip()
     if marker := LIST_MARKER.match(content):
         return f"{marker[0].strip()} {_normalize_cells(content[marker.end() :])}"
@@ -97,7 +100,7 @@ def _normalize_cells(line: str) -> str:
 def _is_table_of_contents_present(lines: list[str]) -> bool:
     """Dot leaders before ascending numbers; a list of facts has leaders too, in no order."""
     pages = [int(m[0].strip(". \t")) for line in lines if (m := _CONTENTS_ENTRY.search(line))]
-    descent_count = sum(second < first for first, second in zip(pages, pages[1:], strict=False))
+    descent_count = sum(second < first for first, second in pairwise(pages))
     return descent_count <= len(pages) / 4
 
 

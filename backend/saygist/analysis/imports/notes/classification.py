@@ -9,10 +9,13 @@ from saygist.analysis.imports.notes.pairs import PairSet
 from saygist.analysis.imports.notes.sections import Division, Section
 
 _MIN_PAIR_COUNT = 4
-_MIN_PAIR_COVERAGE = 0.55
+_MIN_PAIR_COVERAGE = 0.53
 _MAX_TEST_ANSWER_WORD_COUNT = 90
 _MIN_PROGRAM_WORD_COUNT = 900
 _MIN_STEP_WORD_COUNT = 90
+_CURRICULUM_TITLE = re.compile(
+    r"^learn\b|\b(?:course|curriculum|syllabus|roadmap|(?:study|learning) (?:plan|path))\b", re.I
+)
 _PAPER_HEADING = re.compile(
     r"abstract|introduction|(?:materials and )?method\w*|results\b.*|discussion|conclusions?"
     r"|related work|experiments?",
@@ -20,10 +23,13 @@ _PAPER_HEADING = re.compile(
 )
 
 
-def classify_notes(pairs: PairSet, sections: list[Section], division: Division) -> Classification:
+def classify_notes(
+    title: str | None, pairs: PairSet, sections: list[Section], division: Division
+) -> Classification:
     is_test = (
         len(pairs.items) >= _MIN_PAIR_COUNT
-        and pairs.coverage >= _MIN_PAIR_COVERAGE
+        # A few definitions are usual in any notes, so a short list must be nearly all of them.
+        and pairs.coverage >= _MIN_PAIR_COVERAGE + 1 / len(pairs.items)
         and pairs.median_answer_word_count <= _MAX_TEST_ANSWER_WORD_COUNT
     )
     if division is Division.UNITS:
@@ -32,7 +38,8 @@ def classify_notes(pairs: PairSet, sections: list[Section], division: Division) 
         return Classification.TEST if is_test and has_many_pairs else Classification.PROGRAM
     if is_test:
         return Classification.TEST
-    is_program = division is Division.HEADINGS and _has_chapters(sections)
+    is_curriculum = len(sections) >= 4 and _CURRICULUM_TITLE.search(title or "") is not None
+    is_program = division is Division.HEADINGS and (is_curriculum or _has_chapters(sections))
     return Classification.PROGRAM if is_program else Classification.TOPIC
 
 
@@ -60,7 +67,7 @@ def _has_chapters(sections: list[Section]) -> bool:
     sizes = [section.word_count for section in sections]
     is_paper = sum(bool(_PAPER_HEADING.fullmatch(str(s.title))) for s in sections) >= 3
     return (
-        len(sections) >= 3
+        (len(sections) >= 4 or (len(sections) == 3 and sum(sizes) >= 2 * _MIN_PROGRAM_WORD_COUNT))
         and not is_paper
         and sum(sizes) >= _MIN_PROGRAM_WORD_COUNT
         and median(sizes) >= _MIN_STEP_WORD_COUNT

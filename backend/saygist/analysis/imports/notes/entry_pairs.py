@@ -6,13 +6,19 @@ from collections.abc import Iterator
 from statistics import median
 
 from saygist.analysis.imports.notes.blocks import Block
-from saygist.analysis.imports.notes.languages import LATIN, detect_language, detect_script
+from saygist.analysis.imports.notes.languages import (
+    LATIN,
+    detect_script,
+    estimate_english_probability,
+)
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
-from saygist.analysis.imports.patterns import SENTENCE_END, SEPARATORS, count_words
+from saygist.analysis.imports.notes.table_pairs import is_header_row
+from saygist.analysis.imports.patterns import SENTENCE_END, SEPARATORS, count_words, starts_entry
 
 _MAX_TERM_WORD_COUNT = 10
 _MAX_DEFINITION_WORD_COUNT = 90
 _MIN_STACKED_COUNT = 5
+_MIN_LANGUAGE_CONTRAST = 0.7
 _NOT_A_TERM = re.compile(
     r"(?:notes?|remarks?|examples?|ex|e\.g\.|tips?|hints?|sources?|see also|directions"
     r"|instructions|proof|nb|https?|www|slides|step \d+|fig(?:ure|\.) \d+|table \d+)",
@@ -24,7 +30,9 @@ _SEPARATORS = {
     "script": re.compile(
         r"(?<=[^\x00-\u036f\u1e00-\u1eff\u2000-\u206f])(?:\s?[(\[][^()\[\]]*[)\]])?\s(?=[A-Za-z])"
     ),
-    "part_of_speech": re.compile(r"\s\(?(?:n|v|adj|adv|prep)\.\)?\s"),
+    "part_of_speech": re.compile(
+        r"\s\(?(?:(?:n|v|adj|adv|prep)\.\)?|(?:n|v|adj|adv|noun|verb|adjective)\))\s"
+    ),
     "parenthesis": re.compile(r"\s\((?=[^()]+\)$)"),
     "hyphen": re.compile(r"(?<=[^\W\d]{2})-(?=[^\W\d]{2})"),
     "comma": re.compile(r"\s?[;,]\s?"),
@@ -38,16 +46,16 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
     lines = [
         (index, text)
         for index, block in enumerate(blocks)
-        if index not in used
+        if index not in used and not (block.is_row and is_header_row(block.cells))
         for text in _split_side_by_side(block)
     ]
     splits = [_split_entry(text) for _, text in lines]
     counts = Counter(name for split in splits for name in split)
-    body_count = sum(not blocks[index].level for index, _ in lines)
+    body_count = sum(not block.level for block in blocks)
     accepted = [
         name
         for name in _SEPARATORS
-        if counts[name] >= (max(0.6 * body_count, 4) if name in _WEAK_SEPARATORS else 2)
+        if counts[name] >= (max(0.6 * body_count, 4) if name in _WEAK_SEPARATORS else 1)
     ]
     accepted.sort(key=lambda name: (name in _WEAK_SEPARATORS, -round(counts[name] / len(lines), 1)))
     has_entry_headings = sum(
@@ -57,10 +65,10 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
         name = next((name for name in accepted if name in split), None)
         if name is None or (blocks[index].level and not has_entry_headings):
             continue
-        is_rare = counts[name] < 0.1 * counts[accepted[0]]
+        is_rare = counts[name] < max(0.1 * counts[accepted[0]], 2)
         if is_rare and not blocks[index].marker and count_words(split[name][1]) > 12:
             continue
-        if pair := create_pair(*split[name], PairKind.ENTRY, range(index, index + 1)):
+        if pair := create_pair(*split[name], PairKind.ENTRY, [index]):
             yield pair
 
 
@@ -73,6 +81,7 @@ def extract_stacked_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]
         and _is_term(blocks[index])
         and _is_definition(blocks[index + 1], blocks[index])
     ]
+    indexes = [index for index in indexes if index + 1 not in indexes[:2]]  # Skips a title.
     single = [i for i in indexes if i + 2 == len(blocks) or _is_term(blocks[i + 2])]
     if len(single) < max(_MIN_STACKED_COUNT, 0.7 * len(indexes)):
         return
@@ -80,7 +89,7 @@ def extract_stacked_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]
         return
     for index in indexes:
         term, definition = blocks[index].text, blocks[index + 1].text
-        if pair := create_pair(term, definition, PairKind.ENTRY, range(index, index + 2)):
+        if pair := create_pair(term, definition, PairKind.ENTRY, [index, index + 1]):
             yield pair
 
 
@@ -92,22 +101,26 @@ def extract_unseparated_pairs(blocks: list[Block], used: set[int]) -> Iterator[P
         return
     indexes = indexes[len(indexes) % 2 :]  # The odd line is a title.
     half = len(indexes) // 2
-    for terms, meanings in ((indexes[::2], indexes[1::2]), (indexes[:half], indexes[half:])):
-        if _are_in_different_languages(*([blocks[i].text for i in s] for s in (terms, meanings))):
-            for term, meaning in zip(terms, meanings, strict=True):
-                question, answer = blocks[term].text, blocks[meaning].text
-                positions = range(term, meaning + 1, meaning - term)
-                if pair := create_pair(question, answer, PairKind.ENTRY, positions):
-                    yield pair
-            return
+    layouts = [(indexes[::2], indexes[1::2]), (indexes[:half], indexes[half:])]
+
+    def measure_contrast(layout: tuple[list[int], list[int]]) -> float:
+        return _measure_language_contrast(*([blocks[i].text for i in side] for side in layout))
+
+    layout = max(layouts, key=measure_contrast)
+    if measure_contrast(layout) < _MIN_LANGUAGE_CONTRAST:
+        return
+    for term, meaning in zip(*layout, strict=True):
+        question, answer = blocks[term].text, blocks[meaning].text
+        if pair := create_pair(question, answer, PairKind.ENTRY, [term, meaning]):
+            yield pair
 
 
-def _are_in_different_languages(terms: list[str], meanings: list[str]) -> bool:
+def _measure_language_contrast(terms: list[str], meanings: list[str]) -> float:
+    """Returns 0 when both sides are in one language, up to 1 when they clearly are not."""
     scripts = [{detect_script(text) for text in side} for side in (terms, meanings)]
     if scripts != [{LATIN}, {LATIN}]:
-        return scripts[0].isdisjoint(scripts[1])
-    languages = {detect_language(terms), detect_language(meanings)}
-    return len(languages) == 2 and None not in languages
+        return float(scripts[0].isdisjoint(scripts[1]))
+    return abs(estimate_english_probability(terms) - estimate_english_probability(meanings))
 
 
 def _split_side_by_side(block: Block) -> list[str]:
@@ -124,7 +137,7 @@ def _split_entry(text: str) -> dict[str, tuple[str, str]]:
     splits = {}
     for name, pattern in _SEPARATORS.items():
         match = pattern.search(text[:200] if name == "part_of_speech" else masked)
-        if not match or (name == "tab" and text.count("\t") > 1):
+        if not match or text.count("\t") > (name == "tab" or "\t" in match[0]):
             continue
         term, meaning = text[: match.start()].strip(), text[match.end() :].strip()
         if name == "parenthesis":
@@ -148,7 +161,8 @@ def _can_be_term(term: str, masked_term: str) -> bool:
 
 
 def _is_term(block: Block) -> bool:
-    is_label = not block.is_row and not SENTENCE_END.search(block.text)
+    is_entry = starts_entry(block.text) and block.text[-1] not in ":)"
+    is_label = not (block.is_row or is_entry or SENTENCE_END.search(block.text))
     return is_label and count_words(block.text) <= 6 and not _NOT_A_TERM.fullmatch(block.text[:-1])
 
 

@@ -23,12 +23,12 @@ _CUED_QUESTIONS = [
     ),
     (
         r"\b(?:because|caus|leads? to|led to|therefore|so that|due to|results? in)",
-        "What causes what here, and why?",
+        "What are the causes, and what are their effects?",
     ),
     (r"\b(?:first|then|next|finally|steps?|stages?)\b", "What happens first, and what follows?"),
     (
         r"\b(?:unlike|whereas|versus|vs|differ|compar|rather than|while|instead)",
-        "Which cases are set against each other, and how do they differ?",
+        "What is being compared, and what are the differences?",
     ),
     (
         r"\b(?:must|should|never|always|avoid|don[’']t|no)\b",
@@ -36,22 +36,27 @@ _CUED_QUESTIONS = [
     ),
     (r"\b(?:types?|kinds?|consists?|parts?|includes?)\b", "What are its main parts or kinds?"),
 ]
+_SUBJECT_QUESTIONS = ["What is meant by “{}”?", "Where does “{}” fit in?"]
 _CLOSING_QUESTIONS = [
+    "Which terms do you need, and what does each one mean?",
     "Which example would make it clear to a beginner?",
-    "Why does it matter, and where is it used?",
 ]
 
 
 def choose_subjects(sentences: list[Sentence], summary: str, title: str) -> list[str]:
     """Returns the subheadings and defined terms of the summary that a question can name."""
-    names = [sentence.term or sentence.text[:-1] for sentence in sentences if _is_named(sentence)]
+    names = [
+        sentence.term or sentence.text[:-1]
+        for sentence in sentences
+        if _is_named(sentence, summary)
+    ]
     subjects = [
         subject
         for subject in dict.fromkeys(clean_heading(name.partition("(")[0]) for name in names)
         if 0 < count_words(subject) <= 5
         and subject.casefold() in summary.casefold()
         and subject.casefold() not in title.casefold()
-        and not is_administrative(subject)
+        and not (is_administrative(subject) or subject.endswith("?"))
     ]
     # Longer names are the specific ones. Most terms stay unnamed, so that they can be keywords.
     chosen = sorted(subjects, key=lambda subject: -min(count_words(subject), 2))
@@ -76,18 +81,16 @@ def write_guide_questions(
         *(own_questions[:2] or [_ask_about_title(title)]),
         *(
             template.format(subject)
-            for template, subject in zip(
-                ["How would you explain “{}”?", "Where does “{}” fit in?"], subjects, strict=False
-            )
+            for template, subject in zip(_SUBJECT_QUESTIONS, subjects, strict=False)
         ),
         *(text for count, text in cued if count >= 2),
     ]
-    count = min(max(len(questions) + 1, 3), _MAX_QUESTION_COUNT)
+    count = min(max(len(questions) + 2, 3), _MAX_QUESTION_COUNT)
     return list(dict.fromkeys(questions + _CLOSING_QUESTIONS))[:count]
 
 
-def _is_named(sentence: Sentence) -> bool:
-    return sentence.is_heading or bool(sentence.term)
+def _is_named(sentence: Sentence, summary: str) -> bool:
+    return sentence.is_heading or (bool(sentence.term) and sentence.text in summary)
 
 
 def _ask_about_title(title: str) -> str:

@@ -6,6 +6,7 @@ from collections import Counter, defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 
+from saygist.analysis.imports.notes.background import load_background
 from saygist.analysis.imports.notes.general_words import (
     GENERAL_STEMS,
     GENERAL_VERB_STEMS,
@@ -23,7 +24,7 @@ _VERB_CUES = parse_words(
     "to can could will would may might must should not it they we you he she which who that be"
 )
 _MODIFIER_ENDING = re.compile(r"(?:[^e]ed|[a-z]{3}ly|ous|ful|less|[a-z]{3}[ai]ble|ical|est|ler)$")
-_NOUN_ENDING = re.compile(r"(?:tion|sion|ment|ity|ism|ness|[ae]nce|sis|ogy|ure|ide|ase|[eo]r)s?$")
+_NOUN_ENDING = re.compile(r"(?:tion|sion|ment|ity|ism|ness|[ae]nce|sis|ogy|ure|[eo]r)s?$")
 
 
 @dataclass(frozen=True)
@@ -49,7 +50,8 @@ def rank_key_phrases(sentences: list[Sentence]) -> list[KeyPhrase]:
             stems = tuple(token.stem for token in tokens[start:end])
             spelling = sentence.text[tokens[start].start : tokens[end - 1].end]
             occurrences = found[stems]
-            is_casing_reliable = start > 0 and not sentence.is_heading and not sentence.term
+            is_in_term = tokens[start].start < len(sentence.term) + 3
+            is_casing_reliable = start > 0 and not (sentence.is_heading or is_in_term)
             occurrences.spellings[spelling] += 3 if is_casing_reliable or spelling.islower() else 0
             occurrences.evidence += evidence
             if stems == term_stems or (sentence.is_heading and evidence >= 0.7):
@@ -138,18 +140,17 @@ def _is_plural(word: str) -> bool:
 
 def _choose_spelling(occurrences: _Occurrences) -> str:
     spelling, count = occurrences.spellings.most_common(1)[0]
-    words = [re.sub(r"['’]s$", "", spelling)] if " " not in spelling else spelling.split()
-    if count:
-        return " ".join(words)
-    # Only seen where any word is capitalized. A possessive is a name, and so keeps its capital.
-    return " ".join(
-        w.lower() if w.istitle() or (w[1:].islower() and w.isalpha()) else w for w in words
-    )
+    if " " not in spelling:
+        spelling = re.sub(r"['’]s$", "", spelling)
+    # Without a mid-sentence occurrence, an initial capital says nothing about the word.
+    is_plain = spelling == spelling.capitalize() and not re.search("['’]", spelling)
+    return spelling.lower() if is_plain and not count else spelling
 
 
 def _score_phrase(stems: Stems, occurrences: _Occurrences) -> float:
     spelling, count = occurrences.spellings.most_common(1)[0]
-    score = math.log2(1 + occurrences.evidence) * occurrences.emphasis
+    prior = load_background().get_prior(stems)
+    score = math.log2(1 + occurrences.evidence) * occurrences.emphasis * prior
     is_name = count > 0 and spelling[0].isupper()
     if len(stems) > 1:
         is_established = occurrences.evidence > 1.3 or occurrences.emphasis > 1 or is_name

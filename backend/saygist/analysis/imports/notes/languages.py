@@ -37,36 +37,18 @@ _LANGUAGE_LETTERS = {
     "cyrillic": [("uk", "[їєґі]"), ("sr", "[ђћљњ]"), ("ru", "")],
     "arabic": [("ur", "[ٹڈڑےں]"), ("fa", "[پچژگ]"), ("ar", "")],
 }
-LANGUAGE_NAMES = dict(
-    entry.split(":")
-    for entry in [
-        "es:Spanish",
-        "fr:French",
-        "de:German",
-        "it:Italian",
-        "pt:Portuguese",
-        "nl:Dutch",
-        "sv:Swedish",
-        "pl:Polish",
-        "tr:Turkish",
-        "vi:Vietnamese",
-        "la:Latin",
-        "ja:Japanese",
-        "zh:Chinese",
-        "ko:Korean",
-        "ru:Russian",
-        "uk:Ukrainian",
-        "el:Greek",
-        "ar:Arabic",
-        "fa:Persian",
-        "he:Hebrew",
-        "hi:Hindi",
-        "th:Thai",
-    ]
-)
-_LATIN_LANGUAGES = parse_words("en es fr de it pt nl sv da no fi pl cs ro hu tr id vi la sw hr")
+_NAMED_TAGS = """
+    es:Spanish fr:French de:German it:Italian pt:Portuguese nl:Dutch sv:Swedish pl:Polish tr:Turkish
+    vi:Vietnamese la:Latin ja:Japanese zh:Chinese ko:Korean ru:Russian uk:Ukrainian el:Greek
+    ar:Arabic fa:Persian he:Hebrew hi:Hindi th:Thai
+"""
+LANGUAGE_NAMES = dict(entry.split(":") for entry in _NAMED_TAGS.split())
+_LATIN_LANGUAGES = parse_words("en es fr de it pt nl sv da no fi pl cs ro hu tr id vi la hr")
 _SAMPLE_LENGTH = 3000
 _MIN_PROBABILITY = 0.4
+# Most notes are in English, and its technical terms resemble Latin.
+_ENGLISH_PRIOR = 4
+KANA = re.compile("[\u3040-\u30ff]")
 
 
 def detect_script(text: str) -> str | None:
@@ -93,9 +75,22 @@ def detect_language(texts: list[str]) -> str | None:
         return script
     if is_english_prose(sample):
         return "en"
-    ranking: list[tuple[str, float]] = _load_identifier().rank(sample)
-    language, probability = ranking[0]
+    language, probability = max(_rank_latin_languages(sample).items(), key=lambda entry: entry[1])
     return language if probability >= _MIN_PROBABILITY else None
+
+
+def estimate_english_probability(texts: list[str]) -> float:
+    sample = " ".join(texts)[:_SAMPLE_LENGTH].lower()
+    if detect_script(sample) != LATIN:
+        return 0
+    return 1 if is_english_prose(sample) else _rank_latin_languages(sample)["en"]
+
+
+def _rank_latin_languages(sample: str) -> dict[str, float]:
+    weights: dict[str, float] = dict(_load_identifier().rank(sample))
+    weights["en"] *= _ENGLISH_PRIOR
+    total = sum(weights.values())
+    return {language: weight / total for language, weight in weights.items()}
 
 
 @cache

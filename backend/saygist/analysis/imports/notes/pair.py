@@ -14,6 +14,7 @@ _LEADING_PART_OF_SPEECH = re.compile(
 )
 _TRAILING_PART_OF_SPEECH = re.compile(rf"\s\((?:{_PART}\.|n|v|adj|adv|noun|verb|adjective)\)$")
 _SOURCE_LINK = re.compile(r"\s?[;.] ?\(?(?:Sources?|Link|Read more)\)?\.?$|\s\(?https?://\S+$")
+_TRAILING_EXAMPLE = re.compile(r"(?<=\w)\.? \([A-Z][^()]{20,}[.!?]\)$|\s(?:Example|Ex): .*")
 _NUMBERED_SENSE = re.compile(r"(?:^|\s)\d[.)]\s")
 _FOOTNOTE_MARK = re.compile(r"(?<=[\w?.)])\s?[*†‡]{1,3}$")
 _QUOTED = re.compile(r"[‘'“\"]([^‘’“”\"]+)[’'”\"]")
@@ -32,10 +33,12 @@ class Pair:
     question: str
     answer: str
     kind: PairKind
-    block_indexes: range
+    block_indexes: list[int]
 
 
-def create_pair(question: str, answer: str, kind: PairKind, block_indexes: range) -> Pair | None:
+def create_pair(
+    question: str, answer: str, kind: PairKind, block_indexes: list[int]
+) -> Pair | None:
     """Returns None when either side is empty, or the answer leads to something not in the text."""
     question = _FOOTNOTE_MARK.sub("", " ".join(question.split())).rstrip(" :=–—")
     question = _TRAILING_PART_OF_SPEECH.sub("", question)
@@ -51,6 +54,7 @@ def _clean_answer(answer: str) -> str:
     if label := _LEADING_PART_OF_SPEECH.match(answer):
         answer = answer[label.end() :]
     answer = _SOURCE_LINK.sub("." if answer.endswith(".") else "", answer)
+    answer = _TRAILING_EXAMPLE.sub("", answer)
     if answer.startswith(("1. ", "1) ")):
         answer = " / ".join(filter(None, _NUMBERED_SENSE.split(answer)))
     if quoted := _QUOTED.fullmatch(answer):

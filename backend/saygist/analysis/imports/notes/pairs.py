@@ -1,24 +1,29 @@
 """Collects the pairs of every layout, and measures how much of the notes they account for."""
 
+import re
 from collections import Counter
 from dataclasses import dataclass
+from itertools import dropwhile
 from statistics import median
 
-from saygist.analysis.imports.contracts import Classification, ImportProposal, QuestionAnswerPair
-from saygist.analysis.imports.failures import create_failure
+from saygist.analysis.imports.contracts import QuestionAnswerPair
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.entry_pairs import (
     extract_entry_pairs,
     extract_stacked_pairs,
     extract_unseparated_pairs,
 )
-from saygist.analysis.imports.notes.languages import detect_language, detect_script
 from saygist.analysis.imports.notes.pair import Pair, PairKind
 from saygist.analysis.imports.notes.question_pairs import extract_question_pairs
-from saygist.analysis.imports.notes.table_pairs import extract_table_pairs
+from saygist.analysis.imports.notes.table_pairs import extract_table_pairs, is_header_row
 from saygist.analysis.imports.patterns import count_words
+from saygist.analysis.text.stop_words import parse_words
 
-MAX_ITEM_COUNT = 5000
+_FIELD_LABEL = re.compile(
+    r"(?:(?P<term>Term|Word|Front)|Definition|Meaning|Back|(?P<annotation>Examples?|Ex|Synonyms?"
+    r"|Antonyms?|(?:Example s|S)entence|Usage|Pronunciation|Part of speech|See also)):\s*"
+)
+_FORM_FIELDS = parse_words("name date class period teacher course author subject topic")
 _MAX_MERGED_ANSWER_LENGTH = 1000
 
 
@@ -33,6 +38,7 @@ class PairSet:
 
 
 def collect_pairs(blocks: list[Block]) -> PairSet:
+    blocks = _resolve_field_labels(blocks)
     questions = list(extract_question_pairs(blocks))
     entries = _extract_lists(blocks, used=set())
     # Phrase lists contain questions, and answers contain colons: the larger reading goes first.
@@ -44,37 +50,24 @@ def collect_pairs(blocks: list[Block]) -> PairSet:
     kinds = Counter(pair.kind for pair in pairs)
     kind = kinds.most_common(1)[0][0] if kinds else PairKind.ENTRY
     coverage = _measure_coverage(blocks, pairs)
-    pairs = _remove_form_fields(sorted(pairs, key=lambda pair: pair.block_indexes.start), kind)
+    if kind is PairKind.QUESTION and kinds[kind] >= 0.8 * len(pairs):
+        pairs = [pair for pair in pairs if pair.kind is kind]  # The rest are parts of answers.
+    pairs.sort(key=lambda pair: pair.block_indexes[0])
+    pairs = list(dropwhile(lambda pair: pair.question.lower() in _FORM_FIELDS, pairs))
     answer_lengths = [count_words(pair.answer) for pair in pairs] or [0]
     return PairSet(_merge_duplicates(pairs), kind, coverage, median(answer_lengths))
 
 
-def create_test_proposal(
-    title: str, reason: str, items: list[QuestionAnswerPair]
-) -> ImportProposal:
-    if len(items) > MAX_ITEM_COUNT:
-        raise create_failure("too_many_pairs", f"{MAX_ITEM_COUNT:,}")
-    questions, answers = [item.q for item in items], [item.a for item in items]
-    is_short = max(median(map(count_words, side)) for side in (questions, answers)) <= 4
-    is_quiz = not is_short and sum("?" in question for question in questions) > len(items) / 2
-    # Names and technical terms mislead detection, so the side that has sentences decides.
-    if is_quiz:
-        question_language = answer_language = detect_language(questions)
-    elif not is_short and detect_script(" ".join(questions)) == detect_script(" ".join(answers)):
-        answer_language = detect_language(answers)
-        has_phrases = median(map(count_words, questions)) > 3
-        question_language = detect_language(questions) if has_phrases else answer_language
-    else:
-        question_language, answer_language = detect_language(questions), detect_language(answers)
-    return ImportProposal(
-        classification=Classification.TEST,
-        reason=reason,
-        title=title,
-        items=items,
-        is_reversible=is_short or question_language != answer_language,
-        question_language=question_language,
-        answer_language=answer_language,
-    )
+def _resolve_field_labels(blocks: list[Block]) -> list[Block]:
+    """Reduces an entry with labelled fields to its term and its definition."""
+    resolved = []
+    for block in blocks:
+        label = _FIELD_LABEL.match(block.text)
+        if not label or (block.is_row and is_header_row(block.cells)):
+            resolved.append(block)
+        elif text := "" if label["annotation"] else block.text[label.end() :]:
+            resolved.append(Block(text, level=1 if label["term"] else 0))
+    return resolved
 
 
 def _extract_lists(blocks: list[Block], used: set[int]) -> list[Pair]:
@@ -101,17 +94,6 @@ def _measure_coverage(blocks: list[Block], pairs: list[Pair]) -> float:
         return 0
     by_character = sum(length for is_used, length in body if is_used) / sum(n for _, n in body)
     return (by_character + len(used) / len(body)) / 2
-
-
-def _remove_form_fields(pairs: list[Pair], kind: PairKind) -> list[Pair]:
-    """Drops the "Name: …" and "Date: …" lines above the first real pair."""
-    fields = {"name", "date", "class", "period", "teacher", "course", "author", "subject", "topic"}
-    while pairs and (
-        pairs[0].question.lower() in fields
-        or (kind is PairKind.QUESTION and pairs[0].kind is not kind)
-    ):
-        pairs = pairs[1:]
-    return pairs
 
 
 def _merge_duplicates(pairs: list[Pair]) -> list[QuestionAnswerPair]:

@@ -17,6 +17,8 @@ _COMMAND = re.compile(
 )
 _INLINE_LABEL = re.compile(r"\s(?:A:|Ans(?:wer)?\s?[:.–-])\s*")
 _INLINE_BREAK = re.compile(r"(?<=[?？])[\s:–—-]*+(?=\S)(?!\*)|(?<=[a-z]{2}\.) (?=[A-Z\d])")
+_BRACKETED_ANSWER = re.compile(r"(?<=[.?_]) \((?!\d+ (?:marks?|points?|pts))([^()]+)\)$")
+_TRAILING_LEAD_IN = re.compile(r"(?<=[.!]) [^.!]{1,60}:$")
 _KEY_HEADING = re.compile(r"(?:answers?(?: key| sheet)?|solutions?|key)(?: to .{0,40})?:?", re.I)
 _KEY_NUMBER = re.compile(r"(?:^|\s)(\d{1,3})[.)]\s")
 _OPTION_MARKER = re.compile(r"\(?([a-eA-E])[.)]\s*")
@@ -26,7 +28,7 @@ _CORRECT_MARK = re.compile(r"^[*✓✔]\s?|\s?(?:[*✓✔]|\(correct\))$")
 
 def extract_question_pairs(blocks: list[Block]) -> Iterator[Pair]:
     key_start = next(
-        (i for i, block in enumerate(blocks) if i >= 3 and _starts_key(block, blocks[i + 1 :][:1])),
+        (i for i, block in enumerate(blocks) if i >= 3 and _KEY_HEADING.fullmatch(block.text)),
         len(blocks),
     )
     key = _parse_key(blocks[key_start + 1 :])
@@ -38,15 +40,11 @@ def extract_question_pairs(blocks: list[Block]) -> Iterator[Pair]:
         question, answer = _read_answer(question, following)
         if end < len(blocks) and (entries := key.get(blocks[start].number or 0)):
             answer = _resolve_option(entries.pop(0), following)
-        indexes = range(start, start + 1 + len(following))
+        indexes = [*range(start, start + 1 + len(following))]
+        if start == starts[0]:
+            indexes += range(end, len(blocks))  # The key counts as read, once.
         if pair := create_pair(question, answer, PairKind.QUESTION, indexes):
             yield pair
-            if stop == end < len(blocks):
-                yield Pair(pair.question, pair.answer, pair.kind, range(end, len(blocks)))
-
-
-def _starts_key(block: Block, following: list[Block]) -> bool:
-    return _KEY_HEADING.fullmatch(block.text) is not None and bool(following)
 
 
 def _parse_key(blocks: list[Block]) -> dict[int, list[str]]:
@@ -95,9 +93,11 @@ def _asks_question(block: Block) -> bool:
     if block.is_row or count_words(block.text.partition("?")[0]) > _MAX_QUESTION_WORD_COUNT:
         return False
     if _QUESTION_END.search(block.text):
-        return True
+        is_form_field = ": _" in block.text and block.number is None
+        return not is_form_field
     if block.number is not None:
-        return "?" in block.text or _COMMAND.search(block.text) is not None
+        is_plain_heading = block.level and not block.text.endswith(".")
+        return "?" in block.text or bool(_COMMAND.search(block.text) and not is_plain_heading)
     return "? " in block.text and _COMMAND.match(block.text) is not None
 
 
@@ -120,7 +120,7 @@ def _read_answer(question: str, following: list[Block]) -> tuple[str, str]:
         return question[: label.start()], question[label.end() :]
     options = _parse_options(following)
     for index, block in enumerate(following):
-        if (label := ANSWER_LABEL.match(block.text)) and not (options and block.text[1] in ".)"):
+        if (label := ANSWER_LABEL.match(block.text)) and not (options and block.text[1:2] in ".)"):
             rest = _join_blocks([Block(block.text[label.end() :]), *following[index + 1 :]])
             if options:
                 return question, _resolve_option(block.text[label.end() :], following)
@@ -128,6 +128,8 @@ def _read_answer(question: str, following: list[Block]) -> tuple[str, str]:
     if options:
         marked = [text for text in options.values() if _CORRECT_MARK.search(text)]
         return question, _CORRECT_MARK.sub("", marked[0]) if len(marked) == 1 else ""
+    if not following and (bracketed := _BRACKETED_ANSWER.search(question)):
+        return question[: bracketed.start()], bracketed[1]
     if not _QUESTION_END.search(question) and (inline := _split_inline(question, following)):
         return inline
     return question, _join_blocks(following)
@@ -146,7 +148,7 @@ def _split_inline(text: str, following: list[Block]) -> tuple[str, str] | None:
 
 
 def _parse_options(blocks: list[Block]) -> dict[str, str]:
-    options = {}
+    options: dict[str, str] = {}
     for block in blocks:
         line = f"{block.marker} {block.text}".strip()
         if _OPTION_MARKER.match(line):
@@ -164,4 +166,7 @@ def _join_blocks(blocks: list[Block]) -> str:
     """Short list items are alternatives, which the app's checker splits at a slash."""
     texts = [block.text for block in blocks if block.text]
     are_alternatives = all(block.marker and count_words(block.text) <= 20 for block in blocks)
-    return (" / " if are_alternatives else " ").join(texts)
+    if are_alternatives:
+        return " / ".join(texts)
+    sentences = [f"{text}." if text[-1].isalnum() else text for text in texts[:-1]]
+    return _TRAILING_LEAD_IN.sub("", " ".join([*sentences, *texts[-1:]]))

@@ -23,6 +23,8 @@ _CITATIONS = [
         rf"{_TITLE}{_TITLE_END}"
     ),
 ]
+# A chapter's citation names no author of the book, so the publisher stands in.
+_CHAPTER_OF_BOOK = re.compile(rf"” in {_TITLE} \([\w ,]+: (?P<publisher>[^,()]+), \d{{4}}\)")
 _ARTICLE = re.compile(
     r"doi|arxiv|journal|proceedings|conference|\bno\. \d|\bvol\. ?\d|\d+ ?\(\d+\)|\d:\s?\d|,”"
     r"|\d+[-–]\d+\b(?![-–])|\bpp\.",
@@ -49,13 +51,17 @@ def extract_books(blocks: list[Block]) -> list[RecommendedBook]:
 
 
 def _parse_citation(text: str) -> RecommendedBook | None:
+    if chapter := _CHAPTER_OF_BOOK.search(text):
+        return _create_book(chapter["title"], chapter["publisher"])
     match = next(filter(None, (pattern.match(text) for pattern in _CITATIONS)), None)
     if not match or _ARTICLE.search(re.sub(r"ISBN.*", "", text)):
         return None
     author = re.sub(r"(?<=[a-z]{3})\.(?: .*)?$", "", match["author"].strip(" ,"))
-    return RecommendedBook(
-        title=match["title"].strip(" ,"), author=author, note=_NOTE, source=BookSource.NOTES
-    )
+    return _create_book(match["title"].strip(" ,"), author)
+
+
+def _create_book(title: str, author: str) -> RecommendedBook:
+    return RecommendedBook(title=title, author=author, note=_NOTE, source=BookSource.NOTES)
 
 
 def complete_books(

@@ -1,12 +1,18 @@
 """Extracts the sentences of notes that can be read aloud."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 from saygist.analysis.imports.notes.blocks import Block
+from saygist.analysis.imports.notes.titles import DATE
 from saygist.analysis.imports.patterns import SENTENCE_END, count_words
 
 _MAX_SENTENCE_WORD_COUNT = 70
+_MIN_PROSE_WORD_COUNT = 70
+_ASSIGNMENT = re.compile(r"(?:read(?:ings?)?|due|homework|hw|assignments?|name|date):", re.I)
+_YEAR = re.compile(r"\d{4}")
+_OVERVIEW_HEADING = re.compile(r"\b(?:abstract|summary|overview|key points|takeaways|recap)$", re.I)
 _BOUNDARY = re.compile(
     r"(?<!\b[A-Z]\.)(?<!\b(?:al|vs|Dr|Mr|Ms|St|cf|no|pp|Ch)\.)(?<!\b(?:e\.g|i\.e|Fig|Mrs|etc)\.)"
     r"(?:(?<=[.!?])|(?<=[.!?][”\")]))\s+(?=[“\"(]?[A-ZÀ-ÞА-Я])|(?<=[。！？])"
@@ -19,19 +25,24 @@ _CITATION = re.compile(r"\s?\[\d[\d, –-]*\]|\s\([A-Z][^()]{0,60}, (?:19|20)\d\
 _WORD = re.compile(r"[(“\"‘]?(?:[^\W\d_][^\W\d_'’/-]*(?:['’/-][^\W\d_]*)*|\d[\d,.%s–-]*)[\W]{0,3}")
 _DEFINITION = re.compile(r"((?:[^\s:–—]+ ){0,6}?[^\s:–—]+?)(?:\s?:\s?|\s[-–—]\s|[-–—]\s)(?=\S)")
 _LABEL = re.compile(
-    r"(?:remark|note|example|ex|def|definition|tip|hint|proof|theorem|nb|answer|q|a)\.?(?: \d+)?",
+    r"(?:remark|note|examples?|motivation|step|ex|def|definition"
+    r"|tip|hint|proof|theorem|nb|answer|q|a)\.?(?: \d+)?",
     re.I,
 )
-_LEAD_IN = re.compile(r"\b(?:as follows|the following|below|above|we have|this (?:table|figure))\b")
+_LEAD_IN = re.compile(
+    r"\b(?:as follows|the following|(?:table|figure|shown|see) (?:below|above)"
+    r"|this (?:table|figure))\b"
+    r"|\bLet | (?:as|by|to|of|is|are|that|the|and|or|with)\.$"
+)
 
 
 @dataclass(frozen=True)
 class Sentence:
-    """`term` is what the sentence defines. `opens_block` marks the start of a paragraph or item."""
+    """`term` is what the sentence defines. `emphasis` is above 1 where notes put key points."""
 
     text: str
     term: str = ""
-    opens_block: bool = False
+    emphasis: float = 1
     is_heading: bool = False
 
     @property
@@ -45,28 +56,45 @@ def split_sentences(text: str) -> list[str]:
 
 
 def extract_sentences(blocks: list[Block]) -> list[Sentence]:
+    """Tables count only in notes that have little else."""
+    has_prose = sum(count_words(b.text) for b in blocks if not b.is_row) >= _MIN_PROSE_WORD_COUNT
     sentences: dict[str, Sentence] = {}
+    section_emphasis = 1.0
     for block in blocks:
-        text = _CITATION.sub("", _render_row(block) if block.is_row else block.text)
-        if block.marker and len(_REFERENCE.findall(text)) >= 1 and re.search(r"\d{4}", text):
-            continue  # An entry of a reading list.
-        term = ""
-        if not block.level and (definition := _DEFINITION.match(text)):
-            if _LABEL.fullmatch(definition[1]):
-                text = text[definition.end() :]
-            elif _is_readable(definition[1]):
-                term = definition[1]
-                text = _render_definition(term, text[definition.end() :])
-        for index, part in enumerate(split_sentences(text)):
-            part = " ".join(part.split()[:_MAX_SENTENCE_WORD_COUNT])
-            if part and _is_readable(part) and not _REFERENCE.search(part):
-                sentence = Sentence(
-                    _finish(part), "" if index else term, not index, block.level > 0
-                )
+        if block.level:
+            section_emphasis = 2.5 if _OVERVIEW_HEADING.search(block.text) else 1
+        is_listed_reference = (
+            block.marker and _REFERENCE.search(block.text) and _YEAR.search(block.text)
+        )
+        is_dateline = (
+            count_words(block.text) <= 7 and block is blocks[0] and DATE.search(block.text)
+        )
+        is_logistics = is_dateline or _ASSIGNMENT.match(block.text)
+        if not (is_listed_reference or is_logistics or (block.is_row and has_prose)):
+            for sentence in _read_block(block, section_emphasis):
                 sentences.setdefault(sentence.text.casefold(), sentence)
-            elif term and not index:
-                sentences.setdefault(term.casefold(), Sentence(f"{term}:", term, True))
     return list(sentences.values())
+
+
+def _read_block(block: Block, emphasis: float) -> Iterator[Sentence]:
+    text = _CITATION.sub("", _render_row(block) if block.is_row else block.text)
+    term = ""
+    if not block.level and (definition := _DEFINITION.match(text)):
+        if _LABEL.fullmatch(definition[1]):
+            text = text[definition.end() :]
+            emphasis *= 0.7
+        elif _is_readable(definition[1]):
+            term = definition[1]
+            text = _render_definition(term, text[definition.end() :])
+    for index, part in enumerate(split_sentences(text)):
+        part = " ".join(part.split()[:_MAX_SENTENCE_WORD_COUNT])
+        if not (part and _is_readable(part)) or _REFERENCE.search(part):
+            if term and not index:
+                yield Sentence(f"{term}:", term)
+        elif index:
+            yield Sentence(_finish(part), emphasis=emphasis)
+        else:
+            yield Sentence(_finish(part), term, emphasis * (1.6 if term else 1.25), block.level > 0)
 
 
 def _render_row(block: Block) -> str:

@@ -6,7 +6,12 @@ from itertools import groupby, pairwise
 from statistics import mean
 
 from saygist.analysis.imports.notes.blocks import Block
-from saygist.analysis.imports.notes.languages import LATIN, detect_language, detect_script
+from saygist.analysis.imports.notes.languages import (
+    LATIN,
+    detect_language,
+    detect_script,
+    estimate_english_probability,
+)
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
 from saygist.analysis.imports.patterns import count_words, starts_entry
 
@@ -24,6 +29,7 @@ _AUXILIARY_HEADER = re.compile(
 _PROMPT_HEADER = re.compile(
     r"^(?:#|no\.?|nr\.?)$|\b(?:terms?|words?|questions?|front|phrases?|vocabulary|concept|name|date"
     r"|year|event|country|capital|symbol|element|abbreviation|acronym|verb|infinitive|expression"
+    r"|past|participle|present|base form|singular|state|formula|structure|function|author|kana"
     r"|spanish|french|german|italian|portuguese|russian|japanese|chinese|korean|arabic|hebrew|latin"
     r"|greek|dutch|hindi|turkish|polish|swedish|kanji|hanzi|español|français|deutsch)\b|日本語|単語",
     re.I,
@@ -39,8 +45,10 @@ def extract_table_pairs(blocks: list[Block]) -> Iterator[Pair]:
         columns = [list(column) for column in zip(*(cells for _, cells in rows), strict=True)]
         for prompt_index, answer_index in _choose_columns(header, columns):
             for index, cells in rows:
-                prompt, answer = cells[prompt_index], cells[answer_index]
-                if pair := create_pair(prompt, answer, PairKind.ROW, range(index, index + 1)):
+                # A word with no kanji has only the reading, in the next column.
+                prompt = next(filter(None, cells[prompt_index:answer_index][:2]), "")
+                answer = cells[answer_index]
+                if pair := create_pair(prompt, answer, PairKind.ROW, [index]):
                     yield pair
 
 
@@ -138,15 +146,16 @@ def _choose_pair(
     prompt, *candidates = main if len(main) >= 2 else indexes
     prompt_script = detect_script(" ".join(columns[prompt]))
 
-    def rank_answer(index: int) -> tuple[bool, bool, bool]:
+    def rank_answer(index: int) -> tuple[bool, bool, float]:
         column = columns[index]
         is_translation = prompt_script != LATIN and detect_script(" ".join(column)) == LATIN
         is_pronunciation = mean(bool(_PRONUNCIATION.search(cell)) for cell in column) > 0.4
-        is_english = len(candidates) > 1 and not any(header) and detect_language(column) == "en"
+        is_example = _measure_length(column) > 25 and index != candidates[0]
+        is_ambiguous = len(candidates) > 1 and not any(header) and not is_example
         return (
             _ANSWER_HEADER.search(header[index]) is not None,
             not is_pronunciation and (is_translation or prompt_script == LATIN),
-            is_english and _measure_length(column) < 4 * _measure_length(columns[prompt]),
+            round(2 * estimate_english_probability(column)) if is_ambiguous else 0,
         )
 
     return prompt, max(candidates, key=rank_answer)

@@ -14,7 +14,8 @@ UNIT_LABEL = re.compile(
 _MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?"
 DATE = re.compile(
     rf"\(?(?:(?:mon|tue|wed|thu|fri)[a-z]*\.?,? )?(?:{_MONTH} \d{{1,4}}(?:st|nd|rd|th)?"
-    rf"(?: ?[-–&,] ?\d{{1,4}})?|\d{{1,2}} {_MONTH}(?: \d{{4}})?|\d{{1,2}}/\d{{1,2}}(?:/\d{{2,4}})?)\b\)?",
+    rf"(?: ?[-–&,] ?\d{{1,4}})?|\d{{1,2}} {_MONTH}(?: \d{{4}})?|\d{{1,2}}/\d{{1,2}}"
+    r"(?:/\d{2,4})?)\b\)?",
     re.I,
 )
 _SECTION_NUMBER = re.compile(r"(?:\d{1,2}(?:\.\d{1,2})*\.?|[IVX]{1,4}\.?(?= [A-Z])|[A-H][.:])\s+")
@@ -54,7 +55,8 @@ def clean_heading(heading: str) -> str:
     text = heading.strip()
     for prefix in (UNIT_LABEL, _SECTION_NUMBER, DATE):
         if (match := prefix.match(text)) and (rest := text[match.end() :].lstrip(" .,:–—-\t")):
-            text = rest
+            is_one_phrase = prefix is not _SECTION_NUMBER and rest[0].islower()
+            text = text if is_one_phrase and text[match.end()] == " " else rest
     text = " ".join(text.split()).rstrip(" :.–—-")
     if len(text) > MAX_TITLE_LENGTH:
         text = text.partition(" (")[0]
@@ -79,7 +81,7 @@ def find_title_index(blocks: list[Block]) -> int | None:
             and block.text[0].isalnum()
             and not (SENTENCE_END.search(block.text) or starts_entry(block.text))
         )
-        has_word = re.search(r"[^\W\d]{2}", block.text) and not DATE.fullmatch(block.text)
+        has_word = re.search(r"[^\W\d]\w", block.text) and not DATE.fullmatch(block.text)
         if (block.level or is_plain_title) and has_word and not is_label:
             candidates.append(index)
     return min(candidates, key=lambda index: blocks[index].level or 9, default=None)

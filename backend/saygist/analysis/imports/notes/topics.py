@@ -1,6 +1,7 @@
 """Builds a topic from notes: an extractive summary, its keywords and guiding questions."""
 
 import math
+import re
 from statistics import mean
 
 from saygist.analysis.imports.notes.blocks import Block
@@ -22,16 +23,19 @@ _MAX_KEYWORD_COUNT = 8
 _MIN_KEYWORD_COUNT = 3
 _CENTRAL_PHRASE_COUNT = 40
 _MAX_SENTENCE_COUNT = 500
-_DEPENDENT_OPENINGS = ("It ", "They ", "This ", "These ", "That ", "He ", "She ", "But ", "And ")
+_DEPENDENT_OPENING = re.compile(
+    r"(?:It|They|This|These|That|There|He|She|But|And|Even|Meanwhile|However|Also|Then|So|We)\b"
+)
+_NOTATION = re.compile(r"[^\w\s,.:;'’“”\"%)-]|\b[b-zα-ω]\b(?<!['’].)")
 
 
 def build_topic(title: str | None, blocks: list[Block], category: Category) -> TopicContent | None:
-    """Returns None when `blocks` have no keyword. A missing title is the top key phrase."""
+    """Returns None when `blocks` have no keyword. A missing title is composed from them."""
     sentences = extract_sentences(_sample_blocks(_remove_administrative_sections(blocks)))
     phrases = rank_key_phrases(sentences)[: _CENTRAL_PHRASE_COUNT * 3]
     if not phrases:
         return None
-    title = title or clean_heading(phrases[0].text)
+    title = title or _compose_title(sentences, phrases)
     summary = _summarize(sentences, phrases[:_CENTRAL_PHRASE_COUNT], get_stems(title))
     subjects = choose_subjects(sentences, summary, title)
     questions = write_guide_questions(title, sentences, subjects, summary)
@@ -53,9 +57,20 @@ def build_topic(title: str | None, blocks: list[Block], category: Category) -> T
     )
 
 
+def _compose_title(sentences: list[Sentence], phrases: list[KeyPhrase]) -> str:
+    names = [clean_heading(sentence.text) for sentence in sentences if sentence.is_heading]
+    if not 1 <= len(names) <= 3:
+        return clean_heading(phrases[0].text)
+    return clean_heading(" and ".join(filter(None, [", ".join(names[:-1]), names[-1]])))
+
+
 def _remove_administrative_sections(blocks: list[Block]) -> list[Block]:
+    """Also removes the front matter: the short lines, such as authors, before the first heading."""
+    first_heading = next((index for index, block in enumerate(blocks[:30]) if block.level), 0)
+    front_matter = [block for block in blocks[:first_heading] if not block.is_row]
     kept = []
-    is_skipped = False
+    is_skipped = len(blocks) > 20 and all(count_words(block.text) <= 7 for block in front_matter)
+    is_skipped = is_skipped and first_heading > 0
     for block in blocks:
         is_skipped = is_administrative(block.text) if block.level else is_skipped
         if not is_skipped:
@@ -77,6 +92,7 @@ def _summarize(sentences: list[Sentence], phrases: list[KeyPhrase], title_stems:
     texts = [f" {' '.join(get_stems(sentence.text))} " for sentence in candidates]
     contents = [[phrase for phrase in weights if phrase in text] for text in texts]
     lengths = [count_words(sentence.text) for sentence in candidates]
+    fluencies = [0.8 ** len(_NOTATION.findall(sentence.text)) for sentence in candidates]
     chosen: list[int] = []
 
     def measure_gain(index: int) -> float:
@@ -84,9 +100,8 @@ def _summarize(sentences: list[Sentence], phrases: list[KeyPhrase], title_stems:
         gain = (0.1 + sum(weights[phrase] for phrase in contents[index])) / (
             lengths[index] + 6
         ) ** 0.7
-        gain *= 1.3 if sentence.term or sentence.opens_block else 1
-        gain *= 2 if index == 0 else 1
-        is_dangling = sentence.text.startswith(_DEPENDENT_OPENINGS) and index - 1 not in chosen
+        gain *= sentence.emphasis * (1 + 1.5 / (1 + index)) * fluencies[index]
+        is_dangling = _DEPENDENT_OPENING.match(sentence.text) and index - 1 not in chosen
         return float(gain * (0.4 if is_dangling else 1))
 
     remaining = set(range(len(candidates)))

@@ -28,7 +28,7 @@ def measure_text_angle(centers: _Floats, glyph_height: float) -> float:
     _, nearest = cv2.batchDistance(
         sample, centers.astype(np.float32), cv2.CV_32F, K=neighbor_count + 1
     )
-    offsets = centers[nearest[:, 1:]] - sample[:, None]
+    offsets = centers[nearest[:, 1:].astype(int)] - sample[:, None]
     directions = np.arctan2(offsets[..., 1], offsets[..., 0]).ravel()
     candidates = np.radians(np.arange(-90, 90))
     votes = np.exp(15 * (np.cos(2 * (directions - candidates[:, None])) - 1)).sum(axis=1)
@@ -47,7 +47,7 @@ def compute_dewarp_maps(
     """Returns the source x and y of each node of a regular grid over the flattened text."""
     height, width = glyph_mask.shape
     side = int(np.hypot(width, height))
-    rotation = cv2.getRotationMatrix2D((width / 2, height / 2), np.degrees(angle), 1)
+    rotation = cv2.getRotationMatrix2D((width / 2, height / 2), np.degrees(angle), 1).astype(float)
     rotation[:, 2] += ((side - width) / 2, (side - height) / 2)
     rotated = cast(GrayImage, cv2.warpAffine(glyph_mask, rotation, (side, side)))
     spans, corners = _find_spans(rotated, glyph_height)
@@ -60,7 +60,7 @@ def compute_dewarp_maps(
 
     def get_displacement(x: _Floats, y: _Floats) -> _Floats:
         clamped = np.clip(x, -limits[0], limits[0]), np.clip(y, -limits[1], limits[1])
-        return cast(_Floats, _evaluate_powers(*clamped) @ curl)
+        return _evaluate_powers(*clamped) @ curl
 
     shear, taper = _fit_margins(spans, glyph_height / radius)
     corner_x, corner_y = corners.T

@@ -9,6 +9,7 @@ import numpy as np
 from saygist.analysis.imports.layout.geometry import PageLayout, Word
 from saygist.analysis.imports.patterns import CJK
 from saygist.analysis.imports.reading.files import GrayImage
+from saygist.analysis.imports.reading.gutters import cut_at_gutters
 from saygist.analysis.imports.reading.page_image import (
     estimate_uprightness,
     remove_rules,
@@ -17,7 +18,6 @@ from saygist.analysis.imports.reading.page_image import (
 from saygist.analysis.imports.reading.tesseract import (
     RecognizedLine,
     RecognizedWord,
-    Segmentation,
     list_extra_languages,
     recognize_lines,
 )
@@ -25,7 +25,6 @@ from saygist.analysis.imports.reading.tesseract import (
 # Mean word confidence is above 75 for print, and below 55 for handwriting and noise.
 MIN_CONFIDENCE = 62
 HIGH_CONFIDENCE = 80
-_MIN_COLUMNS_CONFIDENCE = 30
 _ENGLISH_CONFIDENCE = 92
 _CERTAIN_UPRIGHTNESS = 0.3
 _MIN_WORD_CONFIDENCE = 40
@@ -52,37 +51,56 @@ def recognize_page(photo: GrayImage) -> Recognition | None:
         orientations.reverse()
     extra_languages = list_extra_languages()
 
-    page, languages = orientations[0], ["eng"]
-    best = _recognize_upright(page, languages)
+    best = _recognize_upright(orientations[0], ["eng"])
+    languages = ["eng", *extra_languages]
     if extra_languages and best.confidence < _ENGLISH_CONFIDENCE:
-        languages += extra_languages
-        best = _choose_better(best, _recognize_upright(page, languages))
+        best = _choose_better(best, _recognize_upright(orientations[0], languages))
     if best.confidence < MIN_CONFIDENCE + 8 and abs(uprightness) < _CERTAIN_UPRIGHTNESS:
-        flipped = _recognize_upright(orientations[1], languages)
-        if flipped.confidence > best.confidence:
-            page, best = orientations[1], flipped
-    if _MIN_COLUMNS_CONFIDENCE <= best.confidence < HIGH_CONFIDENCE + 5:
-        # A single block finds the most words, except in columns whose lines are not level.
-        best = _choose_better(best, _recognize_upright(page, languages, Segmentation.AUTOMATIC))
+        best = _choose_better(best, _recognize_upright(orientations[1], languages))
     return best
 
 
 def _choose_better(first: Recognition, second: Recognition) -> Recognition:
-    is_better = second.confidence > first.confidence + 1
-    has_similar_length = len(second.layout.words) >= 0.85 * len(first.layout.words)
-    return second if is_better and (has_similar_length or first.confidence < 70) else first
+    return second if second.confidence > first.confidence else first
 
 
-def _recognize_upright(
-    page: GrayImage, languages: list[str], segmentation: Segmentation = Segmentation.SINGLE_BLOCK
-) -> Recognition:
+def _recognize_upright(page: GrayImage, languages: list[str]) -> Recognition:
     cleaned, horizontal_rules, vertical_rules = remove_rules(page)
-    lines = recognize_lines(cleaned, languages, segmentation)
-    words = [word for line in lines for run in _split_runs(line) for word in _remove_noise(run)]
+    lines = recognize_lines(cut_at_gutters(cleaned), languages)
+    runs = _remove_stray_runs([run for line in lines for run in _split_runs(line)])
+    words = _unify_sizes([word for run in runs for word in _remove_noise(run)])
     height, width = page.shape
     layout = PageLayout(width, height, words, horizontal_rules, vertical_rules, is_recognized=True)
     long_words = [word for line in lines for word in line if _is_substantial(word)]
     return Recognition(layout, _measure_confidence(long_words))
+
+
+def _remove_stray_runs(runs: list[RecognizedLine]) -> list[RecognizedLine]:
+    """Drops the doubtful text outside the box of the certain text: page edges and the desk."""
+    certain = [
+        word.word
+        for run in runs
+        for word in run
+        if word.confidence >= HIGH_CONFIDENCE and _is_substantial(word)
+    ]
+    if not certain:
+        return runs
+    left, right = min(word.left for word in certain), max(word.right for word in certain)
+    top, bottom = min(w.baseline for w in certain), max(w.baseline for w in certain)
+
+    def is_stray(word: Word) -> bool:
+        margin = 1.5 * word.size
+        is_beside = word.right < left - margin or word.left > right + margin
+        is_beyond = not top - margin <= word.baseline <= bottom + margin
+        return is_beyond or (is_beside and not word.text[0].isdecimal())
+
+    return [run for run in runs if len(run) > 3 or not all(is_stray(word.word) for word in run)]
+
+
+def _unify_sizes(words: list[Word]) -> list[Word]:
+    """Tesseract's estimate varies with a line's letters, so near-median sizes become the median."""
+    typical = median(word.size for word in words) if words else 0
+    return [word._replace(size=typical) if word.size < 1.25 * typical else word for word in words]
 
 
 def _is_substantial(word: RecognizedWord) -> bool:
@@ -112,7 +130,7 @@ def _remove_noise(run: RecognizedLine) -> list[Word]:
     text = "".join(word.text for word in words)
     if not any(map(_is_substantial, run)):
         is_short_cell = confidence >= HIGH_CONFIDENCE - 10 and any(map(str.isalnum, text))
-        return words if is_short_cell else []
+        return words if is_short_cell and text not in ("i", "l", "e") else []
     if confidence < _MIN_WORD_CONFIDENCE and (len(run) > 2 or len(text) < 4):
         return []
     if len(words) > 1 and _MISREAD_BULLET.fullmatch(words[0].text):

@@ -12,10 +12,11 @@ from saygist.analysis.imports.reading.dewarping import compute_dewarp_maps, meas
 from saygist.analysis.imports.reading.files import GrayImage
 
 _ANALYSIS_LONG_SIDE = 1600
-_TARGET_GLYPH_HEIGHT = 24
+TARGET_GLYPH_HEIGHT = 24
 _MAX_OUTPUT_SIDE = 3600
 _MIN_GLYPH_COUNT = 8
-_INK_THRESHOLD = 170
+_MAX_SAMPLE_COUNT = 2000
+INK_THRESHOLD = 170
 
 
 @dataclass(frozen=True)
@@ -47,22 +48,24 @@ def straighten_page(photo: GrayImage) -> GrayImage | None:
         glyphs.mask, glyphs.height, measure_text_angle(glyphs.centers, glyphs.height)
     )
     extent = max(np.ptp(map_x), np.ptp(map_y))
-    zoom = min(_TARGET_GLYPH_HEIGHT / glyphs.height, _MAX_OUTPUT_SIDE / float(extent))
+    zoom = min(TARGET_GLYPH_HEIGHT / glyphs.height, _MAX_OUTPUT_SIDE / float(extent))
     source = _resize(photo, min(zoom * scale, 1))
     source = cast(GrayImage, cv2.LUT(_divide_background(source, background), contrast))
-    source |= cv2.resize(is_blank, source.shape[::-1], interpolation=cv2.INTER_NEAREST)
+    source[cv2.resize(is_blank, source.shape[::-1], interpolation=cv2.INTER_NEAREST) > 0] = 255
     return _remap(source, map_x, map_y, source.shape[1] / small.shape[1], zoom)
 
 
 def remove_rules(page: GrayImage) -> tuple[GrayImage, list[Rule], list[Rule]]:
     """Erases ruled lines, which OCR misreads. Returns the horizontal and vertical ones too."""
-    ink = (page < _INK_THRESHOLD + 30).astype(np.uint8)
+    ink = (page < INK_THRESHOLD + 30).astype(np.uint8)
     cleaned = page.copy()
     rules: list[list[Rule]] = []
     for is_horizontal in (True, False):
-        length = _TARGET_GLYPH_HEIGHT * (6 if is_horizontal else 4)
+        length = TARGET_GLYPH_HEIGHT * (7 if is_horizontal else 4)
         shape = (1, length + 1) if is_horizontal else (length + 1, 1)
-        mask = cv2.morphologyEx(ink, cv2.MORPH_OPEN, np.ones(shape, np.uint8))
+        # Thickening lets a thin rule drift by a pixel and still count as straight.
+        thick = cv2.dilate(ink, np.ones((3, 1) if is_horizontal else (1, 3), np.uint8))
+        mask = cv2.morphologyEx(thick, cv2.MORPH_OPEN, np.ones(shape, np.uint8)) * ink
         mask = cv2.dilate(mask, np.ones((3, 3), np.uint8))
         cleaned[mask > 0] = 255
         contours, _ = cv2.findContours(mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
@@ -79,16 +82,16 @@ def remove_rules(page: GrayImage) -> tuple[GrayImage, list[Rule], list[Rule]]:
 
 def estimate_uprightness(page: GrayImage) -> float:
     """Returns -1 (upside down) to 1: neighbouring letters share a bottom more often than a top."""
-    ink = (page[::2, ::2] < _INK_THRESHOLD).astype(np.uint8)
+    ink = (page[::2, ::2] < INK_THRESHOLD).astype(np.uint8)
     _, _, statistics, centers = cv2.connectedComponentsWithStats(ink)
     heights = statistics[:, cv2.CC_STAT_HEIGHT]
-    is_letter = (heights > 0.3 * _TARGET_GLYPH_HEIGHT) & (heights < _TARGET_GLYPH_HEIGHT * 1.2)
+    is_letter = (heights > 0.3 * TARGET_GLYPH_HEIGHT) & (heights < TARGET_GLYPH_HEIGHT * 1.2)
     if is_letter.sum() < _MIN_GLYPH_COUNT:
         return 0
-    points = (centers[is_letter] * (1, 2)).astype(np.float32)[:2000]
-    nearest = cv2.batchDistance(points, points, cv2.CV_32F, K=2)[1][:, 1]
-    tops = statistics[is_letter, cv2.CC_STAT_TOP][:2000]
-    bottoms = tops + heights[is_letter][:2000]
+    points = (centers[is_letter] * (1, 2)).astype(np.float32)[:_MAX_SAMPLE_COUNT]
+    nearest = cv2.batchDistance(points, points, cv2.CV_32F, K=2)[1][:, 1].astype(int)
+    tops = statistics[is_letter, cv2.CC_STAT_TOP][:_MAX_SAMPLE_COUNT].astype(int)
+    bottoms = tops + heights[is_letter][:_MAX_SAMPLE_COUNT].astype(int)
     is_top_level, is_bottom_level = (np.abs(edge - edge[nearest]) <= 1 for edge in (tops, bottoms))
     balance = is_bottom_level.astype(int) - is_top_level
     return float(balance.sum() / (np.abs(balance).sum() + 10))
@@ -138,7 +141,7 @@ def _create_contrast_table(normalized: GrayImage) -> GrayImage:
 
 
 def _find_glyphs(page: GrayImage) -> _Glyphs | None:
-    ink = (page < _INK_THRESHOLD).astype(np.uint8)
+    ink = (page < INK_THRESHOLD).astype(np.uint8)
     _, labels, statistics, centers = cv2.connectedComponentsWithStats(ink)
     long_side = statistics[:, 2:4].max(axis=1)
     short_side = statistics[:, 2:4].min(axis=1)

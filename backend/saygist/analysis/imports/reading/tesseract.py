@@ -1,31 +1,24 @@
 """Runs Tesseract on a prepared page and parses its hOCR output."""
 
+import io
 import os
 import re
 import subprocess
 from dataclasses import dataclass
-from enum import StrEnum
 from functools import cache
 from xml.etree import ElementTree
 
-import cv2
 import pytesseract
+from PIL import Image
 
 from saygist.analysis.imports.failures import create_failure
 from saygist.analysis.imports.layout.geometry import Word
-from saygist.analysis.imports.reading.files import GrayImage
+from saygist.analysis.imports.reading.gutters import Tile
 
 _TIMEOUT_SECONDS = 60
 _MAX_LANGUAGE_COUNT = 8
 _LINE_CLASSES = {"ocr_line", "ocr_header", "ocr_caption", "ocr_textfloat"}
 _PROPERTY = re.compile(r"(\w+) ([-\d. e]+)")
-
-
-class Segmentation(StrEnum):
-    """Tesseract's page segmentation modes."""
-
-    AUTOMATIC = "3"
-    SINGLE_BLOCK = "6"
 
 
 @dataclass(frozen=True)
@@ -44,16 +37,18 @@ def list_extra_languages() -> list[str]:
     return [name for name in languages if name not in ("eng", "osd")][:_MAX_LANGUAGE_COUNT]
 
 
-def recognize_lines(
-    page: GrayImage, languages: list[str], segmentation: Segmentation
-) -> list[RecognizedLine]:
+def recognize_lines(tiles: list[Tile], languages: list[str]) -> list[RecognizedLine]:
+    """Reads each tile as one block of text. The words have page coordinates."""
+    first, *others = (Image.fromarray(tile.image) for tile in tiles)
+    tiff = io.BytesIO()
+    first.save(tiff, "TIFF", save_all=True, append_images=others)
     # pytesseract cannot set a child's environment, and pages already run in parallel.
     command = ["tesseract", "stdin", "stdout", "-l", "+".join(languages), "--dpi", "300"]
-    command += ["--psm", segmentation.value, "-c", "tessedit_do_invert=0", "hocr"]
+    command += ["--psm", "6", "-c", "tessedit_do_invert=0", "hocr"]
     try:
         result = subprocess.run(
             command,
-            input=cv2.imencode(".pgm", page)[1].tobytes(),
+            input=tiff.getvalue(),
             capture_output=True,
             check=True,
             timeout=_TIMEOUT_SECONDS,
@@ -61,12 +56,17 @@ def recognize_lines(
         )
     except subprocess.TimeoutExpired as error:
         raise create_failure("reading_timeout") from error
-    elements = ElementTree.fromstring(result.stdout).iter()
-    lines = (_parse_line(element) for element in elements if element.get("class") in _LINE_CLASSES)
-    return [line for line in lines if line]
+    document = ElementTree.fromstring(result.stdout)
+    pages = (element for element in document.iter() if element.get("class") == "ocr_page")
+    return [
+        line
+        for page, tile in zip(pages, tiles, strict=True)
+        for element in page.iter()
+        if element.get("class") in _LINE_CLASSES and (line := _parse_line(element, tile))
+    ]
 
 
-def _parse_line(element: ElementTree.Element) -> RecognizedLine:
+def _parse_line(element: ElementTree.Element, tile: Tile) -> RecognizedLine:
     properties = _parse_properties(element)
     line_left, top, _, bottom = properties["bbox"]
     slope, offset = properties.get("baseline", [0, 0])
@@ -77,7 +77,7 @@ def _parse_line(element: ElementTree.Element) -> RecognizedLine:
             word_properties = _parse_properties(child)
             left, _, right, _ = word_properties["bbox"]
             baseline = bottom + offset + slope * (left - line_left)
-            word = Word(text, left, right, baseline, size)
+            word = Word(text, tile.left + left, tile.left + right, tile.top + baseline, size)
             line.append(RecognizedWord(word, word_properties["x_wconf"][0]))
     return line
 

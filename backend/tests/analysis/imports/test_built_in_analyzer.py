@@ -1,0 +1,152 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from saygist.analysis.books import BookSource
+from saygist.analysis.errors import AnalysisError
+from saygist.analysis.imports.built_in_analyzer import BuiltInAnalyzer
+from saygist.analysis.imports.contracts import Classification
+from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
+from saygist.content.models import Category
+from tests.analysis.imports.documents import GLOSSARY, PROSE
+
+NOTES = f"# Photosynthesis\n{PROSE}"
+SYLLABUS = """# Principles of Microeconomics
+Office hours: Monday
+## Required books
+Hobsbawm, Eric. The Age of Capital. London: Abacus, 1975.
+Smith, J. (2001). Bread prices. Journal of History, 12(3), 44-60.
+## Schedule
+Week 1 (Jan 8): Supply and demand
+Markets, equilibrium prices, shortages and surpluses.
+Week 2: Midterm exam
+Week 3 - Elasticity
+Week 4: Monopoly
+Barriers to entry and price discrimination.
+## Grading
+Essays: 40%
+"""
+FRAGMENTS = [
+    *("# ", "## ", "\n", "\n", "\t", ": ", " - ", "? ", ". ", "1. ", "• ", "(", ")", " ", "Q: "),
+    *("Answer: ", "Answers\n", "Week 2", "a) ", "水", "дом", "²", "plant cell", "Energy", "1789"),
+]
+
+
+def analyze_text(text, classification=None):
+    return BuiltInAnalyzer().analyze_notes(text, classification)
+
+
+def write_sections(headings):
+    return "# Handbook\n" + "\n".join(
+        f"## {title}\n{PROSE}\n{PROSE}\n{PROSE}" for title in headings
+    )
+
+
+def test_builds_a_topic_from_prose():
+    proposal = analyze_text(NOTES)
+
+    assert (proposal.classification, proposal.title) == (Classification.TOPIC, "Photosynthesis")
+    assert proposal.topics[0].category is Category.SCIENCE
+
+
+def test_takes_the_central_terms_as_keywords():
+    [topic] = analyze_text(NOTES).topics
+
+    assert {"chlorophyll", "glucose", "carbon dioxide"} <= {k.term for k in topic.keywords}
+
+
+def test_limits_the_summary_to_a_minute_of_speech():
+    text = "\n".join(PROSE.replace("the", f"the kind{letter}") for letter in "abcde")
+
+    assert 100 <= len(analyze_text(text).topics[0].reference_summary.split()) <= 150
+
+
+def test_guiding_questions_contain_no_keyword():
+    text = "# Genetics\n" + "\n".join(f"{term}: {definition}" for term, definition in GLOSSARY)
+
+    [topic] = analyze_text(text, Classification.TOPIC).topics
+
+    question_stems = get_stems(" ".join(topic.guide_questions))
+    assert 3 <= len(topic.guide_questions) <= 5
+    assert [k for k in topic.keywords if contains_stems(question_stems, get_stems(k.term))] == []
+
+
+def test_keeps_notes_with_a_few_definitions_a_topic():
+    text = f"{NOTES}\n" + "\n".join(f"{term}: {definition}" for term, definition in GLOSSARY[:4])
+
+    assert analyze_text(text).classification is Classification.TOPIC
+
+
+def test_turns_chapters_into_steps_in_their_order():
+    proposal = analyze_text(write_sections(["1. Light", "2. Water", "3. Sugar", "4. Air", "Index"]))
+
+    assert proposal.classification is Classification.PROGRAM
+    assert [topic.title for topic in proposal.topics] == ["Light", "Water", "Sugar", "Air"]
+
+
+def test_keeps_a_paper_one_topic():
+    text = write_sections(["Abstract", "Introduction", "Methods", "Results", "Discussion"])
+
+    assert analyze_text(text).classification is Classification.TOPIC
+
+
+def test_turns_the_teaching_weeks_of_a_syllabus_into_steps():
+    titles = [topic.title for topic in analyze_text(SYLLABUS).topics]
+
+    assert titles == ["Supply and demand", "Elasticity", "Monopoly"]
+
+
+def test_reads_steps_from_a_schedule_table():
+    text = (
+        "Week\tDate\tTopic\tReading\n1\tSep 2\tSupply and demand\tCh. 1\n"
+        "2\tSep 9\tElasticity\tCh. 2\n3\tSep 16\tMonopoly\tCh. 5\n4\tSep 23\tFinal exam"
+    )
+
+    titles = [topic.title for topic in analyze_text(text).topics]
+
+    assert titles == ["Supply and demand", "Elasticity", "Monopoly"]
+
+
+def test_lists_the_books_but_not_the_articles_of_a_reading_list():
+    books = [book for book in analyze_text(SYLLABUS).books if book.source is BookSource.NOTES]
+
+    assert [(book.title, book.author) for book in books] == [
+        ("The Age of Capital", "Hobsbawm, Eric")
+    ]
+
+
+def test_labels_the_books_of_an_unknown_subject_as_general():
+    text = "\n".join(f"Lesson {n}: Zorbling\nEvery zorble has a blick." for n in range(3))
+    text += "\nLesson 4: Blicks\nA blick holds frabs.\nLesson 5: Frabs\nFrabs hold snerps."
+
+    assert {book.source for book in analyze_text(text).books} == {BookSource.GENERAL}
+
+
+def test_splits_prose_when_a_program_is_requested():
+    assert len(analyze_text(NOTES, Classification.PROGRAM).topics) >= 2
+
+
+def test_explains_why_prose_cannot_become_a_test():
+    with pytest.raises(AnalysisError, match="no questions with answers"):
+        analyze_text(NOTES, Classification.TEST)
+
+
+def test_rejects_edited_text_under_100_characters():
+    with pytest.raises(AnalysisError, match="fewer than 100 characters"):
+        analyze_text(PROSE[:99])
+
+
+@settings(derandomize=True, max_examples=150, deadline=None)
+@given(
+    fragments=st.lists(st.sampled_from(FRAGMENTS), min_size=50, max_size=120),
+    classification=st.sampled_from([None, *Classification]),
+)
+def test_any_text_gives_a_complete_proposal_or_a_named_failure(fragments, classification):
+    try:
+        proposal = analyze_text("".join(fragments), classification)
+    except AnalysisError as error:
+        assert error.code in ("too_little_text", "no_pairs", "no_topic", "no_steps")
+    else:
+        assert proposal.title and (proposal.items or proposal.topics)
+        assert all(item.q and item.a for item in proposal.items)
+        assert all(t.title and t.keywords and t.reference_summary for t in proposal.topics)

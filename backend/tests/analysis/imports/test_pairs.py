@@ -1,0 +1,155 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from saygist.analysis.imports.built_in_analyzer import BuiltInAnalyzer
+from saygist.analysis.imports.contracts import Classification
+from tests.analysis.imports.documents import GLOSSARY, VOCABULARY
+
+QUESTIONS = [
+    ("In which year did the French Revolution begin?", "1789"),
+    ("Which fortress was stormed on 14 July?", "The Bastille"),
+    ("Name the king who was executed.", "Louis XVI"),
+    ("Who led the Terror?", "Robespierre"),
+    ("Who seized power in 1799?", "Napoleon"),
+]
+JAPANESE = [
+    ("水", "みず", "mizu", "drinking water"),
+    ("山", "やま", "yama", "high mountain"),
+    ("川", "かわ", "kawa", "wide river"),
+    ("学校", "がっこう", "gakkou", "primary school"),
+    ("先生", "せんせい", "sensei", "school teacher"),
+]
+
+
+def format_lines(template, rows):
+    return "\n".join(template.format(*row, n=n) for n, row in enumerate(rows, start=1))
+
+
+def analyze_text(text):
+    return BuiltInAnalyzer().analyze_notes(text)
+
+
+def extract_pairs(text):
+    proposal = analyze_text(text)
+    assert proposal.classification is Classification.TEST
+    return [(item.q, item.a) for item in proposal.items]
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        "{}: {}",
+        "{n}. {} - {}",
+        "• {} = {}",
+        "{}—{}",
+        "{} → {}",
+        "{} ........ {}",
+        "{} ({})",
+        "{},{}",
+        "{}\t{}",
+        "{}      {}",
+        "{n}\t{}\t{}",
+        "| {} | {} |",
+        "{}\n{}",
+        "{} (n.) {}",
+        "{}: {}\nExample: This line is not part of the answer.",
+    ],
+)
+def test_reads_a_vocabulary_list(template):
+    assert extract_pairs(format_lines(template, VOCABULARY)) == VOCABULARY
+
+
+@pytest.mark.parametrize(
+    "template", ["• {} - {}", "## {}\n{}", "{}\n{}", "{}:\n{}", "Term: {}\nDefinition: {}"]
+)
+def test_reads_a_glossary(template):
+    assert extract_pairs(f"# Genetics\n{format_lines(template, GLOSSARY)}") == GLOSSARY
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        "Q{n}. {}\nA: {}",
+        "Question: {} Answer: {}",
+        "{n}. {}\n{}",
+        "{n}. {} {}",
+        "## {n}. {}\n{}",
+        "{n}. {}\n▪ {}",
+        "{n}. {}\na) Nobody\nb) {}\nc) Nothing\nAnswer: b",
+    ],
+)
+def test_reads_a_question_sheet(template):
+    assert extract_pairs(format_lines(template, QUESTIONS)) == QUESTIONS
+
+
+def test_matches_questions_with_an_answer_key():
+    questions, answers = (format_lines(line, QUESTIONS) for line in ("{n}. {0}", "{n}. {1}"))
+
+    assert extract_pairs(f"{questions}\n# Answer key\n{answers}") == QUESTIONS
+
+
+def test_lists_bulleted_answers_as_alternatives():
+    pairs = extract_pairs(format_lines("{n}. {}\n• {}\n• another answer", QUESTIONS))
+
+    assert pairs[0][1] == "1789 / another answer"
+
+
+@pytest.mark.parametrize("header", ["", "Kanji\tKana\tRomaji\tMeaning\n"])
+def test_answers_with_the_meaning_rather_than_the_reading(header):
+    pairs = extract_pairs(header + format_lines("{}\t{}\t{}\t{}", JAPANESE))
+
+    assert pairs == [(word, meaning) for word, _, _, meaning in JAPANESE]
+
+
+def test_splits_a_line_where_the_script_changes():
+    pairs = extract_pairs(format_lines("{0} ({2}) {3}", JAPANESE))
+
+    assert pairs == [(word, meaning) for word, _, _, meaning in JAPANESE]
+
+
+def test_reads_two_lists_set_side_by_side():
+    rows = [left + right for left, right in zip(VOCABULARY[:6], VOCABULARY[6:], strict=True)]
+
+    assert sorted(extract_pairs(format_lines("{}\t{}\t{}\t{}", rows))) == sorted(VOCABULARY)
+
+
+def test_pairs_columns_that_the_phone_read_one_after_the_other():
+    terms, meanings = zip(*VOCABULARY, strict=True)
+
+    assert extract_pairs("\n".join(terms + meanings)) == VOCABULARY
+
+
+def test_skips_an_entry_without_an_answer():
+    assert extract_pairs(f"{format_lines('{}: {}', VOCABULARY)}\nla fonda:") == VOCABULARY
+
+
+def test_accepts_either_answer_of_a_repeated_term():
+    pairs = extract_pairs(f"{format_lines('{}: {}', VOCABULARY)}\nel coche: automobile")
+
+    assert dict(pairs)["el coche"] == "car / automobile"
+
+
+def test_describes_an_untitled_vocabulary_list():
+    proposal = analyze_text(format_lines("{}: {}", VOCABULARY))
+
+    assert (proposal.title, proposal.is_reversible) == ("Spanish vocabulary", True)
+    assert (proposal.question_language, proposal.answer_language) == ("es", "en")
+
+
+def test_does_not_reverse_questions():
+    assert not analyze_text(format_lines("{n}. {}\n{}", QUESTIONS)).is_reversible
+
+
+@settings(derandomize=True, max_examples=40, deadline=None)
+@given(
+    rows=st.permutations(VOCABULARY),
+    marker=st.sampled_from(["", "{n}. ", "{n}) ", "- ", "• ", "  "]),
+    separator=st.sampled_from([": ", " : ", " – ", "\u00a0-\u00a0", "=", "\t"]),
+    line_end=st.sampled_from(["\n", "\r\n", "\r", " \n\n"]),
+    prefix=st.sampled_from(["", "\ufeff", "My words\n", "Name: ______\n"]),
+)
+def test_reads_a_list_however_it_was_typed(rows, marker, separator, line_end, prefix):
+    text = format_lines(f"{marker}{{}}{separator}{{}}", rows).replace("\n", line_end)
+
+    assert extract_pairs(prefix + text) == rows

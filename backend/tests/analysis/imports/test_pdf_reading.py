@@ -1,0 +1,119 @@
+import pypdfium2
+import pytest
+from reportlab.pdfbase.cidfonts import UnicodeCIDFont
+from reportlab.pdfbase.pdfmetrics import registerFont
+from reportlab.platypus import FrameBreak, Table
+
+from tests.analysis.imports.documents import (
+    GLOSSARY,
+    PROSE,
+    VOCABULARY,
+    create_pages,
+    create_paragraph,
+    create_table,
+    write_pdf,
+)
+
+
+@pytest.fixture
+def read_lines(tmp_path, read_files):
+    def read(flowables, **options):
+        text = read_files(write_pdf(tmp_path / "notes.pdf", flowables, **options)).text
+        return [line for line in text.splitlines() if line]
+
+    return read
+
+
+def test_joins_the_wrapped_lines_of_a_paragraph(read_lines):
+    assert read_lines([create_paragraph(PROSE)]) == [PROSE]
+
+
+def test_marks_headings_by_rank(read_lines):
+    headings = [create_paragraph("Plants", "Heading1"), create_paragraph("Leaves", "Heading2")]
+
+    assert read_lines([*headings, create_paragraph(PROSE)]) == ["# Plants", "## Leaves", PROSE]
+
+
+@pytest.mark.parametrize("column_count", [2, 3])
+def test_reads_columns_one_after_the_other(read_lines, column_count):
+    entries = [f"{term}: {definition}" for term, definition in GLOSSARY]
+
+    lines = read_lines(map_paragraphs(entries), column_count=column_count, height=270)
+
+    assert lines == entries
+
+
+@pytest.mark.parametrize("alignment", ["TOP", "MIDDLE", "BOTTOM"])
+@pytest.mark.parametrize("is_ruled", [True, False])
+def test_keeps_wrapped_table_cells_whole(read_lines, is_ruled, alignment):
+    lines = read_lines([create_table(GLOSSARY, [90, 190], is_ruled, alignment)])
+
+    assert lines == ["\t".join(row) for row in GLOSSARY]
+
+
+def test_pairs_terms_and_meanings_typed_as_two_columns(read_lines):
+    terms, meanings = zip(*VOCABULARY, strict=True)
+
+    lines = read_lines(
+        [*map_paragraphs(terms), FrameBreak(), *map_paragraphs(meanings)], column_count=2
+    )
+
+    assert lines == ["\t".join(row) for row in VOCABULARY]
+
+
+def test_separates_a_bold_term_from_its_definition(read_lines):
+    lines = read_lines(map_paragraphs(f"<b>{term}</b> {text}" for term, text in GLOSSARY))
+
+    assert lines == [f"{term}: {text}" for term, text in GLOSSARY]
+
+
+def test_removes_running_headers_and_page_numbers(read_lines):
+    assert read_lines(create_pages(3), header="Biology handbook") == [PROSE] * 3
+
+
+def test_reads_a_table_in_another_script(read_lines):
+    registerFont(UnicodeCIDFont("HeiseiMin-W3"))
+    rows = [
+        (f"{word}する", "to do something")
+        for word in ("開発", "修正", "相談", "設定", "反映", "報告")
+    ]
+
+    lines = read_lines([Table(rows, style=[("FONT", (0, 0), (0, -1), "HeiseiMin-W3")])])
+
+    assert lines == ["\t".join(row) for row in rows]
+
+
+def test_reads_a_rotated_page(tmp_path, read_files):
+    with pypdfium2.PdfDocument(write_pdf(tmp_path / "a.pdf", [create_paragraph(PROSE)])) as pdf:
+        pdf[0].set_rotation(90)
+        pdf.save(tmp_path / "rotated.pdf")
+
+    assert read_files(tmp_path / "rotated.pdf").text == PROSE
+
+
+def test_identifies_a_pdf_by_content(tmp_path, read_files):
+    assert read_files(write_pdf(tmp_path / "notes.jpg", [create_paragraph(PROSE)])).text == PROSE
+
+
+def test_reports_progress_after_each_page(tmp_path, read_files):
+    path = write_pdf(tmp_path / "a.pdf", create_pages(2))
+    progress = []
+
+    read_files(path, on_progress=lambda *counts: progress.append(counts))
+
+    assert progress == [(0, 2), (1, 2), (2, 2)]
+
+
+def test_stops_when_the_progress_callback_raises(tmp_path, read_files):
+    def cancel_reading(finished_count, _):
+        if finished_count:
+            raise InterruptedError
+
+    with pytest.raises(InterruptedError):
+        read_files(
+            write_pdf(tmp_path / "a.pdf", map_paragraphs([PROSE])), on_progress=cancel_reading
+        )
+
+
+def map_paragraphs(texts):
+    return [create_paragraph(text) for text in texts]
