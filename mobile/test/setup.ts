@@ -10,6 +10,8 @@ jest.mock(
 // The real component loads its font asynchronously, after the test has ended.
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('expo-keep-awake');
+// Handled failures, such as a lost connection, are logged by design.
+jest.mock('../src/services/logging');
 jest.mock('expo-audio', () => {
   const player = { replace: jest.fn(), play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
   return {

@@ -9,6 +9,7 @@ import { deviceTextRecognizer } from './imports/deviceTextRecognizer';
 import { createPortableServices } from './portableServices';
 import { createDevicePush } from './push/devicePush';
 import { deviceAnswerRecognizer } from './speech/deviceAnswerRecognizer';
+import { restorePlaybackMode } from './speech/deviceAudioSession';
 import { createDeviceSpeechRecorder } from './speech/deviceSpeechRecorder';
 import { secureTokenStorage } from './storage/secureTokenStorage';
 import type { Services } from './types';
@@ -17,6 +18,7 @@ export function createDeviceServices(apiUrl: string, clock: Clock): Omit<Service
   const portableServices = createPortableServices(apiUrl);
   const { createId, random } = portableServices;
   const files = deviceFileStore;
+  void restorePlaybackMode();
   return {
     ...portableServices,
     clock,

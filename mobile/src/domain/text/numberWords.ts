@@ -1,5 +1,6 @@
 const UNITS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
+const DIGITS = UNITS.slice(0, 10);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 export interface ParsedNumber {
@@ -53,6 +54,19 @@ const parseYear: NumberParser = (words, index) => {
   return { value: century.value * 100 + year.value, endIndex: year.endIndex };
 };
 
+/** Parses a number with optional decimal digits: "thirteen point eight". */
+const parseDecimal: NumberParser = (words, index) => {
+  const whole = parseBelowMillion(words, index);
+  if (!whole || words[whole.endIndex] !== 'point') return whole;
+  const followingDigits = words.slice(whole.endIndex + 1).map((word) => DIGITS.indexOf(word));
+  const digits = followingDigits.slice(0, [...followingDigits, -1].indexOf(-1));
+  if (digits.length === 0) return whole;
+  return {
+    value: Number(`${whole.value}.${digits.join('')}`),
+    endIndex: whole.endIndex + 1 + digits.length,
+  };
+};
+
 /** Parses the English number that starts at `words[index]`, or returns null if none does. */
 export const parseNumberWords: NumberParser = (words, index) =>
-  parseYear(words, index) ?? parseBelowMillion(words, index);
+  parseYear(words, index) ?? parseDecimal(words, index);

@@ -1,4 +1,5 @@
 import { setAudioModeAsync } from 'expo-audio';
+import { logWarning } from '../logging';
 
 const SHARED_MODE = {
   playsInSilentMode: true,
@@ -16,6 +17,6 @@ export async function restorePlaybackMode(): Promise<void> {
   try {
     await setAudioModeAsync({ ...SHARED_MODE, allowsRecording: false });
   } catch (error) {
-    console.warn('Restoring the playback audio mode failed.', error);
+    logWarning('Restoring the playback audio mode failed.', error);
   }
 }

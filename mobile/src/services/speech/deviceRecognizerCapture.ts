@@ -9,6 +9,7 @@ import { type Recognition, startRecognition } from './deviceRecognition';
 import type { RecognizerSupport } from './deviceRecognizerSupport';
 import { createTranscriptAccumulator } from './transcriptAccumulator';
 import { encodeWav, extractPcm, WAV_MIME_TYPE, WAV_SAMPLE_RATE } from './wav';
+import { logWarning } from '../logging';
 
 /** Android reports `busy` when a run starts before the previous one is released. */
 const RESTART_DELAY_MS = 100;
@@ -61,7 +62,7 @@ async function storeSegments(
     await files.writeBytes(name, encodeWav(contents.map(extractPcm)));
     return { name, mimeType: WAV_MIME_TYPE };
   } catch (error) {
-    console.warn(`Storing recording "${name}" failed.`, error);
+    logWarning(`Storing recording "${name}" failed.`, error);
     return null;
   }
 }
@@ -103,7 +104,7 @@ export function startRecognizerCapture(
   }
 
   const completion = runRecognizer().catch((error: unknown) => {
-    console.warn('Starting speech recognition failed.', error);
+    logWarning('Starting speech recognition failed.', error);
     hasFailed = true;
     options.onEnded('failed');
   });

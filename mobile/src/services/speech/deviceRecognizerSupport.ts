@@ -1,5 +1,6 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import type { PermissionStatus, TranscriptionSupport } from './speechRecorder';
+import { logWarning } from '../logging';
 
 const DEFAULT_LOCALE = 'en-US';
 
@@ -27,7 +28,7 @@ export async function listLocales(): Promise<{ locales: string[]; installedLocal
   try {
     return await recognizer.getSupportedLocales({});
   } catch (error) {
-    console.warn('Listing the speech recognition locales failed.', error);
+    logWarning('Listing the speech recognition locales failed.', error);
     return { locales: [], installedLocales: [] };
   }
 }

@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp, pressButton } from '../test/renderApp';
+import { createTestDevice } from '../test/testDevice';
+
+test('offers recovery when the stored state cannot be loaded', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const device = createTestDevice();
+  jest
+    .spyOn(device.services.keyValueStorage, 'getAllKeys')
+    .mockRejectedValueOnce(new Error('locked'));
+  await launchApp(device);
+
+  await pressButton('Back to SayGist');
+
+  expect(screen.getByRole('button', { name: 'Continue with e-mail' })).toBeOnTheScreen();
+});

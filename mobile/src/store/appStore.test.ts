@@ -1,0 +1,87 @@
+import { buildUser } from '../../test/factories';
+import { submitExplanation } from '../../test/practiceSteps';
+import { createTestDevice } from '../../test/testDevice';
+import { loadAppStore } from './appStore';
+import { completeSignIn, signOut } from './authActions';
+import { countUnsentItems } from './sync/outbox';
+
+async function arrangeUnsentSession() {
+  const device = createTestDevice();
+  await device.openAccount();
+  const app = await loadAppStore(device.services);
+  const account = app.runtime.getState().account!;
+  await submitExplanation(account, device);
+  return { device, app, account, storage: device.services.keyValueStorage };
+}
+
+test('another user sees none of the previous user’s data', async () => {
+  const { app } = await arrangeUnsentSession();
+
+  await completeSignIn(app, { user: buildUser(), token: 'other', isNewUser: true });
+
+  expect(app.runtime.getState().account?.history.getState().sessions).toEqual([]);
+});
+
+test('unsent work is still queued after signing out and in again', async () => {
+  const { app, device } = await arrangeUnsentSession();
+
+  await signOut(app);
+
+  expect(countUnsentItems((await device.openAccount()).outbox)).toBe(1);
+});
+
+test('stores every value with its format version', async () => {
+  const { storage } = await arrangeUnsentSession();
+
+  const versions = [...storage.values.values()].map((text) => JSON.parse(text).version);
+
+  expect(new Set(versions)).toEqual(new Set([1]));
+});
+
+test('reports a full store', async () => {
+  const { app, account, device, storage } = await arrangeUnsentSession();
+  storage.isFull = true;
+
+  await submitExplanation(account, device);
+
+  expect(app.runtime.getState().isStorageFailing).toBe(true);
+});
+
+test('stores the work held in memory once the store has space again', async () => {
+  const { account, device, storage } = await arrangeUnsentSession();
+  storage.isFull = true;
+  await submitExplanation(account, device);
+
+  storage.isFull = false;
+  await account.partition.flush();
+
+  expect(countUnsentItems((await device.openAccount()).outbox)).toBe(2);
+});
+
+describe('with a corrupt queue', () => {
+  async function relaunchWithCorruptQueue() {
+    const { device, storage } = await arrangeUnsentSession();
+    storage.values.set(`saygist/users/${device.user.id}/queues/records`, '{"version":1,"da');
+    const app = await loadAppStore(device.services);
+    await app.runtime.getState().account?.partition.flush();
+    return { storage, runtime: app.runtime.getState() };
+  }
+
+  test('reports the damage', async () => {
+    expect((await relaunchWithCorruptQueue()).runtime.hasUnreadableData).toBe(true);
+  });
+
+  test('queues the unsent session again', async () => {
+    const { runtime } = await relaunchWithCorruptQueue();
+
+    expect(runtime.account?.outbox.records.getState().entries).toHaveLength(1);
+  });
+
+  test('keeps the unreadable text', async () => {
+    const { storage } = await relaunchWithCorruptQueue();
+
+    expect([...storage.values.values()].map((text) => JSON.parse(text).data)).toContain(
+      '{"version":1,"da',
+    );
+  });
+});

@@ -1,0 +1,141 @@
+import { buildSummary } from '../../../test/factories';
+import { PASSING_TRANSCRIPT, submitExplanation } from '../../../test/practiceSteps';
+import { buildErrorReply } from '../../../test/stubServer';
+import { createTestDevice, type TestDevice } from '../../../test/testDevice';
+import { updateUser } from '../profileActions';
+import { applyChanges } from './applyChanges';
+import { countUnsentItems, findRejection } from './outbox';
+
+async function arrangeAccount() {
+  const device = createTestDevice();
+  return { device, server: device.server, account: await device.openAccount() };
+}
+
+function listWrites({ server }: TestDevice) {
+  return server.requests.map(({ route }) => route).filter((route) => !route.startsWith('GET'));
+}
+
+test('submitting with a transcript makes no request', async () => {
+  const { device, server, account } = await arrangeAccount();
+
+  await submitExplanation(account, device);
+
+  expect(server.requests).toEqual([]);
+});
+
+test('sends the session and then its recording', async () => {
+  const { device, account } = await arrangeAccount();
+  const id = await submitExplanation(account, device);
+
+  await account.sync.run();
+
+  expect(listWrites(device)).toEqual([`PUT /sessions/${id}`, `PUT /sessions/${id}/recording`]);
+});
+
+test('keeps unsent work through many failures and a restart', async () => {
+  const { device, account } = await arrangeAccount();
+  device.setOnline(false);
+  await submitExplanation(account, device);
+  for (let count = 0; count < 20; count += 1) await account.sync.run();
+
+  const restarted = await device.openAccount();
+
+  expect(countUnsentItems(restarted.outbox)).toBe(1);
+});
+
+test('retries after a server error', async () => {
+  const { device, server, account } = await arrangeAccount();
+  await submitExplanation(account, device);
+  server.handle('PUT /sessions/*', () => buildErrorReply(503, 'unavailable'));
+  await account.sync.run();
+
+  server.handle('PUT /sessions/*', () => ({ status: 204 }));
+  await account.sync.run();
+
+  expect(countUnsentItems(account.outbox)).toBe(0);
+});
+
+test('keeps a rejected session visible without blocking the next one', async () => {
+  const { device, server, account } = await arrangeAccount();
+  const rejectedId = await submitExplanation(account, device);
+  await submitExplanation(account, device);
+  server.handle(`PUT /sessions/${rejectedId}`, () =>
+    buildErrorReply(422, 'invalid_request', 'Invalid.'),
+  );
+
+  await account.sync.run();
+
+  expect(findRejection(account.outbox)).toBe('Invalid.');
+  expect(countUnsentItems(account.outbox)).toBe(1);
+});
+
+test('keeps the queue when the token has expired', async () => {
+  const { device, server, account } = await arrangeAccount();
+  await submitExplanation(account, device);
+  server.handle('PUT /sessions/*', () => buildErrorReply(401, 'unauthorized'));
+
+  await account.sync.run();
+
+  expect(account.credentials.getState().token).toBeNull();
+  expect(countUnsentItems(account.outbox)).toBe(1);
+});
+
+test('sends a session while an earlier recording is still uploading', async () => {
+  const { device, server, account } = await arrangeAccount();
+  const uploadStarted = new Promise((resolve) => {
+    server.handle('PUT /sessions/*/recording', () => new Promise(() => resolve(null)));
+  });
+  await submitExplanation(account, device);
+  void account.sync.run();
+  await uploadStarted;
+  const id = await submitExplanation(account, device);
+
+  await account.outbox.records.drain();
+
+  expect(listWrites(device)).toContain(`PUT /sessions/${id}`);
+});
+
+test('scores a session from the transcript of the server', async () => {
+  const { device, server, account } = await arrangeAccount();
+  server.handle('POST /sessions/*/transcription', () => ({
+    body: { transcript: PASSING_TRANSCRIPT },
+  }));
+  await submitExplanation(account, device, null);
+
+  await account.sync.run();
+
+  expect(account.history.getState().sessions).toMatchObject([
+    { state: 'scored', keywordScore: 60 },
+  ]);
+});
+
+test('does not replace a scored session with its earlier version', async () => {
+  const { device, server, account } = await arrangeAccount();
+  const id = await submitExplanation(account, device);
+  server.changes = { sessions: [buildSummary({ id, state: 'submitted', keywordScore: null })] };
+
+  await account.sync.run();
+
+  expect(account.history.getState().sessions).toMatchObject([{ state: 'scored' }]);
+});
+
+test('removes a deleted session and its recording from the phone', async () => {
+  const { device, server, account } = await arrangeAccount();
+  const id = await submitExplanation(account, device);
+  server.changes = { deletions: [{ kind: 'session', id }] };
+
+  await account.sync.run();
+
+  expect(account.history.getState().sessions).toEqual([]);
+  expect(device.services.files.bytesByName.size).toBe(0);
+});
+
+test('keeps an unsent setting when older data is pulled', async () => {
+  const { account } = await arrangeAccount();
+  const { data: olderChanges } = await account.api.getChanges();
+  updateUser(account, { reminderTime: '07:30' });
+
+  applyChanges(account, olderChanges);
+
+  expect(account.profile.getState().user.reminderTime).toBe('07:30');
+});
