@@ -423,3 +423,79 @@ topics:
         - wordings: [the brain can recover from any damage, you can rewire anything overnight, plasticity is always good for you]
           correction: Change is gradual and limited, and it also underlies addiction and chronic pain.
     searchPhrases: [rewire your brain, brain plasticity, can adults change their brain, stroke recovery, how practice changes the brain, use it or lose it]
+  - id: t366
+    title: Dementia and Alzheimer's
+    category: health
+    difficulty: 3
+    prerequisiteIds: [t024, t027]
+    relatedIds: [t027, t021, t028, t040]
+    guideQuestions:
+      - How do the two terms differ, and what do families notice first?
+      - What builds up inside the head, and what damage follows?
+      - What happens as the years pass?
+      - Who is most likely to get it, and what can doctors offer?
+    keywords:
+      - {term: memory, weight: 3, aliases: [forget, forgetful, remember]}
+      - {term: neuron, weight: 3, aliases: [brain cell, nerve cell, synapse]}
+      - {term: protein, weight: 2, aliases: [amyloid, tau]}
+      - {term: plaque, weight: 2, aliases: [tangle, clump, plack]}
+      - {term: progressive, weight: 2, aliases: [worse, worsen, gradually, decline, spread]}
+      - {term: age, weight: 2, aliases: [older, elderly, old people]}
+      - {term: gene, weight: 1, aliases: [genetic, inherit, family history]}
+      - {term: cure, weight: 2, aliases: [incurable, treatment, drug, medicine, medication]}
+    referenceSummary: >-
+      Dementia is a loss of memory and thinking severe enough to disrupt daily life. Several diseases cause it, and Alzheimer's is the most common. In Alzheimer's, a protein called amyloid forms plaques between neurons, while another, tau, forms tangles inside them. The cells lose their connections and die, so the brain shrinks. Damage begins near the hippocampus, which is why someone may forget breakfast yet recall their childhood. It is progressive, spreading over years to language, judgement and personality, until the person needs full-time care. Age is the biggest risk, though dementia is not a normal part of growing old. Genes matter too, as do smoking, inactivity and high blood pressure. There is no cure yet, but medicines can ease symptoms or modestly slow the decline, and good support helps people live well for longer.
+    rubric:
+      keyPoints:
+        - label: Dementia is the umbrella term, and Alzheimer's its commonest cause
+          wordings:
+            - dementia is a loss of memory and thinking and Alzheimer's is its most common cause
+            - dementia is an umbrella term and Alzheimer's is one type
+            - one is the set of symptoms and the other is a specific disease
+            - there are several kinds such as vascular but most cases are Alzheimer's
+          followUpQuestion: How does dementia differ from Alzheimer's?
+        - label: Proteins build up and brain cells die
+          wordings:
+            - amyloid plaques form between neurons and tau tangles form inside them
+            - sticky clumps of protein clog up the brain
+            - nerve cells lose their connections and die
+            - the brain shrinks as its cells are damaged
+          followUpQuestion: What happens inside the brain?
+        - label: Recent memory goes first, then other abilities
+          wordings:
+            - damage begins near the hippocampus and spreads to language judgement and personality
+            - people first forget recent things and repeat questions
+            - it gets gradually worse until they need full time care
+            - later they get confused and cannot recognise their family
+          followUpQuestion: What are the first signs, and what follows?
+        - label: Age, genes and lifestyle affect the risk
+          wordings:
+            - age is the biggest risk and genes matter too
+            - it mostly affects older people over 65
+            - smoking inactivity and high blood pressure make it more likely
+            - a family history raises your chances and exercise lowers them
+          followUpQuestion: What makes it more likely?
+        - label: There is no cure, but treatment and support help
+          wordings:
+            - there is no cure but medicines ease symptoms or modestly slow the decline
+            - drugs can only slow it down a bit
+            - doctors cannot reverse it so care and support matter most
+            - treatment manages the symptoms without stopping the disease
+          followUpQuestion: What can treatment do?
+      misconceptions:
+        - wordings:
+            - dementia is a normal part of ageing
+            - everyone gets it when they are old enough
+            - it is just natural old age forgetfulness
+          correction: Dementia is caused by disease, and most older people do not have it.
+        - wordings:
+            - dementia and Alzheimer's are the same thing
+            - they are two names for the same illness
+            - dementia is a mild type of Alzheimer's
+          correction: Dementia is the set of symptoms, and Alzheimer's is one of several diseases that cause it.
+        - wordings:
+            - if your parent had it you will definitely get it
+            - it is always inherited from your parents
+            - it is purely genetic so lifestyle makes no difference
+          correction: Only rare forms are directly inherited; for most people, genes just shift the odds.
+    searchPhrases: [Alzheimer's disease, what causes dementia, memory loss in old age, cognitive decline, amyloid plaques, early signs of dementia, vascular dementia]

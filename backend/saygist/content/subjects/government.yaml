@@ -494,3 +494,79 @@ topics:
             - all members share one currency
           correction: Several EU members keep their own currency, and countries such as Norway and Switzerland are not members.
     searchPhrases: [what does the United Nations do, what is NATO, how the European Union works, Article 5, Security Council veto, international organisations, international relations]
+  - id: t367
+    title: What human rights are
+    category: other
+    difficulty: 2
+    prerequisiteIds: [t232]
+    relatedIds: [t238, t237, t224, t252]
+    guideQuestions:
+      - Who has them and why, and what are some examples?
+      - Which events led to the famous document of 1948, and who adopted it?
+      - Who has the duty to respect them, and can they ever be limited?
+      - Where can a victim turn, and why does that often fail?
+    keywords:
+      - {term: universal, weight: 3, aliases: [everyone, everybody, every person, all people]}
+      - {term: freedom, weight: 3, aliases: [liberty, free speech, free expression]}
+      - {term: torture, weight: 1, aliases: [slavery, fair trial]}
+      - {term: Second World War, weight: 2, aliases: [World War Two, World War II, Holocaust, Nazi]}
+      - {term: United Nations, weight: 3, aliases: [UN, General Assembly]}
+      - {term: declaration, weight: 2, aliases: [UDHR, treaty, convention, covenant]}
+      - {term: government, weight: 2, aliases: [the state, authorities, regime]}
+      - {term: court, weight: 2, aliases: [judge, tribunal, enforce, enforcement]}
+    referenceSummary: >-
+      Human rights are the basic protections that you have simply because you are human. They are universal, so they do not depend on nationality or good behaviour. They include life, freedom of speech and religion, protection from torture, and education. After the horrors of the Second World War, the United Nations adopted the Universal Declaration in 1948. It was not binding, so later treaties turned it into law. The main duty falls on governments, which must respect these rights and protect people from abuse. Most can be limited for good reason, as when a criminal is imprisoned, but a few, like the ban on torture, are absolute. Victims can go to a national court, and sometimes a regional one. Because there is no world police force, however, enforcement often depends on publicity and pressure.
+    rubric:
+      keyPoints:
+        - label: They belong to everyone, simply for being human
+          wordings:
+            - they are universal protections that you have simply because you are human
+            - every person is born with them regardless of nationality race or religion
+            - you do not have to earn them
+            - everybody has the same dignity wherever they live
+          followUpQuestion: Who has human rights, and why?
+        - label: They cover life, freedoms and basic needs
+          wordings:
+            - they include life freedom of speech and religion protection from torture and education
+            - you cannot be enslaved or locked up without a fair trial
+            - you can say and believe what you like
+            - they cover needs like food health and schooling
+          followUpQuestion: Which rights can you name?
+        - label: The UN declared them in 1948, after the war
+          wordings:
+            - the United Nations adopted the Universal Declaration in 1948 after the Second World War
+            - after the Holocaust countries agreed on a list of thirty articles
+            - the UN wrote them down so that those atrocities would not be repeated
+            - later treaties made the declaration legally binding
+          followUpQuestion: When and why were they written down?
+        - label: Governments must respect them, and may limit only some
+          wordings:
+            - governments have the duty to respect them and protect people from abuse
+            - they set limits on what the state can do to you
+            - most can be restricted for good reason but the ban on torture is absolute
+            - your freedom can be limited to protect other people
+          followUpQuestion: When may a government limit a right?
+        - label: Courts enforce them, but unevenly
+          wordings:
+            - victims can go to a national court and sometimes a regional one
+            - there is no world police force so enforcement depends on publicity and pressure
+            - powerful countries often ignore them and get away with it
+            - groups like Amnesty expose abuses and other states can impose sanctions
+          followUpQuestion: Who enforces human rights?
+      misconceptions:
+        - wordings:
+            - the 1948 declaration is a binding law that the UN police enforce
+            - the UN can arrest any leader who breaks them
+            - the UN forces every country to obey
+          correction: The Declaration itself is not binding, and the UN relies on states to honour the treaties that followed it.
+        - wordings:
+            - only citizens have human rights
+            - criminals lose all their human rights
+            - you have to earn them by behaving well
+          correction: They belong to every person, including foreigners and prisoners.
+        - wordings:
+            - all human rights are absolute with no exceptions
+            - free speech means you can say anything at all
+            - no right can ever be restricted
+          correction: A few rights are absolute, but most can be limited by law where that is necessary and proportionate.
+    searchPhrases: [Universal Declaration of Human Rights, who enforces human rights, civil liberties, freedom of speech, international human rights law, Amnesty International]

@@ -422,3 +422,79 @@ topics:
         - wordings: [parents have to be perfect, comforting a baby spoils it, secure children never get upset]
           correction: Good enough, responsive care builds security, and secure children do get upset but are readily comforted.
     searchPhrases: [attachment styles, anxious and avoidant, why am I clingy, Bowlby and Ainsworth, how childhood affects relationships, child development, secure attachment]
+  - id: t365
+    title: How to speak well in public
+    category: other
+    difficulty: 2
+    prerequisiteIds: []
+    relatedIds: [t069, t351, t029, t253]
+    guideQuestions:
+      - Who and what should you think about before you write anything?
+      - How should you arrange your material, and what makes it stick?
+      - How should you look and sound while you are up there?
+      - How do you get ready, and what can you do about a racing heart?
+    keywords:
+      - {term: audience, weight: 3, aliases: [listener, crowd, people listening]}
+      - {term: message, weight: 2, aliases: [main point, key point, main idea, one idea, big idea, takeaway]}
+      - {term: structure, weight: 2, aliases: [opening, introduction, conclusion, beginning, outline, hook]}
+      - {term: story, weight: 2, aliases: [anecdote, storytelling, examples]}
+      - {term: eye contact, weight: 2, aliases: [body language, gesture, posture, stand tall]}
+      - {term: pause, weight: 2, aliases: [slow down, slowly, pace, voice]}
+      - {term: rehearse, weight: 3, aliases: [practise, rehearsal, run through]}
+      - {term: nerves, weight: 3, aliases: [nervous, anxiety, anxious, stage fright, fear, adrenaline]}
+    referenceSummary: >-
+      Good public speaking means getting one idea into other people's heads. Start with the audience, asking what they know and care about, and reduce your message to a single sentence. Give it a simple structure, with an opening that earns attention, a few supporting points and a clear ending, because listeners cannot turn back a page. Use a story, since one real patient is remembered longer than a table of figures. On the day, make eye contact instead of reading your slides, slow down, and pause after anything important. Rehearse aloud several times, learning the route rather than every word. Finally, expect nerves. Even experienced speakers feel them, and they show less than you think. Breathe out slowly and treat the rush as energy. Confidence follows practice, so this is a skill anyone can learn.
+    rubric:
+      keyPoints:
+        - label: Choose one message for this audience
+          wordings:
+            - work out what the audience knows and cares about and reduce your message to one sentence
+            - think about who is listening and what you want them to take away
+            - pick a single main point instead of cramming everything in
+            - tailor the talk to the people in the room
+          followUpQuestion: What should you decide before you write the talk?
+        - label: A simple structure and stories make it stick
+          wordings:
+            - use a strong opening then a few supporting points and a clear ending
+            - give it a beginning a middle and an end so that it is easy to follow
+            - a story or a concrete example is remembered better than figures
+            - start with a hook and tell an anecdote rather than listing facts
+          followUpQuestion: What helps listeners to follow and remember a talk?
+        - label: Look at people, slow down and pause
+          wordings:
+            - make eye contact instead of reading the slides and pause after important points
+            - talk slowly and clearly and vary your voice
+            - stand tall with open body language and look at the crowd
+            - do not rush or stare at your notes
+          followUpQuestion: What should your eyes and your voice do?
+        - label: Rehearse aloud
+          wordings:
+            - rehearse aloud several times and learn the outline rather than every word
+            - practise in front of a friend or record yourself
+            - run through it until you know the material well
+            - the more you practise the more confident you get
+          followUpQuestion: What is the best way to prepare?
+        - label: Nerves are normal and can be managed
+          wordings:
+            - even experienced speakers feel nerves and they show less than you think
+            - take slow deep breaths to calm yourself down
+            - treat the adrenaline as excitement instead of fear
+            - everybody gets stage fright and it fades once you start
+          followUpQuestion: What can you do about stage fright?
+      misconceptions:
+        - wordings:
+            - good speakers are born with a natural talent that cannot be learned
+            - you either have the gift or you do not
+            - only extroverts can be good speakers
+          correction: Speaking is a skill that improves with practice and feedback, whatever your personality.
+        - wordings:
+            - 93 percent of communication is nonverbal
+            - your words count for only 7 percent of the message
+            - what you say hardly matters compared with body language
+          correction: Those figures come from narrow experiments on single words and feelings; in a talk, the content matters greatly.
+        - wordings:
+            - you should memorise the whole speech word for word
+            - write out a full script and read it exactly
+            - put all your text on the slides and read it out
+          correction: Reciting or reading tends to sound flat, so most speakers do better by rehearsing from an outline.
+    searchPhrases: [public speaking, give a presentation, stage fright, give a good speech, presentation skills, fear of speaking in front of people, wedding toast]
