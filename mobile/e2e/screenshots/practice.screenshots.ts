@@ -12,7 +12,7 @@ import {
   VACCINES_TRANSCRIPT,
 } from '../support';
 
-const topics = [VACCINES_TOPIC, ...BUNDLED_TOPICS.slice(1, 2)];
+const dailyTopic = VACCINES_TOPIC;
 const MISTAKEN_TRANSCRIPT = `${VACCINES_TRANSCRIPT} The vaccine gives you the disease, and mRNA vaccines change your DNA.`;
 
 function findLongestTopic(getText: (topic: Topic) => string): Topic {
@@ -62,7 +62,7 @@ test('Welcome, Sign-in and Setup', async ({ page, phone, takeScreenshot }) => {
 test('a free session', async ({ phone, createUser, takeScreenshot }) => {
   const user = await createUser();
   await seedStreak(user, 4);
-  await phone.open({ user, topics: [VACCINES_TOPIC] });
+  await phone.open({ user, dailyTopic });
   await takeScreenshot('today-free');
 
   await phone.pressButton('Start studying');
@@ -100,11 +100,11 @@ test('a free session', async ({ phone, createUser, takeScreenshot }) => {
 test('a Pro session', async ({ page, phone, createUser, takeScreenshot }) => {
   const user = await createUser({ proDays: 30 });
   await seedStreak(user, 11);
-  await phone.open({ user, topics: [VACCINES_TOPIC] });
+  await phone.open({ user, dailyTopic });
   await takeScreenshot('today-pro');
-  await phone.pressButton(/Any category/);
-  await takeScreenshot('today-category-picker');
-  await phone.reload();
+  await phone.getText('Science').click();
+  await takeScreenshot('today-pro-category');
+  await phone.getText('Any category').click();
 
   await phone.pressButton('Start studying');
   await phone.finishStudy();
@@ -121,13 +121,13 @@ test('a Pro session', async ({ page, phone, createUser, takeScreenshot }) => {
 test('a failed in-depth score', async ({ phone, createUser, takeScreenshot }) => {
   const user = await createUser({ proDays: 30 });
   await setScorerMode(user, 'timeout');
-  await phone.open({ user, topics: [VACCINES_TOPIC] });
+  await phone.open({ user, dailyTopic });
   await phone.completePractice();
   await takeScreenshot('result-fallback');
 });
 
 test('offline', async ({ phone, createUser, takeScreenshot }) => {
-  await phone.open({ user: await createUser({ proDays: 30 }), topics: [VACCINES_TOPIC] });
+  await phone.open({ user: await createUser({ proDays: 30 }), dailyTopic });
   await phone.goOffline();
   await takeScreenshot('today-offline');
   await phone.completePractice();
@@ -139,7 +139,7 @@ test('offline', async ({ phone, createUser, takeScreenshot }) => {
 test('a result that is not on the phone', async ({ page, phone, createUser, takeScreenshot }) => {
   const user = await createUser();
   await seedSessions(user, [{ daysAgo: 0, topic: VACCINES_TOPIC }]);
-  await phone.open({ user, topics: [VACCINES_TOPIC] });
+  await phone.open({ user, dailyTopic });
   await page.route('**/sessions/*', async (route) => {
     await takeScreenshot('result-loading');
     await route.abort();
@@ -152,7 +152,7 @@ test('a result that is not on the phone', async ({ page, phone, createUser, take
 test('recording problems', async ({ page, phone, createUser, takeScreenshot }) => {
   await phone.open({
     user: await createUser(),
-    topics,
+    dailyTopic,
     scripts: { recorder: { permission: 'denied' } },
   });
   await phone.pressButton('Start studying');
@@ -188,7 +188,7 @@ test('recording problems', async ({ page, phone, createUser, takeScreenshot }) =
 test('transcription on the server', async ({ page, phone, createUser, takeScreenshot }) => {
   await phone.open({
     user: await createUser(),
-    topics,
+    dailyTopic,
     scripts: { recorder: { support: 'none' } },
   });
   await phone.pressButton('Start studying');
@@ -215,7 +215,11 @@ test('the longest content', async ({ phone, createUser, takeScreenshot }) => {
     title: findLongestTopic(({ title }) => title).title,
     guideQuestions: findLongestTopic(({ guideQuestions }) => guideQuestions.join()).guideQuestions,
   };
-  await phone.open({ user: await createUser(), topics: [topic] });
+  await phone.open({
+    user: await createUser(),
+    topics: [topic, VACCINES_TOPIC],
+    dailyTopic: topic,
+  });
   await takeScreenshot('today-longest');
   await phone.pressButton('Start studying');
   await takeScreenshot('study-longest');
@@ -232,7 +236,7 @@ test('Today with notices', async ({ page, phone, createUser, takeScreenshot }) =
   for (const count of [3, 2, 1]) await phone.pressButton(`New random topic · ${count} left`);
   await takeScreenshot('today-time-zone-no-rerolls');
 
-  await page.route('**/changes?*', (route) =>
+  await page.route(/\/(changes|auth\/refresh)/, (route) =>
     route.fulfill({ status: 401, json: { code: 'unauthorized', message: 'Sign in again.' } }),
   );
   await phone.reload();

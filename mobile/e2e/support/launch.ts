@@ -1,7 +1,8 @@
 import type { BrowserControls, BrowserOptions } from '../../dev/browser/browserServices';
-import type { PracticeSessionSummary } from '../../src/domain/types';
+import { getLocalDate } from '../../src/domain/time/localDate';
+import type { PracticeSessionSummary, Topic } from '../../src/domain/types';
 import { openPartition } from '../../src/services/storage/partition';
-import type { ProfileState } from '../../src/store/account';
+import type { PracticeState, ProfileState } from '../../src/store/account';
 import { createHistoryStore } from '../../src/store/historyStore';
 import { createMemoryStorage } from '../../test/memoryServices';
 import type { TestUser } from './users';
@@ -16,6 +17,15 @@ export type FakeScripts = {
     : never;
 };
 
+export interface AccountOptions {
+  /** False opens the app on Setup. */
+  isSetupComplete?: boolean;
+  /** Stored on the phone only, which is faster than `seedSessions` for a long history. */
+  history?: PracticeSessionSummary[];
+  /** The built-in topic that Today offers. The default is a random one. */
+  dailyTopic?: Topic;
+}
+
 export interface LaunchState {
   options: BrowserOptions;
   scripts: FakeScripts;
@@ -25,14 +35,22 @@ export interface LaunchState {
 /** Returns what the app stores for a user who has signed in. */
 export async function createStoredValues(
   { token, api, ...user }: TestUser,
-  isSetupComplete: boolean,
-  history: PracticeSessionSummary[],
+  { isSetupComplete = true, history = [], dailyTopic }: AccountOptions,
 ): Promise<LaunchState['storedValues']> {
   const storage = createMemoryStorage();
   const devicePartition = await openPartition(storage, 'device', () => undefined);
   const userPartition = await openPartition(storage, `users/${user.id}`, () => undefined);
   devicePartition.write('state', { signedInUser: user });
   userPartition.write('profile', { user, isSetupComplete } satisfies Partial<ProfileState>);
+  if (dailyTopic) {
+    const assignment: PracticeState['assignment'] = {
+      date: getLocalDate(Date.now(), user.timezone),
+      rerollCount: 0,
+      topicIdByCategory: { any: dailyTopic.id },
+      offeredIds: [dailyTopic.id],
+    };
+    userPartition.write('practice', { assignment });
+  }
   createHistoryStore(userPartition).mergeSessions(history);
   await Promise.all([devicePartition.close(), userPartition.close()]);
   return [...storage.values, [TOKEN_KEY, token]];

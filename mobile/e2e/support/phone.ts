@@ -1,24 +1,25 @@
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 import { MIN_STUDY_SECONDS } from '../../src/domain/practice/activeSession';
-import type { PracticeSessionSummary, Topic } from '../../src/domain/types';
+import type { Topic } from '../../src/domain/types';
 import type { Changes } from '../../src/services/api/generated';
 import { getServerUrl } from './config';
-import { applyLaunchState, createStoredValues, type FakeScripts } from './launch';
+import {
+  applyLaunchState,
+  createStoredValues,
+  type AccountOptions,
+  type FakeScripts,
+} from './launch';
 import { VACCINES_TRANSCRIPT } from './topics';
 import type { TestUser } from './users';
 
 const LOAD_TIMEOUT_MS = 60_000;
 const AD_DURATION_SECONDS = 5;
 
-export interface OpenOptions {
+export interface OpenOptions extends AccountOptions {
   /** Without a user, the app opens on Welcome. */
   user?: TestUser;
-  /** False opens a signed-in user on Setup. */
-  isSetupComplete?: boolean;
   /** Replaces the built-in topics. With one topic, Today offers that one. */
   topics?: Topic[];
-  /** Stored on the phone only, which is faster than `seedSessions` for a long history. */
-  history?: PracticeSessionSummary[];
   /** Applied before the first render, and again after each reload. */
   scripts?: FakeScripts;
   /** Uses the browser's microphone instead of scripted transcripts. */
@@ -34,7 +35,7 @@ export class Phone {
 
   /** With a `user`, resolves once the app has pulled that user's data. Call it once. */
   async open(options: OpenOptions = {}): Promise<void> {
-    const { user, topics, scripts = {}, history = [], isSetupComplete = true } = options;
+    const { user, topics, scripts = {} } = options;
     await this.page.addInitScript(applyLaunchState, {
       options: {
         apiUrl: getServerUrl('E2E_API_URL'),
@@ -42,7 +43,7 @@ export class Phone {
         topics,
       },
       scripts,
-      storedValues: user ? await createStoredValues(user, isSetupComplete, history) : [],
+      storedValues: user ? await createStoredValues(user, options) : [],
     });
     await Promise.all([user && this.waitForPull(), this.reload()]);
   }

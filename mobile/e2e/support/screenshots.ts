@@ -7,7 +7,7 @@ const SETTLE_MS = 400;
 
 /** Runs in the page. Returns the hidden height of the scroll view that the user can touch. */
 function measureOverflow(): number {
-  const overflows = [...document.querySelectorAll('div')]
+  const overflows = Array.from(document.querySelectorAll('div'))
     .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
     .filter((element) => {
       const { x, y, width, height } = element.getBoundingClientRect();
@@ -18,7 +18,11 @@ function measureOverflow(): number {
 }
 
 async function capturePage(page: Page, filePath: string): Promise<void> {
-  await page.evaluate(() => document.fonts.ready);
+  await page.evaluate(async () => {
+    // The element that measures the safe area overflows the document, which a click can scroll.
+    window.scrollTo(0, 0);
+    await document.fonts.ready;
+  });
   // Animations that JavaScript drives expose no state to wait for.
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path: filePath, animations: 'disabled' });
