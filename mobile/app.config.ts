@@ -35,7 +35,8 @@ export function createConfig({ appDirectory, appId, allowsLocalHttp }: ConfigOpt
     name: 'SayGist',
     slug: 'saygist',
     version: '0.1.0',
-    scheme: 'saygist',
+    // Google redirects a sign-in to the scheme that equals the application id.
+    scheme: ['saygist', appId],
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -1,3 +1,4 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { Topic } from '../../src/domain/types';
 import { showToast } from '../../src/services/feedback/toast';
 import { createPortableServices } from '../../src/services/portableServices';
@@ -74,6 +75,8 @@ function createControls(createId: () => string) {
 }
 
 export function createBrowserServices(): Services {
+  // In the popup of a social sign-in, this hands the redirect to the window that opened it.
+  maybeCompleteAuthSession();
   const options = window.saygistOptions ?? {};
   const portableServices = createPortableServices(
     options.apiUrl ?? getDevApiUrl(location.hostname),

@@ -29,7 +29,7 @@ export function TabNavigator() {
         tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: typography.label,
+        tabBarLabelStyle: { ...typography.label, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: sizes.control + 2 + insets.bottom },
         tabBarIcon: ({ focused }) => (

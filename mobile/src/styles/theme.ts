@@ -11,7 +11,7 @@ export const cardShadow = '0 2px 10px rgba(0, 0, 0, 0.05)';
 const tabularDigits: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
-  timer: { fontSize: 56, lineHeight: 64, fontWeight: '700', letterSpacing: -2, ...tabularDigits },
+  timer: { fontSize: 52, lineHeight: 60, fontWeight: '700', letterSpacing: -2, ...tabularDigits },
   score: { fontSize: 36, lineHeight: 42, fontWeight: '800', letterSpacing: -1.2, ...tabularDigits },
   display: { fontSize: 38, lineHeight: 43, fontWeight: '800', letterSpacing: -1.4 },
   title: { fontSize: 28, lineHeight: 33, fontWeight: '900', letterSpacing: -0.9 },

@@ -14,12 +14,12 @@ function getPolygonPoints(vertexCount: number, radii: readonly number[]): string
 
 /** Tiers differ in outline and in the number of bars, so that colour is never the only cue. */
 const DESIGN_BY_TIER: Record<MedalTier, { outline: string; barHeights: number[] }> = {
-  bronze: { outline: getPolygonPoints(48, [43]), barHeights: [38] },
-  silver: { outline: getPolygonPoints(6, [46]), barHeights: [22, 40, 22] },
-  gold: { outline: getPolygonPoints(24, [46, 39]), barHeights: [14, 28, 42, 28, 14] },
+  bronze: { outline: getPolygonPoints(48, [43]), barHeights: [22, 40, 22] },
+  silver: { outline: getPolygonPoints(6, [46]), barHeights: [14, 28, 42, 28, 14] },
+  gold: { outline: getPolygonPoints(24, [46, 39]), barHeights: [10, 30, 20, 44, 20, 30, 10] },
 };
-const BAR_WIDTH = 6;
-const BAR_PITCH = 10;
+const BAR_WIDTH = 5;
+const BAR_PITCH = 8.5;
 
 export function MedalImage({ tier, size }: { tier: MedalTier; size: number }) {
   const gradientId = useId().replace(/\W/g, '');

@@ -10,6 +10,7 @@ export type RecordTask =
   | { kind: 'saveProgram'; program: Program }
   | { kind: 'deleteProgram' }
   | { kind: 'deleteTopic' }
+  | { kind: 'deleteImport' }
   | { kind: 'updateTest'; changes: MemorizationTestUpdate }
   | { kind: 'saveTestAttempt'; attempt: TestAttempt };
 
@@ -29,6 +30,8 @@ export function sendRecordTask(api: Api, task: RecordTask, id: string): Promise<
       return api.deleteProgram({ path: { programId: id } });
     case 'deleteTopic':
       return api.deleteTopic({ path: { topicId: id } });
+    case 'deleteImport':
+      return api.deleteImport({ path: { importId: id } });
     case 'updateTest':
       return api.updateTest({ path: { testId: id }, body: task.changes });
     case 'saveTestAttempt':
