@@ -25,3 +25,7 @@ def configure_logging(level: str, renderer: Processor | None = None) -> None:
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    # Uvicorn's command line installs a plain-text handler of its own.
+    uvicorn_logger = logging.getLogger("uvicorn")
+    uvicorn_logger.handlers.clear()
+    uvicorn_logger.propagate = True

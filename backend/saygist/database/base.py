@@ -99,11 +99,18 @@ class JobRow(OwnedRow):
 
     def reset_job(self) -> None:
         """Queues the job, which also cancels a run in progress."""
-        self.job_status = JobStatus.QUEUED
-        self.run_id = None
-        self.run_count = 0
-        self.heartbeat_at = get_current_time()
-        self.error = None
+        for name, value in build_queued_job_values().items():
+            setattr(self, name, value)
+
+
+def build_queued_job_values() -> dict[str, object]:
+    return {
+        "job_status": JobStatus.QUEUED,
+        "run_id": None,
+        "run_count": 0,
+        "heartbeat_at": get_current_time(),
+        "error": None,
+    }
 
 
 def build_revision_index() -> sa.Index:

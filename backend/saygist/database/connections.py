@@ -47,7 +47,7 @@ class SyncDatabase:
     """The connections of a worker or a command."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.engine = sa.create_engine(**_build_engine_options(settings), pool_pre_ping=True)
+        self.engine = sa.create_engine(**_build_engine_options(settings))
         transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
         self.begin = sessionmaker(transactional_engine, expire_on_commit=False).begin
         self.autocommit = sessionmaker(self.engine, expire_on_commit=False)

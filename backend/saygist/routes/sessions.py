@@ -62,7 +62,7 @@ async def transcribe_session(
     context: AppContext, user: CurrentUser, session_id: SessionId
 ) -> Transcription:
     """Transcribes the stored recording. After a 503, repeat the request later."""
-    return await session_jobs.transcribe_session(context, user, session_id)
+    return await session_jobs.transcribe_session(context, user.id, session_id)
 
 
 @router.post("/{sessionId}/score", responses=declare_errors(403, 409, 429))

@@ -24,15 +24,19 @@ class JobResource(Protocol):
 ResourceT = TypeVar("ResourceT", bound=JobResource)
 
 
-async def queue_job(context: Context, kind: JobKind, job: JobRow) -> None:
-    """Consumes the owner's quota and queues the row. Call `send_job` after the commit."""
+async def consume_quota(context: Context, kind: JobKind, user_id: UUID) -> None:
     quota = {
         JobKind.SCORE: context.settings.daily_score_quota,
         JobKind.TRANSCRIPTION: context.settings.daily_transcription_quota,
         JobKind.GOAL: context.settings.daily_goal_quota,
         JobKind.IMPORT: context.settings.daily_import_quota,
     }[kind]
-    await context.rate_limiter.consume_daily_quota(kind, job.user_id, quota)
+    await context.rate_limiter.consume_daily_quota(kind, user_id, quota)
+
+
+async def queue_job(context: Context, kind: JobKind, job: JobRow) -> None:
+    """Consumes the owner's quota and queues the row. Call `send_job` after the commit."""
+    await consume_quota(context, kind, job.user_id)
     job.reset_job()
 
 

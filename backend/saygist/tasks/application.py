@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from celery import Celery, signals
+from sqlalchemy.exc import OperationalError
 
 from saygist.content.library import load_topics_by_id
 from saygist.engines import Engines
@@ -43,6 +44,10 @@ def _register_tasks(app: "Celery", context: WorkerContext) -> None:
     @app.task(
         name=RUN_JOB_TASK_NAME,
         shared=False,
+        # A pooled connection fails once after PostgreSQL has restarted.
+        autoretry_for=(OperationalError,),
+        max_retries=1,
+        default_retry_delay=0,
         soft_time_limit=time_limit_seconds,
         time_limit=time_limit_seconds + HARD_TIME_LIMIT_MARGIN_SECONDS,
     )

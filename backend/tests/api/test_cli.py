@@ -12,6 +12,7 @@ from saygist import cli
 from saygist.clock import get_current_time
 from saygist.content.library import load_topics_by_id
 from saygist.main import create_production_app
+from tests.api.json_server import serve_json
 
 VOCABULARY = {
     "le chat": "the cat",
@@ -32,7 +33,9 @@ def keep_logging_configuration(monkeypatch):
 
 
 def run_command(*arguments, **environment):
-    return CliRunner().invoke(cli.app, list(map(str, arguments)), env=environment)
+    return CliRunner().invoke(
+        cli.app, list(map(str, arguments)), env=environment, catch_exceptions=False
+    )
 
 
 def read_results(*arguments):
@@ -63,6 +66,22 @@ def test_score_transcripts_reports_each_bad_line_and_continues(tmp_path):
 
     assert [result["status"] for result in results] == ["failed", "failed", "failed", "ready"]
     assert (results[2]["line"], results[2]["error"]) == (3, "topicId: 'absent' is not a topic")
+
+
+def test_llm_url_sends_the_transcript_to_that_server(tmp_path):
+    path = tmp_path / "lines.jsonl"
+    path.write_text(build_line(topicId="t001"))
+    request_paths = []
+
+    def refuse_request(request_path, _body):
+        request_paths.append(request_path)
+        return 503, {}
+
+    with serve_json(refuse_request) as url:
+        result = run_command("score-transcripts", path, LLM_URL=f"{url}/v1", LLM_MODEL="model")
+
+    assert request_paths == ["/v1/chat/completions"]
+    assert json.loads(result.stdout)["errorCode"] == "model_unavailable"
 
 
 def test_analyze_import_prints_the_items_of_a_vocabulary_pdf(tmp_path):
