@@ -30,7 +30,7 @@ from saygist.analysis.scoring.findings import Finding, get_certainty, merge_find
 from saygist.analysis.scoring.key_points import KeyPointMatch, match_key_point
 from saygist.analysis.scoring.misconceptions import find_misconceptions
 from saygist.analysis.scoring.passage import Passage, Term, build_passage
-from saygist.analysis.scoring.quotes import extract_quote
+from saygist.analysis.scoring.quotes import QuoteExtractor
 from saygist.analysis.scoring.reference_coverage import measure_reference_coverage
 from saygist.analysis.scoring.speech import (
     find_unoriginal_indexes,
@@ -43,7 +43,8 @@ from saygist.analysis.scoring.topic_profile import TopicProfile
 from saygist.analysis.text.tokens import tokenize_text
 
 FULL_WORD_COUNT = 70
-FULL_KEY_POINT_CREDIT = 0.9
+FULL_KEY_POINT_CREDIT = 0.95
+OTHER_TOPIC_FOCUS, OWN_TOPIC_FOCUS = 0.3, 0.7
 NO_RELEVANCE_CONTENT, FULL_RELEVANCE_CONTENT = 0.05, 0.7
 # Several false claims leave a listener misinformed, whatever else was said.
 FURTHER_MISTAKE_CONTENT_FACTOR = 0.55
@@ -61,18 +62,25 @@ class BuiltInScorer:
         coherence = measure_coherence(self._corpus, speech)
         unoriginal_indexes = find_unoriginal_indexes(profile, speech)
 
+        quotes = QuoteExtractor(speech, self._corpus.word_order)
         findings = _find_mistakes(profile, speech) if coherence else []
-        mistakes = [_describe_mistake(topic, speech, finding) for finding in findings]
+        mistakes = [_describe_mistake(topic, quotes, finding) for finding in findings]
         terms = _select_credited_terms(profile, speech, unoriginal_indexes, findings)
         matches = [
-            match_key_point(point, terms if coherence else []) for point in profile.key_points
+            match_key_point(point, quotes, terms if coherence else [])
+            for point in profile.key_points
         ]
-        key_points = [_describe_key_point(speech, match) for match in matches]
+        key_points = [_describe_key_point(quotes, match) for match in matches]
 
         original_word_count = len(speech.tokens) - len(unoriginal_indexes)
-        content = coherence * min(
-            fmean([match.credit for match in matches] or [0]) / FULL_KEY_POINT_CREDIT,
-            scale_between(original_word_count, 0, FULL_WORD_COUNT),
+        focus = self._corpus.measure_focus(topic.title, (term.concept for term in speech.terms))
+        content = (
+            coherence
+            * scale_between(focus, OTHER_TOPIC_FOCUS, OWN_TOPIC_FOCUS)
+            * min(
+                fmean([match.credit for match in matches] or [0]) / FULL_KEY_POINT_CREDIT,
+                scale_between(original_word_count, 0, FULL_WORD_COUNT),
+            )
         )
         content *= FURTHER_MISTAKE_CONTENT_FACTOR ** max(0, len(mistakes) - 1)
         # Saying nothing false, in good order, earns credit only as far as it is on the topic.
@@ -127,18 +135,16 @@ def _select_credited_terms(
     return sorted(credited_terms, key=lambda term: term.token_index)
 
 
-def _describe_mistake(topic: ScoringTopic, speech: Passage, finding: Finding) -> Mistake:
+def _describe_mistake(topic: ScoringTopic, quotes: QuoteExtractor, finding: Finding) -> Mistake:
     return Mistake(
-        quote=extract_quote(speech, finding.first_index, finding.last_index),
+        quote=quotes.extract_quote(finding.first_index, finding.last_index),
         correction=finding.correction,
         certainty=get_certainty(topic),
     )
 
 
-def _describe_key_point(speech: Passage, match: KeyPointMatch) -> KeyPointResult:
-    quote = (
-        extract_quote(speech, match.first_index, match.last_index) if match.is_conveyed else None
-    )
+def _describe_key_point(quotes: QuoteExtractor, match: KeyPointMatch) -> KeyPointResult:
+    quote = quotes.extract_quote(match.first_index, match.last_index) if match.is_conveyed else None
     return KeyPointResult(label=match.key_point.label, quote=quote)
 
 

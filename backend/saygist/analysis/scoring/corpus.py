@@ -1,39 +1,32 @@
 """Statistics of English explanations, counted from the built-in library once per process."""
 
 import math
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from functools import cache, lru_cache
-from itertools import pairwise
+from functools import cache
 
-from saygist.analysis.scoring.lexicon import get_concept
-from saygist.analysis.text.stop_words import FUNCTION_WORDS
-from saygist.analysis.text.tokens import Token, tokenize_text
+from saygist.analysis.scoring.passage import parse_topic_text, split_sentences
+from saygist.analysis.scoring.word_order import WordOrderModel
 from saygist.content.library import load_topics_by_id
-from saygist.content.models import KeyPoint, LibraryTopic, Misconception
+from saygist.content.models import LibraryTopic
 
-_SUFFIXES = ("ing", "ed", "ly", "s")
-_PAIR_COUNT_SMOOTHING = 1.0
+# Commoner concepts do not tell topics apart.
+MIN_DISTINCTIVE_RARITY = 0.4
 
 
 class Corpus:
-    def __init__(self, documents: Iterable[Sequence[str]]) -> None:
-        """Each of `documents` holds the texts of one topic."""
-        document_counts: Counter[str] = Counter()
-        self._class_counts: Counter[str] = Counter()
-        self._pair_counts: Counter[tuple[str, str]] = Counter()
-        document_count = 0
-        for texts in documents:
-            tokens = tokenize_text(" ".join(texts))
-            word_classes = [_classify_word(token.word) for token in tokens]
-            document_counts.update({get_concept(token.stem) for token in tokens})
-            self._class_counts.update(word_classes)
-            self._pair_counts.update(pairwise(word_classes))
-            document_count += 1
-        self._token_count = self._class_counts.total()
+    def __init__(self, topics: Sequence[LibraryTopic]) -> None:
+        self.word_order = WordOrderModel(
+            parse_topic_text(topic.reference_summary) for topic in topics
+        )
+        self._titles = {topic.title for topic in topics}
+        self._titles_by_concept: defaultdict[str, list[str]] = defaultdict(list)
+        for topic in topics:
+            for concept in _collect_concepts(topic):
+                self._titles_by_concept[concept].append(topic.title)
         self._rarities = {
-            concept: math.log((document_count + 1) / count) / math.log(document_count + 1)
-            for concept, count in document_counts.items()
+            concept: 1 - math.log(len(titles), len(topics))
+            for concept, titles in self._titles_by_concept.items()
         }
 
     def contains_concept(self, concept: str) -> bool:
@@ -43,39 +36,34 @@ class Corpus:
         """Returns the inverse document frequency of `concept`, scaled to the range 0 to 1."""
         return self._rarities.get(concept, 1.0)
 
-    def measure_word_order(self, tokens: Sequence[Token]) -> float:
-        """Returns the mean pointwise mutual information of adjacent word classes.
+    def measure_focus(self, title: str, concepts: Iterable[str]) -> float:
+        """Returns how well `concepts` fits the topic `title`, as a share of the best topic's fit.
 
-        It is positive for English sentences and negative for words in a random order.
+        Returns 1 for a topic outside the library.
         """
-        total = 0.0
-        for first, second in pairwise(_classify_word(token.word) for token in tokens):
-            expected_count = (
-                self._class_counts[first] * self._class_counts[second] / self._token_count
-            )
-            total += math.log(
-                (self._pair_counts[first, second] + _PAIR_COUNT_SMOOTHING)
-                / (expected_count + _PAIR_COUNT_SMOOTHING)
-            )
-        return total / max(1, len(tokens) - 1)
+        fits: defaultdict[str, float] = defaultdict(float)
+        for concept in set(concepts):
+            if (rarity := self._rarities.get(concept, 0)) >= MIN_DISTINCTIVE_RARITY:
+                for other_title in self._titles_by_concept[concept]:
+                    fits[other_title] += rarity
+        return fits[title] / max(fits.values()) if fits and title in self._titles else 1.0
 
 
 @cache
 def load_corpus() -> Corpus:
-    return Corpus(_list_texts(topic) for topic in load_topics_by_id().values())
+    return Corpus(list(load_topics_by_id().values()))
 
 
-def _list_texts(topic: LibraryTopic) -> list[str]:
-    claims: list[KeyPoint | Misconception] = [
-        *topic.rubric.key_points,
-        *topic.rubric.misconceptions,
+def _collect_concepts(topic: LibraryTopic) -> set[str]:
+    texts = [
+        topic.title,
+        *split_sentences(topic.reference_summary),
+        *(text for keyword in topic.keywords for text in (keyword.term, *keyword.aliases)),
+        *(text for point in topic.rubric.key_points for text in (point.label, *point.wordings)),
+        *(
+            text
+            for item in topic.rubric.misconceptions
+            for text in (item.correction, *item.wordings)
+        ),
     ]
-    return [topic.reference_summary, *(text for claim in claims for text in claim.wordings)]
-
-
-@lru_cache(maxsize=100_000)
-def _classify_word(word: str) -> str:
-    """A function word is its own class, and other words are classed by suffix."""
-    if word in FUNCTION_WORDS:
-        return word
-    return "-" + next((suffix for suffix in _SUFFIXES if word.endswith(suffix)), "")
+    return {term.concept for text in texts for term in parse_topic_text(text).terms}

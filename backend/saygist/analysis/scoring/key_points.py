@@ -2,16 +2,20 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import accumulate
 
 from saygist.analysis.scoring.arithmetic import scale_between
 from saygist.analysis.scoring.passage import Term
+from saygist.analysis.scoring.quotes import QuoteExtractor
 from saygist.analysis.scoring.topic_profile import KeyPointProfile
 
 WINDOW_TOKEN_COUNT = 20
 FULL_EVIDENCE_WEIGHT = 4.0
-NO_CREDIT_STRENGTH = 0.3
-FULL_CREDIT_STRENGTH = 0.6
-CONVEYED_CREDIT = 0.5
+NO_CREDIT_STRENGTH = 0.38
+FULL_CREDIT_STRENGTH = 0.8
+CONVEYED_CREDIT = 0.35
+TOKEN_COST = 0.05
+BOUNDARY_COST = 0.3
 
 
 @dataclass(frozen=True)
@@ -28,8 +32,10 @@ class KeyPointMatch:
         return self.credit >= CONVEYED_CREDIT
 
 
-def match_key_point(key_point: KeyPointProfile, terms: Sequence[Term]) -> KeyPointMatch:
-    """`terms` is in transcript order."""
+def match_key_point(
+    key_point: KeyPointProfile, quotes: QuoteExtractor, terms: Sequence[Term]
+) -> KeyPointMatch:
+    """`terms` holds the transcript's terms that can earn credit, in order."""
     hits = [term for term in terms if term.concept in key_point.weights]
     wording_weights = [
         sum(key_point.weights[concept] for concept in wording) for wording in key_point.wordings
@@ -49,7 +55,29 @@ def match_key_point(key_point: KeyPointProfile, terms: Sequence[Term]) -> KeyPoi
     if not best_window:
         return KeyPointMatch(key_point, 0, 0, 0)
     credit = scale_between(best_strength, NO_CREDIT_STRENGTH, FULL_CREDIT_STRENGTH)
-    return KeyPointMatch(key_point, credit, best_window[0].token_index, best_window[-1].token_index)
+    return KeyPointMatch(key_point, credit, *_find_densest_span(key_point, quotes, best_window))
+
+
+def _find_densest_span(
+    key_point: KeyPointProfile, quotes: QuoteExtractor, window: Sequence[Term]
+) -> tuple[int, int]:
+    """Drops the stray matches at the edges of `window`, which belong to neighbouring clauses."""
+    first_index = window[0].token_index
+    costs = list(
+        accumulate(
+            TOKEN_COST + BOUNDARY_COST * (quotes.rate_boundary(index) > 0)
+            for index in range(first_index, window[-1].token_index + 1)
+        )
+    )
+    best_value, best_span = 0.0, (first_index, first_index)
+    for start, first in enumerate(window):
+        weights = {}
+        for last in window[start:]:
+            weights[last.concept] = key_point.weights[last.concept]
+            cost = costs[last.token_index - first_index] - costs[first.token_index - first_index]
+            if (value := sum(weights.values()) - cost) > best_value:
+                best_value, best_span = value, (first.token_index, last.token_index)
+    return best_span
 
 
 def _measure_strength(

@@ -9,15 +9,15 @@ _SYNONYM_GROUPS = """
     big large huge enormous giant vast, small tiny little miniature,
     fast quick quickly rapid faster speedy swift, slow slowly gradual,
     hot warm heat, cold cool chilly chill, strong powerful strengthen, weak weaken feeble,
-    rich wealthy wealth, poor poverty, expensive costly pricey, cheap inexpensive,
+    rich wealthy wealth, poor poverty, expensive pricey, cheap inexpensive,
     hard difficult tough, easy easily, good beneficial better best, bad harmful worse worst harm,
     dangerous unsafe risky danger, safe harmless safely,
     all every always everything everyone everybody everywhere whole entire completely totally,
     only purely solely merely, same identical equal alike equally, different differ vary,
-    most mostly mainly majority largely, forever permanent eternal, temporary briefly,
+    most mostly mainly majority, forever permanent eternal, temporary briefly,
     instant immediate overnight straightaway, sudden abrupt, constant steady unchanged,
     begin start, end finish, stop halt prevent block, allow let enable permit,
-    make produce create generate, build construct, destroy kill wipe, die death dead,
+    make produce create, build construct, destroy kill wipe, die death dead,
     damage injure hurt, fix repair mend heal, change alter modify, turn convert transform,
     cause trigger, need require, help assist aid, keep retain maintain,
     stay remain, give provide deliver, send transmit, carry transport, move travel motion movement,
@@ -38,13 +38,14 @@ _SYNONYM_GROUPS = """
     expand expansion swell, disappear vanish, copy duplicate replicate, store storage,
     piece part bit fragment portion chunk, type variety, amount quantity, middle centre central,
     near close nearby, far distant further farther, top above, bottom below beneath underneath,
-    inside internal, outside external, ocean sea, earth globe, rock stone, soil dirt,
+    ocean sea, earth globe, rock stone, soil dirt,
     sun sunlight sunshine solar, electricity electric electrical, picture image photo,
-    sound noise, path route pathway, idea concept notion, goal aim purpose,
-    mistake error, wrong incorrect false, true truth correct, real genuine, important crucial vital,
+    sound noise, path route pathway, idea concept notion, option alternative,
+    explode explosion blast, goal aim purpose,
+    mistake error, wrong incorrect false, true truth correct, real genuine, crucial vital essential,
     happy happiness, sad sadness unhappy, fear afraid scared frightened, feel emotion,
-    random chance luck, likely probable probability, guarantee certain definitely,
-    deliberate intentional, information data info, test check, eat consume, heavy heavier
+    random chance luck, probable probability, guarantee certain definitely,
+    deliberate intentional, information data info, test check, object item
 """
 
 _OPPOSITE_PAIRS = """

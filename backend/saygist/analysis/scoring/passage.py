@@ -1,7 +1,9 @@
 """Reduces a text to its terms: the concepts that it mentions, each affirmed or negated."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import NamedTuple
 
 from saygist.analysis.scoring.lexicon import DECREASE, INCREASE, get_concept
@@ -22,18 +24,23 @@ _MOTION_VERBS = parse_words(
 )
 _MOTION_VERB_DISTANCE = 3
 
-CONJUNCTIONS = parse_words(
+_CONJUNCTIONS = parse_words(
     "and but so because since although though while whereas which when if then unless until"
 )
-SUBJECT_PRONOUNS = parse_words("i it he she we they you there")
-_SCOPE_ENDS = CONJUNCTIONS | parse_words("i he she we they just instead")
+_SCOPE_ENDS = _CONJUNCTIONS | parse_words("i he she we they just instead yet")
 _COPULAS = parse_words("is was are were")
-_NEGATING_WORDS = NEGATIONS | {"instead", "rather"}
-_NEGATING_PAIRS = {("instead", "of"), ("rather", "than")}
-_AFFIRMING_WORDS_AFTER_NEGATION = parse_words("only just matter wonder doubt")
+_NEGATING_PAIRS = {"instead": "of", "rather": "than", "fail": "to", "fails": "to", "failed": "to"}
+_AFFIRMING_PAIRS = {
+    ("not", "only"),
+    ("not", "just"),
+    ("no", "matter"),
+    ("no", "wonder"),
+    ("no", "doubt"),
+}
 _DENIAL_WORDS = parse_words("true case")
 _NEGATION_SCOPE_TERM_COUNT = 3
 _DENIAL_SCOPE_TERM_COUNT = 8
+_SENTENCE_END = re.compile(r"(?<=[.!?])\s+(?![a-z])|\n+")
 _CLAUSE_PUNCTUATION = frozenset(".!?;:,—()\n")
 
 
@@ -46,7 +53,7 @@ class Term(NamedTuple):
     is_negation_head: bool = False
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Passage:
     """`tokens` excludes hesitations and immediately repeated words."""
 
@@ -62,12 +69,20 @@ def parse_passage(text: str) -> Passage:
     return build_passage(text, tokenize_text(text))
 
 
+# Holds every text of the library, which `Corpus` parses at startup so that no request has to.
+parse_topic_text = lru_cache(maxsize=40_000)(parse_passage)
+
+
+def split_sentences(text: str) -> list[str]:
+    return [sentence.strip() for sentence in _SENTENCE_END.split(text) if sentence.strip()]
+
+
 def build_passage(text: str, spoken_tokens: Sequence[Token]) -> Passage:
     tokens: list[Token] = []
     for token in spoken_tokens:
         if token.word not in HESITATIONS and not (tokens and tokens[-1].word == token.word):
             tokens.append(token)
-    return Passage(text, tokens, _extract_terms(text, tokens))
+    return Passage(text, tuple(tokens), tuple(_extract_terms(text, tokens)))
 
 
 def _has_punctuation_before(text: str, tokens: Sequence[Token], index: int) -> bool:
@@ -86,8 +101,10 @@ def _extract_terms(text: str, tokens: Sequence[Token]) -> list[Term]:
             or _has_punctuation_before(text, tokens, index)
         ):
             scope_term_count = 0
-        if word in _NEGATING_WORDS:
+        if word in NEGATIONS:
             scope_term_count, is_head = _measure_negation_scope(words, index), True
+        elif word in _NEGATING_PAIRS and words[index + 1 : index + 2] == [_NEGATING_PAIRS[word]]:
+            scope_term_count, is_head = _NEGATION_SCOPE_TERM_COUNT, False
         elif scope_term_count > _NEGATION_SCOPE_TERM_COUNT and word in _DENIAL_WORDS:
             continue
         elif word not in _IGNORED_WORDS or (word in _DIRECTIONS and _follows_motion(words, index)):
@@ -114,11 +131,8 @@ def _ends_negation_scope(words: Sequence[str], index: int, scope_term_count: int
 def _measure_negation_scope(words: Sequence[str], index: int) -> int:
     """Returns how many terms the word at `index` negates. "Not true that" negates a clause."""
     following_words = words[index + 1 : index + 4]
-    if not following_words or following_words[0] in _AFFIRMING_WORDS_AFTER_NEGATION:
+    if not following_words or (words[index], following_words[0]) in _AFFIRMING_PAIRS:
         return 0
-    if words[index] not in NEGATIONS:
-        is_negating = (words[index], following_words[0]) in _NEGATING_PAIRS
-        return _NEGATION_SCOPE_TERM_COUNT if is_negating else 0
     if "that" in following_words and not _DENIAL_WORDS.isdisjoint(following_words):
         return _DENIAL_SCOPE_TERM_COUNT
     return _NEGATION_SCOPE_TERM_COUNT

@@ -4,8 +4,10 @@ from functools import lru_cache
 from itertools import pairwise
 
 from saygist.analysis.scoring.passage import Passage
+from saygist.analysis.text.stop_words import STOP_WORDS
 
 TITLE_WORD_WEIGHT = 0.3
+STOP_WORD_WEIGHT = 0.1
 WORD_PAIR_SHARE = 0.15
 POLARITY_MISMATCH_CREDIT = 0.5
 CHARACTER_GRAM_LENGTH = 4
@@ -39,6 +41,10 @@ def _measure_term_recall(title: Passage, reference: Passage, answer: Passage) ->
         weight = TITLE_WORD_WEIGHT if term.concept in title_concepts else 1.0
         total_weight += weight
         matched_weight += weight * credit
+    # Stop words count a little, because a short reference such as "No, both do" has no others.
+    stop_words = {token.word for token in reference.tokens} & STOP_WORDS
+    total_weight += STOP_WORD_WEIGHT * len(stop_words)
+    matched_weight += STOP_WORD_WEIGHT * len(stop_words & {token.word for token in answer.tokens})
     return matched_weight / total_weight if total_weight else 0.0
 
 

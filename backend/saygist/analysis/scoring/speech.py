@@ -21,14 +21,14 @@ MIN_REPAIR_SIMILARITY = 82
 MIN_JOINED_WORD_LENGTH = 6
 QUESTION_PHRASE_LENGTH = 5
 # Shorter texts give too few word pairs to judge their order.
-MIN_JUDGED_TOKEN_COUNT = 15
-LIST_FUNCTION_WORD_SHARE, PROSE_FUNCTION_WORD_SHARE = 0.15, 0.25
-SHUFFLED_WORD_ORDER, PROSE_WORD_ORDER = -0.1, 0.05
+MIN_JUDGED_TOKEN_COUNT = 25
+LIST_FUNCTION_WORD_SHARE, PROSE_FUNCTION_WORD_SHARE = 0.2, 0.33
+SHUFFLED_FLUENCY, PROSE_FLUENCY = -0.05, 0.07
 
 
 def repair_tokens(profile: TopicProfile, tokens: Sequence[Token]) -> list[Token]:
     """Joins a split topic word ("anti bodies") and restores an unknown word that resembles one."""
-    topic_stems = {token.stem for item in profile.statements for token in item.passage.tokens}
+    topic_stems = profile.stems
     repaired: list[Token] = []
     for token in tokens:
         if repaired and (joined := _join_tokens(repaired[-1], token, topic_stems)):
@@ -87,7 +87,8 @@ def measure_coherence(corpus: Corpus, speech: Passage) -> float:
     if len(tokens) < MIN_JUDGED_TOKEN_COUNT:
         return 1.0
     function_word_share = sum(token.word in FUNCTION_WORDS for token in tokens) / len(tokens)
-    return min(
-        scale_between(function_word_share, LIST_FUNCTION_WORD_SHARE, PROSE_FUNCTION_WORD_SHARE),
-        scale_between(corpus.measure_word_order(tokens), SHUFFLED_WORD_ORDER, PROSE_WORD_ORDER),
+    fluency = corpus.word_order.measure_fluency(tokens)
+    prose_factor = scale_between(
+        function_word_share, LIST_FUNCTION_WORD_SHARE, PROSE_FUNCTION_WORD_SHARE
     )
+    return prose_factor * scale_between(fluency, SHUFFLED_FLUENCY, PROSE_FLUENCY)

@@ -14,7 +14,8 @@ _REPORTED_BELIEF = re.compile(
     r"|(might|may|would|could|to|often|commonly|widely|once|not) "
     r"(think|thought|believed?|assumed?|expect|imagined?|hear|said)"
     r"|(common|popular|old) (\w+ )?(idea|belief|story|view|assumption)"
-    r"|not (\w+ )?(true|that|mean|like|because|saying|the case|as if)"
+    r"|not (\w+ )?(true|that|mean|like|because|saying|the case|the same as|as if)"
+    r"|(not|more than) (just|simply|only|merely)( \w+){0,4}$"
     r"|(seems?|looks?|sounds?|feels?) (like|as))\b"
 )
 _RETRACTION = re.compile(
@@ -29,6 +30,7 @@ _SUPPOSITION = re.compile(r"\b(if|unless|when|say|imagine|suppose|example|withou
 
 def is_refuted(passage: Passage, first_index: int, last_index: int) -> bool:
     before = _join_words(passage, first_index - LOOK_BEHIND_TOKEN_COUNT, last_index)
+    before = before.rpartition(" but ")[2]
     after = _join_words(passage, last_index + 1, last_index + LOOK_AHEAD_TOKEN_COUNT)
     return bool(_REPORTED_BELIEF.search(before) or _RETRACTION.search(after))
 

@@ -23,13 +23,13 @@ _DEFINING_VERB = re.compile(
 _CAUSAL_LINK = re.compile(
     r"\b(because|therefore|since|thus|hence|caus(e|es|ed|ing)|as a result|due to|thanks to"
     r"|(leads?|led|leading) to|(that|which|this) (is why|means|meant|makes|made|lets)|the reason"
-    r"|(?<!okay )(?<!ok )(?<!^)"
-    r"so (that|the|a|an|it|they|you|we|he|she|if|when|there|their|your|its))\b"
+    r"|(?<!okay )(?<!ok )(?<!^)(?<!\bis )(?<!\bare )(?<!\bwas )"
+    r"so (?!on|much|many|far|yeah)\w+)\b"
 )
 _EXAMPLE = re.compile(
     r"\b(for (example|instance)|an example|example (is|of|was)|such as|imagine|suppose|picture a"
-    r"|think (of|about)|say (you|a|the|i|we|there)|like (a|an|when|how|if|with|in|the)"
-    r"|(things|stuff) like|as (in|when|with))\b"
+    r"|think (of|about)|say (you|a|the|i|we|there)|take (a|an)"
+    r"|(?<!\band )(?<!\bso )(?<!\bbut )(?<!\bis )like|is like an?|as (in|when|with))\b"
 )
 _CLOSE = re.compile(
     r"\b(in (short|summary|the end|conclusion|a nutshell|other words)|to sum|overall|ultimately"

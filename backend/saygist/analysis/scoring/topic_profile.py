@@ -1,28 +1,21 @@
 """Compiles a topic into the weighted terms that a transcript is matched against."""
 
-import re
 import textwrap
 from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import lru_cache
 from typing import NamedTuple
 
 from saygist.analysis.scoring.contracts import ScoringTopic
 from saygist.analysis.scoring.corpus import Corpus
-from saygist.analysis.scoring.passage import Passage, Term, parse_passage
+from saygist.analysis.scoring.passage import Passage, Term, parse_topic_text, split_sentences
 from saygist.content.models import KeyPoint, Keyword
 
 MAX_DERIVED_KEY_POINT_COUNT = 6
 MAX_DERIVED_LABEL_LENGTH = 140
 TITLE_TERM_FACTOR = 0.3
 GUIDE_QUESTION_TERM_FACTOR = 0.8
-BASE_TERM_WEIGHT = 0.25
-
-_SENTENCE_END = re.compile(r"(?<=[.!?])\s+(?![a-z])|\n+")
-
-# The library's texts recur in every request, so each is parsed once.
-parse_topic_text = lru_cache(maxsize=4096)(parse_passage)
+BASE_TERM_WEIGHT = 0.45
 
 
 @dataclass(frozen=True)
@@ -80,6 +73,11 @@ class TopicProfile:
         self.misconceptions = topic.rubric.misconceptions if topic.rubric else []
         self.key_points = self._compile_key_points(key_points)
         self.statements = _list_statements(topic, key_points)
+        passages = [
+            *(statement.passage for statement in self.statements),
+            *(parse_topic_text(text) for item in self.misconceptions for text in item.wordings),
+        ]
+        self.stems = {token.stem for passage in passages for token in passage.tokens}
 
     def get_weight(self, concept: str) -> float:
         """Rare concepts weigh most. Those that the learner was shown weigh less."""
@@ -120,10 +118,6 @@ class TopicProfile:
 
 def list_key_points(topic: ScoringTopic) -> list[KeyPoint]:
     return topic.rubric.key_points if topic.rubric else _derive_key_points(topic.reference_summary)
-
-
-def split_sentences(text: str) -> list[str]:
-    return [sentence.strip() for sentence in _SENTENCE_END.split(text) if sentence.strip()]
 
 
 def _list_statements(topic: ScoringTopic, key_points: Sequence[KeyPoint]) -> list[Statement]:

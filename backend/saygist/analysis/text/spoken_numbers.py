@@ -64,6 +64,8 @@ def _read_coefficient(words: Sequence[str], index: int) -> tuple[Decimal, int]:
     if numeral := _NUMERAL.fullmatch(words[index]):
         return Decimal(numeral[1]), index + 1
     whole, index = _read_below_hundred(words, index) or (1, index)
+    if list(words[index : index + 3]) == ["and", "a", "half"]:
+        return whole + Decimal("0.5"), index + 3
     decimals = ""
     if _get_word(words, index) == "point":
         while (digit := _UNIT_VALUES.get(_get_word(words, index + 1 + len(decimals)), 10)) < 10:

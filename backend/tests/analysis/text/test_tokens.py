@@ -47,6 +47,7 @@ def test_normalises_contractions_case_and_accents(text, expected):
         ("three hundred thousand", "300000"),
         ("300,000", "300000"),
         ("four point five billion", "4500000000"),
+        ("four and a half billion", "4500000000"),
         ("4.5 billion", "4500000000"),
         ("a hundred and twenty", "a 120"),
         ("nineteen sixties 1960s", "1960 1960"),

@@ -1,0 +1,121 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from tests.analysis.scoring.factories import (
+    ANTIBODIES,
+    BOOSTER,
+    CLOSE,
+    GOOD_TRANSCRIPT,
+    MEMORY,
+    OPENING,
+    PASSING_SCORE,
+    SUMMARY,
+    make_topic,
+    score_transcript,
+)
+
+WITHOUT_BOOSTER = " ".join([OPENING, ANTIBODIES, MEMORY, CLOSE])
+OFF_TOPIC = (
+    "so a volcano is a mountain that forms because melted rock rises through the crust "
+    "for example etna erupts when the gas pressure builds so in short it is a vent"
+)
+
+
+def test_a_good_explanation_conveys_every_key_point_and_passes():
+    score = score_transcript()
+
+    assert all(point.quote for point in score.key_points)
+    assert score.overall >= PASSING_SCORE
+
+
+def test_a_key_point_quotes_the_clause_that_conveys_it():
+    quote = score_transcript().key_points[1].quote
+
+    assert "make antibodies that stick to that exact bug" in quote
+    assert "remember" not in quote
+
+
+def test_a_missed_key_point_has_no_quote():
+    assert score_transcript(WITHOUT_BOOSTER).key_points[3].quote is None
+
+
+def test_the_first_tip_and_the_follow_up_question_name_the_missed_point():
+    score = score_transcript(WITHOUT_BOOSTER)
+
+    assert "Protection can fade" in score.tips[0]
+    assert score.follow_up_question == "Explain: Protection can fade?"
+
+
+@pytest.mark.parametrize("misheard", ["anti bodies", "antibodys", "antebodies"])
+def test_a_misheard_topic_word_still_counts(misheard):
+    score = score_transcript(f"{OPENING} and then your body makes {misheard}")
+
+    assert misheard in score.key_points[1].quote
+
+
+def test_punctuation_and_case_do_not_change_the_score():
+    punctuated = ". ".join(map(str.capitalize, [OPENING, ANTIBODIES, MEMORY, BOOSTER, CLOSE]))
+
+    assert score_transcript(punctuated).overall == score_transcript().overall
+
+
+def test_off_topic_speech_earns_no_accuracy_or_structure():
+    score = score_transcript(OFF_TOPIC)
+
+    assert (score.informativeness, score.accuracy, score.structure) == (0, 0, 0)
+
+
+def test_an_empty_transcript_scores_zero():
+    assert score_transcript("").overall == 0
+
+
+def test_points_in_reverse_order_lower_the_structure_score():
+    reversed_score = score_transcript(" ".join([BOOSTER, MEMORY, ANTIBODIES, OPENING, CLOSE]))
+
+    assert reversed_score.structure < score_transcript().structure
+    assert any("in order" in tip for tip in reversed_score.tips)
+
+
+def test_an_explanation_without_an_example_is_told_to_add_one():
+    score = score_transcript(GOOD_TRANSCRIPT.replace("for example with tetanus", "and"))
+
+    assert any("Add an example" in tip for tip in score.tips)
+
+
+def test_a_topic_without_a_rubric_takes_key_points_from_its_summary():
+    score = score_transcript(topic=make_topic(rubric=None))
+
+    assert score.key_points[1].label == "Your body produces antibodies that fit the germ"
+    assert "antibodies" in score.key_points[1].quote
+
+
+def test_markdown_in_an_imported_title_stays_text_in_tips():
+    topic = make_topic(rubric=None, title="[Notes](http://x) *1*")
+
+    tips = " ".join(score_transcript(OFF_TOPIC, topic).tips)
+
+    assert r"\[Notes\](http://x) \*1\*" in tips
+
+
+spoken_texts = st.lists(
+    st.sampled_from([*GOOD_TRANSCRIPT.split(), *SUMMARY.split(), "not", "doesn't", "1800"]),
+    max_size=80,
+).map(" ".join)
+
+
+@settings(derandomize=True, deadline=None)
+@given(spoken_texts | st.text(), st.none() | spoken_texts | st.text())
+def test_any_transcript_gives_exact_quotes_and_two_to_four_tips(transcript, imported_summary):
+    topic = make_topic()
+    if imported_summary is not None:
+        topic = make_topic(rubric=None, reference_summary=imported_summary)
+
+    score = score_transcript(transcript, topic)
+
+    quotes = [item.quote for item in (*score.key_points, *score.misconceptions)]
+    assert all(quote is None or (quote and quote in transcript) for quote in quotes)
+    assert 2 <= len(score.tips) <= 4
+    assert score.overall == 3 * (score.informativeness + score.accuracy) + 2 * (
+        score.structure + score.delivery
+    )

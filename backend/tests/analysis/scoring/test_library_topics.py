@@ -1,0 +1,51 @@
+"""Scores each built-in topic's own summary, and transcripts that explain nothing."""
+
+import re
+
+import pytest
+
+from saygist.analysis.scoring.built_in_scorer import BuiltInScorer
+from saygist.analysis.scoring.contracts import Explanation, ScoringTopic
+from saygist.content.library import load_topics_by_id
+from tests.analysis.scoring import degenerate_transcripts
+from tests.analysis.scoring.factories import PASSING_SCORE, WORDS_PER_SECOND
+
+# No shorter recording escapes the penalty for leaving the minute unused.
+MIN_DURATION_SECONDS = 45
+
+
+def score_each_topic(write_transcript):
+    scorer = BuiltInScorer()
+    scores = {}
+    for topic in load_topics_by_id().values():
+        transcript = re.sub(r"[,.;:?!](?=\s|$)", "", write_transcript(topic)).lower()
+        duration_sec = max(MIN_DURATION_SECONDS, len(transcript.split()) / WORDS_PER_SECOND)
+        scores[topic.id] = scorer.score_explanation(
+            ScoringTopic.model_validate(topic),
+            Explanation(transcript=transcript, duration_sec=duration_sec),
+        )
+    return scores
+
+
+def test_the_spoken_reference_summary_passes_without_mistakes():
+    scores = score_each_topic(lambda topic: topic.reference_summary)
+
+    assert [key for key, score in scores.items() if score.overall < PASSING_SCORE] == []
+    assert [key for key, score in scores.items() if score.misconceptions] == []
+
+
+@pytest.mark.parametrize(
+    "write_transcript",
+    [
+        degenerate_transcripts.list_keywords,
+        degenerate_transcripts.shuffle_summary,
+        degenerate_transcripts.repeat_longest_sentence,
+        degenerate_transcripts.get_summary_of_other_subject,
+        degenerate_transcripts.read_guide_questions,
+        degenerate_transcripts.negate_each_sentence,
+    ],
+)
+def test_a_degenerate_transcript_never_passes(write_transcript):
+    scores = score_each_topic(write_transcript)
+
+    assert [key for key, score in scores.items() if score.overall >= PASSING_SCORE] == []
