@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStore } from 'zustand';
+import { usePendingPhotoRecovery } from '../hooks/imports/usePendingPhotoRecovery';
+import { useEntitlementSync } from '../hooks/pro/useEntitlementSync';
 import { AccountContext, useAccount } from '../hooks/useAccount';
 import { useApp } from '../hooks/useApp';
 import { useBackgroundSync } from '../hooks/useBackgroundSync';
@@ -40,6 +42,8 @@ function SignedOutStack() {
 function SignedInStack() {
   const isSetupComplete = useStore(useAccount().profile, (state) => state.isSetupComplete);
   useBackgroundSync();
+  useEntitlementSync();
+  usePendingPhotoRecovery();
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {isSetupComplete ? (
