@@ -1,3 +1,25 @@
+import { useStore } from 'zustand';
+import { ImportFailure } from '../components/imports/ImportFailure';
+import { ImportPreview } from '../components/imports/ImportPreview';
+import { ImportProgress } from '../components/imports/ImportProgress';
+import { NotesSelection } from '../components/imports/NotesSelection';
+import { TextCorrection } from '../components/imports/TextCorrection';
+import { useImportDraft } from '../hooks/imports/useImportDraft';
+import { useImportRefresh } from '../hooks/imports/useImportRefresh';
+import { useImportUpdates } from '../hooks/imports/useImportUpdates';
+import { useAccount } from '../hooks/useAccount';
+
 export function ImportScreen() {
-  return null;
+  const { source, job, stage } = useImportDraft();
+  const correctedText = useStore(useAccount().drafts.import.correction, ({ text }) => text);
+  useImportUpdates();
+  useImportRefresh();
+
+  if (stage === 'selection') return <NotesSelection source={source} />;
+  if (!job || stage === 'analysis') return <ImportProgress job={job} />;
+  if (correctedText !== null) {
+    return <TextCorrection text={correctedText} extractedText={job.extractedText} />;
+  }
+  if (!job.proposal) return <ImportFailure job={job} />;
+  return <ImportPreview job={job} proposal={job.proposal} />;
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ImportStage } from '../../domain/imports/importDraft';
 import { useHasImportDraft } from '../../hooks/imports/useHasImportDraft';
 import { useImportDraft } from '../../hooks/imports/useImportDraft';
+import { useImportUpdates } from '../../hooks/imports/useImportUpdates';
 import { t } from '../../locales/i18n';
 import type { ColorName } from '../../styles/palettes';
 import { Card } from '../ui/Card';
@@ -21,6 +22,7 @@ export function ImportDraftRow() {
   const navigation = useNavigation();
   const hasDraft = useHasImportDraft();
   const { source, stage } = useImportDraft();
+  useImportUpdates();
   if (!hasDraft) return null;
   const { title, icon } = describeSource(source);
   return (

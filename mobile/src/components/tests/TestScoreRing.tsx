@@ -10,7 +10,10 @@ interface TestScoreRingProps {
 }
 
 export function TestScoreRing({ score, size }: TestScoreRingProps) {
-  const ring = { progress: score / 100, color: score >= GOOD_SCORE ? 'success' : 'accent' } as const;
+  const ring = {
+    progress: score / 100,
+    color: score >= GOOD_SCORE ? 'success' : 'accent',
+  } as const;
   return size === 'small' ? (
     <Ring {...ring} size={44} strokeWidth={4}>
       <AppText variant="captionStrong" maxFontSizeMultiplier={1.2}>

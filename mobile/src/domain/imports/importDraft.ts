@@ -5,6 +5,8 @@ export const MAX_PHOTO_COUNT = 20;
 export const MAX_PDF_PAGE_COUNT = 50;
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_TITLE_LENGTH = 500;
+export const MAX_ITEM_LENGTH = 5000;
 
 /** PDF readers accept the signature anywhere in this many leading bytes. */
 const PDF_HEADER_BYTES = 1024;

@@ -1,1 +1,14 @@
-export const deviceTextRecognizer = { recognizeText: () => Promise.resolve(null) };
+import TextRecognition from '@react-native-ml-kit/text-recognition';
+import { joinTextRows } from '../../domain/imports/textRows';
+import type { TextRecognizer } from './textRecognizer';
+
+export const deviceTextRecognizer: TextRecognizer = {
+  async recognizeText(uri) {
+    const result = await TextRecognition.recognize(uri);
+    const lines = result.blocks.flatMap((block) => block.lines);
+    const placedLines = lines.flatMap(({ text, cornerPoints }) =>
+      cornerPoints ? [{ text, corners: cornerPoints }] : [],
+    );
+    return (placedLines.length === lines.length ? joinTextRows(placedLines) : result.text) || null;
+  },
+};

@@ -1,0 +1,123 @@
+import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
+import { getImportProgress, IMPORT_PHASES } from '../../domain/imports/importProgress';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useApp';
+import { t } from '../../locales/i18n';
+import type { Import } from '../../services/api/generated';
+import { cancelImport } from '../../store/importActions';
+import { resumeUpload } from '../../store/importUpload';
+import { layout } from '../../styles/layout';
+import { spacing, useTheme } from '../../styles/theme';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ProgressBar } from '../ui/ProgressBar';
+import { ImportFrame } from './ImportFrame';
+import { SourceSummary } from './SourceSummary';
+
+const STATUS_ICON_SIZE = 24;
+const ICON_BY_STATUS = {
+  done: { name: 'checkmark-circle', color: 'success' },
+  paused: { name: 'pause-circle', color: 'warning' },
+  waiting: { name: 'ellipse-outline', color: 'inputBorder' },
+} as const;
+
+type PhaseStatus = keyof typeof ICON_BY_STATUS | 'running';
+
+function PhaseRow({
+  label,
+  status,
+  detail,
+}: {
+  label: string;
+  status: PhaseStatus;
+  detail: string;
+}) {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      aria-label={status === 'done' ? t('imports.progress.done', { step: label }) : undefined}
+      style={layout.row}
+    >
+      <View style={[layout.center, { width: STATUS_ICON_SIZE, height: STATUS_ICON_SIZE }]}>
+        {status === 'running' ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Icon {...ICON_BY_STATUS[status]} size={STATUS_ICON_SIZE} />
+        )}
+      </View>
+      <AppText
+        variant="bodyStrong"
+        color={status === 'waiting' ? 'textSecondary' : 'text'}
+        style={layout.fill}
+      >
+        {label}
+      </AppText>
+      {status === 'running' && (
+        <AppText variant="caption" color="textSecondary">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function ImportProgress({ job }: { job: Import | null }) {
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const upload = useStore(account.drafts.import.upload);
+  const { phase, progress } = getImportProgress(job, upload.progress);
+  const isPaused = !isOnline || upload.error !== null;
+  const detailByPhase = {
+    upload: t('imports.progress.uploadDetail', { percentage: Math.round(upload.progress * 100) }),
+    read: job?.pageCount
+      ? t('imports.progress.readDetail', { finished: job.finishedPageCount, total: job.pageCount })
+      : '',
+    build: '',
+  };
+
+  function getPhaseStatus(phaseIndex: number): PhaseStatus {
+    const currentIndex = IMPORT_PHASES.indexOf(phase);
+    if (phaseIndex === currentIndex) return isPaused ? 'paused' : 'running';
+    return phaseIndex < currentIndex ? 'done' : 'waiting';
+  }
+
+  const footer = (
+    <>
+      {isOnline && upload.error !== null && (
+        <Button label={t('common.retry')} onPress={() => void resumeUpload(account)} />
+      )}
+      <Button
+        label={t('imports.progress.cancel')}
+        variant="plain"
+        onPress={() => cancelImport(account)}
+      />
+    </>
+  );
+
+  return (
+    <ImportFrame footer={footer} error={upload.error}>
+      <SourceSummary />
+      <Card variant="hero" style={{ gap: spacing.lg }}>
+        <AppText role="heading" variant="heading">
+          {t(isPaused ? 'imports.progress.paused' : 'imports.progress.heading')}
+        </AppText>
+        <ProgressBar progress={progress} color="accent" label={t('imports.progress.label')} />
+        {IMPORT_PHASES.map((name, index) => (
+          <PhaseRow
+            key={name}
+            label={t(`imports.progress.${name}`)}
+            status={getPhaseStatus(index)}
+            detail={detailByPhase[name]}
+          />
+        ))}
+      </Card>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('imports.progress.leave')}
+      </AppText>
+    </ImportFrame>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { MAX_ITEM_LENGTH } from '../../domain/imports/importDraft';
+import { t } from '../../locales/i18n';
+import type { EditedItem } from '../../services/api/generated';
+import { layout } from '../../styles/layout';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/TextField';
+
+interface ItemSheetProps {
+  /** Undefined for a new item. */
+  item: EditedItem | undefined;
+  onSave: (item: EditedItem) => void;
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+/** Dismissing the sheet saves it, so that typed text is never lost. */
+export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
+  const [question, setQuestion] = useState(item?.q ?? '');
+  const [answer, setAnswer] = useState(item?.a ?? '');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [q, a] = [question.trim(), answer.trim()];
+  const fieldProps = {
+    multiline: true,
+    maxLength: MAX_ITEM_LENGTH,
+    autoCapitalize: 'none',
+  } as const;
+
+  function saveItem(): void {
+    setIsSubmitted(true);
+    if (q === '' || a === '') return;
+    if (q !== item?.q || a !== item.a) onSave({ q, a });
+    onClose();
+  }
+
+  function removeItem(): void {
+    onRemove?.();
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t(item ? 'imports.item.editTitle' : 'imports.item.add')}
+      onClose={q === '' && a === '' ? onClose : saveItem}
+    >
+      <TextField
+        {...fieldProps}
+        label={t('imports.item.question')}
+        value={question}
+        error={isSubmitted && q === '' ? t('imports.item.questionRequired') : null}
+        onChangeText={setQuestion}
+      />
+      <TextField
+        {...fieldProps}
+        label={t('imports.item.answer')}
+        value={answer}
+        error={isSubmitted && a === '' ? t('imports.item.answerRequired') : null}
+        onChangeText={setAnswer}
+      />
+      <View style={layout.tightStack}>
+        <Button label={t('common.save')} onPress={saveItem} />
+        {onRemove && (
+          <Button label={t('imports.item.remove')} variant="plain" onPress={removeItem} />
+        )}
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import type { MemorizationTest } from '../../domain/types';
+import { useSpokenLanguage } from '../../hooks/tests/useSpokenLanguage';
+import { useAccount } from '../../hooks/useAccount';
+import { t } from '../../locales/i18n';
+import { endRound } from '../../store/testRunActions';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { LanguagePicker } from './LanguagePicker';
+
+interface RoundOptionsProps {
+  test: MemorizationTest;
+  isReversed: boolean;
+}
+
+export function RoundOptions({ test, isReversed }: RoundOptionsProps) {
+  const account = useAccount();
+  const { language } = useSpokenLanguage(test, isReversed);
+  const [page, setPage] = useState<'menu' | 'language' | null>(null);
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('tests.question.options')}
+        onPress={() => setPage('menu')}
+      />
+      {page && (
+        <BottomSheet
+          isVisible
+          title={t(page === 'menu' ? 'tests.question.options' : 'tests.language.title')}
+          onClose={() => setPage(null)}
+        >
+          {page === 'language' ? (
+            <LanguagePicker test={test} isReversed={isReversed} onPicked={() => setPage(null)} />
+          ) : (
+            <Card variant="list">
+              <ListRow
+                title={t('tests.language.title')}
+                subtitle={t(`tests.language.names.${language}`)}
+                leading={<IconTile icon="mic-outline" />}
+                onPress={() => setPage('language')}
+              />
+              <Divider />
+              <ListRow
+                title={t('tests.question.end')}
+                subtitle={t('tests.question.endDetail')}
+                leading={<IconTile icon="flag-outline" />}
+                onPress={() => endRound(account, test.id)}
+              />
+            </Card>
+          )}
+        </BottomSheet>
+      )}
+    </>
+  );
+}
