@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from functools import cache
 
 from saygist.analysis.books import BookSource, RecommendedBook
-from saygist.analysis.goals.inflections import reduce_inflection
+from saygist.analysis.inflections import reduce_inflection
 from saygist.analysis.text.stop_words import STOP_WORDS
 from saygist.analysis.text.tokens import tokenize_text
 from saygist.content.library import load_book_subjects, load_subjects
@@ -17,14 +17,17 @@ Term = tuple[str, ...]
 
 MAX_BOOK_COUNT = 4
 MAX_TERM_LENGTH = 3
-# Notes name their subject at the top, so the first words count more.
-HEADING_WORD_COUNT = 8
-HEADING_FACTOR = 2.0
-# Topic keywords are many and less distinctive than a subject's search terms.
-KEYWORD_WEIGHT = 0.2
+# Notes name their subject at the top, so the start of the first line counts more.
+MAX_HEADING_LENGTH = 80
+HEADING_FACTOR = 3.0
+SUBJECT_TITLE_WEIGHT = 2.0
+# The words of a subject's topics are many, and less distinctive than a subject's search terms.
+KEYWORD_WEIGHT = 0.25
+TOPIC_PHRASE_WEIGHT = 0.6
 SAME_CATEGORY_FACTOR = 1.15
 # A longer text holds more incidental terms, so the required score grows with its length.
 SCORE_PER_LOG_WORD_COUNT = 0.7
+MIN_REQUIRED_SCORE = 1.5
 
 
 @dataclass(frozen=True)
@@ -44,16 +47,16 @@ def recommend_books(text: str, category: Category) -> list[RecommendedBook]:
 
 
 def infer_category(text: str) -> Category:
-    subject = find_closest_subject(text)
-    if subject:
-        return subject.category
+    scores, required_score = _score_subjects(text)
     # Several subjects of one category can be close together when none is close alone.
     totals: dict[Category, float] = defaultdict(float)
-    words = _extract_words(text)
-    for item in _score_subjects(words):
+    for item in scores:
         totals[item.subject.category] += item.score
-    category = max(totals, key=totals.__getitem__, default=Category.OTHER)
-    return category if totals[category] >= _compute_required_score(words) else Category.OTHER
+    best = max(scores, key=lambda item: item.score, default=None)
+    if best and best.score >= required_score:
+        return best.subject.category
+    close_categories = [key for key, total in totals.items() if total >= required_score]
+    return max(close_categories, key=totals.__getitem__, default=Category.OTHER)
 
 
 def label_books(books: list[Book]) -> list[RecommendedBook]:
@@ -78,9 +81,10 @@ def find_closest_subject(text: str, category: Category | None = None) -> BookSub
     def rank_subject(item: SubjectScore) -> float:
         return item.score * (SAME_CATEGORY_FACTOR if item.subject.category == category else 1)
 
-    words = _extract_words(text)
-    required_score = _compute_required_score(words)
-    close_subjects = [item for item in _score_subjects(words) if item.score >= required_score]
+    scores, required_score = _score_subjects(text)
+    close_subjects = [
+        item for item in scores if item.score >= required_score and not item.subject.is_general
+    ]
     return max(close_subjects, key=rank_subject).subject if close_subjects else None
 
 
@@ -88,44 +92,51 @@ def _extract_words(text: str) -> Term:
     return tuple(reduce_inflection(t.word) for t in tokenize_text(text) if t.word not in STOP_WORDS)
 
 
-def _compute_required_score(words: Term) -> float:
-    return max(1.0, SCORE_PER_LOG_WORD_COUNT * math.log(len(words) + 1))
-
-
 def _count_terms(words: Term) -> Counter[Term]:
-    index = _build_term_index()
-    terms = (
-        words[start : start + length]
-        for length in range(1, MAX_TERM_LENGTH + 1)
-        for start in range(len(words) - length + 1)
-    )
-    return Counter(term for term in terms if term in index)
+    """Counts the longest term at each index, so "Russian Revolution" is not also "Russian"."""
+    index = load_book_index()
+    counts: Counter[Term] = Counter()
+    start = 0
+    while start < len(words):
+        candidates = (words[start : start + length] for length in range(MAX_TERM_LENGTH, 0, -1))
+        term = next((candidate for candidate in candidates if candidate in index), None)
+        if term:
+            counts[term] += 1
+        start += len(term) if term else 1
+    return counts
 
 
-def _score_subjects(words: Term) -> list[SubjectScore]:
-    index = _build_term_index()
-    heading_terms = _count_terms(words[:HEADING_WORD_COUNT])
+def _score_subjects(text: str) -> tuple[list[SubjectScore], float]:
+    """Returns the subjects that share a term with `text`, and the score of a close match."""
+    words = _extract_words(text)
+    index = load_book_index()
+    heading = text.lstrip().partition("\n")[0][:MAX_HEADING_LENGTH]
+    heading_terms = _count_terms(_extract_words(heading))
     scores: dict[str, float] = defaultdict(float)
     for term, count in _count_terms(words).items():
         factor = (1 + math.log(count)) * (HEADING_FACTOR if term in heading_terms else 1)
         for subject_id, weight in index[term].items():
             scores[subject_id] += factor * weight
-    return [SubjectScore(s, scores[s.id]) for s in load_book_subjects() if s.id in scores]
+    subject_scores = [SubjectScore(s, scores[s.id]) for s in load_book_subjects() if s.id in scores]
+    return subject_scores, max(
+        MIN_REQUIRED_SCORE, SCORE_PER_LOG_WORD_COUNT * math.log1p(len(words))
+    )
 
 
 @cache
-def _build_term_index() -> dict[Term, dict[str, float]]:
+def load_book_index() -> dict[Term, dict[str, float]]:
     """Maps each term to its weight by subject id. Subjects that share a term share its weight."""
     weights: dict[Term, dict[str, float]] = defaultdict(dict)
     for library_subject in load_subjects():
         for topic in library_subject.topics:
             for keyword in topic.keywords:
                 weights[_extract_words(keyword.term)][library_subject.id] = KEYWORD_WEIGHT
-            weights[_extract_words(topic.title)][library_subject.id] = 2 * KEYWORD_WEIGHT
+            for phrase in (topic.title, *topic.search_phrases):
+                weights[_extract_words(phrase)][library_subject.id] = TOPIC_PHRASE_WEIGHT
     for subject in load_book_subjects():
-        for text in (subject.title, *subject.search_terms):
-            term = _extract_words(text)
+        for term in map(_extract_words, subject.search_terms):
             weights[term][subject.id] = math.sqrt(len(term))
+        weights[_extract_words(subject.title)][subject.id] = SUBJECT_TITLE_WEIGHT
     return {
         term: {key: weight / math.sqrt(len(by_subject)) for key, weight in by_subject.items()}
         for term, by_subject in weights.items()

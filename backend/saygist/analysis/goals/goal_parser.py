@@ -32,11 +32,15 @@ _PURPOSE_OPENING = re.compile(r"(so|because|since|for|before)\b")
 
 @dataclass(frozen=True)
 class GoalTerm:
-    """`weight` is how much of the goal the term is. `focus` is below 1 in a background clause."""
+    """`weight` is the term's share of the goal's meaning.
+
+    `focus` is below 1 in a background clause. A target need not account for an optional term.
+    """
 
     term: str
     weight: float
     focus: float
+    is_optional: bool
 
 
 @dataclass(frozen=True)
@@ -53,7 +57,7 @@ class ParsedGoal:
 
 def contains_phrase(terms: Sequence[str], phrase: frozenset[str]) -> bool:
     window_size = len(phrase) + MAX_PHRASE_GAP
-    return any(
+    return phrase.issubset(terms) and any(
         phrase.issubset(terms[index : index + window_size])
         for index, term in enumerate(terms)
         if term in phrase
@@ -84,11 +88,8 @@ class GoalParser:
     def parse_goal(self, goal_text: str) -> ParsedGoal:
         focused_words = self._read_focused_words(goal_text)
         terms = [self._extractor.reduce_word(word) for word, _focus in focused_words]
-        term_set = frozenset(terms)
         uncovered_phrases = [
-            phrase
-            for phrase in self._uncovered_phrases
-            if phrase.terms <= term_set and contains_phrase(terms, phrase.terms)
+            phrase for phrase in self._uncovered_phrases if contains_phrase(terms, phrase.terms)
         ]
         goal_terms = []
         for term, (word, focus) in zip(terms, focused_words, strict=True):
@@ -96,7 +97,8 @@ class GoalParser:
             weight = self.weigh_word(word)
             if sizes:
                 weight = max(weight, UNCOVERED_WORD_WEIGHT / min(sizes))
-            goal_terms.append(GoalTerm(term, weight * focus, focus))
+            is_optional = not sizes and (focus < 1 or term in self._context_terms)
+            goal_terms.append(GoalTerm(term, weight * focus, focus, is_optional))
         return ParsedGoal(goal_terms, uncovered_phrases)
 
     def weigh_word(self, word: str) -> float:

@@ -1,7 +1,7 @@
 """Decides which targets of the library a goal asks for."""
 
 import re
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from functools import cache
 
 from saygist.analysis.goals.goal_parser import ParsedGoal
@@ -11,12 +11,12 @@ from saygist.content.goal_vocabulary import load_goal_vocabulary
 from saygist.content.library import load_subjects
 
 MAX_TARGET_COUNT = 3
-MIN_FURTHER_ANCHOR_WEIGHT = 2.5
+MIN_LISTED_ANCHOR_WEIGHT = 2.5
 MAX_NEAREST_SUBJECT_COUNT = 3
-MIN_NEAREST_COVERAGE = 0.5
-MIN_NEAREST_RANK = 2.5
+MIN_NEAREST_COVERAGE = 0.45
+MIN_NEAREST_ANCHOR_WEIGHT = 2.0
 
-_ENUMERATION = re.compile(r"\b(and|or|vs|versus)\b|[,&/]", re.IGNORECASE)
+_LIST_SEPARATOR = re.compile(r"\b(?:and|or|vs|versus)\b|[,&]", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -37,33 +37,37 @@ class GoalSearch:
     def search_goal(self, goal_text: str) -> SearchResult:
         goal = self._index.parser.parse_goal(goal_text)
         matches = self._index.find_matches(goal)
-        best_match = _select_best_match(matches)
-        selected_matches = [best_match] if best_match else []
-        if best_match and _ENUMERATION.search(goal_text):
-            selected_matches += self._find_further_matches(goal, best_match)
         return SearchResult(
-            targets=[match.target for match in selected_matches],
+            targets=self._select_targets(goal_text, goal, _select_best_match(matches)),
             candidates=[match.target for match in matches],
             nearest_subject_titles=self._list_nearest_subjects(goal, matches),
         )
 
-    def _find_further_matches(self, goal: ParsedGoal, first_match: Match) -> list[Match]:
-        """Matches the rest of a goal that names several things: "volcanoes and earthquakes"."""
-        matches = [first_match]
-        while len(matches) < MAX_TARGET_COUNT and matches[-1].anchor.terms:
-            used_terms = matches[-1].anchor.terms
-            terms = [item for item in goal.terms if item.term not in used_terms and item.focus == 1]
-            goal = replace(goal, terms=terms)
-            match = _select_best_match(self._index.find_matches(goal))
-            if (
-                match is None
-                or match.anchor.weight < MIN_FURTHER_ANCHOR_WEIGHT
-                or match.target.is_broad != first_match.target.is_broad
-                or any(match.target is earlier.target for earlier in matches)
-            ):
-                break
-            matches.append(match)
-        return matches[1:]
+    def _select_targets(
+        self, goal_text: str, goal: ParsedGoal, best_match: Match | None
+    ) -> list[Target]:
+        best_targets = [best_match.target] if best_match else []
+        terms = {item.term for item in goal.terms}
+        is_one_phrase = best_match is not None and best_match.anchor.terms == terms
+        if is_one_phrase or any(item.focus < 1 for item in goal.terms):
+            return best_targets
+        return self._find_listed_targets(goal_text) or best_targets
+
+    def _find_listed_targets(self, goal_text: str) -> list[Target]:
+        """Returns the targets of a list, such as "tides and eclipses", if all are covered."""
+        items = [item for item in _LIST_SEPARATOR.split(goal_text) if item.strip()]
+        if not 1 < len(items) <= MAX_TARGET_COUNT:
+            return []
+        targets = []
+        for item in items:
+            match = _select_best_match(
+                self._index.find_matches(self._index.parser.parse_goal(item))
+            )
+            if match is None or match.anchor.weight < MIN_LISTED_ANCHOR_WEIGHT:
+                return []
+            targets.append(match.target)
+        is_uniform = len({target.is_broad for target in targets}) == 1
+        return list(dict.fromkeys(targets)) if is_uniform else []
 
     def _list_nearest_subjects(self, goal: ParsedGoal, matches: list[Match]) -> list[str]:
         if goal.uncovered_phrases:
@@ -73,7 +77,8 @@ class GoalSearch:
             subject_ids = [
                 match.target.subject_id
                 for match in matches
-                if match.coverage >= MIN_NEAREST_COVERAGE and match.rank >= MIN_NEAREST_RANK
+                if match.coverage >= MIN_NEAREST_COVERAGE
+                and match.anchor.weight >= MIN_NEAREST_ANCHOR_WEIGHT
             ]
         titles = [self._subject_titles[key] for key in dict.fromkeys(subject_ids)]
         return titles[:MAX_NEAREST_SUBJECT_COUNT]

@@ -4,7 +4,12 @@ from typing import Annotated
 
 from pydantic import Field, StringConstraints
 
-from saygist.analysis.book_search import MAX_BOOK_COUNT, find_closest_subject, label_books
+from saygist.analysis.book_search import (
+    MAX_BOOK_COUNT,
+    find_closest_subject,
+    label_books,
+    load_book_index,
+)
 from saygist.analysis.goals.contracts import GoalNotCoveredError, GoalPlan, LibraryStep
 from saygist.analysis.goals.goal_search import SearchResult, load_goal_search
 from saygist.analysis.goals.path_builder import MAX_STEP_COUNT, MIN_STEP_COUNT
@@ -53,7 +58,7 @@ class ProposedTopic(CamelModel):
     category: Category
     difficulty: Difficulty
     guide_questions: list[Sentence] = Field(min_length=3, max_length=5)
-    keywords: list[ProposedKeyword] = Field(min_length=5, max_length=10)
+    keywords: list[ProposedKeyword] = Field(min_length=6, max_length=10)
     reference_summary: str = Field(min_length=250, max_length=1500)
 
 
@@ -77,6 +82,7 @@ class ModelPlanner:
     def __init__(self, language_model: LanguageModel) -> None:
         self._language_model = language_model
         self._search = load_goal_search()
+        load_book_index()
 
     def plan_goal(self, goal_text: str) -> GoalPlan:
         result = self._search.search_goal(goal_text)

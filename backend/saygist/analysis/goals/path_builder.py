@@ -8,7 +8,8 @@ MIN_STEP_COUNT = 4
 MAX_STEP_COUNT = 12
 # A path grows beyond the minimum only with topics that are closely tied to its targets.
 PREFERRED_STEP_COUNT = 6
-CLOSE_AFFINITY = 4
+CLOSE_AFFINITY = 6
+UNRELATED_AFFINITY = -3
 
 
 class PathBuilder:
@@ -30,7 +31,7 @@ class PathBuilder:
             if len(extended_ids := required_ids | self._closures[target_id]) <= MAX_STEP_COUNT:
                 required_ids = extended_ids
         targets = [self._topics[key] for key in target_ids if key in required_ids]
-        return self._sort_topics(self._extend_path(required_ids, targets), required_ids)
+        return self._sort_topics(self._extend_path(required_ids, targets), required_ids, targets)
 
     def _collect_closure(self, topic_id: str) -> frozenset[str]:
         """Returns `topic_id` with its direct and indirect prerequisites."""
@@ -48,7 +49,9 @@ class PathBuilder:
         def rate_candidate(topic_id: str) -> float:
             """A topic brings its missing prerequisites, so they count toward its rating."""
             added_ids = self._closures[topic_id] - step_ids
-            return sum(affinities.get(key, -CLOSE_AFFINITY) for key in added_ids) / len(added_ids)
+            return sum(affinities.get(key, UNRELATED_AFFINITY) for key in added_ids) / len(
+                added_ids
+            )
 
         while len(step_ids) < PREFERRED_STEP_COUNT:
             best_id = max((k for k in affinities if k not in step_ids), key=rate_candidate)
@@ -61,27 +64,35 @@ class PathBuilder:
         for target in targets:
             yield from (self._topics[topic_id] for topic_id in target.related_ids)
             yield from self._subjects[target.id].topics
+            yield from (topic for topic in self._topics.values() if target.id in topic.related_ids)
 
     def _measure_affinity(self, topic: LibraryTopic, target: LibraryTopic) -> int:
         return (
             2 * (target.id in topic.prerequisite_ids)
-            + 2 * (topic.id in target.related_ids)
-            + (target.id in topic.related_ids)
+            + 3 * (topic.id in target.related_ids)
+            + 2 * (target.id in topic.related_ids)
             + (self._subjects[topic.id] is self._subjects[target.id])
         )
 
     def _sort_topics(
-        self, step_ids: frozenset[str], required_ids: frozenset[str]
+        self, step_ids: frozenset[str], required_ids: frozenset[str], targets: list[LibraryTopic]
     ) -> list[LibraryTopic]:
-        """Orders prerequisites first, then easier topics, then the topics that were asked for."""
+        """Orders other subjects' prerequisites, then the targets' subjects, then the rest.
+
+        Each topic follows its prerequisites, and a subject keeps its own learning order.
+        """
+        subject_ids = {self._subjects[target.id].id for target in targets}
+
+        def get_priority(topic: LibraryTopic) -> tuple[int, int]:
+            if self._subjects[topic.id].id in subject_ids:
+                return 1, self._order[topic.id]
+            return (0 if topic.id in required_ids else 2), self._order[topic.id]
+
         path: list[LibraryTopic] = []
         remaining = {topic_id: self._topics[topic_id] for topic_id in step_ids}
         while remaining:
             ready = [
                 t for t in remaining.values() if remaining.keys().isdisjoint(t.prerequisite_ids)
             ]
-            topic = min(
-                ready, key=lambda t: (t.difficulty, t.id not in required_ids, self._order[t.id])
-            )
-            path.append(remaining.pop(topic.id))
+            path.append(remaining.pop(min(ready, key=get_priority).id))
         return path

@@ -10,13 +10,21 @@ from spellchecker import SpellChecker
 
 from saygist.analysis.text.stems import normalize_spelling
 
-MIN_CORRECTED_LENGTH = 4
+MIN_CORRECTED_LENGTH = 3
 MIN_LENGTH_FOR_TWO_EDITS = 7
+MIN_LENGTH_FOR_WRONG_LETTER = 6
 MIN_COMPOUND_PART_LENGTH = 3
 MIN_WORD_WEIGHT = 0.5
 MAX_WORD_WEIGHT = 3.5
 # A word of this frequency has the weight 0, and each tenfold rarer word weighs 1 more.
 BASE_FREQUENCY = 1e-3
+
+
+def _is_plausible_typo(word: str, candidate: str) -> bool:
+    """A short unknown word is often a name or an abbreviation: "Magna" is not "magma"."""
+    if len(word) == MIN_CORRECTED_LENGTH:
+        return sorted(word) == sorted(candidate)
+    return len(word) >= MIN_LENGTH_FOR_WRONG_LETTER or set(word) <= set(candidate)
 
 
 class Spelling:
@@ -62,7 +70,7 @@ class Spelling:
             score_cutoff=max_distance,
             limit=None,
         )
-        candidates = [candidate for candidate, _distance, _index in matches]
+        candidates = [match[0] for match in matches if _is_plausible_typo(word, match[0])]
         # Most typos omit, double or transpose a letter, so the intended word keeps the typed ones.
         candidates.sort(key=lambda c: (-len(set(c) & set(word)), -self._word_counts[c]))
         return candidates[:1]

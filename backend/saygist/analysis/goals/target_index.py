@@ -22,9 +22,10 @@ MULTIWORD_BONUS = 0.75
 MIN_PHRASE_WEIGHT = 1.0
 MAX_REQUIRED_COVERAGE = 0.8
 MIN_REQUIRED_COVERAGE = 0.25
-COVERAGE_PER_ANCHOR_WEIGHT = 0.14
+# The required coverage falls linearly between these two anchor weights.
+WEAK_ANCHOR_WEIGHT = 1.75
+STRONG_ANCHOR_WEIGHT = 4.1
 MIN_UNANCHORED_WEIGHT = 2.6
-MAX_UNCOVERED_SHARE = 0.4
 ANCHOR_RANK_FACTOR = 0.5
 PHRASE_WORD_USAGE = 20
 
@@ -32,19 +33,25 @@ PHRASE_WORD_USAGE = 20
 @dataclass(frozen=True)
 class Phrase:
     terms: frozenset[str]
+    bonus: float
+
+
+@dataclass(frozen=True)
+class Anchor:
+    terms: frozenset[str]
     weight: float
 
 
 @dataclass(frozen=True)
 class Match:
     target: Target
-    anchor: Phrase
+    anchor: Anchor
     coverage: float
     rank: float
     is_confident: bool
 
 
-NO_ANCHOR = Phrase(frozenset(), 0)
+NO_ANCHOR = Anchor(frozenset(), 0)
 
 
 class TargetIndex:
@@ -69,46 +76,39 @@ class TargetIndex:
         return sorted(matches, key=lambda m: (-round(m.rank, 6), self._order[m.target]))
 
     def _match_target(self, target: Target, goal: ParsedGoal) -> Match:
-        strengths = self._strengths[target]
+        terms = [item.term for item in goal.terms]
+        phrases = [p for p in self._phrases[target] if contains_phrase(terms, p.terms)]
+        # "French" is outside the library, except for a target that has "French Revolution".
         excluded_terms = {
             term
-            for phrase in goal.uncovered_phrases
-            if not any(phrase.terms <= own.terms for own in self._phrases[target])
-            for term in phrase.terms
+            for uncovered in goal.uncovered_phrases
+            if not any(uncovered.terms <= phrase.terms for phrase in phrases)
+            for term in uncovered.terms
         }
-        total_weight = covered_weight = prominent_weight = excluded_weight = 0.0
-        for item in goal.terms:
-            total_weight += item.weight
-            if item.term in excluded_terms:
-                excluded_weight += item.weight
-                continue
-            strength = strengths.get(item.term, 0)
-            covered_weight += item.weight * strength
-            prominent_weight += item.weight * (strength >= KEYWORD_STRENGTH)
+        weights = {i.term: i.weight for i in goal.terms if i.term not in excluded_terms}
+        anchors = [
+            Anchor(phrase.terms, _weigh_anchor(phrase, goal))
+            for phrase in phrases
+            if phrase.terms.isdisjoint(excluded_terms)
+        ]
+        anchor = max(anchors, key=lambda candidate: candidate.weight, default=NO_ANCHOR)
 
-        anchor = self._find_anchor(target, goal, excluded_terms)
-        coverage = covered_weight / total_weight
-        required_coverage = 1 - COVERAGE_PER_ANCHOR_WEIGHT * anchor.weight
-        required_coverage = min(
-            max(required_coverage, MIN_REQUIRED_COVERAGE), MAX_REQUIRED_COVERAGE
+        strengths = {term: self._strengths[target].get(term, 0) for term in weights}
+        covered_weight = sum(weights[term] * strengths[term] for term in weights)
+        missed_weight = sum(
+            item.weight * (1 - strengths.get(item.term, 0))
+            for item in goal.terms
+            if not item.is_optional
         )
-        is_confident = (
-            coverage >= required_coverage
-            and excluded_weight <= MAX_UNCOVERED_SHARE * total_weight
-            and (anchor is not NO_ANCHOR or prominent_weight >= MIN_UNANCHORED_WEIGHT)
-        )
+        coverage = covered_weight / (covered_weight + missed_weight) if covered_weight else 0
+        excluded_weight = sum(item.weight for item in goal.terms if item.term in excluded_terms)
+        if anchor is NO_ANCHOR:
+            is_specific = not target.is_broad and covered_weight >= MIN_UNANCHORED_WEIGHT
+        else:
+            is_specific = excluded_weight < anchor.weight
+        is_confident = is_specific and coverage >= _compute_required_coverage(anchor)
         rank = covered_weight + ANCHOR_RANK_FACTOR * anchor.weight
         return Match(target, anchor, coverage, rank, is_confident)
-
-    def _find_anchor(self, target: Target, goal: ParsedGoal, excluded_terms: set[str]) -> Phrase:
-        terms = [item.term for item in goal.terms if item.term not in excluded_terms]
-        term_set = frozenset(terms)
-        anchors = [
-            Phrase(p.terms, p.weight * max(t.focus for t in goal.terms if t.term in p.terms))
-            for p in self._phrases[target]
-            if p.terms <= term_set and contains_phrase(terms, p.terms)
-        ]
-        return max(anchors, key=lambda anchor: anchor.weight, default=NO_ANCHOR)
 
     def _collect_strengths(self, target: Target) -> dict[str, float]:
         texts = {**target.texts_by_strength, PHRASE_STRENGTH: [*target.cues, *target.phrases]}
@@ -120,16 +120,24 @@ class TargetIndex:
         }
 
     def _collect_phrases(self, target: Target) -> list[Phrase]:
-        cues = [self._build_phrase(text, CUE_BONUS) for text in target.cues]
-        phrases = [self._build_phrase(text, 0) for text in target.phrases]
-        return [phrase for phrase in cues + phrases if phrase.weight >= MIN_PHRASE_WEIGHT]
+        phrases = []
+        for text in (*target.cues, *target.phrases):
+            words = self._extractor.select_words(split_words(text))
+            bonus = CUE_BONUS * (text in target.cues) + MULTIWORD_BONUS * (len(words) > 1)
+            if words and bonus + sum(map(self.parser.weigh_word, words)) >= MIN_PHRASE_WEIGHT:
+                phrases.append(Phrase(frozenset(map(self._extractor.reduce_word, words)), bonus))
+        return phrases
 
-    def _build_phrase(self, text: str, bonus: float) -> Phrase:
-        words = self._extractor.select_words(split_words(text))
-        if not words:
-            return NO_ANCHOR
-        weight = sum(map(self.parser.weigh_word, words)) + MULTIWORD_BONUS * (len(words) > 1)
-        return Phrase(frozenset(map(self._extractor.reduce_word, words)), weight + bonus)
+
+def _weigh_anchor(phrase: Phrase, goal: ParsedGoal) -> float:
+    items = {item.term: item for item in goal.terms if item.term in phrase.terms}.values()
+    return sum(item.weight for item in items) + phrase.bonus * max(item.focus for item in items)
+
+
+def _compute_required_coverage(anchor: Anchor) -> float:
+    ratio = (anchor.weight - WEAK_ANCHOR_WEIGHT) / (STRONG_ANCHOR_WEIGHT - WEAK_ANCHOR_WEIGHT)
+    reduction = (MAX_REQUIRED_COVERAGE - MIN_REQUIRED_COVERAGE) * min(max(ratio, 0), 1)
+    return MAX_REQUIRED_COVERAGE - reduction
 
 
 def _count_words(targets: list[Target], vocabulary: GoalVocabulary) -> Counter[str]:

@@ -200,7 +200,7 @@
 - id: drawing
   title: Drawing and painting
   category: arts
-  searchTerms: [sketching, shading, figure drawing, watercolour, charcoal, still life, gesture drawing, crosshatching, oil paint]
+  searchTerms: [sketching, shading, figure drawing, watercolour, charcoal, gesture drawing, crosshatching, oil paint]
   books:
     - title: Drawing on the Right Side of the Brain
       author: Betty Edwards

@@ -92,7 +92,7 @@
 - id: business
   title: Business and startups
   category: economics
-  searchTerms: [business studies, entrepreneurship, entrepreneur, startup, business plan, business model, venture capital, break even, sole trader, competitive advantage]
+  searchTerms: [business studies, entrepreneurship, entrepreneur, startup, business plan, business model, venture capital, breakeven, sole trader, competitive advantage]
   books:
     - title: The Personal MBA
       author: Josh Kaufman

@@ -107,7 +107,7 @@
 - id: american-history
   title: American history
   category: history
-  searchTerms: [US history, American Revolution, American Civil War, Lincoln, Declaration of Independence, Confederacy, New Deal, civil rights movement, Jim Crow, thirteen colonies, Jefferson, emancipation]
+  searchTerms: [United States history, American Revolution, American Civil War, Lincoln, Declaration of Independence, Confederacy, New Deal, civil rights movement, Jim Crow, thirteen colonies, Jefferson, emancipation]
   books:
     - title: These Truths
       author: Jill Lepore

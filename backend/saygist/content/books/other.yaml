@@ -498,9 +498,9 @@
       note: What research says about learning a second language.
 
 - id: spanish
-  title: Spanish
+  title: Spanish language
   category: other
-  searchTerms: [español, hola, gracias, estar, tener, preterite, buenos días, usted, nosotros, vocabulario, hablar, por favor]
+  searchTerms: [Spanish, Spanish vocabulary, Spanish vocab, Spanish grammar, Spanish verb, Spanish word, Spanish phrase, Spanish lesson, el, la, los, las, una, que, del, español, hola, gracias, estar, tener, preterite, buenos días, usted, nosotros, vocabulario, hablar, por favor]
   books:
     - title: Madrigal's Magic Key to Spanish
       author: Margarita Madrigal
@@ -513,9 +513,9 @@
       note: The reference for serious learners.
 
 - id: french
-  title: French
+  title: French language
   category: other
-  searchTerms: [français, bonjour, merci, être, avoir, passé composé, imparfait, vous, nous, je suis, vocabulaire]
+  searchTerms: [French, French vocabulary, French vocab, French grammar, French verb, French word, French phrase, French lesson, le, la, les, des, une, est, du, français, bonjour, merci, être, avoir, passé composé, imparfait, vous, nous, je suis, vocabulaire]
   books:
     - title: Easy French Step-by-Step
       author: Myrna Bell Rochester
@@ -525,9 +525,9 @@
       note: A short first book to read in French.
 
 - id: german
-  title: German
+  title: German language
   category: other
-  searchTerms: [Deutsch, danke, guten Tag, haben, sein, ich, Akkusativ, Dativ, nicht, Wortschatz]
+  searchTerms: [German, German vocabulary, German vocab, German grammar, German verb, German word, German phrase, German lesson, der, das, und, ist, eine, ein, Deutsch, danke, guten Tag, haben, sein, ich, Akkusativ, Dativ, nicht, Wortschatz]
   books:
     - title: Hammer's German Grammar and Usage
       author: Martin Durrell
@@ -537,9 +537,9 @@
       note: A self-study course from the first words.
 
 - id: italian
-  title: Italian
+  title: Italian language
   category: other
-  searchTerms: [italiano, ciao, grazie, essere, avere, buongiorno, passato prossimo, arrivederci]
+  searchTerms: [Italian, Italian vocabulary, Italian vocab, Italian grammar, Italian verb, Italian word, Italian phrase, Italian lesson, il, la, gli, della, sono, che, italiano, ciao, grazie, essere, avere, buongiorno, passato prossimo, arrivederci]
   books:
     - title: Easy Italian Step-by-Step
       author: Paola Nanni-Tate
@@ -549,9 +549,9 @@
       note: A full guide to the language as it is used.
 
 - id: portuguese
-  title: Portuguese
+  title: Portuguese language
   category: other
-  searchTerms: [português, obrigado, obrigada, você, bom dia, tudo bem, falar]
+  searchTerms: [Portuguese, Portuguese vocabulary, Portuguese vocab, Portuguese grammar, Portuguese verb, Portuguese word, Portuguese phrase, Portuguese lesson, uma, não, muito, português, obrigado, obrigada, você, bom dia, tudo bem, falar]
   books:
     - title: Modern Brazilian Portuguese Grammar
       author: John Whitlam
@@ -561,9 +561,9 @@
       note: A concise reference for learners.
 
 - id: russian
-  title: Russian
+  title: Russian language
   category: other
-  searchTerms: [Cyrillic, привет, спасибо, здравствуйте, пожалуйста, русский, perfective aspect]
+  searchTerms: [Russian, Russian vocabulary, Russian vocab, Russian grammar, Russian verb, Russian word, Russian phrase, Russian lesson, Cyrillic, привет, спасибо, здравствуйте, пожалуйста, русский, perfective aspect]
   books:
     - title: The New Penguin Russian Course
       author: Nicholas J. Brown
@@ -573,9 +573,9 @@
       note: The standard reference in English.
 
 - id: japanese
-  title: Japanese
+  title: Japanese language
   category: other
-  searchTerms: [hiragana, katakana, kanji, romaji, JLPT, konnichiwa, arigatou, desu, こんにちは, ありがとう]
+  searchTerms: [Japanese, Japanese vocabulary, Japanese vocab, Japanese grammar, Japanese verb, Japanese word, Japanese phrase, Japanese lesson, 日本語, hiragana, katakana, kanji, romaji, JLPT, konnichiwa, arigatou, desu, こんにちは, ありがとう]
   books:
     - title: "Genki: An Integrated Course in Elementary Japanese"
       author: Eri Banno and others
@@ -600,9 +600,9 @@
       note: The most useful characters, stroke by stroke.
 
 - id: korean
-  title: Korean
+  title: Korean language
   category: other
-  searchTerms: [hangul, hangeul, TOPIK, annyeonghaseyo, 안녕하세요, 감사합니다]
+  searchTerms: [Korean, Korean vocabulary, Korean vocab, Korean grammar, Korean verb, Korean word, Korean phrase, Korean lesson, 한국어, hangul, hangeul, TOPIK, annyeonghaseyo, 안녕하세요, 감사합니다]
   books:
     - title: Integrated Korean
       author: Young-mee Cho and others
@@ -612,9 +612,9 @@
       note: A relaxed start with the alphabet and first sentences.
 
 - id: arabic
-  title: Arabic
+  title: Arabic language
   category: other
-  searchTerms: [Modern Standard Arabic, marhaba, shukran, hamza, fatha, مرحبا, شكرا]
+  searchTerms: [Arabic, Arabic vocabulary, Arabic vocab, Arabic grammar, Arabic verb, Arabic word, Arabic phrase, Arabic lesson, Modern Standard Arabic, marhaba, shukran, hamza, fatha, مرحبا, شكرا]
   books:
     - title: Alif Baa
       author: Kristen Brustad, Mahmoud Al-Batal and Abbas Al-Tonsi
@@ -624,9 +624,9 @@
       note: A friendly self-study course.
 
 - id: hindi
-  title: Hindi
+  title: Hindi language
   category: other
-  searchTerms: [Devanagari, namaste, dhanyavaad, postposition, Urdu]
+  searchTerms: [Hindi, Hindi vocabulary, Hindi vocab, Hindi grammar, Hindi verb, Hindi word, Hindi phrase, Hindi lesson, Devanagari, namaste, dhanyavaad, postposition, Urdu]
   books:
     - title: Complete Hindi
       author: Rupert Snell and Simon Weightman
@@ -636,9 +636,9 @@
       note: A compact, rigorous grammar with exercises.
 
 - id: latin
-  title: Latin
+  title: Latin language
   category: other
-  searchTerms: [declension, ablative, amo amas, puella, Vulgate, deponent, gerundive]
+  searchTerms: [Latin, Latin vocabulary, Latin vocab, Latin grammar, Latin verb, Latin word, Latin phrase, Latin lesson, declension, ablative, amo amas, puella, Vulgate, deponent, gerundive]
   books:
     - title: Wheelock's Latin
       author: Frederic M. Wheelock

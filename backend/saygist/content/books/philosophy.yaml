@@ -62,7 +62,7 @@
 - id: big-questions
   title: The big questions of philosophy
   category: philosophy
-  searchTerms: [Socrates, Plato, Descartes, Nietzsche, existentialism, metaphysics, free will, determinism, nihilism, Sartre]
+  searchTerms: [Socrates, Plato, Descartes, Nietzsche, existentialism, metaphysics, compatibilism, determinism, nihilism, Sartre]
   books:
     - title: Think
       author: Simon Blackburn
@@ -92,7 +92,7 @@
 - id: epistemology
   title: Theory of knowledge
   category: philosophy
-  searchTerms: [epistemology, justified true belief, Gettier, empiricism, rationalism, a priori, foundationalism, Hume]
+  searchTerms: [epistemology, justified true belief, Gettier, empiricism, rationalism, priori, foundationalism, Hume]
   books:
     - title: The Problems of Philosophy
       author: Bertrand Russell

@@ -152,7 +152,7 @@
 - id: weather-and-climate
   title: Weather and climate
   category: science
-  searchTerms: [weather, climate, climate change, meteorology, greenhouse gas, global warming, water cycle, precipitation, hurricane, air mass, evaporation, humidity, monsoon]
+  searchTerms: [weather, climate, climate change, meteorology, greenhouse gas, global warming, water cycle, precipitation, hurricane, air mass, evaporation, humidity, monsoon, El Niño, La Niña]
   books:
     - title: The Cloudspotter's Guide
       author: Gavin Pretor-Pinney

@@ -62,7 +62,7 @@
 - id: programming
   title: Programming
   category: technology
-  searchTerms: [coding, source code, programming language, pseudocode, compiler, debugging, for loop, recursion, API, programmer, boolean]
+  searchTerms: [coding, source code, programming language, pseudocode, compiler, debugging, recursion, API, programmer, boolean]
   books:
     - title: Python Crash Course
       author: Eric Matthes
@@ -176,7 +176,7 @@
 - id: algorithms
   title: Algorithms and data structures
   category: technology
-  searchTerms: [data structure, big O, time complexity, linked list, binary tree, hash table, dynamic programming, quicksort, merge sort, Dijkstra, binary search]
+  searchTerms: [data structure, big O, time complexity, linked list, binary tree, hash table, dynamic programming, quicksort, mergesort, Dijkstra, binary search]
   books:
     - title: Introduction to Algorithms
       author: Thomas H. Cormen, Charles E. Leiserson, Ronald L. Rivest and Clifford Stein

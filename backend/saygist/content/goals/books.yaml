@@ -59,3 +59,5 @@ t356: poetry
 t357: shakespeare
 t363: film-studies
 t364: film-studies
+t365: public-speaking
+t367: constitutional-law

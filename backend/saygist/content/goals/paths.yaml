@@ -1,7 +1,7 @@
 # Programs for goals that are wider than a topic and differ from a subject. Steps are in learning order.
 - title: Sleep
   topicIds: [t023, t025, t026, t029, t027]
-  cues: [sleep, sleep better, sleep science, insomnia, fall asleep, asleep, sleeping badly, wake night, sleep quality, awake night]
+  cues: [sleep, sleep better, sleep science, insomnia, fall asleep, asleep, sleeping badly, wake night, sleep quality, fix sleep, awake night]
 - title: Calculus
   topicIds: [t148, t150, t152, t153, t154]
   cues: [calculus, derivatives integrals]
@@ -11,7 +11,7 @@
   cues: [cryptocurrency, ethereum, stablecoin, web3, invest cryptocurrency]
 - title: Staying safe online
   topicIds: [t330, t331, t332, t333, t334]
-  cues: [cybersecurity, safe online, online security, computer security, information security, internet safety, protect myself online, infosec]
+  cues: [cybersecurity, safe online, online security, computer security, information security, internet safety, protect online, infosec]
 - title: The First World War
   topicIds: [t204, t205, t211, t206]
   cues: [ww1]
@@ -34,7 +34,7 @@
   cues: [climate change, global warming, climate crisis, climate science, climate emergency, net zero, carbon footprint, carbon emissions]
 - title: The weather
   topicIds: [t107, t127, t128, t130, t132]
-  cues: [weather, meteorology, weather forecast, weather climate]
+  cues: [weather, meteorology, weather forecast]
 - title: Einstein's relativity
   topicIds: [t085, t086, t117, t118, t116]
   cues: [relativity, Einstein, Einstein relativity, spacetime]
@@ -55,7 +55,7 @@
   bookSubjectIds: [transport, solar-system]
   cues: [space travel, spaceflight, space exploration, astronaut, NASA, travel Mars, space station]
 - title: Electricity
-  topicIds: [t092, t093, t098, t157, t155, t159]
+  topicIds: [t092, t093, t098, t155, t157, t159]
   cues: [electricity, electrical, electromagnetism, electronics]
 - title: Biology
   topicIds: [t043, t044, t057, t045, t046, t047, t050, t058, t048]
@@ -66,7 +66,7 @@
   cues: [genetics, genetic, genes, genomics]
 - title: Getting fit
   topicIds: [t036, t008, t011, t037, t038]
-  cues: [fitness, get fit, fitter, in shape, workout, gym, exercise science, sports science]
+  cues: [fitness, fitter, workout, gym, exercise science, sports science]
 - title: The brain
   topicIds: [t022, t024, t027, t028, t026]
   cues: [brain, neuroscience, human brain]

@@ -21,13 +21,14 @@ contextWords: >-
   ask asked answer question say said talk talking hear heard read reading see saw watch watched
   watching look think thought feel seem sound follow remember forgot love hate enjoy hope wish
   confused confusing confuse clueless stupid dumb smart embarrassed lost sense nod pretend
-  scared worried fascinated obsessed documentary podcast news conversation party dinner
+  scared worried fascinated obsessed documentary podcast news party dinner
   cause causes caused reason reasons affect affects effect effects impact change changes role
   main key different type types part parts story science theory concept concepts term terms
   plain detail depth deep general modern everyday life world true truth worth possible
-  put turn become happened going trip visit visiting holiday vacation diagnosed dose brush refresh
+  put turn become happened going trip visit visiting vacation diagnosed dose brush refresh
   avoid improve increase reduce prevent decide choose compare calculate calculated form formed
   lead led end begin began exist supposed apparently honestly maybe probably kinda whether safe
+  famous tick click believe differ anymore instead normal stay sit cover involve relate finish
 
 # Words that share a stem with a word of another meaning. Words in -ism and -ist need no entry.
 unstemmedWords: >-
@@ -39,14 +40,36 @@ unstemmedWords: >-
   productivity personality authority authorities gravy irony universe revolutionary
   imaginary critical currently currency consumer reformer computation plantation commute
   probability probabilities relation relative relatives secure secured securities exposure
-  radioactive activity objective planning plane planes fishing boxing skiing rowing bowling
-  gaming banking bonding opera
+  radioactive activity objective planning fishing boxing skiing rowing bowling
+  gaming banking bonding opera seasoning housing mindful mindfulness browning shorting pricing
+  productive protestant refinance reformation recession renewable compass compounding customer
+  avoidant attachment aws bayes business busy colon deductible electron electronic externalities
+  fertility fitness forgetful globalisation industrialisation imperial motive operant radiator
+  sunni apy titanic inflatable memorial morale inheritance elastic composer glasses winding
+  sharing surveying appease endurance enlightenment conformity immunisation drawing
+  lighting fasting
 
 # Each key replaces the wordings in its list, in goals and in the library alike.
 synonyms:
   ww1: [world war 1, world war i, first world war, 1st world war, great war, wwi, ww 1]
   ww2: [world war 2, world war ii, second world war, 2nd world war, wwii, ww 2]
+  parent: [father in law, mother in law, in laws]
+  collapse: [break up, broke up, breakup, fall apart, fell apart]
+  great depression: [the new deal]
+  descartes: [i think therefore i am]
   freewill: [free will]
+  darkmatter: [dark matter]
+  breakeven: [break even]
+  burnout: [burnt out, burned out, burn out, burning out]
+  procrastinate: [put things off, putting things off, put off, putting off, put everything off, putting everything off]
+  mortgage deposit: [down payment]
+  ageing: [we age, get older, get old, grow old, getting older, growing old, getting old]
+  fitness: [get fit, getting fit, in shape, stay fit, keep fit]
+  galaxy: [milky way]
+  solids liquids gases: [states of matter]
+  business venture: [business idea, business ideas, startup idea]
+  engine: [under the hood of my car, under the bonnet]
+  house: [home, homes]
   workout: [working out, work outs]
   exercise: [work out more, to work out at, work out at]
   wifi: [wi fi]
@@ -92,7 +115,5 @@ synonyms:
   medicine: [meds, medication, medications]
   moon: [lunar]
   website: [web site, webpage, web page, web pages, websites]
-  fat: [chubby]
   binary: [1s and 0s, 0s and 1s, ones and zeros, ones and zeroes, zeros and ones]
-  rundown: [run down]
   understand: [get my head around, wrap my head around, get my head round, get to grips with, catch up on, make sense of, figure out, work out how, work out why, work out what, get a handle on, get the hang of, from scratch, once and for all, on earth do, on earth does, on earth is, the heck, the hell]
