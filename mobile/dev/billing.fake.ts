@@ -1,11 +1,12 @@
 import type { Billing, BillingPlan, Entitlement } from '../src/services/billing/billing';
 import type { Clock } from '../src/services/clock/clock';
+import { showToast } from '../src/services/feedback/toast';
 
 const MS_PER_DAY = 86_400_000;
 const DAY_COUNT_BY_PERIOD = { month: 30, year: 365 };
 const PLANS: BillingPlan[] = [
-  { id: 'yearly', period: 'year', priceLabel: '$39.99' },
-  { id: 'monthly', period: 'month', priceLabel: '$5.99' },
+  { id: 'yearly', period: 'year', price: 39.99, priceLabel: '$39.99' },
+  { id: 'monthly', period: 'month', price: 5.99, priceLabel: '$5.99' },
 ];
 
 export interface FakeBilling extends Billing {
@@ -37,5 +38,6 @@ export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
     },
     restore: () => Promise.resolve(script.entitlement),
     getEntitlement: () => Promise.resolve(script.entitlement),
+    openManagement: async () => showToast('A phone opens the store’s subscription page here.'),
   };
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PendingLink } from '../domain/social/pendingLink';
 
 export type TabParamList = {
   Today: undefined;
@@ -9,7 +10,7 @@ export type TabParamList = {
 
 export type StackParamList = {
   Welcome: undefined;
-  SignIn: undefined;
+  SignIn: { link: PendingLink } | undefined;
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Study: undefined;

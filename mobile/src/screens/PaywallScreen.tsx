@@ -1,3 +1,12 @@
+import { ProOffer } from '../components/pro/ProOffer';
+import { ProStatus } from '../components/pro/ProStatus';
+import { useSubscription } from '../hooks/pro/useSubscription';
+
 export function PaywallScreen() {
-  return null;
+  const subscription = useSubscription();
+  return subscription.isPro ? (
+    <ProStatus subscription={subscription} />
+  ) : (
+    <ProOffer subscription={subscription} />
+  );
 }

@@ -1,3 +1,77 @@
-export function SavedContentScreen() {
-  return null;
+import { SectionList, View } from 'react-native';
+import { ImportDeletionSheet } from '../components/settings/ImportDeletionSheet';
+import { SavedItemRow } from '../components/settings/SavedItemRow';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Notice } from '../components/ui/Notice';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { Section } from '../components/ui/Section';
+import { Skeleton } from '../components/ui/Skeleton';
+import type { useImportList } from '../hooks/settings/useImportList';
+import { useSavedContent } from '../hooks/settings/useSavedContent';
+import { t } from '../locales/i18n';
+import type { ScreenProps } from '../navigation/routes';
+import { layout } from '../styles/layout';
+
+const ROW_HEIGHT = 78;
+
+function ImportListStatus({ importList }: { importList: ReturnType<typeof useImportList> }) {
+  return (
+    <Section title={t('settings.saved.sections.imports')}>
+      {importList.error === null ? (
+        <View aria-busy aria-label={t('common.loading')} style={layout.stack}>
+          <Skeleton height={ROW_HEIGHT} />
+          <Skeleton height={ROW_HEIGHT} />
+        </View>
+      ) : (
+        <Notice
+          tone="warning"
+          message={t('settings.saved.loadFailed', { reason: importList.error })}
+          actions={[{ label: t('common.retry'), onPress: importList.loadImports }]}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function SavedContentScreen({ navigation }: ScreenProps<'SavedContent'>) {
+  const { importList, importToDelete, sections, ...content } = useSavedContent();
+  const isLoaded = !importList.isLoading && importList.error === null;
+  const isEmpty = isLoaded && sections.length === 0;
+  return (
+    <Screen header={<ScreenHeader title={t('settings.data.saved')} />} isScrollable={isEmpty}>
+      {isEmpty ? (
+        <EmptyState
+          icon="albums-outline"
+          title={t('settings.saved.emptyTitle')}
+          message={t('settings.saved.emptyMessage')}
+        >
+          <Button
+            label={t('settings.saved.emptyAction')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        </EmptyState>
+      ) : (
+        <SectionList
+          sections={sections}
+          keyExtractor={({ record }) => record.id}
+          renderItem={({ item }) => (
+            <SavedItemRow item={item} onDelete={() => content.requestDeletion(item)} />
+          )}
+          renderSectionHeader={({ section }) => <Section title={section.title} />}
+          ListHeaderComponent={isLoaded ? null : <ImportListStatus importList={importList} />}
+          stickySectionHeadersEnabled={false}
+          contentContainerStyle={[layout.screenContent, layout.stack]}
+        />
+      )}
+      {importToDelete && (
+        <ImportDeletionSheet
+          record={importToDelete}
+          onDeleted={importList.removeImport}
+          onClose={content.closeImportDeletion}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,19 +1,39 @@
 import { EmailCodeSteps } from '../components/onboarding/EmailCodeSteps';
+import { SocialSignInButtons } from '../components/social/SocialSignInButtons';
+import type { PendingLink } from '../domain/social/pendingLink';
 import { useEmailCodeForm } from '../hooks/onboarding/useEmailCodeForm';
+import { useFinishSignIn } from '../hooks/onboarding/useFinishSignIn';
 import { useApp } from '../hooks/useApp';
 import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
-import { completeSignIn } from '../store/authActions';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const app = useApp();
-  const expiredUser = app.device.getState().signedInUser;
+function EmailSignIn() {
+  const { device, publicApi, services } = useApp();
+  const finishSignIn = useFinishSignIn();
+  const expiredUser = device.getState().signedInUser;
   const form = useEmailCodeForm(expiredUser?.email ?? '', async (email, code) => {
-    const timezone = app.services.clock.getTimeZone();
-    const { data } = await app.publicApi.verifyCode({ body: { email, code, timezone } });
-    await completeSignIn(app, data);
-    // Any other sign-in replaces the whole navigator.
-    if (data.user.id === expiredUser?.id) navigation.goBack();
+    const timezone = services.clock.getTimeZone();
+    await finishSignIn((await publicApi.verifyCode({ body: { email, code, timezone } })).data);
   });
-  return <EmailCodeSteps form={form} emailMessage={t('onboarding.email.message')} />;
+  return (
+    <EmailCodeSteps form={form} emailMessage={t('onboarding.email.message')}>
+      {/* A user whose token has expired does not pass Welcome, which offers the providers. */}
+      {expiredUser && <SocialSignInButtons />}
+    </EmailCodeSteps>
+  );
+}
+
+function LinkConfirmation({ link }: { link: PendingLink }) {
+  const { publicApi } = useApp();
+  const finishSignIn = useFinishSignIn();
+  const form = useEmailCodeForm(link.email, async (email, code) => {
+    const body = { ...link.request, confirmation: { email, code } };
+    await finishSignIn((await publicApi.verifyIdToken({ body })).data);
+  });
+  const message = t('onboarding.social.confirm', { provider: link.providerName });
+  return <EmailCodeSteps form={form} emailMessage={message} />;
+}
+
+export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
+  return route.params ? <LinkConfirmation link={route.params.link} /> : <EmailSignIn />;
 }

@@ -1,16 +1,15 @@
 import { View } from 'react-native';
 import { Benefit } from '../components/onboarding/Benefit';
+import { LegalLinks } from '../components/settings/LegalLinks';
+import { SocialSignInButtons } from '../components/social/SocialSignInButtons';
 import { AppText } from '../components/ui/AppText';
 import { BrandMark } from '../components/ui/BrandMark';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
-import { Touchable } from '../components/ui/Touchable';
 import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
 import { useStyles } from '../styles/onboarding/Welcome.styles';
-
-const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
@@ -37,20 +36,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           label={t('onboarding.welcome.email')}
           onPress={() => navigation.navigate('SignIn')}
         />
-        <View style={styles.links}>
-          {LEGAL_DOCUMENTS.map((document) => (
-            <Touchable
-              key={document}
-              role="link"
-              label={t(`onboarding.welcome.${document}`)}
-              onPress={() => navigation.navigate('Legal', { document })}
-            >
-              <AppText variant="caption" color="textSecondary" align="center">
-                {t(`onboarding.welcome.${document}`)}
-              </AppText>
-            </Touchable>
-          ))}
-        </View>
+        <SocialSignInButtons />
+        <LegalLinks />
       </View>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { SIGN_IN_CODE_LENGTH } from '../../domain/account/signInInput';
 import type { EmailCodeForm } from '../../hooks/onboarding/useEmailCodeForm';
 import { t } from '../../locales/i18n';
@@ -12,9 +13,11 @@ interface EmailCodeStepsProps {
   form: EmailCodeForm;
   /** Says why the address is needed. */
   emailMessage: string;
+  /** Other ways to sign in, shown below the address. */
+  children?: ReactNode;
 }
 
-function EmailStep({ form, emailMessage }: EmailCodeStepsProps) {
+function EmailStep({ form, emailMessage, children }: EmailCodeStepsProps) {
   return (
     <Screen
       header={<ScreenHeader />}
@@ -41,6 +44,7 @@ function EmailStep({ form, emailMessage }: EmailCodeStepsProps) {
         enterKeyHint="send"
         autoFocus
       />
+      {children}
     </Screen>
   );
 }

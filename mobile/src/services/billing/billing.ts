@@ -1,6 +1,8 @@
 export interface BillingPlan {
   id: string;
   period: 'month' | 'year';
+  /** For one period, in the user's currency. */
+  price: number;
   /** Formatted by the store, in the user's currency. */
   priceLabel: string;
 }
@@ -17,4 +19,6 @@ export interface Billing {
   purchase(planId: string): Promise<Entitlement | null>;
   restore(): Promise<Entitlement | null>;
   getEntitlement(): Promise<Entitlement | null>;
+  /** Opens the store's page on which the user changes or cancels the subscription. */
+  openManagement(): Promise<void>;
 }

@@ -7,4 +7,5 @@ export const unavailableBilling: Billing = {
     Promise.reject(new Error(`No store is available to sell plan "${planId}".`)),
   restore: () => Promise.resolve(null),
   getEntitlement: () => Promise.resolve(null),
+  openManagement: () => Promise.reject(new Error('No store is available.')),
 };

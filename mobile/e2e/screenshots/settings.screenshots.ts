@@ -1,0 +1,64 @@
+import { expect, listTopics, seedProgram, test } from '../support';
+import { seedAcceptedImport, VOCABULARY_HTML } from '../support/acceptedImports';
+
+const LONG_TITLE = 'How the immune system recognises, remembers and sometimes attacks the body';
+
+test('settings', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser();
+  await user.api.updateMe({ body: { remindersOn: true } });
+  await phone.open({ user });
+  await phone.pressButton('Settings');
+  await takeScreenshot('settings-free');
+
+  for (const [button, name] of [
+    [/^Reminder time/, 'reminder-time'],
+    ['Sign out', 'sign-out'],
+    ['Delete history', 'delete-history'],
+    ['Delete account', 'delete-account'],
+  ] as const) {
+    await phone.pressButton(button);
+    await takeScreenshot(`settings-${name}`);
+    await phone.getButton('Dismiss').click({ position: { x: 10, y: 10 } });
+  }
+  for (const [button, name] of [
+    ['Privacy', 'legal-privacy'],
+    ['Terms of use', 'legal-terms'],
+    [/^Imports and programs/, 'saved-empty'],
+  ] as const) {
+    await phone.pressButton(button);
+    await takeScreenshot(name);
+    await phone.pressButton('Back');
+  }
+});
+
+test('settings with problems', async ({ page, phone, createUser, takeScreenshot }) => {
+  const email = `a.learner.with.a.very.long.address.${Date.now()}@department.example.com`;
+  const user = await createUser({ email, proDays: 200, timezone: 'America/Argentina/Cordoba' });
+  await phone.open({ user, scripts: { push: { permission: 'denied' } } });
+  await phone.pressButton('Settings');
+  await phone.goOffline();
+  await phone.pressButton(/^Export everything/);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await takeScreenshot('settings-pro-offline');
+  await phone.pressButton(/^Imports and programs/);
+  await takeScreenshot('saved-offline');
+});
+
+test('saved content', async ({ page, phone, createUser, takeScreenshot }) => {
+  const user = await createUser();
+  const [topic] = listTopics('science', 2);
+  await seedAcceptedImport(page, user, 'Spanish food words', VOCABULARY_HTML);
+  await seedAcceptedImport(page, user, 'Lecture notes', `<p>${topic?.referenceSummary}</p>`);
+  await seedProgram(user, listTopics('health', 1).slice(0, 5), { title: LONG_TITLE });
+  await phone.open({ user });
+  await phone.pressButton('Settings');
+  await page.route('**/imports', () => {}, { times: 1 });
+  await phone.pressButton(/^Imports and programs/);
+  await takeScreenshot('saved-loading');
+  await phone.pressButton('Back');
+  await phone.pressButton(/^Imports and programs/);
+  await expect(phone.getText('Spanish food words')).toBeVisible();
+  await takeScreenshot('saved-filled');
+  await phone.getButton('Delete Lecture notes').first().click();
+  await takeScreenshot('saved-delete-import');
+});

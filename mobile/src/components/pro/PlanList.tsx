@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { getSavingPercent } from '../../domain/pro/planSaving';
+import type { Plans } from '../../hooks/pro/usePlans';
+import { t } from '../../locales/i18n';
+import { layout } from '../../styles/layout';
+import { PLAN_OPTION_HEIGHT } from '../../styles/pro/PlanOption.styles';
+import { AppText } from '../ui/AppText';
+import { Skeleton } from '../ui/Skeleton';
+import { PlanOption } from './PlanOption';
+
+export function PlanList({ store, isDisabled }: { store: Plans; isDisabled: boolean }) {
+  const { plans, selectedPlan, status } = store;
+  if (status === 'loading') {
+    return (
+      <View aria-busy aria-label={t('common.loading')} style={layout.stack}>
+        <Skeleton height={PLAN_OPTION_HEIGHT} />
+        <Skeleton height={PLAN_OPTION_HEIGHT} />
+      </View>
+    );
+  }
+  if (!selectedPlan) return null;
+  return (
+    <View role="radiogroup" aria-label={t('pro.plans.label')} style={layout.stack}>
+      {plans.map((plan) => (
+        <PlanOption
+          key={plan.id}
+          plan={plan}
+          savingPercent={getSavingPercent(plan, plans)}
+          isSelected={plan === selectedPlan}
+          isDisabled={isDisabled}
+          onSelect={() => store.selectPlan(plan.id)}
+        />
+      ))}
+      <AppText variant="caption" color="textSecondary">
+        {t('pro.plans.terms', {
+          price: selectedPlan.priceLabel,
+          period: t(`pro.plans.period.${selectedPlan.period}`),
+        })}
+      </AppText>
+    </View>
+  );
+}

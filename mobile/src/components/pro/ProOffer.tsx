@@ -1,0 +1,89 @@
+import { View } from 'react-native';
+import { usePlans, type Plans } from '../../hooks/pro/usePlans';
+import { usePurchase } from '../../hooks/pro/usePurchase';
+import type { Subscription } from '../../hooks/pro/useSubscription';
+import { t } from '../../locales/i18n';
+import type { BillingPlan } from '../../services/billing/billing';
+import { useStyles } from '../../styles/pro/Paywall.styles';
+import { LegalLinks } from '../settings/LegalLinks';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { PlanList } from './PlanList';
+import { ProBenefits } from './ProBenefits';
+
+interface PurchaseControlsProps {
+  plan: BillingPlan;
+  purchase: ReturnType<typeof usePurchase>;
+}
+
+function PurchaseControls({ plan, purchase }: PurchaseControlsProps) {
+  const period = t(`pro.plans.period.${plan.period}`);
+  return (
+    <>
+      {purchase.isCancelled && <Notice message={t('pro.purchase.cancelled')} />}
+      {purchase.error ? <Notice tone="warning" message={purchase.error} /> : null}
+      <Button
+        label={
+          purchase.isPaid
+            ? t('pro.purchase.confirm')
+            : t('pro.plans.subscribe', { price: plan.priceLabel, period })
+        }
+        isLoading={purchase.isRunning}
+        onPress={() => purchase.run(plan.id)}
+      />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('pro.plans.renewal')}
+      </AppText>
+    </>
+  );
+}
+
+function StoreNotice({ store: { status, reloadPlans } }: { store: Plans }) {
+  if (status === 'loading' || status === 'ready') return null;
+  return (
+    <>
+      <Notice icon="storefront-outline" message={t(`pro.store.${status}`)} />
+      {status === 'unreachable' && <Button label={t('common.retry')} onPress={reloadPlans} />}
+    </>
+  );
+}
+
+export function ProOffer({ subscription: { restoring } }: { subscription: Subscription }) {
+  const styles = useStyles();
+  const store = usePlans();
+  const purchase = usePurchase();
+  return (
+    <Screen
+      variant="hero"
+      header={<ScreenHeader title={t('pro.name')} leaveAction="close" />}
+      footer={
+        store.selectedPlan ? (
+          <PurchaseControls plan={store.selectedPlan} purchase={purchase} />
+        ) : (
+          <StoreNotice store={store} />
+        )
+      }
+    >
+      <View style={styles.offer}>
+        <AppText role="heading" variant="title">
+          {t('pro.headline')}
+        </AppText>
+        <ProBenefits />
+        <PlanList store={store} isDisabled={purchase.isRunning || purchase.isPaid} />
+      </View>
+      {restoring.error ? <Notice tone="warning" message={restoring.error} /> : null}
+      <View style={styles.links}>
+        <Button
+          label={t('pro.restore.action')}
+          variant="plain"
+          isLoading={restoring.isRunning}
+          onPress={restoring.run}
+        />
+        <LegalLinks />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDataExport } from '../../hooks/settings/useAccountActions';
+import { t } from '../../locales/i18n';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { ActionRow } from './ActionRow';
+import { RowIcon } from './RowIcon';
+
+export function DataSection() {
+  const navigation = useNavigation();
+  const exporting = useDataExport();
+  return (
+    <Section title={t('settings.data.title')}>
+      <Card variant="list">
+        <ListRow
+          title={t('settings.data.saved')}
+          subtitle={t('settings.data.savedDetail')}
+          leading={<RowIcon icon="albums-outline" />}
+          onPress={() => navigation.navigate('SavedContent')}
+        />
+        <Divider />
+        <ActionRow
+          icon="download-outline"
+          title={t('settings.data.export')}
+          subtitle={t(`settings.data.${exporting.isRunning ? 'exporting' : 'exportDetail'}`)}
+          action={exporting}
+        />
+        <Divider />
+        <ListRow
+          title={t('legal.privacy.title')}
+          leading={<RowIcon icon="lock-closed-outline" />}
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+        <Divider />
+        <ListRow
+          title={t('legal.terms.title')}
+          leading={<RowIcon icon="document-text-outline" />}
+          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+        />
+      </Card>
+    </Section>
+  );
+}

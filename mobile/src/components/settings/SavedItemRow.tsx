@@ -1,0 +1,65 @@
+import { getLocalDate } from '../../domain/time/localDate';
+import { getSavedItemTitle, type SavedItem } from '../../hooks/settings/useSavedContent';
+import { useUser } from '../../hooks/useAccount';
+import { formatDifficulty, formatLocalDate } from '../../locales/format';
+import { t } from '../../locales/i18n';
+import type { ImportSummary } from '../../services/api/generated';
+import { Card } from '../ui/Card';
+import { CategoryIcon } from '../ui/CategoryIcon';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+
+function listImportDetails(record: ImportSummary, timeZone: string): (string | null)[] {
+  const { classification, fileCount, pageCount, status } = record;
+  const pageCountText = pageCount > 0 ? t('settings.saved.pageCount', { count: pageCount }) : null;
+  return [
+    status === 'accepted'
+      ? classification && t(`settings.saved.classification.${classification}`)
+      : t(`settings.saved.status.${status}`),
+    record.kind === 'photos' ? t('settings.saved.photoCount', { count: fileCount }) : pageCountText,
+    formatLocalDate(getLocalDate(Date.parse(record.createdAt), timeZone), 'd MMM yyyy'),
+  ];
+}
+
+function listDetails({ kind, record }: SavedItem, timeZone: string): (string | null)[] {
+  switch (kind) {
+    case 'import':
+      return listImportDetails(record, timeZone);
+    case 'program':
+      return [
+        t('settings.saved.stepCount', { count: record.steps.length }),
+        t(`settings.saved.origin.${record.origin}`),
+      ];
+    case 'topic':
+      return [t(`common.category.${record.category}`), formatDifficulty(record.difficulty)];
+  }
+}
+
+function SavedItemIcon({ item: { kind, record } }: { item: SavedItem }) {
+  if (kind === 'topic') return <CategoryIcon category={record.category} />;
+  if (kind === 'program') return <IconTile icon="map-outline" color="accent" />;
+  return <IconTile icon={record.kind === 'pdf' ? 'document-text-outline' : 'images-outline'} />;
+}
+
+export function SavedItemRow({ item, onDelete }: { item: SavedItem; onDelete: () => void }) {
+  const { timezone } = useUser();
+  const title = getSavedItemTitle(item);
+  return (
+    <Card variant="list">
+      <ListRow
+        title={title}
+        subtitle={listDetails(item, timezone).filter(Boolean).join(' · ')}
+        leading={<SavedItemIcon item={item} />}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            label={t('settings.saved.delete', { title })}
+            onPress={onDelete}
+          />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import { useSubscription } from '../../hooks/pro/useSubscription';
+import { useIsStoreAvailable } from '../../hooks/useIsStoreAvailable';
+import { t } from '../../locales/i18n';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Section } from '../ui/Section';
+import { ActionRow } from './ActionRow';
+
+export function SubscriptionSection() {
+  const { isPro, managing, restoring } = useSubscription();
+  const isStoreAvailable = useIsStoreAvailable();
+  return (
+    <Section title={t('settings.subscription')}>
+      <Card variant="list">
+        {isPro && isStoreAvailable && (
+          <>
+            <ActionRow icon="card-outline" title={t('pro.manage')} action={managing} />
+            <Divider />
+          </>
+        )}
+        <ActionRow icon="refresh-outline" title={t('pro.restore.action')} action={restoring} />
+      </Card>
+    </Section>
+  );
+}

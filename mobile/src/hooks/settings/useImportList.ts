@@ -1,0 +1,30 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { getErrorMessage } from '../../services/api/apiError';
+import type { ImportSummary } from '../../services/api/generated';
+import { useAccount } from '../useAccount';
+
+/** Imports live only on the server, so the list loads each time its screen gains focus. */
+export function useImportList() {
+  const { api } = useAccount();
+  const [imports, setImports] = useState<ImportSummary[] | null>(null);
+  const [error, setError] = useState<string | null>(null);
+
+  const loadImports = useCallback(() => {
+    setError(null);
+    api.listImports().then(
+      ({ data }) => setImports(data),
+      (cause: unknown) => setError(getErrorMessage(cause)),
+    );
+  }, [api]);
+  useFocusEffect(loadImports);
+
+  return {
+    imports: imports ?? [],
+    isLoading: imports === null && error === null,
+    error,
+    loadImports,
+    removeImport: (importId: string) =>
+      setImports((current) => current?.filter(({ id }) => id !== importId) ?? null),
+  };
+}

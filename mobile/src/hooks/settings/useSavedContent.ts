@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import type { Program, UserTopic } from '../../domain/types';
+import { t } from '../../locales/i18n';
+import type { ImportSummary } from '../../services/api/generated';
+import { showToast } from '../../services/feedback/toast';
+import { deleteProgram, deleteTopic } from '../../store/planActions';
+import { useAccount } from '../useAccount';
+import { useConfirm } from '../useConfirm';
+import { useImportList } from './useImportList';
+
+export type SavedItem =
+  | { kind: 'import'; record: ImportSummary }
+  | { kind: 'program'; record: Program }
+  | { kind: 'topic'; record: UserTopic };
+
+export function getSavedItemTitle({ kind, record }: SavedItem): string {
+  if (kind !== 'import') return record.title;
+  return record.title ?? t(`settings.saved.untitled.${record.kind}`);
+}
+
+export function useSavedContent() {
+  const account = useAccount();
+  const confirm = useConfirm();
+  const importList = useImportList();
+  const { programs, topics } = useStore(account.plan);
+  const [importToDelete, setImportToDelete] = useState<ImportSummary | null>(null);
+
+  const sections: { title: string; data: SavedItem[] }[] = [
+    {
+      title: t('settings.saved.sections.imports'),
+      data: importList.imports.map((record) => ({ kind: 'import', record })),
+    },
+    {
+      title: t('settings.saved.sections.programs'),
+      data: programs.map((record) => ({ kind: 'program', record })),
+    },
+    {
+      title: t('settings.saved.sections.topics'),
+      data: topics
+        .filter(({ isStandalone }) => isStandalone)
+        .map((record) => ({ kind: 'topic', record })),
+    },
+  ];
+
+  async function requestDeletion({ kind, record }: SavedItem): Promise<void> {
+    if (kind === 'import') return setImportToDelete(record);
+    const isProgram = kind === 'program';
+    const isConfirmed = await confirm({
+      title: t('settings.saved.deleteTitle', { title: record.title }),
+      message: t('settings.saved.programMessage'),
+      confirmLabel: t(isProgram ? 'settings.saved.deleteProgram' : 'settings.saved.deleteTopic'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    (isProgram ? deleteProgram : deleteTopic)(account, record.id);
+    showToast(t('settings.saved.deleted'));
+  }
+
+  return {
+    importList,
+    sections: sections.filter(({ data }) => data.length > 0),
+    importToDelete,
+    requestDeletion: (item: SavedItem) => void requestDeletion(item),
+    closeImportDeletion: () => setImportToDelete(null),
+  };
+}

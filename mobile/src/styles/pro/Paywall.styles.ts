@@ -1,0 +1,13 @@
+import { createStyles, spacing } from '../theme';
+
+export const useStyles = createStyles(() => ({
+  offer: { flexGrow: 1, gap: spacing.card },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    marginVertical: -spacing.md,
+  },
+  emblem: { height: 190, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,6 @@
+import { createStyles, radii, spacing } from '../theme';
+
+export const useStyles = createStyles(({ colors }) => ({
+  card: { gap: spacing.lg },
+  avatar: { width: 48, height: 48, borderRadius: radii.full, backgroundColor: colors.accent },
+}));
