@@ -49,6 +49,7 @@ const expo = spawn(
       ...EXPO_ENVIRONMENT,
       EXPO_PUBLIC_API_PORT: String(apiPort),
       REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+      EXPO_UNSTABLE_BONJOUR: String(!options.localhost),
     },
     stdio: 'inherit',
   },

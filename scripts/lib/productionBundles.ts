@@ -1,4 +1,6 @@
-import { readFileSync, statSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { getNodeToolPath, MOBILE_DIRECTORY } from './paths';
 import { EXPO_ENVIRONMENT, runCommand } from './processes';
@@ -22,7 +24,15 @@ function readJson<Value>(relativePath: string): Value {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8')) as Value;
 }
 
+/** Metro caches a module with `apiUrl` inlined, but its cache key does not include that value. */
+function createCacheDirectory(apiUrl: string): string {
+  const directory = path.join(tmpdir(), `saygist-${hash('sha256', apiUrl).slice(0, 8)}`);
+  mkdirSync(directory, { recursive: true });
+  return directory;
+}
+
 export function exportProductionBundles(): ProductionBundle[] {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL || PLACEHOLDER_API_URL;
   runCommand(
     getNodeToolPath('expo'),
     [
@@ -33,7 +43,11 @@ export function exportProductionBundles(): ProductionBundle[] {
     ],
     {
       cwd: MOBILE_DIRECTORY,
-      env: { EXPO_PUBLIC_API_URL: PLACEHOLDER_API_URL, ...EXPO_ENVIRONMENT },
+      env: {
+        ...EXPO_ENVIRONMENT,
+        EXPO_PUBLIC_API_URL: apiUrl,
+        TMPDIR: createCacheDirectory(apiUrl),
+      },
     },
   );
   const { fileMetadata } = readJson<{
