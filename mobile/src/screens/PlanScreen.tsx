@@ -1,3 +1,56 @@
+import { SectionList, View } from 'react-native';
+import { AddToPlanButton } from '../components/plan/AddToPlan';
+import { PlanItemView } from '../components/plan/PlanItemView';
+import { SyncNotice } from '../components/sync/SyncNotice';
+import { AppText } from '../components/ui/AppText';
+import { Screen } from '../components/ui/Screen';
+import { TabHeader } from '../components/ui/TabHeader';
+import { usePlanSections } from '../hooks/plan/usePlanSections';
+import { t } from '../locales/i18n';
+import { layout } from '../styles/layout';
+import { useStyles } from '../styles/plan/PlanList.styles';
+
+const INITIAL_ROW_COUNT = 20;
+
 export function PlanScreen() {
-  return null;
+  const styles = useStyles();
+  const sections = usePlanSections();
+  return (
+    <Screen
+      variant="tab"
+      isScrollable={false}
+      header={
+        <TabHeader
+          title={t('plan.title')}
+          subtitle={t('plan.subtitle')}
+          actions={<AddToPlanButton />}
+        />
+      }
+    >
+      <SectionList
+        sections={sections}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <PlanItemView item={item} />
+          </View>
+        )}
+        renderSectionHeader={({ section: { title } }) =>
+          title ? (
+            <AppText role="heading" variant="section" style={styles.sectionTitle}>
+              {title}
+            </AppText>
+          ) : null
+        }
+        ListHeaderComponent={
+          <View style={styles.notice}>
+            <SyncNotice />
+            <View />
+          </View>
+        }
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        contentContainerStyle={layout.listContent}
+      />
+    </Screen>
+  );
 }

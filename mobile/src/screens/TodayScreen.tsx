@@ -1,3 +1,4 @@
+import { UpNextCard } from '../components/plan/UpNextCard';
 import { StorageNotice } from '../components/sync/StorageNotice';
 import { SyncNotice } from '../components/sync/SyncNotice';
 import { ActiveSessionCard } from '../components/today/ActiveSessionCard';
@@ -17,6 +18,7 @@ export function TodayScreen() {
       <TimeZoneNotice />
       {activeSession ? <ActiveSessionCard session={activeSession} /> : <DailyTopicCard />}
       <StreakCard />
+      <UpNextCard />
     </Screen>
   );
 }

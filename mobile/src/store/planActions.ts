@@ -14,9 +14,15 @@ export function saveProgram(account: Account, draft: Omit<Program, 'updatedAt'>)
   account.plan.mergeRecords({ programs: [program] });
 }
 
+/** Removes the user topics of the program's steps too, as the server does. */
 export function deleteProgram(account: Account, programId: string): void {
+  const { programs, topics } = account.plan.getState();
+  const steps = programs.find(({ id }) => id === programId)?.steps ?? [];
+  const stepTopicIds = topics
+    .filter(({ id, isStandalone }) => !isStandalone && steps.some(({ topicId }) => topicId === id))
+    .map(({ id }) => id);
   account.outbox.records.enqueue(programId, { kind: 'deleteProgram' });
-  account.plan.removeRecords(new Set([programId]));
+  account.plan.removeRecords(new Set([programId, ...stepTopicIds]));
 }
 
 export function deleteTopic(account: Account, topicId: string): void {

@@ -6,6 +6,8 @@ import { useIsPro, useTopic } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { playHaptic } from '../../services/feedback/haptics';
 import type { CachedSession } from '../../store/sessionCacheStore';
+import { ProgramsFinishedBy } from '../plan/ProgramEnding';
+import { SessionComparison } from '../review/SessionComparison';
 import { StorageNotice } from '../sync/StorageNotice';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
@@ -68,7 +70,9 @@ export function ScoredResult({ entry, keywordScore, isNew }: ScoredResultProps) 
       {session.isPassed && !isScorePassing && (
         <Notice message={t('result.inDepth.passedOnKeywords', { score: keywordScore.score })} />
       )}
+      <ProgramsFinishedBy sessionId={session.id} />
       <Achievement session={session} isNew={isNew} />
+      <SessionComparison session={session} />
       {inDepthScore && <InDepthFeedback score={inDepthScore} />}
       <KeywordLists keywordScore={keywordScore} />
       <ExplanationReview entry={entry} topic={topic} />

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { t } from '../../locales/i18n';
+import { layout } from '../../styles/layout';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { CategoryIcon } from '../ui/CategoryIcon';
+import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Pill } from '../ui/Pill';
+import { Section } from '../ui/Section';
+
+const EXAMPLES = [
+  { key: 'vaccines', category: 'health' },
+  { key: 'prices', category: 'economics' },
+  { key: 'blackHoles', category: 'science' },
+  { key: 'internet', category: 'technology' },
+  { key: 'rome', category: 'history' },
+] as const;
+
+export function ExampleGoals({ onChoose }: { onChoose: (text: string) => void }) {
+  return (
+    <Section title={t('goal.examplesTitle')}>
+      <Card variant="list">
+        {EXAMPLES.map(({ key, category }, index) => (
+          <Fragment key={key}>
+            {index > 0 && <Divider />}
+            <ListRow
+              leading={<CategoryIcon category={category} size={32} />}
+              title={t(`goal.examples.${key}`)}
+              trailing={<Icon name="arrow-up" size={18} color="textSecondary" />}
+              onPress={() => onChoose(t(`goal.examples.${key}`))}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+interface NotCoveredCardProps {
+  nearestSubjects: string[];
+  onChoose: (subject: string) => void;
+}
+
+export function NotCoveredCard({ nearestSubjects, onChoose }: NotCoveredCardProps) {
+  const navigation = useNavigation();
+  const hasSubjects = nearestSubjects.length > 0;
+  return (
+    <Card>
+      <View role="alert" style={layout.tightStack}>
+        <AppText variant="section">{t('goal.notCovered.title')}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t(hasSubjects ? 'goal.notCovered.withSubjects' : 'goal.notCovered.withoutSubjects')}
+        </AppText>
+      </View>
+      {hasSubjects && (
+        <View style={layout.wrap}>
+          {nearestSubjects.map((subject) => (
+            <Pill key={subject} label={subject} onPress={() => onChoose(subject)} />
+          ))}
+        </View>
+      )}
+      <Button
+        label={t('goal.notCovered.import')}
+        icon="document-text-outline"
+        variant="outline"
+        isCompact
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { t } from '../../locales/i18n';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/TextField';
+
+/** The API's limit for the title of a program or a step. */
+const MAX_TITLE_LENGTH = 500;
+
+interface RenameSheetProps {
+  heading: string;
+  label: string;
+  hint?: string;
+  initialTitle: string;
+  onRename: (title: string) => void;
+  onClose: () => void;
+  /** Further controls, below the field. With them the keyboard opens only on a tap. */
+  children?: ReactNode;
+}
+
+/** Mount it to show it. Dismissing it keeps what was typed, unless that is blank. */
+export function RenameSheet({
+  heading,
+  label,
+  hint,
+  initialTitle,
+  onRename,
+  onClose,
+  children,
+}: RenameSheetProps) {
+  const [text, setText] = useState(initialTitle);
+  const title = text.trim();
+
+  function saveAndClose(): void {
+    if (title !== '' && title !== initialTitle) onRename(title);
+    onClose();
+  }
+
+  return (
+    <BottomSheet isVisible title={heading} onClose={saveAndClose}>
+      <TextField
+        label={label}
+        hint={hint}
+        error={title === '' ? t('plan.rename.empty') : null}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={saveAndClose}
+        maxLength={MAX_TITLE_LENGTH}
+        autoFocus={!children}
+        returnKeyType="done"
+      />
+      {children}
+      <Button label={t('common.done')} isDisabled={title === ''} onPress={saveAndClose} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { findCurrentStep } from '../../domain/plan/programProgress';
+import { usePrograms } from '../../hooks/plan/usePrograms';
+import { useStartStep } from '../../hooks/plan/useStartStep';
+import { useReviewQueue } from '../../hooks/review/useReviewQueue';
+import { useActiveSession, useSessions } from '../../hooks/useAccount';
+import { t } from '../../locales/i18n';
+import { ReviewRow } from '../review/ReviewCard';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { ListRow } from '../ui/ListRow';
+import { StepIcon } from './StepIcon';
+
+/** The current Plan step and the most urgent review. No topic on Today appears twice. */
+export function UpNextCard() {
+  const programs = usePrograms();
+  const sessions = useSessions();
+  const startStep = useStartStep();
+  const activeTopicId = useActiveSession()?.topic.id;
+  const found = useMemo(() => findCurrentStep(programs, sessions), [programs, sessions]);
+  const review = useReviewQueue().due.find(({ topic }) => topic.id !== activeTopicId);
+  const isStepShown = found && ![activeTopicId, review?.topic.id].includes(found.step.topicId);
+  if (!isStepShown && !review) return null;
+
+  return (
+    <Card variant="list">
+      {review && <ReviewRow review={review} isCompact />}
+      {review && isStepShown && <Divider />}
+      {isStepShown && (
+        <ListRow
+          leading={<StepIcon topicId={found.step.topicId} />}
+          overline={t('plan.step.today', {
+            number: found.step.number,
+            total: found.program.steps.length,
+          })}
+          title={found.step.title}
+          onPress={() => startStep(found.step)}
+        />
+      )}
+    </Card>
+  );
+}

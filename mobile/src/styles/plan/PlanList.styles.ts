@@ -1,0 +1,10 @@
+import { createStyles, spacing } from '../theme';
+
+export const useStyles = createStyles(() => ({
+  /** Its gap separates the notice from an empty sibling, so it takes no space without a notice. */
+  notice: { gap: spacing.md },
+  item: { marginBottom: spacing.md },
+  sectionTitle: { marginTop: spacing.md, marginBottom: spacing.md },
+  header: { gap: spacing.lg, marginBottom: spacing.xs },
+  footer: { gap: spacing.lg, marginTop: spacing.lg },
+}));
