@@ -26,8 +26,8 @@ KEYWORD_WEIGHT = 0.25
 TOPIC_PHRASE_WEIGHT = 0.6
 SAME_CATEGORY_FACTOR = 1.15
 # A longer text holds more incidental terms, so the required score grows with its length.
-SCORE_PER_LOG_WORD_COUNT = 0.7
-MIN_REQUIRED_SCORE = 1.5
+BASE_REQUIRED_SCORE = 1.5
+SCORE_PER_ROOT_WORD_COUNT = 0.22
 
 
 @dataclass(frozen=True)
@@ -118,9 +118,7 @@ def _score_subjects(text: str) -> tuple[list[SubjectScore], float]:
         for subject_id, weight in index[term].items():
             scores[subject_id] += factor * weight
     subject_scores = [SubjectScore(s, scores[s.id]) for s in load_book_subjects() if s.id in scores]
-    return subject_scores, max(
-        MIN_REQUIRED_SCORE, SCORE_PER_LOG_WORD_COUNT * math.log1p(len(words))
-    )
+    return subject_scores, BASE_REQUIRED_SCORE + SCORE_PER_ROOT_WORD_COUNT * math.sqrt(len(words))
 
 
 @cache
@@ -131,8 +129,8 @@ def load_book_index() -> dict[Term, dict[str, float]]:
         for topic in library_subject.topics:
             for keyword in topic.keywords:
                 weights[_extract_words(keyword.term)][library_subject.id] = KEYWORD_WEIGHT
-            for phrase in (topic.title, *topic.search_phrases):
-                weights[_extract_words(phrase)][library_subject.id] = TOPIC_PHRASE_WEIGHT
+            for term in map(_extract_words, (topic.title, *topic.search_phrases)):
+                weights[term][library_subject.id] = TOPIC_PHRASE_WEIGHT * math.sqrt(len(term))
     for subject in load_book_subjects():
         for term in map(_extract_words, subject.search_terms):
             weights[term][subject.id] = math.sqrt(len(term))

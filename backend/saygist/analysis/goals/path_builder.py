@@ -1,6 +1,7 @@
 """Walks the library's prerequisites into an ordered path."""
 
 from collections.abc import Iterable
+from statistics import fmean
 
 from saygist.content.models import LibraryTopic, Subject
 
@@ -10,6 +11,7 @@ MAX_STEP_COUNT = 12
 PREFERRED_STEP_COUNT = 6
 CLOSE_AFFINITY = 6
 UNRELATED_AFFINITY = -3
+EXTRA_STEP_PENALTY = 0.5
 
 
 class PathBuilder:
@@ -47,11 +49,10 @@ class PathBuilder:
         }
 
         def rate_candidate(topic_id: str) -> float:
-            """A topic brings its missing prerequisites, so they count toward its rating."""
+            """A topic brings its missing prerequisites, and each one lowers its rating."""
             added_ids = self._closures[topic_id] - step_ids
-            return sum(affinities.get(key, UNRELATED_AFFINITY) for key in added_ids) / len(
-                added_ids
-            )
+            mean_affinity = fmean(affinities.get(key, UNRELATED_AFFINITY) for key in added_ids)
+            return mean_affinity - EXTRA_STEP_PENALTY * (len(added_ids) - 1)
 
         while len(step_ids) < PREFERRED_STEP_COUNT:
             best_id = max((k for k in affinities if k not in step_ids), key=rate_candidate)

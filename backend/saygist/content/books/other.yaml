@@ -348,9 +348,9 @@
       note: Why people are richer and greener in cities.
 
 - id: law
-  title: Law
+  title: Legal studies
   category: other
-  searchTerms: [legal system, common law, statute, precedent, plaintiff, claimant, jurisdiction, case law, jurisprudence, litigation]
+  searchTerms: [legal system, law school, law notes, law lecture, common law, statute, precedent, plaintiff, claimant, jurisdiction, case law, jurisprudence, litigation]
   books:
     - title: Learning the Law
       author: Glanville Williams

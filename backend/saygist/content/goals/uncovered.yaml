@@ -43,4 +43,4 @@
 - nearestSubjectIds: [art-history]
   phrases: [graphic design, typography, calligraphy, watercolour, oil painting, animation, sculpting]
 - nearestSubjectIds: [weather-and-climate]
-  phrases: [lightning, thunder, ozone, wildfires]
+  phrases: [northern lights, aurora, lightning, thunder, ozone, wildfires]
