@@ -16,12 +16,12 @@ import type { ScreenProps } from '../navigation/routes';
 export function ResultScreen({ route }: ScreenProps<'Result'>) {
   const { sessionId, isNew = false } = route.params;
   const isPro = useIsPro();
-  const { entry, error, reload } = useSessionDetails(sessionId);
+  const { entry, summary, error, reload } = useSessionDetails(sessionId);
   const keywordScore = entry?.session.keywordScore;
   const interstitial = useInterstitial(isNew && !isPro && !!keywordScore);
 
   if (interstitial.ad) return <Interstitial ad={interstitial.ad} onClose={interstitial.closeAd} />;
-  const header = <ScreenHeader leaveAction="close" title={entry?.session.topicTitle} />;
+  const header = <ScreenHeader leaveAction="close" title={summary?.topicTitle} />;
 
   if (!entry && error) {
     return (

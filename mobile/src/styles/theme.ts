@@ -4,7 +4,7 @@ import { darkPalette, heroPalette, lightPalette, type Palette } from './palettes
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, card: 18, xl: 24, xxl: 32, xxxl: 40 };
 export const radii = { sm: 8, input: 12, md: 16, lg: 24, full: 999 };
-export const sizes = { touchTarget: 44, control: 54, contentMaxWidth: 560, narrowScreenWidth: 370 };
+export const sizes = { touchTarget: 44, control: 54, contentMaxWidth: 560 };
 export const motion = { durationMs: 250, revealDurationMs: 700 };
 export const cardShadow = '0 2px 10px rgba(0, 0, 0, 0.05)';
 

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   getMedals,
   getNextTier,
@@ -7,11 +7,11 @@ import {
   type MedalCell,
 } from '../../domain/progress/medals';
 import { DIFFICULTIES } from '../../domain/types';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDifficulty } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/medals/MedalGrid.styles';
-import { sizes } from '../../styles/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { CategoryIcon } from '../ui/CategoryIcon';
@@ -57,8 +57,7 @@ interface MedalGridProps {
 
 export function MedalGrid({ grid, onSelect }: MedalGridProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcons = width / fontScale > sizes.narrowScreenWidth;
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.row}>
@@ -74,7 +73,7 @@ export function MedalGrid({ grid, onSelect }: MedalGridProps) {
       {grid.map(({ category, cells }) => (
         <View key={category} style={styles.row}>
           <View aria-hidden style={[layout.fill, layout.tightRow]}>
-            {hasRoomForIcons && <CategoryIcon category={category} size={30} />}
+            {!isNarrow && <CategoryIcon category={category} size={30} />}
             <AppText variant="captionStrong" maxFontSizeMultiplier={1.2} style={layout.shrink}>
               {t(`common.category.${category}`)}
             </AppText>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   getMonth,
   getMonthWeeks,
@@ -8,11 +8,11 @@ import {
   getWeekDates,
 } from '../../domain/time/calendar';
 import type { LocalDate } from '../../domain/time/localDate';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/medals/StreakCalendar.styles';
-import { sizes } from '../../styles/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -64,7 +64,7 @@ function CalendarDay({
 export function StreakCalendar(props: StreakCalendarProps) {
   const { activeDates, today } = props;
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width <= sizes.narrowScreenWidth;
+  const isNarrow = useIsNarrow();
   const [month, setMonth] = useState(getMonth(today));
   const hasEarlierDates = [...activeDates].some((date) => date < month);
 

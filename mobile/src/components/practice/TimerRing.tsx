@@ -4,7 +4,7 @@ import type { ColorName } from '../../styles/palettes';
 import { AppText } from '../ui/AppText';
 import { Ring } from '../ui/Ring';
 
-const MAX_SIZE = 208;
+const MAX_SIZE = 200;
 /** Leaves room for the controls on a short screen. */
 const WINDOW_HEIGHT_SHARE = 0.26;
 

@@ -56,7 +56,10 @@ export function ExplanationReview({ entry: { session, audio }, topic }: Explanat
         ]}
       />
       {topic && (
-        <Section title={t('result.modelAnswer')}>
+        <Section
+          title={t('result.modelAnswer')}
+          detail={missedKeywords.length > 0 ? t('result.modelAnswerHint') : undefined}
+        >
           <Card>
             <HighlightedText
               text={topic.referenceSummary}

@@ -83,7 +83,11 @@ function KeyPoints({ keyPoints }: Pick<InDepthScore, 'keyPoints'>) {
 /** Leads with the mistakes, or with the most important tip when there are none. */
 export function InDepthFeedback({ score }: { score: InDepthScore }) {
   const leadingTip = score.misconceptions.length === 0 ? score.tips[0] : undefined;
-  const otherTips = leadingTip ? score.tips.slice(1) : score.tips;
+  const otherTips = score.tips.filter(
+    (tip) =>
+      tip !== leadingTip &&
+      !score.misconceptions.some(({ correction }) => tip.includes(correction)),
+  );
   return (
     <>
       {score.misconceptions.map((mistake, index) => (

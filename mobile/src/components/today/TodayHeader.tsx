@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useIsPro, useToday } from '../../hooks/useAccount';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { IconButton } from '../ui/IconButton';
@@ -8,10 +9,12 @@ import { TabHeader } from '../ui/TabHeader';
 export function TodayHeader() {
   const navigation = useNavigation();
   const isPro = useIsPro();
+  const today = useToday();
+  const isNarrow = useIsNarrow();
   return (
     <TabHeader
       title={t('common.tabs.Today')}
-      subtitle={formatLocalDate(useToday(), 'EEEE, d MMMM')}
+      subtitle={formatLocalDate(today, isNarrow ? 'EEE, d MMM' : 'EEEE, d MMMM')}
       actions={
         <>
           <IconButton

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { heroTheme, ThemeContext, useTheme } from '../../styles/theme';
 import { useStyles } from '../../styles/ui/Screen.styles';
+import { FooterFade } from './FooterFade';
 
 interface ScreenProps {
   /** A tab leaves the bottom inset to the tab bar. A hero screen is navy. */
@@ -39,7 +40,12 @@ function ScreenFrame({ variant, header, footer, isScrollable = true, children }:
         ) : (
           <View style={layout.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <FooterFade />
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -9,6 +9,7 @@ const BOTTOM_OFFSET = 84;
 
 function ToastPill({ message }: { message?: string }) {
   const styles = useStyles();
+  if (!message) return null;
   return (
     <View role="alert" style={styles.pill}>
       <AppText variant="captionStrong" color="onAction" align="center">

@@ -30,5 +30,5 @@ export function useSessionDetails(sessionId: string | undefined) {
     if (needsFetch) load();
   }, [isOnline, needsFetch, sessionId]);
 
-  return { entry, error: loading.error, reload: loading.run };
+  return { entry, summary, error: loading.error, reload: loading.run };
 }

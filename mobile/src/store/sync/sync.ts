@@ -47,7 +47,7 @@ export function createSync(data: SyncedData): Sync {
       if (changes.cursor !== cursor) position.setState({ cursor: changes.cursor });
       hasMore = changes.hasMore;
     }
-    store.setState({ hasPulled: true });
+    store.setState({ hasPulled: true, isServerReachable: true });
   });
 
   async function sendScores(): Promise<void> {
