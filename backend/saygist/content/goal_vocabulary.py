@@ -3,7 +3,7 @@
 from functools import cache
 
 from saygist.camel_model import CamelModel
-from saygist.content.library import CONTENT_DIRECTORY, _read_yaml
+from saygist.content.library import CONTENT_DIRECTORY, read_yaml
 
 
 class Wording(CamelModel):
@@ -40,4 +40,4 @@ class GoalVocabulary(CamelModel):
 @cache
 def load_goal_vocabulary() -> GoalVocabulary:
     paths = CONTENT_DIRECTORY.glob("goals/*.yaml")
-    return GoalVocabulary.model_validate({path.stem: _read_yaml(path) for path in paths})
+    return GoalVocabulary.model_validate({path.stem: read_yaml(path) for path in paths})

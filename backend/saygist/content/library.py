@@ -11,13 +11,13 @@ from saygist.content.models import BookSubject, LibraryTopic, Subject
 CONTENT_DIRECTORY = Path(__file__).parent
 
 
-def _read_yaml(path: Path) -> object:
+def read_yaml(path: Path) -> object:
     # The base loader reads every scalar as a string, so "1789" and "no" stay text.
     return yaml.load(path.read_bytes(), Loader=yaml.CBaseLoader)
 
 
 def load_subject(path: Path) -> Subject:
-    return Subject.model_validate(_read_yaml(path))
+    return Subject.model_validate(read_yaml(path))
 
 
 @cache
@@ -36,5 +36,5 @@ def load_book_subjects() -> list[BookSubject]:
     return [
         book_subject
         for path in sorted(CONTENT_DIRECTORY.glob("books/*.yaml"))
-        for book_subject in adapter.validate_python(_read_yaml(path))
+        for book_subject in adapter.validate_python(read_yaml(path))
     ]
