@@ -1,10 +1,17 @@
 import math
 
 MAX_SUB_SCORE = 10
+# The points of the overall score for each point of a sub-score.
+INFORMATIVENESS_WEIGHT, ACCURACY_WEIGHT, STRUCTURE_WEIGHT, DELIVERY_WEIGHT = 3, 3, 2, 2
 
 
 def compute_overall(informativeness: int, accuracy: int, structure: int, delivery: int) -> int:
-    return 3 * informativeness + 3 * accuracy + 2 * structure + 2 * delivery
+    return (
+        INFORMATIVENESS_WEIGHT * informativeness
+        + ACCURACY_WEIGHT * accuracy
+        + STRUCTURE_WEIGHT * structure
+        + DELIVERY_WEIGHT * delivery
+    )
 
 
 def round_half_up(value: float) -> int:

@@ -26,7 +26,7 @@ from saygist.analysis.scoring.contracts import (
 from saygist.analysis.scoring.contradictions import find_contradictions
 from saygist.analysis.scoring.corpus import load_corpus
 from saygist.analysis.scoring.delivery import assess_delivery
-from saygist.analysis.scoring.findings import Finding, get_certainty, merge_findings
+from saygist.analysis.scoring.findings import Finding, get_certainty, is_quoted_from, merge_findings
 from saygist.analysis.scoring.key_points import KeyPointMatch, match_key_point
 from saygist.analysis.scoring.misconceptions import find_misconceptions
 from saygist.analysis.scoring.passage import Passage, Term, build_passage
@@ -116,8 +116,9 @@ class BuiltInScorer:
 
 
 def _find_mistakes(profile: TopicProfile, speech: Passage) -> list[Finding]:
+    findings = [*find_misconceptions(profile, speech), *find_contradictions(profile, speech)]
     return merge_findings(
-        [*find_misconceptions(profile, speech), *find_contradictions(profile, speech)]
+        item for item in findings if not is_quoted_from(profile.summary, speech, item)
     )
 
 

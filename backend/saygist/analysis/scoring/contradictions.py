@@ -10,7 +10,7 @@ from typing import NamedTuple
 
 from saygist.analysis.scoring.findings import Finding
 from saygist.analysis.scoring.lexicon import OPPOSITES
-from saygist.analysis.scoring.passage import Passage, Term, build_passage
+from saygist.analysis.scoring.passage import Passage, Term
 from saygist.analysis.scoring.stance import is_refuted, is_supposed
 from saygist.analysis.scoring.topic_profile import Statement, TopicProfile
 
@@ -50,12 +50,11 @@ def find_contradictions(profile: TopicProfile, speech: Passage) -> Iterator[Find
         conflicts += [item for item in opposite if _is_reversed(speech.terms, index, item)]
         if _is_number(term.concept) and not same:
             conflicts += [item for item in omitted_numbers if _is_misnumbered(term, item)]
-        if conflicts and (finding := _confirm_conflict(profile, speech, index, conflicts, same)):
+        if conflicts and (finding := _confirm_conflict(speech, index, conflicts, same)):
             yield finding
 
 
 def _confirm_conflict(
-    profile: TopicProfile,
     speech: Passage,
     index: int,
     conflicts: Sequence[_Occurrence],
@@ -69,7 +68,7 @@ def _confirm_conflict(
         return None
     if any(
         len(_match_context(speech.terms, index, item)) >= len(context) - 1
-        for item in (*same, *_find_in_spoken_summary(profile, term.concept))
+        for item in same
         if item.term.is_negated == term.is_negated
     ):
         return None
@@ -82,16 +81,6 @@ def _confirm_conflict(
     # Denying a true statement is itself the mistake, so it cannot count as a refutation.
     is_denial = term.is_negated and not conflict.term.is_negated
     return finding if is_denial or not is_refuted(speech, *finding[:2]) else None
-
-
-def _find_in_spoken_summary(profile: TopicProfile, concept: str) -> list[_Occurrence]:
-    """Without punctuation a negation can seem to reach the next sentence, in the summary too."""
-    summary = Statement(build_passage("", profile.summary.tokens), correction="")
-    return [
-        _Occurrence(term, term_index, summary)
-        for term_index, term in enumerate(summary.passage.terms)
-        if term.concept == concept
-    ]
 
 
 def _match_context(terms: Sequence[Term], index: int, occurrence: _Occurrence) -> list[Term]:

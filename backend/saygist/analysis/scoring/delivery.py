@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from saygist.analysis.scoring.arithmetic import (
+    DELIVERY_WEIGHT,
     MAX_SUB_SCORE,
     round_half_up,
     round_sub_score,
@@ -21,7 +22,6 @@ HARMLESS_FILLERS_PER_MINUTE = 5
 HARMFUL_FILLERS_PER_MINUTE = 12
 MIN_DURATION_SECONDS = 45
 REPEATED_PHRASE_LENGTH = 5
-OVERALL_POINTS_PER_SUB_SCORE_POINT = 2
 
 _FILLER_WORDS = HESITATIONS | parse_words("basically literally yeah kinda sorta")
 _FILLER_PAIRS = {("you", "know"), ("i", "mean"), ("i", "guess")}
@@ -62,11 +62,7 @@ def assess_delivery(explanation: Explanation, tokens: Sequence[Token]) -> Delive
         _assess_duration(metrics.duration_sec),
     ]
     score = round_sub_score(MAX_SUB_SCORE - sum(points for points, _ in penalties))
-    tips = [
-        Tip(points * OVERALL_POINTS_PER_SUB_SCORE_POINT, advice)
-        for points, advice in penalties
-        if points >= 0.5
-    ]
+    tips = [Tip(points * DELIVERY_WEIGHT, advice) for points, advice in penalties if points >= 0.5]
     return DeliveryAssessment(score if words else 0, metrics, tips)
 
 

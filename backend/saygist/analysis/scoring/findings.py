@@ -2,6 +2,9 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 from saygist.analysis.scoring.contracts import MistakeCertainty, ScoringTopic
+from saygist.analysis.scoring.passage import Passage
+
+QUOTATION_MARGIN_TOKEN_COUNT = 5
 
 
 class Finding(NamedTuple):
@@ -15,6 +18,13 @@ class Finding(NamedTuple):
 def get_certainty(topic: ScoringTopic) -> MistakeCertainty:
     """Only an authored rubric is reliable enough to call a claim an error."""
     return MistakeCertainty.ERROR if topic.rubric else MistakeCertainty.DOUBT
+
+
+def is_quoted_from(source: Passage, speech: Passage, finding: Finding) -> bool:
+    """Tells whether the finding and the words around it occur in `source`, word for word."""
+    start = finding.first_index - QUOTATION_MARGIN_TOKEN_COUNT
+    end = finding.last_index + QUOTATION_MARGIN_TOKEN_COUNT + 1
+    return speech.join_words(start, end) in source.join_words(0, len(source.tokens))
 
 
 def merge_findings(findings: Iterable[Finding]) -> list[Finding]:

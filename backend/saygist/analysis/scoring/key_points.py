@@ -10,12 +10,15 @@ from saygist.analysis.scoring.quotes import QuoteExtractor
 from saygist.analysis.scoring.topic_profile import KeyPointProfile
 
 WINDOW_TOKEN_COUNT = 20
+MAX_QUOTED_SPAN_TOKEN_COUNT = 16
 FULL_EVIDENCE_WEIGHT = 4.0
+# A point without a rubric has one wording, which a paraphrase matches less well.
+DERIVED_STRENGTH_FACTOR = 1.25
 NO_CREDIT_STRENGTH = 0.38
 FULL_CREDIT_STRENGTH = 0.8
-CONVEYED_CREDIT = 0.35
-TOKEN_COST = 0.05
-BOUNDARY_COST = 0.3
+CONVEYED_CREDIT = 0.45
+TOKEN_COST = 0.08
+BOUNDARY_COST = 0.05
 
 
 @dataclass(frozen=True)
@@ -54,6 +57,8 @@ def match_key_point(
             best_strength, best_window = strength, hits[start:end]
     if not best_window:
         return KeyPointMatch(key_point, 0, 0, 0)
+    if key_point.is_derived:
+        best_strength *= DERIVED_STRENGTH_FACTOR
     credit = scale_between(best_strength, NO_CREDIT_STRENGTH, FULL_CREDIT_STRENGTH)
     return KeyPointMatch(key_point, credit, *_find_densest_span(key_point, quotes, best_window))
 
@@ -65,7 +70,7 @@ def _find_densest_span(
     first_index = window[0].token_index
     costs = list(
         accumulate(
-            TOKEN_COST + BOUNDARY_COST * (quotes.rate_boundary(index) > 0)
+            TOKEN_COST + BOUNDARY_COST * max(0, quotes.rate_boundary(index) + 1) ** 2
             for index in range(first_index, window[-1].token_index + 1)
         )
     )
@@ -73,6 +78,8 @@ def _find_densest_span(
     for start, first in enumerate(window):
         weights = {}
         for last in window[start:]:
+            if last.token_index - first.token_index >= MAX_QUOTED_SPAN_TOKEN_COUNT:
+                break
             weights[last.concept] = key_point.weights[last.concept]
             cost = costs[last.token_index - first_index] - costs[first.token_index - first_index]
             if (value := sum(weights.values()) - cost) > best_value:

@@ -4,25 +4,24 @@ A misconception shares most of its words with the truth, so each span that resem
 wordings is weighed on what only the misconception says, against the closest true statement.
 """
 
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from itertools import pairwise
 from operator import mul
 from typing import NamedTuple
 
 from saygist.analysis.scoring.findings import Finding
 from saygist.analysis.scoring.lexicon import OPPOSITES
+from saygist.analysis.scoring.misconception_spans import find_asserted_spans
 from saygist.analysis.scoring.passage import Passage, Term, parse_topic_text
-from saygist.analysis.scoring.stance import is_refuted
 from saygist.analysis.scoring.topic_profile import TopicProfile
-from saygist.analysis.text.stop_words import NEGATIONS, parse_words
+from saygist.analysis.text.stop_words import parse_words
 from saygist.analysis.text.tokens import Token
+from saygist.content.models import Misconception
 
-MIN_RECALL = 0.4
-SPAN_SLACK_TOKEN_COUNT = 8
 MARGIN_BEFORE_TOKEN_COUNT, MARGIN_AFTER_TOKEN_COUNT = 4, 5
-NEGATION_MARGIN_TOKEN_COUNT = 2
 PAIR_DISTANCE = 3
 TRUE_TERM_FACTOR = 0.5
+CORRECTION_WEIGHT_SMOOTHING = 0.5
 
 _ABSOLUTE_WORDS = parse_words(
     """
@@ -48,13 +47,32 @@ class Evidence(NamedTuple):
     other_wording_weight: float
     # How much more weight the closest true statement matches than the wording does.
     true_statement_lead: float
+    # The share of the correction's own terms that the transcript has anywhere.
+    correction_recall: float
     has_absolute_word: float
     has_opposite_term: float
 
 
+class _FalseClaim(NamedTuple):
+    wordings: Sequence[Passage]
+    concepts: set[str]
+    term_pairs: set[Pair]
+    correction_recall: float
+
+
 # Fitted by logistic regression on model-labelled explanations, then rounded.
-EVIDENCE_WEIGHTS = Evidence(2.7, 1.8, 1.1, 0.7, 0.9, -1.5, 0.8, -1.3)
-MIN_EVIDENCE = 4.9
+EVIDENCE_WEIGHTS = Evidence(
+    recall=2.8,
+    is_complete=1.4,
+    false_word_pairs=1.1,
+    false_term_pairs=0.6,
+    other_wording_weight=0.8,
+    true_statement_lead=-1.2,
+    correction_recall=-2.8,
+    has_absolute_word=0.7,
+    has_opposite_term=-1.1,
+)
+MIN_EVIDENCE = 4.5
 
 
 def find_misconceptions(profile: TopicProfile, speech: Passage) -> list[Finding]:
@@ -86,83 +104,72 @@ class MisconceptionMatcher:
 
     def list_candidates(self) -> Iterator[tuple[Evidence, Finding]]:
         for misconception in self._profile.misconceptions:
-            wordings = [parse_topic_text(text) for text in misconception.wordings]
-            for wording in wordings:
-                for hits in self._find_spans(wording):
-                    span = hits[0].token_index, hits[-1].token_index
-                    if self._has_same_polarity(wording, hits) and not is_refuted(
-                        self._speech, *span
-                    ):
-                        evidence = self._measure_evidence(wording, wordings, hits)
-                        yield evidence, Finding(*span, misconception.correction)
+            claim = self._compile_claim(misconception)
+            for wording in claim.wordings:
+                weights = self._weigh_terms(wording)
+                for span in find_asserted_spans(self._speech, wording, weights):
+                    yield (
+                        self._measure_evidence(claim, wording, weights, span),
+                        Finding(
+                            span[0].token_index, span[-1].token_index, misconception.correction
+                        ),
+                    )
 
-    def _find_spans(self, wording: Passage) -> Iterator[list[Term]]:
-        """Yields each short run of the wording's terms, without repeats, that has enough weight."""
-        weights = self._weigh_terms(wording)
-        min_weight = MIN_RECALL * sum(weights.values())
-        max_length = len(wording.tokens) + SPAN_SLACK_TOKEN_COUNT
-        hits = [term for term in self._speech.terms if term.concept in weights]
-        for start, first in enumerate(hits):
-            span: dict[str, Term] = {}
-            for term in hits[start:]:
-                if term.token_index - first.token_index >= max_length:
-                    break
-                if span.setdefault(term.concept, term) is term and (
-                    sum(weights[concept] for concept in span) >= min_weight
-                ):
-                    yield list(span.values())
+    def _compile_claim(self, misconception: Misconception) -> _FalseClaim:
+        wordings = [parse_topic_text(text) for text in misconception.wordings]
+        concepts = {term.concept for wording in wordings for term in wording.terms}
+        term_pairs = set[Pair]().union(*(_collect_term_pairs(item.terms) for item in wordings))
+        correction = parse_topic_text(misconception.correction)
+        correction_concepts = {term.concept for term in correction.terms} - concepts
+        spoken_concepts = correction_concepts & {term.concept for term in self._speech.terms}
+        correction_recall = self._sum_weights(spoken_concepts) / (
+            self._sum_weights(correction_concepts) + CORRECTION_WEIGHT_SMOOTHING
+        )
+        return _FalseClaim(
+            wordings, concepts, term_pairs - self._true_term_pairs, correction_recall
+        )
 
-    def _weigh_terms(self, wording: Passage) -> Mapping[str, float]:
+    def _sum_weights(self, concepts: Iterable[str]) -> float:
+        return sum(map(self._profile.get_weight, concepts))
+
+    def _weigh_terms(self, wording: Passage) -> dict[str, float]:
         return {
             term.concept: self._profile.get_weight(term.concept)
             * (TRUE_TERM_FACTOR if (term.concept, term.is_negated) in self._true_claims else 1)
             for term in wording.terms
         }
 
-    def _has_same_polarity(self, wording: Passage, hits: Sequence[Term]) -> bool:
-        if NEGATIONS.isdisjoint(token.word for token in wording.tokens):
-            negated_concepts = {term.concept for term in wording.terms if term.is_negated}
-            return not any(
-                term.is_negated and term.concept not in negated_concepts for term in hits
-            )
-        heads = {term.concept for term in wording.terms if term.is_negation_head}
-        start = max(0, hits[0].token_index - NEGATION_MARGIN_TOKEN_COUNT - 1)
-        end = hits[-1].token_index + NEGATION_MARGIN_TOKEN_COUNT + 1
-        has_negation = any(token.word in NEGATIONS for token in self._speech.tokens[start:end])
-        return has_negation and all(term.is_negated for term in hits if term.concept in heads)
-
     def _measure_evidence(
-        self, wording: Passage, wordings: Sequence[Passage], hits: Sequence[Term]
+        self,
+        claim: _FalseClaim,
+        wording: Passage,
+        weights: Mapping[str, float],
+        span: Sequence[Term],
     ) -> Evidence:
-        get_weight = self._profile.get_weight
-        start = max(0, hits[0].token_index - MARGIN_BEFORE_TOKEN_COUNT)
-        end = hits[-1].token_index + MARGIN_AFTER_TOKEN_COUNT + 1
+        start = max(0, span[0].token_index - MARGIN_BEFORE_TOKEN_COUNT)
+        end = span[-1].token_index + MARGIN_AFTER_TOKEN_COUNT + 1
         tokens = self._speech.tokens[start:end]
         terms = [term for term in self._speech.terms if start <= term.token_index < end]
-        concepts = {term.concept for term in terms}
-        claims = _collect_claims(terms)
-        matched_concepts = [term.concept for term in hits]
-        weights = self._weigh_terms(wording)
-        false_concepts = {term.concept for item in wordings for term in item.terms}
-        false_term_pairs = {pair for item in wordings for pair in _collect_term_pairs(item.terms)}
+        matched_concepts = [term.concept for term in span]
+        other_concepts = {term.concept for term in terms}.difference(matched_concepts)
         word_pairs = _collect_word_pairs(tokens) & _collect_word_pairs(wording.tokens)
-        term_pairs = _collect_term_pairs(terms) & false_term_pairs
+        spoken_claims = _collect_claims(terms)
+        overlaps = filter(None, (spoken_claims & claims for claims in self._statement_claims))
         true_weight = max(
-            sum(get_weight(concept) for concept, _ in claims & statement_claims)
-            for statement_claims in self._statement_claims
+            (self._sum_weights(concept for concept, _ in overlap) for overlap in overlaps),
+            default=0,
         )
         return Evidence(
             recall=sum(weights[concept] for concept in matched_concepts) / sum(weights.values()),
             is_complete=matched_concepts == list(weights),
             false_word_pairs=len(word_pairs - self._true_word_pairs) ** 0.5,
-            false_term_pairs=len(term_pairs - self._true_term_pairs) ** 0.5,
-            other_wording_weight=sum(
-                map(get_weight, (concepts & false_concepts).difference(matched_concepts))
-            ),
-            true_statement_lead=true_weight - sum(map(get_weight, matched_concepts)),
+            false_term_pairs=len(_collect_term_pairs(terms) & claim.term_pairs) ** 0.5,
+            other_wording_weight=self._sum_weights(other_concepts & claim.concepts),
+            true_statement_lead=true_weight - self._sum_weights(matched_concepts),
+            correction_recall=claim.correction_recall,
             has_absolute_word=any(token.word in _ABSOLUTE_WORDS for token in tokens),
             has_opposite_term=any(
-                OPPOSITES.get(concept) in concepts - weights.keys() for concept in weights
+                OPPOSITES.get(concept) in weights for concept in other_concepts - weights.keys()
             ),
         )
 

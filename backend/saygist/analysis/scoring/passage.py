@@ -41,6 +41,7 @@ _DENIAL_WORDS = parse_words("true case")
 _NEGATION_SCOPE_TERM_COUNT = 3
 _DENIAL_SCOPE_TERM_COUNT = 8
 _SENTENCE_END = re.compile(r"(?<=[.!?])\s+(?![a-z])|\n+")
+_SENTENCE_PUNCTUATION = frozenset(".!?")
 _CLAUSE_PUNCTUATION = frozenset(".!?;:,—()\n")
 
 
@@ -63,6 +64,18 @@ class Passage:
 
     def has_punctuation_before(self, token_index: int) -> bool:
         return _has_punctuation_before(self.text, self.tokens, token_index)
+
+    def is_sentence_start(self, token_index: int) -> bool:
+        """Is true at both ends of the text, and only there when it has no punctuation."""
+        return not 0 < token_index < len(self.tokens) or not _SENTENCE_PUNCTUATION.isdisjoint(
+            self.get_gap_before(token_index)
+        )
+
+    def get_gap_before(self, token_index: int) -> str:
+        return self.text[self.tokens[token_index - 1].end : self.tokens[token_index].start]
+
+    def join_words(self, start_index: int, end_index: int) -> str:
+        return " ".join(token.word for token in self.tokens[max(0, start_index) : end_index])
 
 
 def parse_passage(text: str) -> Passage:

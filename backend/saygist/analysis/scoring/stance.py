@@ -29,16 +29,12 @@ _SUPPOSITION = re.compile(r"\b(if|unless|when|say|imagine|suppose|example|withou
 
 
 def is_refuted(passage: Passage, first_index: int, last_index: int) -> bool:
-    before = _join_words(passage, first_index - LOOK_BEHIND_TOKEN_COUNT, last_index)
+    before = passage.join_words(first_index - LOOK_BEHIND_TOKEN_COUNT, last_index)
     before = before.rpartition(" but ")[2]
-    after = _join_words(passage, last_index + 1, last_index + LOOK_AHEAD_TOKEN_COUNT)
+    after = passage.join_words(last_index + 1, last_index + LOOK_AHEAD_TOKEN_COUNT)
     return bool(_REPORTED_BELIEF.search(before) or _RETRACTION.search(after))
 
 
 def is_supposed(passage: Passage, token_index: int) -> bool:
-    before = _join_words(passage, token_index - LOOK_BEHIND_TOKEN_COUNT, token_index)
+    before = passage.join_words(token_index - LOOK_BEHIND_TOKEN_COUNT, token_index)
     return bool(_SUPPOSITION.search(before))
-
-
-def _join_words(passage: Passage, start_index: int, end_index: int) -> str:
-    return " ".join(token.word for token in passage.tokens[max(0, start_index) : end_index])

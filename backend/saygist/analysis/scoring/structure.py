@@ -1,21 +1,23 @@
 """Scores the shape of an explanation: opening, order, causal links, example and close."""
 
+import math
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import combinations
 
+from saygist.analysis.scoring.arithmetic import STRUCTURE_WEIGHT
 from saygist.analysis.scoring.key_points import KeyPointMatch
 from saygist.analysis.scoring.passage import Passage
 from saygist.analysis.scoring.tips import Tip, escape_markdown
 from saygist.analysis.scoring.topic_profile import TopicProfile
 
+SUBJECT_TOKEN_COUNT = 4
 OPENING_TOKEN_COUNT = 25
 CLOSING_TOKEN_COUNT = 30
 FULL_CAUSAL_LINK_COUNT = 2
 # Some pairs of key points are as good in either order.
 FULL_ORDERED_PAIR_SHARE = 0.7
-OVERALL_POINTS_PER_SUB_SCORE_POINT = 2
 
 _DEFINING_VERB = re.compile(
     r"\b(is|are|was|were|means?|refers?|happens?|describes?|says?|explains?|works?|began|started)\b"
@@ -84,7 +86,7 @@ def assess_structure(
         ),
     ]
     tips = [
-        Tip(points * (1 - share) * OVERALL_POINTS_PER_SUB_SCORE_POINT, advice)
+        Tip(points * (1 - share) * STRUCTURE_WEIGHT, advice)
         for points, share, advice in criteria
         if share <= 0.5 and conveyed
     ]
@@ -94,14 +96,19 @@ def assess_structure(
 def _rate_opening(
     profile: TopicProfile, speech: Passage, conveyed: Sequence[KeyPointMatch]
 ) -> float:
+    """Naming the topic first, or two weaker signs of a definition, earns the full share."""
     title_concepts = {term.concept for term in profile.title.terms}
-    names_topic = any(
-        term.concept in title_concepts and term.token_index < OPENING_TOKEN_COUNT
-        for term in speech.terms
+    title_index = next(
+        (term.token_index for term in speech.terms if term.concept in title_concepts), math.inf
     )
-    opening = " ".join(token.word for token in speech.tokens[:OPENING_TOKEN_COUNT])
-    starts_with_key_point = any(match.first_index < OPENING_TOKEN_COUNT for match in conveyed)
-    return min(1, (names_topic + bool(_DEFINING_VERB.search(opening)) + starts_with_key_point) / 2)
+    if title_index < SUBJECT_TOKEN_COUNT:
+        return 1
+    signs = [
+        title_index < OPENING_TOKEN_COUNT,
+        bool(_DEFINING_VERB.search(speech.join_words(0, OPENING_TOKEN_COUNT))),
+        any(match.first_index < OPENING_TOKEN_COUNT for match in conveyed),
+    ]
+    return min(1, sum(signs) / 2)
 
 
 def _rate_order(conveyed: Sequence[KeyPointMatch]) -> float:

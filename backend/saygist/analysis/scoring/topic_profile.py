@@ -26,6 +26,7 @@ class KeyPointProfile:
     follow_up_question: str
     wordings: Sequence[frozenset[str]]
     weights: Mapping[str, float]
+    is_derived: bool
 
 
 class Statement(NamedTuple):
@@ -39,7 +40,6 @@ class KeywordIndex:
     """Gives a keyword's term and all its aliases one shared concept."""
 
     def __init__(self, keywords: Sequence[Keyword]) -> None:
-        self.weights = {f"#{keyword.term}": keyword.weight for keyword in keywords}
         self._phrases: dict[str, list[tuple[list[str], str]]] = {}
         for keyword in keywords:
             for phrase in (keyword.term, *keyword.aliases):
@@ -109,6 +109,7 @@ class TopicProfile:
                 point.follow_up_question,
                 [wording for wording in wordings if wording],
                 {concept: weights[concept] for concept in vocabulary},
+                is_derived=self.topic.rubric is None,
             )
             for point, wordings, vocabulary in zip(
                 key_points, all_wordings, vocabularies, strict=True

@@ -119,3 +119,9 @@ def test_any_transcript_gives_exact_quotes_and_two_to_four_tips(transcript, impo
     assert score.overall == 3 * (score.informativeness + score.accuracy) + 2 * (
         score.structure + score.delivery
     )
+
+
+def test_a_quote_of_a_punctuated_transcript_is_its_sentence():
+    transcript = ". ".join([OPENING, ANTIBODIES, MEMORY, BOOSTER, CLOSE])
+
+    assert score_transcript(transcript).key_points[1].quote == ANTIBODIES
