@@ -60,29 +60,22 @@ class BuiltInScorer:
         tokens = tokenize_text(explanation.transcript)
         speech = build_passage(explanation.transcript, repair_tokens(profile, tokens))
         coherence = measure_coherence(self._corpus, speech)
+        validity = coherence * _rate_focus(profile, speech)
         unoriginal_indexes = find_unoriginal_indexes(profile, speech)
+        original_word_count = len(speech.tokens) - len(unoriginal_indexes)
 
         quotes = QuoteExtractor(speech, self._corpus.word_order)
-        findings = _find_mistakes(profile, speech) if coherence else []
+        findings = _find_mistakes(profile, speech) if validity else []
         mistakes = [_describe_mistake(topic, quotes, finding) for finding in findings]
-        terms = _select_credited_terms(profile, speech, unoriginal_indexes, findings)
-        matches = [
-            match_key_point(point, quotes, terms if coherence else [])
-            for point in profile.key_points
-        ]
+        terms = (
+            _select_credited_terms(profile, speech, unoriginal_indexes, findings)
+            if validity
+            else []
+        )
+        matches = [match_key_point(point, quotes, terms) for point in profile.key_points]
         key_points = [_describe_key_point(quotes, match) for match in matches]
 
-        original_word_count = len(speech.tokens) - len(unoriginal_indexes)
-        focus = self._corpus.measure_focus(topic.title, (term.concept for term in speech.terms))
-        content = (
-            coherence
-            * scale_between(focus, OTHER_TOPIC_FOCUS, OWN_TOPIC_FOCUS)
-            * min(
-                fmean([match.credit for match in matches] or [0]) / FULL_KEY_POINT_CREDIT,
-                scale_between(original_word_count, 0, FULL_WORD_COUNT),
-            )
-        )
-        content *= FURTHER_MISTAKE_CONTENT_FACTOR ** max(0, len(mistakes) - 1)
+        content = validity * _rate_content(matches, original_word_count, len(mistakes))
         # Saying nothing false, in good order, earns credit only as far as it is on the topic.
         relevance = scale_between(content, NO_RELEVANCE_CONTENT, FULL_RELEVANCE_CONTENT)
         penalty = sum(ACCURACY_PENALTIES[mistake.certainty] for mistake in mistakes)
@@ -113,6 +106,21 @@ class BuiltInScorer:
             follow_up_question=_choose_follow_up_question(topic, matches),
             delivery_metrics=delivery.metrics,
         )
+
+
+def _rate_focus(profile: TopicProfile, speech: Passage) -> float:
+    """Returns 0 when `speech` explains another topic of the library."""
+    if profile.topic.rubric is None:
+        return 1
+    concepts = (term.concept for term in speech.terms)
+    focus = profile.corpus.measure_focus(profile.topic.title, concepts)
+    return scale_between(focus, OTHER_TOPIC_FOCUS, OWN_TOPIC_FOCUS)
+
+
+def _rate_content(matches: Sequence[KeyPointMatch], word_count: int, mistake_count: int) -> float:
+    credit = fmean([match.credit for match in matches] or [0]) / FULL_KEY_POINT_CREDIT
+    length_limit = scale_between(word_count, 0, FULL_WORD_COUNT)
+    return min(credit, length_limit) * FURTHER_MISTAKE_CONTENT_FACTOR ** max(0, mistake_count - 1)
 
 
 def _find_mistakes(profile: TopicProfile, speech: Passage) -> list[Finding]:
