@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { getImportProgress, IMPORT_PHASES } from '../../domain/imports/importProgress';
 import { useAccount } from '../../hooks/useAccount';
@@ -7,16 +7,18 @@ import { t } from '../../locales/i18n';
 import type { Import } from '../../services/api/generated';
 import { cancelImport } from '../../store/importActions';
 import { resumeUpload } from '../../store/importUpload';
+import { useStyles } from '../../styles/imports/Progress.styles';
 import { layout } from '../../styles/layout';
-import { spacing, useTheme } from '../../styles/theme';
+import { useTheme } from '../../styles/theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { ProgressBar } from '../ui/ProgressBar';
+import { Ring } from '../ui/Ring';
 import { ImportFrame } from './ImportFrame';
 import { SourceSummary } from './SourceSummary';
 
+const RING_HEIGHT_SHARE = 0.17;
 const STATUS_ICON_SIZE = 24;
 const ICON_BY_STATUS = {
   done: { name: 'checkmark-circle', color: 'success' },
@@ -66,13 +68,16 @@ function PhaseRow({
 }
 
 export function ImportProgress({ job }: { job: Import | null }) {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
   const account = useAccount();
   const isOnline = useIsOnline();
   const upload = useStore(account.drafts.import.upload);
   const { phase, progress } = getImportProgress(job, upload.progress);
+  const percentage = Math.round(progress * 100);
   const isPaused = !isOnline || upload.error !== null;
   const detailByPhase = {
-    upload: t('imports.progress.uploadDetail', { percentage: Math.round(upload.progress * 100) }),
+    upload: t('imports.progress.percentage', { percentage: Math.round(upload.progress * 100) }),
     read: job?.pageCount
       ? t('imports.progress.readDetail', { finished: job.finishedPageCount, total: job.pageCount })
       : '',
@@ -101,11 +106,24 @@ export function ImportProgress({ job }: { job: Import | null }) {
   return (
     <ImportFrame footer={footer} error={upload.error}>
       <SourceSummary />
-      <Card variant="hero" style={{ gap: spacing.lg }}>
-        <AppText role="heading" variant="heading">
+      <Card variant="hero" style={styles.card}>
+        <View style={layout.center}>
+          <Ring
+            progress={progress}
+            size={height * RING_HEIGHT_SHARE}
+            strokeWidth={9}
+            color="accent"
+            label={t('imports.progress.label', { percentage })}
+          >
+            <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+              {t('imports.progress.percentage', { percentage })}
+            </AppText>
+          </Ring>
+        </View>
+        <AppText role="heading" variant="heading" align="center">
           {t(isPaused ? 'imports.progress.paused' : 'imports.progress.heading')}
         </AppText>
-        <ProgressBar progress={progress} color="accent" label={t('imports.progress.label')} />
+
         {IMPORT_PHASES.map((name, index) => (
           <PhaseRow
             key={name}

@@ -4,6 +4,7 @@ import { MAX_ITEM_LENGTH } from '../../domain/imports/importDraft';
 import { t } from '../../locales/i18n';
 import type { EditedItem } from '../../services/api/generated';
 import { layout } from '../../styles/layout';
+import { sizes } from '../../styles/theme';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
@@ -24,6 +25,7 @@ export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
   const [q, a] = [question.trim(), answer.trim()];
   const fieldProps = {
     multiline: true,
+    style: { minHeight: sizes.control },
     maxLength: MAX_ITEM_LENGTH,
     autoCapitalize: 'none',
   } as const;

@@ -47,6 +47,7 @@ function ChosenPdf({ pdf, onPick }: { pdf: PickedPdf; onPick: PickHandler }) {
         isCompact
         onPress={() => onPick('pdf')}
       />
+      <Notice message={t('imports.selection.pdfHint')} />
     </Section>
   );
 }

@@ -10,12 +10,12 @@ import { useStyles } from '../../styles/tests/TestRunner.styles';
 import { AppText, type TextVariant } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { AnswerFeedback } from './AnswerFeedback';
 import { AnswerForm } from './AnswerForm';
 import { RoundOptions } from './RoundOptions';
+import { RoundProgress } from './RoundProgress';
 
 const MAX_TITLE_LENGTH = 40;
 const MAX_HEADING_LENGTH = 140;
@@ -69,8 +69,11 @@ export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestR
   // The key returns the scroll position to the top for each item.
   return (
     <Screen key={run.position} header={header} footer={footer}>
-      <ProgressBar progress={run.answers.length / total} label={t('tests.question.progress')} />
+      <RoundProgress run={run} />
       <Card variant="hero" style={styles.questionCard}>
+        <AppText variant="overline" color="accent" align="center" numberOfLines={1}>
+          {test.title}
+        </AppText>
         <AppText role="heading" variant={getQuestionVariant(question)} align="center">
           {question}
         </AppText>

@@ -33,7 +33,6 @@ export function TestSummaryCard({ test, progress }: TestSummaryCardProps) {
         <>
           <ProgressBar progress={knownCount / itemCount} color="success" />
           <AppText variant="caption" color="textSecondary">
-            {t('tests.overview.knownOf', { known: knownCount, total: itemCount })} ·{' '}
             {t('tests.overview.lastRound', { score: lastRoundScore })}
           </AppText>
         </>

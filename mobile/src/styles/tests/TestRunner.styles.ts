@@ -2,6 +2,11 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   questionCard: { flexGrow: 1, justifyContent: 'center' },
+  segments: { flexDirection: 'row', gap: 3 },
+  segment: { flex: 1, height: 6, borderRadius: radii.full, backgroundColor: colors.track },
+  currentSegment: { backgroundColor: colors.action },
+  correctSegment: { backgroundColor: colors.success },
+  missedSegment: { backgroundColor: colors.inputBorder },
   summaryCard: { alignItems: 'center', paddingVertical: spacing.xl },
   feedback: { borderRadius: radii.lg, padding: spacing.card, gap: spacing.sm },
   correct: { backgroundColor: colors.successTint },
