@@ -1,5 +1,5 @@
 import { SectionList, View } from 'react-native';
-import { AddToPlanButton } from '../components/plan/AddToPlan';
+import { AddToPlanButton, EmptyPlanPrompt } from '../components/plan/AddToPlan';
 import { PlanItemView } from '../components/plan/PlanItemView';
 import { SyncNotice } from '../components/sync/SyncNotice';
 import { AppText } from '../components/ui/AppText';
@@ -47,6 +47,7 @@ export function PlanScreen() {
             <View />
           </View>
         }
+        ListEmptyComponent={<EmptyPlanPrompt />}
         stickySectionHeadersEnabled={false}
         initialNumToRender={INITIAL_ROW_COUNT}
         contentContainerStyle={layout.listContent}

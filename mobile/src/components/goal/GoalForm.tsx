@@ -1,39 +1,40 @@
-import { View } from 'react-native';
 import { useGoalForm } from '../../hooks/goal/useGoalForm';
 import { useIsOnline, useServerConfig } from '../../hooks/useApp';
 import { t } from '../../locales/i18n';
-import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { TextField } from '../ui/TextField';
-import { ExampleGoals, NotCoveredCard } from './GoalSuggestions';
+import { ExampleGoals, GoalOutline, NotCoveredCard } from './GoalSuggestions';
+
+/** Shown unless the server is known to use no language model. */
+function LanguageModelNote() {
+  const config = useServerConfig();
+  if (config && !config.usesLanguageModel) return null;
+  return (
+    <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+      {t(config ? 'goal.languageModel' : 'goal.languageModelUnknown')}
+    </AppText>
+  );
+}
 
 export function GoalForm() {
   const form = useGoalForm();
   const isOnline = useIsOnline();
-  const usesLanguageModel = useServerConfig()?.usesLanguageModel ?? false;
   const { text, outcome } = form;
   const isRetry = outcome.status === 'failed';
   const hasFeedback = isRetry || outcome.status === 'notCovered' || !isOnline;
+  const hasExamples =
+    text.trim() === '' || (outcome.status === 'notCovered' && outcome.nearestSubjects.length === 0);
 
   return (
     <Screen
       header={<ScreenHeader leaveAction="close" title={t('goal.title')} />}
       footer={
         <>
-          {usesLanguageModel && (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              align="center"
-              maxFontSizeMultiplier={1.4}
-            >
-              {t('goal.languageModel')}
-            </AppText>
-          )}
+          <LanguageModelNote />
           <Button
             label={t(isRetry ? 'common.retry' : 'goal.submit')}
             isLoading={form.isSending}
@@ -60,15 +61,8 @@ export function GoalForm() {
       {outcome.status === 'notCovered' && (
         <NotCoveredCard nearestSubjects={outcome.nearestSubjects} onChoose={form.submitText} />
       )}
-      {text.trim() === '' && <ExampleGoals onChoose={form.changeText} />}
-      {!hasFeedback && (
-        <View style={layout.tightStack}>
-          <AppText role="heading" variant="section">
-            {t('goal.heading')}
-          </AppText>
-          <AppText color="textSecondary">{t('goal.intro')}</AppText>
-        </View>
-      )}
+      {hasExamples && <ExampleGoals onChoose={form.changeText} />}
+      {!hasExamples && !hasFeedback && <GoalOutline />}
     </Screen>
   );
 }

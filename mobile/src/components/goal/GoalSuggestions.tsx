@@ -9,6 +9,7 @@ import { Card } from '../ui/Card';
 import { CategoryIcon } from '../ui/CategoryIcon';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { Section } from '../ui/Section';
@@ -35,6 +36,29 @@ export function ExampleGoals({ onChoose }: { onChoose: (text: string) => void })
               onPress={() => onChoose(t(`goal.examples.${key}`))}
             />
           </Fragment>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const OUTLINE_ROWS = [
+  { key: 'steps', icon: 'footsteps-outline' },
+  { key: 'books', icon: 'book-outline' },
+  { key: 'editing', icon: 'create-outline' },
+] as const;
+
+export function GoalOutline() {
+  return (
+    <Section title={t('goal.outline.title')}>
+      <Card variant="list">
+        {OUTLINE_ROWS.map(({ key, icon }) => (
+          <ListRow
+            key={key}
+            leading={<IconTile icon={icon} color="accent" />}
+            title={t(`goal.outline.${key}.title`)}
+            subtitle={t(`goal.outline.${key}.detail`)}
+          />
         ))}
       </Card>
     </Section>

@@ -55,7 +55,7 @@ function useTopicItems(): PlanItem[] {
   }, [sessions, topics]);
 }
 
-/** Returns the sections that have items. With nothing to work on, the first is the prompt. */
+/** Returns the sections that have items. With nothing to study, the prompt follows the reviews. */
 export function usePlanSections(): PlanSection[] {
   const tests = useStore(useAccount().plan, (state) => state.tests);
   const queue = useReviewQueue();
@@ -66,15 +66,17 @@ export function usePlanSections(): PlanSection[] {
   const currentItems = [...draftItems, ...programItems.filter(({ kind }) => kind === 'program')];
   const isEmpty = currentItems.length + testItems.length + topicItems.length === 0;
   const hasReviews = queue.due.length > 0 || queue.upcoming !== undefined;
+  const hasHistory = hasReviews || programItems.length > 0;
 
   const sections: PlanSection[] = [
-    { key: 'current', data: isEmpty ? [{ key: 'prompt', kind: 'prompt' }] : currentItems },
+    { key: 'current', data: currentItems },
     { key: 'tests', title: t('plan.sections.tests'), data: testItems },
     {
       key: 'reviews',
       title: t('plan.review.title'),
       data: hasReviews ? [{ key: 'queue', kind: 'reviews', queue }] : [],
     },
+    { key: 'prompt', data: isEmpty && hasHistory ? [{ key: 'prompt', kind: 'prompt' }] : [] },
     { key: 'topics', title: t('plan.sections.topics'), data: topicItems },
     {
       key: 'finished',

@@ -1,0 +1,115 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildSummary } from '../../test/factories';
+import { buildProgram, buildUserTopic, STEP_TOPICS } from '../../test/planFactories';
+import { listButtonLabels, openPlanTab } from '../../test/planNavigation';
+import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
+import type { PracticeSessionSummary, UserTopic } from '../domain/types';
+
+async function openProgram(
+  sessions: PracticeSessionSummary[] = [],
+  program = buildProgram(),
+  topics: UserTopic[] = [],
+) {
+  const device = await renderApp({
+    topics: STEP_TOPICS,
+    arrange({ plan, history }) {
+      plan.mergeRecords({ programs: [program], topics });
+      history.mergeSessions(sessions);
+    },
+  });
+  await openPlanTab();
+  await pressButton(/^Defences,/);
+  return device;
+}
+
+test('shows every step with its status', async () => {
+  await openProgram([
+    buildSummary({ topicId: 't1' }),
+    buildSummary({ topicId: 't3', keywordScore: 40, isPassed: false }),
+  ]);
+
+  expect(listButtonLabels(/^Step \d,/)).toEqual([
+    'Step 1, Cells, Passed · best score 80',
+    'Step 2, Germs, You are here',
+    'Step 3, Immunity, Not passed yet · best score 40',
+    'Step 4, Antibodies',
+    'Step 5, Vaccines',
+    'Step 6, Epidemics',
+  ]);
+});
+
+test('opens a passed step as a review', async () => {
+  await openProgram([buildSummary({ topicId: 't1' })]);
+
+  await pressButton(/^Step 1, Cells/);
+
+  expect(screen.getByRole('button', { name: 'Ready early' })).toBeEnabled();
+});
+
+test('sends a new name to the server', async () => {
+  const device = await openProgram();
+
+  await pressButton('Rename program');
+  fireEvent.changeText(screen.getByLabelText('Program name'), 'My body');
+  await pressButton('Done');
+  await advanceTime(2000);
+
+  const request = device.server.requests.find(({ route }) => route.startsWith('PUT /programs/'));
+  expect(request?.body).toMatchObject({ title: 'My body' });
+});
+
+test('keeps the name when the new one is blank', async () => {
+  await openProgram();
+
+  await pressButton('Rename program');
+  fireEvent.changeText(screen.getByLabelText('Program name'), '  ');
+  expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
+  await pressButton('Dismiss');
+
+  expect(screen.getByRole('heading', { name: 'Defences' })).toBeOnTheScreen();
+});
+
+test('keeps the program when its deletion is cancelled', async () => {
+  await openProgram();
+
+  await pressButton('Delete program');
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Start step 1' })).toBeOnTheScreen();
+});
+
+test('deletes the program offline, with the review of its own topic', async () => {
+  const topic = buildUserTopic();
+  const program = buildProgram({ steps: [{ topicId: topic.id, title: topic.title }] });
+  const session = buildSummary({ topicId: topic.id, localDate: '2027-01-02' });
+  const device = await openProgram([session], program, [topic]);
+  act(() => device.setOnline(false));
+
+  await pressButton('Delete program');
+  await pressButton('Delete');
+
+  expect(screen.queryByText('Defences')).toBeNull();
+  expect(screen.queryByText('Sourdough')).toBeNull();
+  expect(screen.getByText('Import notes or set a goal')).toBeOnTheScreen();
+});
+
+test('says so when another device deletes the open program', async () => {
+  const program = buildProgram();
+  const device = await openProgram([], program);
+  act(() => device.setOnline(false));
+
+  device.server.changes = { deletions: [{ kind: 'program', id: program.id }] };
+  act(() => device.setOnline(true));
+  await advanceTime();
+
+  expect(screen.getByText('This program was deleted')).toBeOnTheScreen();
+});
+
+test('ends a finished program and offers the next goal', async () => {
+  await openProgram(STEP_TOPICS.map(({ id }) => buildSummary({ topicId: id })));
+  expect(screen.getByText(/You explained all 6 steps/)).toBeOnTheScreen();
+
+  await pressButton('Set your next goal');
+
+  expect(screen.getByLabelText('What do you want to understand?')).toBeOnTheScreen();
+});
