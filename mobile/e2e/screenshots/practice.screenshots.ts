@@ -3,6 +3,7 @@ import {
   BUNDLED_TOPICS,
   createEmail,
   expect,
+  listTopics,
   readSignInCode,
   seedSessions,
   seedStreak,
@@ -116,6 +117,19 @@ test('a Pro session', async ({ page, phone, createUser, takeScreenshot }) => {
   await phone.pressButton('Submit');
   await expect(phone.getText('Key points')).toBeVisible({ timeout: 30_000 });
   await takeScreenshot('result-pro');
+});
+
+test('a new medal', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser();
+  const earlierTopics = listTopics(dailyTopic.category, dailyTopic.difficulty).slice(-2);
+  await seedSessions(
+    user,
+    earlierTopics.map((topic, index) => ({ daysAgo: index + 1, topic })),
+  );
+  await phone.open({ user, dailyTopic });
+  await phone.completePractice();
+  await expect(phone.getText(/Bronze medal/)).toBeVisible();
+  await takeScreenshot('result-medal');
 });
 
 test('a failed in-depth score', async ({ phone, createUser, takeScreenshot }) => {
@@ -233,8 +247,10 @@ test('the longest content', async ({ phone, createUser, takeScreenshot }) => {
 
 test('Today with notices', async ({ page, phone, createUser, takeScreenshot }) => {
   await phone.open({ user: await createUser({ timezone: 'America/Argentina/Buenos_Aires' }) });
+  await takeScreenshot('today-time-zone');
+  await phone.pressButton('Keep Buenos Aires');
   for (const count of [3, 2, 1]) await phone.pressButton(`New random topic · ${count} left`);
-  await takeScreenshot('today-time-zone-no-rerolls');
+  await takeScreenshot('today-no-rerolls');
 
   await page.route(/\/(changes|auth\/refresh)/, (route) =>
     route.fulfill({ status: 401, json: { code: 'unauthorized', message: 'Sign in again.' } }),
