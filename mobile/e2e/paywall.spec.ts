@@ -53,6 +53,6 @@ test('grants no Pro for a receipt that the server refuses', async ({ page, phone
 
   await phone.pressButton('Restore purchase');
 
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasText: /purchase/ })).toBeVisible();
   expect((await user.api.getMe()).data.isPro).toBe(false);
 });

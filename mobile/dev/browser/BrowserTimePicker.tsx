@@ -29,7 +29,7 @@ export function BrowserTimePicker({ time, onChange }: TimePickerProps) {
             background: 'none',
             color: colors.text,
             colorScheme: isDark ? 'dark' : 'light',
-            fontFamily: 'system-ui, sans-serif',
+            fontFamily: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
             fontSize,
             fontWeight,
           }}

@@ -31,14 +31,14 @@ test('settings', async ({ phone, createUser, takeScreenshot }) => {
   }
 });
 
-test('settings with problems', async ({ page, phone, createUser, takeScreenshot }) => {
+test('settings with problems', async ({ phone, createUser, takeScreenshot }) => {
   const email = `a.learner.with.a.very.long.address.${Date.now()}@department.example.com`;
   const user = await createUser({ email, proDays: 200, timezone: 'America/Argentina/Cordoba' });
   await phone.open({ user, scripts: { push: { permission: 'denied' } } });
   await phone.pressButton('Settings');
   await phone.goOffline();
   await phone.pressButton(/^Export everything/);
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(phone.getText(/couldn’t prepare your export/)).toBeVisible();
   await takeScreenshot('settings-pro-offline');
   await phone.pressButton(/^Imports and programs/);
   await takeScreenshot('saved-offline');

@@ -4,7 +4,7 @@ test('social sign-in', async ({ page, phone, takeScreenshot }) => {
   await page.route('**/.well-known/openid-configuration', (route) => route.abort(), { times: 1 });
   await phone.open();
   await phone.pressButton('Continue with Local issuer');
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(phone.getText(/That sign-in didn’t work/)).toBeVisible();
   await takeScreenshot('welcome-social-failed');
 
   await page.route('**/auth/social', (route) =>

@@ -54,8 +54,20 @@ test.each([
 test('says that the store is unavailable', async () => {
   await openPaywall({ isStoreAvailable: false });
 
-  expect(screen.getByText(/the store isn’t available/)).toBeOnTheScreen();
+  expect(screen.getByText('The store isn’t available')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Subscribe/ })).not.toBeOnTheScreen();
+});
+
+test('loads the plans again after a failure', async () => {
+  const { services } = await openPaywall();
+  await pressButton('Close');
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(services.billing, 'getPlans').mockRejectedValueOnce(new Error('Timeout.'));
+  await pressButton('See Pro plans');
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('button', { name: SUBSCRIBE_LABEL })).toBeOnTheScreen();
 });
 
 test('grants no Pro when the server refuses the receipt', async () => {

@@ -70,7 +70,7 @@ test('keeps the import and shows the reason when the deletion fails', async () =
 test('deletes a program offline and sends the deletion later', async () => {
   const program = buildSavedProgram();
   const { server } = await openSavedContent(null, { programs: [program] });
-  expect(screen.getByText(/Your imports couldn’t be loaded/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your imports need a connection/)).toBeOnTheScreen();
 
   await pressButton('Delete Immunity');
   await pressButton('Delete program');

@@ -2,6 +2,7 @@ import { SectionList, View } from 'react-native';
 import { ImportDeletionSheet } from '../components/settings/ImportDeletionSheet';
 import { SavedItemRow } from '../components/settings/SavedItemRow';
 import { Button } from '../components/ui/Button';
+import { Divider } from '../components/ui/Divider';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
@@ -14,7 +15,7 @@ import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
 
-const ROW_HEIGHT = 78;
+const ROW_HEIGHT = 56;
 
 function ImportListStatus({ importList }: { importList: ReturnType<typeof useImportList> }) {
   return (
@@ -27,7 +28,7 @@ function ImportListStatus({ importList }: { importList: ReturnType<typeof useImp
       ) : (
         <Notice
           tone="warning"
-          message={t('settings.saved.loadFailed', { reason: importList.error })}
+          message={importList.error}
           actions={[{ label: t('common.retry'), onPress: importList.loadImports }]}
         />
       )}
@@ -61,8 +62,9 @@ export function SavedContentScreen({ navigation }: ScreenProps<'SavedContent'>) 
           )}
           renderSectionHeader={({ section }) => <Section title={section.title} />}
           ListHeaderComponent={isLoaded ? null : <ImportListStatus importList={importList} />}
+          ItemSeparatorComponent={Divider}
           stickySectionHeadersEnabled={false}
-          contentContainerStyle={[layout.screenContent, layout.stack]}
+          contentContainerStyle={[layout.screenContent, layout.tightStack]}
         />
       )}
       {importToDelete && (

@@ -164,7 +164,7 @@ describe('deletion', () => {
     const device = await openSettings({
       arrange: ({ history }) => history.mergeSessions([buildSummary()]),
     });
-    device.setOnline(false);
+    device.server.isReachable = false;
 
     await pressButton('Delete history');
     await pressButton('Delete my history');

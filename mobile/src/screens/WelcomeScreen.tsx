@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Benefit } from '../components/onboarding/Benefit';
 import { LegalLinks } from '../components/settings/LegalLinks';
 import { SocialSignInButtons } from '../components/social/SocialSignInButtons';
@@ -11,17 +11,21 @@ import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
 import { useStyles } from '../styles/onboarding/Welcome.styles';
 
+/** Below this window height, the pitch shrinks so that the buttons stay in view. */
+const COMPACT_HEIGHT = 700;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   return (
     <Screen variant="hero">
       <View style={styles.pitch}>
-        <BrandMark height={120} />
+        <BrandMark height={isCompact ? 48 : 120} />
         <View style={styles.headline}>
           <AppText variant="overline" color="accent">
             {t('onboarding.welcome.brand')}
           </AppText>
-          <AppText role="heading" variant="display">
+          <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
             {t('onboarding.welcome.headline')}
           </AppText>
         </View>

@@ -3,12 +3,16 @@ import { getSavingPercent } from '../../domain/pro/planSaving';
 import type { Plans } from '../../hooks/pro/usePlans';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
+import { useStyles } from '../../styles/pro/Paywall.styles';
 import { PLAN_OPTION_HEIGHT } from '../../styles/pro/PlanOption.styles';
 import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Skeleton } from '../ui/Skeleton';
 import { PlanOption } from './PlanOption';
 
 export function PlanList({ store, isDisabled }: { store: Plans; isDisabled: boolean }) {
+  const styles = useStyles();
   const { plans, selectedPlan, status } = store;
   if (status === 'loading') {
     return (
@@ -16,6 +20,19 @@ export function PlanList({ store, isDisabled }: { store: Plans; isDisabled: bool
         <Skeleton height={PLAN_OPTION_HEIGHT} />
         <Skeleton height={PLAN_OPTION_HEIGHT} />
       </View>
+    );
+  }
+  if (status !== 'ready') {
+    return (
+      <Card style={styles.storeStatus}>
+        <Icon name="storefront-outline" size={30} color="accent" />
+        <AppText role="heading" variant="section" align="center">
+          {t(`pro.store.${status}.title`)}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {t(`pro.store.${status}.message`)}
+        </AppText>
+      </Card>
     );
   }
   if (!selectedPlan) return null;

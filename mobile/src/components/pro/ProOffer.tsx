@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { usePlans, type Plans } from '../../hooks/pro/usePlans';
 import { usePurchase } from '../../hooks/pro/usePurchase';
@@ -41,13 +42,14 @@ function PurchaseControls({ plan, purchase }: PurchaseControlsProps) {
   );
 }
 
-function StoreNotice({ store: { status, reloadPlans } }: { store: Plans }) {
+function StoreAction({ store: { status, reloadPlans } }: { store: Plans }) {
+  const navigation = useNavigation();
   if (status === 'loading' || status === 'ready') return null;
   return (
-    <>
-      <Notice icon="storefront-outline" message={t(`pro.store.${status}`)} />
-      {status === 'unreachable' && <Button label={t('common.retry')} onPress={reloadPlans} />}
-    </>
+    <Button
+      label={t(`pro.store.${status}.action`)}
+      onPress={status === 'unreachable' ? reloadPlans : () => navigation.goBack()}
+    />
   );
 }
 
@@ -63,7 +65,7 @@ export function ProOffer({ subscription: { restoring } }: { subscription: Subscr
         store.selectedPlan ? (
           <PurchaseControls plan={store.selectedPlan} purchase={purchase} />
         ) : (
-          <StoreNotice store={store} />
+          <StoreAction store={store} />
         )
       }
     >

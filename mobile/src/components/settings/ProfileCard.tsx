@@ -13,6 +13,9 @@ import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 
+/** A zero-width space, so that a long address wraps before its domain. */
+const LINE_BREAK_OPPORTUNITY = '\u200B';
+
 function Avatar({ email }: { email: string }) {
   const styles = useStyles();
   return (
@@ -35,7 +38,7 @@ export function ProfileCard() {
       <View style={layout.row}>
         <Avatar email={email} />
         <View style={layout.fill}>
-          <AppText variant="section">{email}</AppText>
+          <AppText variant="bodyStrong">{email.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}</AppText>
           <AppText variant="caption" color="textSecondary">
             {t('settings.memberSince', { month })}
           </AppText>

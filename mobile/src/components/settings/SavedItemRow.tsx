@@ -4,11 +4,13 @@ import { useUser } from '../../hooks/useAccount';
 import { formatDifficulty, formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import type { ImportSummary } from '../../services/api/generated';
-import { Card } from '../ui/Card';
 import { CategoryIcon } from '../ui/CategoryIcon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+
+/** Its no-break spaces keep the date on one line. */
+const DATE_PATTERN = 'd\u00A0MMM\u00A0yyyy';
 
 function listImportDetails(record: ImportSummary, timeZone: string): (string | null)[] {
   const { classification, fileCount, pageCount, status } = record;
@@ -18,7 +20,7 @@ function listImportDetails(record: ImportSummary, timeZone: string): (string | n
       ? classification && t(`settings.saved.classification.${classification}`)
       : t(`settings.saved.status.${status}`),
     record.kind === 'photos' ? t('settings.saved.photoCount', { count: fileCount }) : pageCountText,
-    formatLocalDate(getLocalDate(Date.parse(record.createdAt), timeZone), 'd MMM yyyy'),
+    formatLocalDate(getLocalDate(Date.parse(record.createdAt), timeZone), DATE_PATTERN),
   ];
 }
 
@@ -46,20 +48,18 @@ export function SavedItemRow({ item, onDelete }: { item: SavedItem; onDelete: ()
   const { timezone } = useUser();
   const title = getSavedItemTitle(item);
   return (
-    <Card variant="list">
-      <ListRow
-        title={title}
-        subtitle={listDetails(item, timezone).filter(Boolean).join(' · ')}
-        leading={<SavedItemIcon item={item} />}
-        trailing={
-          <IconButton
-            icon="trash-outline"
-            variant="plain"
-            label={t('settings.saved.delete', { title })}
-            onPress={onDelete}
-          />
-        }
-      />
-    </Card>
+    <ListRow
+      title={title}
+      subtitle={listDetails(item, timezone).filter(Boolean).join(' · ')}
+      leading={<SavedItemIcon item={item} />}
+      trailing={
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          label={t('settings.saved.delete', { title })}
+          onPress={onDelete}
+        />
+      }
+    />
   );
 }

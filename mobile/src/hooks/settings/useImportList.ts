@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { t } from '../../locales/i18n';
 import { getErrorMessage } from '../../services/api/apiError';
 import type { ImportSummary } from '../../services/api/generated';
 import { useAccount } from '../useAccount';
@@ -14,7 +15,7 @@ export function useImportList() {
     setError(null);
     api.listImports().then(
       ({ data }) => setImports(data),
-      (cause: unknown) => setError(getErrorMessage(cause)),
+      (cause: unknown) => setError(getErrorMessage(cause, t('settings.saved.offline'))),
     );
   }, [api]);
   useFocusEffect(loadImports);

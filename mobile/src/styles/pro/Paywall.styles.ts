@@ -2,6 +2,7 @@ import { createStyles, spacing } from '../theme';
 
 export const useStyles = createStyles(() => ({
   offer: { flexGrow: 1, gap: spacing.card },
+  storeStatus: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
