@@ -138,6 +138,15 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    name: 'Code that runs in Node',
+    files: ['scripts/**', 'mobile/e2e/**', 'mobile/bench/**'],
+    rules: {
+      'expo/no-dynamic-env-var': 'off',
+      // Playwright reads a fixture's dependencies from this pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     name: 'CommonJS configuration files',
     files: ['**/*.config.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
