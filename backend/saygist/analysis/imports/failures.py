@@ -5,6 +5,7 @@ from saygist.analysis.imports.contracts import MAX_FILE_BYTES, MAX_PDF_PAGE_COUN
 
 MIN_CHARACTER_COUNT = 100
 MAX_CHARACTER_COUNT = 500_000
+MAX_LINE_COUNT = 15_000
 MAX_PIXEL_COUNT = 64_000_000
 
 _MESSAGES = {
@@ -26,8 +27,7 @@ _MESSAGES = {
     "Try again with a sharp, well-lit picture that shows the text clearly.",
     "too_little_text": f"We found fewer than {MIN_CHARACTER_COUNT} characters of text, "
     "which is too little to study. Add more of your notes.",
-    "too_much_text": "These notes have more than {subject} characters. "
-    "Import a shorter part of them.",
+    "too_much_text": "These notes have more than {subject}. Import a shorter part of them.",
     "too_complex": "This PDF is damaged or too complex to read. "
     "Print it to a new PDF and try again.",
     "reading_timeout": "Reading took too long. Try again with fewer pages.",
@@ -54,6 +54,8 @@ def create_unreadable_failure(page_numbers: list[int]) -> AnalysisError:
 
 def check_text_length(text: str) -> None:
     if len(text) > MAX_CHARACTER_COUNT:
-        raise create_failure("too_much_text", f"{MAX_CHARACTER_COUNT:,}")
+        raise create_failure("too_much_text", f"{MAX_CHARACTER_COUNT:,} characters")
+    if sum(1 for line in text.splitlines() if line.strip()) > MAX_LINE_COUNT:
+        raise create_failure("too_much_text", f"{MAX_LINE_COUNT:,} lines")
     if len(" ".join(text.replace("#", " ").split())) < MIN_CHARACTER_COUNT:
         raise create_failure("too_little_text")

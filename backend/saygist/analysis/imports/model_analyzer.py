@@ -121,7 +121,7 @@ class ModelAnalyzer:
         """A test must have every pair, so long notes are sent whole, one part at a time."""
         if len(parts) > MAX_PART_COUNT:
             raise create_failure(
-                "too_much_text", f"{MAX_PART_COUNT * MAX_PROMPT_CHARACTER_COUNT:,}"
+                "too_much_text", f"{MAX_PART_COUNT * MAX_PROMPT_CHARACTER_COUNT:,} characters"
             )
         request = partial(self._language_model.request_json, NotesItems, _ITEM_INSTRUCTIONS)
         return [item for part in parts for item in request({"notes": part}).items]

@@ -40,6 +40,14 @@ def starts_entry(text: str) -> bool:
     return _ENTRY_START.match(text) is not None
 
 
+def share_separator(first: str, second: str) -> bool:
+    """Whether both lines have a separator that running text seldom has twice in a row."""
+    patterns = (SEPARATORS[name] for name in ("leader", "arrow", "equals"))
+    return any(pattern.search(first) and pattern.search(second) for pattern in patterns) or any(
+        first.count(dash) == second.count(dash) == 1 for dash in (" - ", " – ", " — ")
+    )
+
+
 def starts_item(text: str) -> bool:
     """Whether `text` starts with a list marker, a question label or an answer label."""
     return any(pattern.match(text) for pattern in (LIST_MARKER, QUESTION_LABEL, ANSWER_LABEL))

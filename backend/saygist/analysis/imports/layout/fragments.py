@@ -13,6 +13,7 @@ _MAX_RECOGNIZED_WORD_GAP = 1.2
 _MAX_MARKER_GAP = 4
 _MIN_CELL_GAP = 1.8
 _RIGHT_TO_LEFT_CHARACTER = re.compile(f"[{RIGHT_TO_LEFT}]")
+_HANGUL_PAIR = re.compile("[\uac00-\ud7af]{2}")
 _UNSPACED_PAIR = re.compile(f"[{CJK}][{CJK}(]|[)][{CJK}]")
 
 
@@ -112,6 +113,7 @@ def _is_same_word(first: Word, second: Word) -> bool:
     return (
         second.text[0] in ",.)"
         or _UNSPACED_PAIR.match(first.text[-1] + second.text[0]) is not None
+        or (gap < 0.16 and _HANGUL_PAIR.match(first.text[-1] + second.text[0]) is not None)
         or (abs(gap) < 0.04 and first.text[-1] != "f")  # The box of an "f" overhangs a space.
         or (gap < 0.08 and second.size < 0.85 * first.size)
     )
@@ -135,7 +137,7 @@ def _attach_list_markers(row: Row) -> Row:
             marker
             and LIST_MARKER.fullmatch(marker.text)
             and fragment.left - marker.right < _MAX_MARKER_GAP * fragment.size
-            and (len(result) == 1 or marker.text not in "-–—")
+            and (len(result) == 1 or marker.text not in ("-", "–", "—", "v."))
         ):
             result.pop()
             fragment.words = marker.words + fragment.words

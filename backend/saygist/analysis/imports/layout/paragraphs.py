@@ -9,6 +9,7 @@ from saygist.analysis.imports.patterns import (
     SENTENCE_END,
     count_words,
     join_wrapped_text,
+    share_separator,
     starts_entry,
     starts_item,
 )
@@ -76,6 +77,8 @@ def _continues_paragraph(
 
 
 def _starts_next_entry(paragraph: Paragraph, line: Line) -> bool:
+    if len(paragraph.lines) == 1 and share_separator(paragraph.text, line.text):
+        return True
     if not starts_entry(line.text):
         return False
     is_same_case = line.text[0].islower() == paragraph.text[0].islower()

@@ -152,11 +152,9 @@ def _measure_alignment(left: list[Fragment], right: list[Fragment]) -> float:
 
 def _is_entry_list(side: list[Fragment]) -> bool:
     texts = [row[0].text for row in group_rows(side)]
-    entry_count = sum(
-        bool(LIST_MARKER.match(text)) or (starts_entry(text) and text[-1] not in ":=-–")
-        for text in texts
-    )
-    return entry_count >= (0.25 if _is_prose(side) else 0.6) * len(texts)
+    marker_share = mean(LIST_MARKER.match(text) is not None for text in texts)
+    entry_share = mean(starts_entry(text) and text[-1] not in ":=-–" for text in texts)
+    return marker_share >= 0.25 or entry_share >= (0.25 if _is_prose(side) else 0.6)
 
 
 def _is_prose(side: list[Fragment]) -> bool:

@@ -36,7 +36,7 @@ def count_ruled_rows(rows: list[Row], page: PageLayout) -> int:
     break_count = sum(breaks)
     bands = "".join("|" if is_break else "." for is_break in breaks).split("|")
     is_ruled = break_count >= 2 and max(map(len, bands)) < max(4, len(rows) / 2)
-    return break_count + 1 if is_ruled and break_count >= len(rows) / 8 else 0
+    return break_count + 1 if is_ruled and break_count >= len(rows) / 20 else 0
 
 
 def _find_ruled_breaks(rows: list[Row], page: PageLayout) -> list[bool]:

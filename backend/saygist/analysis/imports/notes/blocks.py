@@ -11,6 +11,7 @@ from saygist.analysis.imports.patterns import (
     count_words,
     join_wrapped_text,
     resolve_hyphens,
+    share_separator,
     starts_entry,
     starts_item,
 )
@@ -123,6 +124,8 @@ def _continues_line(previous: str, line: str) -> bool:
     if len(previous) > _MAX_WRAPPED_LINE_LENGTH or count_words(previous) < 5:
         return False
     if starts_entry(line) or SENTENCE_END.search(previous) or previous.endswith(":"):
+        return False
+    if share_separator(previous, line):
         return False
     is_prose = line[0].islower() and (count_words(previous) >= 6 or count_words(line) >= 5)
     return is_prose or _DANGLING_END.search(previous) is not None

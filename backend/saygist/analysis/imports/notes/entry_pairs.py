@@ -33,12 +33,13 @@ _SEPARATORS = {
     "part_of_speech": re.compile(
         r"\s\(?(?:(?:n|v|adj|adv|prep)\.\)?|(?:n|v|adj|adv|noun|verb|adjective)\))\s"
     ),
+    "acronym": re.compile(r"(?<=[A-Z0-9][A-Z]) (?=[A-Z][a-z])"),
     "parenthesis": re.compile(r"\s\((?=[^()]+\)$)"),
     "hyphen": re.compile(r"(?<=[^\W\d]{2})-(?=[^\W\d]{2})"),
     "comma": re.compile(r"\s?[;,]\s?"),
 }
 # These occur in ordinary text, so they count only when most lines have one.
-_WEAK_SEPARATORS = {"script", "part_of_speech", "parenthesis", "hyphen", "comma", "long_dash"}
+_WEAK_SEPARATORS = _SEPARATORS.keys() - SEPARATORS.keys() | {"long_dash"}
 
 
 def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
@@ -93,11 +94,11 @@ def extract_stacked_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]
             yield pair
 
 
-def extract_unseparated_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
-    """Reads a word list that lost its columns: the languages alternate, or follow each other."""
-    indexes = [i for i, block in enumerate(blocks) if i not in used and not block.level]
-    short_count = sum(count_words(blocks[index].text) <= 4 for index in indexes)
-    if len(indexes) < 12 or short_count < 0.9 * len(indexes):
+def extract_unseparated_pairs(blocks: list[Block]) -> Iterator[Pair]:
+    """Reads a word list that has no separators: the languages alternate, or follow each other."""
+    indexes = list(range(len(blocks)))
+    short_count = sum(count_words(block.text) <= 14 and not block.is_row for block in blocks)
+    if len(blocks) < 12 or short_count < 0.95 * len(blocks):
         return
     indexes = indexes[len(indexes) % 2 :]  # The odd line is a title.
     half = len(indexes) // 2

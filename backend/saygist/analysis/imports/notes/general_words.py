@@ -51,7 +51,7 @@ GENERAL_STEMS = frozenset(
         result right role section set short side single size small step strong student
         study subject summary system table term thing time topic total true type unit
         value version weak week word world year fast slow constant direct open close
-        free top bottom left huge motivation
+        free top bottom left huge motivation bit
         """
         ),
     )

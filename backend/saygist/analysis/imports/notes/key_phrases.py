@@ -19,7 +19,9 @@ from saygist.analysis.text.tokens import Token, tokenize_text
 Stems = tuple[str, ...]
 
 _MAX_PHRASE_LENGTH = 3
+_MAX_WORD_LENGTH = 30
 _NOUN_CUES = parse_words("a an the of in on by with from into its their each every between called")
+_OBJECT_CUES = parse_words("a an the your its their his her our them him us out up")
 _VERB_CUES = parse_words(
     "to can could will would may might must should not it they we you he she which who that be"
 )
@@ -88,7 +90,15 @@ def _iterate_phrases(text: str, tokens: list[Token]) -> Iterator[tuple[int, int,
                 if end < run_end:
                     # A word that ends in "s" after a singular noun is usually its verb.
                     evidence *= 0.8 if tokens[end].word.endswith("s") else 0.35
+                elif _precedes_object(text, tokens, end):
+                    evidence *= 0.2
                 yield start, end, evidence
+
+
+def _precedes_object(text: str, tokens: list[Token], end: int) -> bool:
+    """Whether the word before `end` is followed as a verb is, as in "hijacks the cell"."""
+    is_linked = end < len(tokens) and text[tokens[end - 1].end : tokens[end].start] == " "
+    return is_linked and tokens[end].word in _OBJECT_CUES
 
 
 def _iterate_runs(text: str, tokens: list[Token]) -> Iterator[tuple[int, int]]:
@@ -108,7 +118,7 @@ def _iterate_runs(text: str, tokens: list[Token]) -> Iterator[tuple[int, int]]:
 
 def _is_content_word(token: Token) -> bool:
     word = token.word
-    if word in STOP_WORDS or word in GENERAL_WORDS or len(word) < 3:
+    if word in STOP_WORDS or word in GENERAL_WORDS or not 3 <= len(word) <= _MAX_WORD_LENGTH:
         return False
     if word.isdecimal():
         return len(word) == 4 and 1000 < int(word) < 2000

@@ -23,6 +23,7 @@ _FIELD_LABEL = re.compile(
     r"(?:(?P<term>Term|Word|Front)|Definition|Meaning|Back|(?P<annotation>Examples?|Ex|Synonyms?"
     r"|Antonyms?|(?:Example s|S)entence|Usage|Pronunciation|Part of speech|See also)):\s*"
 )
+_INDEX_LETTER = re.compile("[A-Z]")
 _FORM_FIELDS = parse_words("name date class period teacher course author subject topic")
 _MAX_MERGED_ANSWER_LENGTH = 1000
 
@@ -38,7 +39,7 @@ class PairSet:
 
 
 def collect_pairs(blocks: list[Block]) -> PairSet:
-    blocks = _resolve_field_labels(blocks)
+    blocks = _resolve_field_labels([b for b in blocks if not _INDEX_LETTER.fullmatch(b.text)])
     questions = list(extract_question_pairs(blocks))
     entries = _extract_lists(blocks, used=set())
     # Phrase lists contain questions, and answers contain colons: the larger reading goes first.
@@ -47,6 +48,8 @@ def collect_pairs(blocks: list[Block]) -> PairSet:
     else:
         used = _collect_indexes(entries)
         pairs = entries + [pair for pair in questions if used.isdisjoint(pair.block_indexes)]
+    if _measure_coverage(blocks, pairs) < 0.8:
+        pairs = list(extract_unseparated_pairs(blocks)) or pairs
     kinds = Counter(pair.kind for pair in pairs)
     kind = kinds.most_common(1)[0][0] if kinds else PairKind.ENTRY
     coverage = _measure_coverage(blocks, pairs)
@@ -79,8 +82,7 @@ def _extract_lists(blocks: list[Block], used: set[int]) -> list[Pair]:
         entries_first = list(extract_entry_pairs(blocks, used))
         if len(entries_first) > len(stacked) + len(entries):
             stacked, entries = [], entries_first
-    pairs += stacked + entries
-    return pairs or list(extract_unseparated_pairs(blocks, used))
+    return pairs + stacked + entries
 
 
 def _collect_indexes(pairs: list[Pair]) -> set[int]:

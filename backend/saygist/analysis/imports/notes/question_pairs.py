@@ -81,7 +81,17 @@ def _find_questions(blocks: list[Block], has_key: bool) -> list[int]:
         for index, block in enumerate(blocks)
         if index and not block.level and not block.marker and ANSWER_LABEL.match(block.text)
     ]
-    return sorted({*asking, *answered})
+    commands = [
+        index
+        for index, block in enumerate(blocks)
+        if len(asking) >= 4 and index - 1 not in asking and _is_command(block)
+    ]
+    return sorted({*asking, *answered, *commands})
+
+
+def _is_command(block: Block) -> bool:
+    is_short_sentence = block.text.endswith(".") and count_words(block.text) <= 20
+    return is_short_sentence and not block.marker and _COMMAND.match(block.text) is not None
 
 
 def _follows_in_sequence(blocks: list[Block], previous: int, index: int) -> bool:

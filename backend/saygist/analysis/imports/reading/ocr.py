@@ -7,6 +7,7 @@ from statistics import median
 import numpy as np
 
 from saygist.analysis.imports.layout.geometry import PageLayout, Word
+from saygist.analysis.imports.notes.languages import is_english_prose
 from saygist.analysis.imports.patterns import CJK
 from saygist.analysis.imports.reading.files import GrayImage
 from saygist.analysis.imports.reading.gutters import cut_at_gutters
@@ -18,6 +19,7 @@ from saygist.analysis.imports.reading.page_image import (
 from saygist.analysis.imports.reading.tesseract import (
     RecognizedLine,
     RecognizedWord,
+    detect_script,
     list_extra_languages,
     recognize_lines,
 )
@@ -26,9 +28,11 @@ from saygist.analysis.imports.reading.tesseract import (
 MIN_CONFIDENCE = 62
 HIGH_CONFIDENCE = 80
 _ENGLISH_CONFIDENCE = 92
+_UPSIDE_DOWN_CONFIDENCE = 42
 _CERTAIN_UPRIGHTNESS = 0.3
 _MIN_WORD_CONFIDENCE = 40
 _MISREAD_BULLET = re.compile(r"[e¢°«»©®*+=■.oO0‘\"@]{1,2}")
+_CJK_SCRIPTS = ("Hangul", "Korean", "Han", "Japanese", "Katakana", "Hiragana")
 _CJK_CHARACTER = re.compile(f"[{CJK}]")
 
 
@@ -52,16 +56,20 @@ def recognize_page(photo: GrayImage) -> Recognition | None:
     extra_languages = list_extra_languages()
 
     best = _recognize_upright(orientations[0], ["eng"])
-    languages = ["eng", *extra_languages]
-    if extra_languages and best.confidence < _ENGLISH_CONFIDENCE:
+    languages = [*extra_languages, "eng"]
+    is_english = is_english_prose(" ".join(word.text for word in best.layout.words))
+    if extra_languages and not (is_english and best.confidence >= _ENGLISH_CONFIDENCE):
         best = _choose_better(best, _recognize_upright(orientations[0], languages))
-    if best.confidence < MIN_CONFIDENCE + 8 and abs(uprightness) < _CERTAIN_UPRIGHTNESS:
+    is_orientation_certain = abs(uprightness) >= _CERTAIN_UPRIGHTNESS
+    if best.confidence < (
+        _UPSIDE_DOWN_CONFIDENCE if is_orientation_certain else MIN_CONFIDENCE + 8
+    ):
         best = _choose_better(best, _recognize_upright(orientations[1], languages))
     return best
 
 
 def _choose_better(first: Recognition, second: Recognition) -> Recognition:
-    return second if second.confidence > first.confidence else first
+    return second if second.confidence > first.confidence - 1 else first
 
 
 def _recognize_upright(page: GrayImage, languages: list[str]) -> Recognition:
@@ -72,7 +80,22 @@ def _recognize_upright(page: GrayImage, languages: list[str]) -> Recognition:
     height, width = page.shape
     layout = PageLayout(width, height, words, horizontal_rules, vertical_rules, is_recognized=True)
     long_words = [word for line in lines for word in line if _is_substantial(word)]
-    return Recognition(layout, _measure_confidence(long_words))
+    confidence = _measure_confidence(long_words)
+    if MIN_CONFIDENCE <= confidence < HIGH_CONFIDENCE and _has_unread_script(cleaned, long_words):
+        confidence = MIN_CONFIDENCE - 1
+    return Recognition(layout, confidence)
+
+
+def _has_unread_script(page: GrayImage, words: list[RecognizedWord]) -> bool:
+    """Whether the doubtful words are in another script, which makes their reading noise."""
+    remainder = np.full_like(page, 255)
+    for word in (word.word for word in words if word.confidence < HIGH_CONFIDENCE + 10):
+        top, bottom = int(word.baseline - word.size), int(word.baseline + 0.35 * word.size)
+        box = np.s_[max(top, 0) : bottom, max(int(word.left) - 2, 0) : int(word.right) + 2]
+        remainder[box] = page[box]
+    name, confidence = detect_script(remainder) or ("Latin", 0)
+    # Noise also gets a script at confidence 0, but not one of the CJK scripts.
+    return name in _CJK_SCRIPTS or (name not in ("Latin", "Fraktur") and confidence > 0)
 
 
 def _remove_stray_runs(runs: list[RecognizedLine]) -> list[RecognizedLine]:

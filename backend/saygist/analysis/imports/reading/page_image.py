@@ -15,6 +15,8 @@ _ANALYSIS_LONG_SIDE = 1600
 TARGET_GLYPH_HEIGHT = 24
 _MAX_OUTPUT_SIDE = 3600
 _MIN_GLYPH_COUNT = 8
+_MIN_DESK_ROUGHNESS = 3
+_MAX_INK_SHARE = 0.3
 _MAX_SAMPLE_COUNT = 2000
 INK_THRESHOLD = 170
 
@@ -37,7 +39,7 @@ def straighten_page(photo: GrayImage) -> GrayImage | None:
     if _is_light_on_dark(small):
         photo, small = 255 - photo, 255 - small
     background = _estimate_background(small)
-    is_blank = _find_blank_area(small, background)
+    is_blank = _find_blank_area(small, background) | _find_desk(background)
     normalized = _divide_background(small, background) | is_blank
     contrast = _create_contrast_table(normalized)
     glyphs = _find_glyphs(cast(GrayImage, cv2.LUT(normalized, contrast)))
@@ -116,14 +118,27 @@ def _estimate_background(image: GrayImage) -> GrayImage:
 
 
 def _find_blank_area(image: GrayImage, background: GrayImage) -> GrayImage:
-    """Returns 255 where only sensor noise, or the dense texture of a desk, varies the image."""
+    """Returns 255 where only sensor noise varies the image."""
     depth = cv2.subtract(background, cv2.GaussianBlur(image, (3, 3), 0))
     noise = float(np.median(depth[::4, ::4]))
-    is_stroke = (depth > min(6 + 4 * noise, 0.5 * np.percentile(depth[::2, ::2], 99.8))) & (
-        depth > 2.5 * cv2.medianBlur(depth, 41).astype(np.float32)
-    )
+    is_stroke = depth > min(6 + 4 * noise, 0.5 * float(np.percentile(depth[::2, ::2], 99.8)))
     is_near_stroke = cv2.dilate(is_stroke.astype(np.uint8), np.ones((7, 7), np.uint8))
     return cast(GrayImage, (1 - is_near_stroke) * np.uint8(255))
+
+
+def _find_desk(background: GrayImage) -> GrayImage:
+    """Returns 255 on a textured surface: without its ink, paper is smooth and a desk is not."""
+    coarse = np.ascontiguousarray(background[::4, ::4])
+    # A median filter keeps the edge of a shadow, so only texture remains in the difference.
+    texture = cv2.divide(cv2.absdiff(coarse, cv2.medianBlur(coarse, 15)), coarse, scale=255)
+    is_smooth = (cv2.blur(np.minimum(texture, 12), (15, 15)) < _MIN_DESK_ROUGHNESS).astype(np.uint8)
+    contours, _ = cv2.findContours(is_smooth, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+    paper = [contour for contour in contours if cv2.contourArea(contour) > 0.03 * coarse.size]
+    if not paper:
+        return np.zeros_like(background)
+    is_desk = np.full_like(background, 255)
+    cv2.fillConvexPoly(is_desk, cv2.convexHull(np.concatenate(paper)) * 4, (0,))
+    return is_desk
 
 
 def _divide_background(image: GrayImage, background: GrayImage) -> GrayImage:
@@ -142,6 +157,8 @@ def _create_contrast_table(normalized: GrayImage) -> GrayImage:
 
 def _find_glyphs(page: GrayImage) -> _Glyphs | None:
     ink = (page < INK_THRESHOLD).astype(np.uint8)
+    if ink.mean() > _MAX_INK_SHARE:
+        return None
     _, labels, statistics, centers = cv2.connectedComponentsWithStats(ink)
     long_side = statistics[:, 2:4].max(axis=1)
     short_side = statistics[:, 2:4].min(axis=1)

@@ -1,4 +1,4 @@
-"""Finds the table rules and images that a PDF page draws."""
+"""Finds the table rules, bullet dots and images that a PDF page draws."""
 
 import ctypes
 from collections.abc import Iterator
@@ -8,6 +8,7 @@ import pypdfium2
 import pypdfium2.raw as pdfium
 
 _MAX_RULE_THICKNESS = 2.5
+_MAX_DOT_SIZE = 12
 _MIN_RULE_LENGTH = 6
 _MAX_SEGMENT_COUNT = 1000
 _MAX_LINE_COUNT = 4000
@@ -20,6 +21,7 @@ class PageGraphics:
     """Coordinates are in PDF space."""
 
     lines: list[tuple[Point, Point]] = field(default_factory=list)
+    dots: list[Point] = field(default_factory=list)
     path_count: int = 0
     image_area: float = 0
     max_image_pixel_count: int = 0
@@ -39,7 +41,9 @@ def extract_graphics(page: pypdfium2.PdfPage) -> PageGraphics:
         graphics.path_count += 1
         if len(graphics.lines) > _MAX_LINE_COUNT:
             continue
-        if top - bottom <= _MAX_RULE_THICKNESS:
+        if 2 < top - bottom < _MAX_DOT_SIZE and abs(right - left - (top - bottom)) < 1:
+            graphics.dots.append(((left + right) / 2, (bottom + top) / 2))
+        elif top - bottom <= _MAX_RULE_THICKNESS:
             graphics.lines.append(((left, top), (right, top)))
         elif right - left <= _MAX_RULE_THICKNESS:
             graphics.lines.append(((left, bottom), (left, top)))

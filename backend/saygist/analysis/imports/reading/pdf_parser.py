@@ -14,7 +14,7 @@ import pypdfium2
 import pypdfium2.raw as pdfium
 
 from saygist.analysis.imports.layout.geometry import PageLayout, Rule, Word
-from saygist.analysis.imports.reading.pdf_graphics import PageGraphics, extract_graphics
+from saygist.analysis.imports.reading.pdf_graphics import PageGraphics, Point, extract_graphics
 from saygist.analysis.imports.reading.pdf_messages import PdfFailure, PdfPage, Raster
 from saygist.analysis.imports.reading.pdf_words import (
     extract_words,
@@ -25,6 +25,7 @@ from saygist.analysis.imports.reading.pdf_words import (
 _MAX_ADDRESS_SPACE_BYTES = 600 * 1024**2
 _MAX_PAGE_CHARACTER_COUNT = 60_000
 _MAX_EMBEDDED_PIXEL_COUNT = 150_000_000
+_MAX_BULLET_COUNT = 300
 _RASTER_LONG_SIDE = 2800
 # A scan often carries a short text layer, such as the scanner's stamp.
 _MAX_SCAN_CHARACTER_COUNT = 120
@@ -51,6 +52,7 @@ def _parse_page(page: pypdfium2.PdfPage, path: Path, index: int) -> PdfPage | Pd
         return PdfFailure("too_complex")
     words, turns = extract_words(text_page) or (extract_words_with_pdfplumber(path, index), 0)
     graphics = extract_graphics(page)
+    words = _insert_drawn_bullets(words, [rotate_point(*dot, turns) for dot in graphics.dots])
     layout = _create_layout(page, words, graphics, turns)
     character_count = sum(len(word.text) for word in layout.words)
     is_scan = (
@@ -67,6 +69,21 @@ def _parse_page(page: pypdfium2.PdfPage, path: Path, index: int) -> PdfPage | Pd
     bitmap = page.render(scale=_RASTER_LONG_SIDE / max(page.get_size()), grayscale=True)
     image = bitmap.to_pil().convert("L")
     return PdfPage(layout, Raster(image.size, image.tobytes()))
+
+
+def _insert_drawn_bullets(words: list[Word], dots: list[Point]) -> list[Word]:
+    """Browsers draw a list's bullets as shapes, which the text layer lacks."""
+    if not 0 < len(dots) <= _MAX_BULLET_COUNT:
+        return words
+    result: list[Word] = []
+    for word in words:
+        starts_line = not result or abs(result[-1].baseline - word.baseline) > word.size / 2
+        for x, y in dots if starts_line else []:
+            if 0 < word.left - x < 2 * word.size and 0 < word.baseline - y < 0.7 * word.size:
+                result.append(Word("•", x - 2, x + 2, word.baseline, word.size))
+                break
+        result.append(word)
+    return result
 
 
 def _create_layout(

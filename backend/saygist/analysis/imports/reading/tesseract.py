@@ -13,11 +13,13 @@ from PIL import Image
 
 from saygist.analysis.imports.failures import create_failure
 from saygist.analysis.imports.layout.geometry import Word
+from saygist.analysis.imports.reading.files import GrayImage
 from saygist.analysis.imports.reading.gutters import Tile
 
 _TIMEOUT_SECONDS = 60
 _MAX_LANGUAGE_COUNT = 8
 _LINE_CLASSES = {"ocr_line", "ocr_header", "ocr_caption", "ocr_textfloat"}
+_SCRIPT = re.compile(r"Script: (\w+)\s+Script confidence: ([\d.]+)")
 _PROPERTY = re.compile(r"(\w+) ([-\d. e]+)")
 
 
@@ -39,23 +41,9 @@ def list_extra_languages() -> list[str]:
 
 def recognize_lines(tiles: list[Tile], languages: list[str]) -> list[RecognizedLine]:
     """Reads each tile as one block of text. The words have page coordinates."""
-    first, *others = (Image.fromarray(tile.image) for tile in tiles)
-    tiff = io.BytesIO()
-    first.save(tiff, "TIFF", save_all=True, append_images=others)
-    # pytesseract cannot set a child's environment, and pages already run in parallel.
-    command = ["tesseract", "stdin", "stdout", "-l", "+".join(languages), "--dpi", "300"]
-    command += ["--psm", "6", "-c", "tessedit_do_invert=0", "hocr"]
-    try:
-        result = subprocess.run(
-            command,
-            input=tiff.getvalue(),
-            capture_output=True,
-            check=True,
-            timeout=_TIMEOUT_SECONDS,
-            env={**os.environ, "OMP_THREAD_LIMIT": "1"},
-        )
-    except subprocess.TimeoutExpired as error:
-        raise create_failure("reading_timeout") from error
+    options = ["-l", "+".join(languages), "--psm", "6", "-c", "tessedit_do_invert=0", "hocr"]
+    result = _run_tesseract([tile.image for tile in tiles], options)
+    result.check_returncode()
     document = ElementTree.fromstring(result.stdout)
     pages = (element for element in document.iter() if element.get("class") == "ocr_page")
     return [
@@ -64,6 +52,32 @@ def recognize_lines(tiles: list[Tile], languages: list[str]) -> list[RecognizedL
         for element in page.iter()
         if element.get("class") in _LINE_CLASSES and (line := _parse_line(element, tile))
     ]
+
+
+def detect_script(image: GrayImage) -> tuple[str, float] | None:
+    """Returns the script's name and confidence, or None when there are too few characters."""
+    result = _run_tesseract([image], ["--psm", "0", "-c", "min_characters_to_try=10"])
+    match = _SCRIPT.search(result.stdout.decode())
+    return (match[1], float(match[2])) if match else None
+
+
+def _run_tesseract(
+    images: list[GrayImage], options: list[str]
+) -> subprocess.CompletedProcess[bytes]:
+    first, *others = map(Image.fromarray, images)
+    tiff = io.BytesIO()
+    first.save(tiff, "TIFF", save_all=True, append_images=others)
+    try:
+        # pytesseract cannot set a child's environment, and pages already run in parallel.
+        return subprocess.run(
+            ["tesseract", "stdin", "stdout", "--dpi", "300", *options],
+            input=tiff.getvalue(),
+            capture_output=True,
+            timeout=_TIMEOUT_SECONDS,
+            env={**os.environ, "OMP_THREAD_LIMIT": "1"},
+        )
+    except subprocess.TimeoutExpired as error:
+        raise create_failure("reading_timeout") from error
 
 
 def _parse_line(element: ElementTree.Element, tile: Tile) -> RecognizedLine:
