@@ -1,5 +1,6 @@
 """The API. In production: `uvicorn --factory saygist.main:create_production_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -23,7 +24,7 @@ from saygist.routes import (
 from saygist.routes.error_responses import declare_errors, register_error_handlers
 from saygist.routes.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from saygist.services.context import ApiServices, open_context
-from saygist.services.purchases import RejectingPurchaseVerifier
+from saygist.services.purchases import PurchaseVerifier, RejectingPurchaseVerifier
 from saygist.settings import Settings, load_settings
 
 # Routes are matched in this order, so the most frequent ones come first.
@@ -66,11 +67,13 @@ def create_app(settings: Settings, services: ApiServices) -> FastAPI:
     return app
 
 
-def create_production_app() -> FastAPI:
+def create_production_app(purchase_verifier: PurchaseVerifier | None = None) -> FastAPI:
     settings = load_settings(Settings)
     configure_logging(settings.log_level)
     services = ApiServices(
-        purchase_verifier=RejectingPurchaseVerifier(),
+        purchase_verifier=purchase_verifier or RejectingPurchaseVerifier(),
         is_transcription_available=settings.transcription_url is not None,
     )
-    return create_app(settings, services)
+    app = create_app(settings, services)
+    gc.freeze()  # A full collection would otherwise scan every module during a request.
+    return app

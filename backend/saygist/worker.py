@@ -8,4 +8,5 @@ from saygist.tasks.application import create_worker_app
 
 settings = load_settings(Settings)
 configure_logging(settings.log_level)
-app = create_worker_app(WorkerContext(settings, Engines(settings)))
+context = WorkerContext(settings, Engines(settings))
+app = create_worker_app(context)

@@ -9,8 +9,12 @@ from saygist.database.base import Base, ValidatedJson, build_revision_index
 from saygist.schemas.changes import DeletionKind
 
 
+def is_pro_active(pro_expires_at: datetime | None) -> bool:
+    return pro_expires_at is not None and pro_expires_at > get_current_time()
+
+
 class UserRow(Base):
-    """Every transaction that changes a user's data locks this row first.
+    """Every transaction that changes a row of the change feed locks this row first.
 
     The lock makes revisions commit in ascending order, so the change feed cannot skip one.
     """
@@ -30,7 +34,7 @@ class UserRow(Base):
 
     @property
     def is_pro(self) -> bool:
-        return self.pro_expires_at is not None and self.pro_expires_at > get_current_time()
+        return is_pro_active(self.pro_expires_at)
 
     def allocate_revision(self) -> int:
         """The caller must hold the lock on this row."""

@@ -42,10 +42,6 @@ class PracticeSessionRow(SyncedRow):
     # The change feed reads this excerpt instead of the much larger `in_depth_score`.
     in_depth_summary: Mapped[InDepthSummary | None] = mapped_column(ValidatedJson(InDepthSummary))
 
-    @property
-    def has_recording(self) -> bool:
-        return self.recording_media_type is not None
-
 
 class SessionJobRow(JobRow):
     """A job that shares the id of its session and writes its result to that session."""

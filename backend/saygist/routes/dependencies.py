@@ -1,5 +1,6 @@
 """Every dependency is a coroutine, because FastAPI runs a plain function in a worker thread."""
 
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
@@ -13,6 +14,8 @@ from saygist.database.accounts import UserRow
 from saygist.errors import UnauthorizedError
 from saygist.services import tokens, users
 from saygist.services.context import Context
+
+IPV6_CLIENT_PREFIX_LENGTH = 64
 
 
 async def get_context(connection: HTTPConnection) -> Context:
@@ -45,8 +48,17 @@ async def get_current_user(context: AppContext, user_id: TokenUserId) -> UserRow
 
 
 async def get_client_address(request: Request) -> str:
-    """Uvicorn takes the address from `X-Forwarded-For` when the peer is a trusted proxy."""
-    return request.client.host if request.client else "unknown"
+    """Uvicorn takes the address from `X-Forwarded-For` when the peer is a trusted proxy.
+
+    An IPv6 client is its whole prefix, because it can send from any address in it.
+    """
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    network = IPv6Network((int(address), IPV6_CLIENT_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network)
 
 
 CurrentUser = Annotated[UserRow, Depends(get_current_user)]

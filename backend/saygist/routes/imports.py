@@ -106,7 +106,9 @@ async def get_import_file(
     import_id: ImportId,
     file_index: Annotated[int, Path(alias="fileIndex", ge=0)],
 ) -> FileResponse:
-    return build_file_response(await imports.get_file(context, user.id, import_id, file_index))
+    return await build_file_response(
+        await imports.get_file(context, user.id, import_id, file_index)
+    )
 
 
 @router.post("/{importId}/retry", responses=declare_errors(410, 429))

@@ -1,5 +1,6 @@
 """Plain ASGI middleware: Starlette's `BaseHTTPMiddleware` adds a task to every request."""
 
+import re
 import time
 
 import structlog
@@ -13,16 +14,21 @@ from saygist.schemas.sessions import MAX_RECORDING_BYTES
 MAX_JSON_BYTES = 256 * 1024
 MAX_IMPORT_JSON_BYTES = 4 * 1024 * 1024
 
+# The whole path must match: `/sessions/imports`, for example, reaches a JSON route.
+BODY_LIMITS = {
+    re.compile("/imports"): MAX_UPLOAD_BYTES,
+    re.compile("/sessions/[^/]+/recording"): MAX_RECORDING_BYTES,
+    re.compile("/imports/[^/]+/(rebuild|accept)"): MAX_IMPORT_JSON_BYTES,
+}
+
 logger = structlog.get_logger()
 
 
-def _get_body_limit(path: str) -> int:
-    if path.endswith("/imports"):
-        return MAX_UPLOAD_BYTES
-    if path.endswith("/recording"):
-        return MAX_RECORDING_BYTES
-    if path.endswith(("/rebuild", "/accept")):
-        return MAX_IMPORT_JSON_BYTES
+def _get_body_limit(scope: Scope) -> int:
+    path = scope["path"].removeprefix(scope.get("root_path", ""))
+    for pattern, limit in BODY_LIMITS.items():
+        if pattern.fullmatch(path):
+            return limit
     return MAX_JSON_BYTES
 
 
@@ -39,7 +45,7 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        limit = _get_body_limit(scope["path"])
+        limit = _get_body_limit(scope)
         declared_size = int(Headers(scope=scope).get("content-length", 0))
         received_size = 0
 

@@ -26,9 +26,9 @@ async def save_session(
 
 @router.get("/{sessionId}")
 async def get_session(
-    context: AppContext, user: CurrentUser, session_id: SessionId
+    context: AppContext, user_id: TokenUserId, session_id: SessionId
 ) -> PracticeSession:
-    return await sessions.get_session(context, user.id, session_id)
+    return await sessions.get_session(context, user_id, session_id)
 
 
 @router.put(
@@ -54,20 +54,20 @@ async def save_recording(
 async def get_recording(
     context: AppContext, user: CurrentUser, session_id: SessionId
 ) -> FileResponse:
-    return build_file_response(await recordings.get_recording(context, user.id, session_id))
+    return await build_file_response(await recordings.get_recording(context, user.id, session_id))
 
 
 @router.post("/{sessionId}/transcription", responses=declare_errors(409, 429))
 async def transcribe_session(
-    context: AppContext, user: CurrentUser, session_id: SessionId
+    context: AppContext, user_id: TokenUserId, session_id: SessionId
 ) -> Transcription:
     """Transcribes the stored recording. After a 503, repeat the request later."""
-    return await session_jobs.transcribe_session(context, user.id, session_id)
+    return await session_jobs.transcribe_session(context, user_id, session_id)
 
 
 @router.post("/{sessionId}/score", responses=declare_errors(403, 409, 429))
 async def score_session(
-    context: AppContext, user: CurrentUser, session_id: SessionId
+    context: AppContext, user_id: TokenUserId, session_id: SessionId
 ) -> PracticeSession:
     """Starts or retries the in-depth score, waits for it, and returns the current status."""
-    return await session_jobs.score_session(context, user, session_id)
+    return await session_jobs.score_session(context, user_id, session_id)

@@ -19,16 +19,18 @@ from saygist.database.plan import (
     ProgramRow,
     TopicRow,
 )
+from saygist.database.practice import PracticeSessionRow, ScoreJobRow
 from saygist.schemas.goals import Goal
 from saygist.schemas.imports import Import
 from saygist.schemas.memorization_tests import MemorizationTest, TestAttempt
 from saygist.schemas.programs import Program
+from saygist.schemas.sessions import PracticeSession
 from saygist.schemas.users import User
 from saygist.services.context import Context
 from saygist.services.files import CHUNK_BYTES
 from saygist.services.media_types import AUDIO_MEDIA_TYPES, DOCUMENT_MEDIA_TYPES
 from saygist.services.ownership import RowT
-from saygist.services.sessions import build_session, select_sessions
+from saygist.services.sessions import SESSION_COLUMNS
 
 
 class _OutputBuffer(io.RawIOBase):
@@ -54,12 +56,19 @@ def _stream_archive(documents: Mapping[str, object], paths: Mapping[str, Path]) 
             content = pydantic_core.to_json(document, indent=2, by_alias=True)
             archive.writestr(name, content, zipfile.ZIP_DEFLATED)
             yield output.take_bytes()
+        missing_names = []
         for name, path in paths.items():
-            entry_info = zipfile.ZipInfo(name, modified_at)
-            with path.open("rb") as source, archive.open(entry_info, "w") as entry:
+            try:
+                source = path.open("rb")
+            except FileNotFoundError:  # Deleted during the export, or absent from a backup.
+                missing_names.append(name)
+                continue
+            with source, archive.open(zipfile.ZipInfo(name, modified_at), "w") as entry:
                 while chunk := source.read(CHUNK_BYTES):
                     entry.write(chunk)
                     yield output.take_bytes()
+        if missing_names:
+            archive.writestr("missing-files.txt", "\n".join(missing_names))
     yield output.take_bytes()
 
 
@@ -71,8 +80,14 @@ async def export_user_data(context: Context, user: UserRow) -> Iterator[bytes]:
     await context.rate_limiter.consume_daily_quota(
         "export", user.id, context.settings.daily_export_quota
     )
+    select_sessions = (
+        select(*SESSION_COLUMNS)
+        .outerjoin_from(PracticeSessionRow, ScoreJobRow)
+        .where(PracticeSessionRow.user_id == user.id)
+        .order_by(PracticeSessionRow.submitted_at)
+    )
     async with context.database.autocommit() as db:
-        sessions = (await db.execute(select_sessions(user.id).order_by("submitted_at"))).all()
+        sessions = (await db.execute(select_sessions)).all()
         identities = await db.scalars(select(IdentityRow).where(IdentityRow.user_id == user.id))
         goals = await _load_rows(db, GoalRow, user)
         imports = await _load_rows(db, ImportRow, user)
@@ -85,7 +100,7 @@ async def export_user_data(context: Context, user: UserRow) -> Iterator[bytes]:
     documents = {
         "account.json": User.model_validate(user),
         "sign-ins.json": [{"issuer": row.issuer, "subject": row.subject} for row in identities],
-        "sessions.json": (build_session(*result) for result in sessions),
+        "sessions.json": (PracticeSession.model_validate(row) for row in sessions),
         "goals.json": (Goal.model_validate(row) for row in goals),
         "imports.json": (Import.model_validate(row) for row in imports),
         "programs.json": (Program.model_validate(row) for row in programs),
@@ -94,7 +109,7 @@ async def export_user_data(context: Context, user: UserRow) -> Iterator[bytes]:
         "test-attempts.json": (TestAttempt.model_validate(row) for row in attempts),
     }
     paths = {}
-    for session, _score_status in sessions:
+    for session in sessions:
         if session.recording_media_type:
             extension = AUDIO_MEDIA_TYPES[session.recording_media_type].extension
             name = f"recordings/{session.local_date}-{session.id}.{extension}"

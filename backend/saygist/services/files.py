@@ -63,6 +63,12 @@ def _replace_path(source: Path, destination: Path) -> None:
     if destination.is_dir():  # An orphan of an upload whose transaction did not commit.
         shutil.rmtree(destination)
     source.replace(destination)
+    # The new name must reach the disk before the row that refers to it commits.
+    descriptor = os.open(destination.parent, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 async def move_path(source: Path, destination: Path) -> None:

@@ -1,35 +1,63 @@
+from functools import partial
 from uuid import UUID
 
+import sqlalchemy as sa
+
+from saygist.database.accounts import UserRow
 from saygist.database.plan import GoalRow
-from saygist.errors import ConflictError
+from saygist.errors import ConflictError, DeletedError, NotFoundError, UnauthorizedError
 from saygist.schemas.goals import Goal, GoalInput
 from saygist.schemas.jobs import JobKind, JobStatus
 from saygist.services import jobs
 from saygist.services.context import Context
-from saygist.services.ownership import find_owned_row, get_owned_row, lock_user
+
+# Returns no row for a deleted user, and null columns for an unused goal id.
+SELECT_GOAL = (
+    sa.select(GoalRow.__table__, GoalRow.job_status.label("status"))
+    .outerjoin_from(UserRow, GoalRow, GoalRow.id == sa.bindparam("goal_id"))
+    .where(UserRow.id == sa.bindparam("user_id"))
+)
 
 
-async def create_goal(context: Context, user_id: UUID, goal: GoalInput) -> Goal:
-    async with context.database.begin() as db:
-        await lock_user(db, user_id)
-        row = await find_owned_row(db, GoalRow, user_id, goal.id)
-        if row is None or row.job_status is JobStatus.FAILED:
-            row = row or GoalRow(id=goal.id, user_id=user_id)
-            row.text = goal.text
-            row.nearest_subjects = []
-            await jobs.queue_job(context, JobKind.GOAL, row)
-            db.add(row)
-        elif row.text != goal.text:
-            raise ConflictError("That goal was already sent with different words.")
-    await jobs.send_job(context, JobKind.GOAL, row)
-    return await jobs.wait_for_job(
-        context,
-        goal.id,
-        lambda: get_goal(context, user_id, goal.id),
-        context.settings.plan_job_wait_seconds,
-    )
+async def _find_goal(context: Context, user_id: UUID, goal_id: UUID) -> Goal | None:
+    async with context.database.engine.connect() as connection:
+        result = await connection.execute(SELECT_GOAL, {"user_id": user_id, "goal_id": goal_id})
+    row = result.first()
+    if row is None:
+        raise UnauthorizedError
+    if row.id is None:
+        return None
+    if row.user_id != user_id:
+        raise NotFoundError
+    return Goal.model_validate(row)
 
 
 async def get_goal(context: Context, user_id: UUID, goal_id: UUID) -> Goal:
-    async with context.database.autocommit() as db:
-        return Goal.model_validate(await get_owned_row(db, GoalRow, user_id, goal_id))
+    goal = await _find_goal(context, user_id, goal_id)
+    if goal is None:
+        raise NotFoundError
+    return goal
+
+
+async def _start_goal(context: Context, user_id: UUID, request: GoalInput) -> bool:
+    stored_goal = await _find_goal(context, user_id, request.id)
+    if stored_goal and stored_goal.status is not JobStatus.FAILED:
+        if stored_goal.text != request.text:
+            raise ConflictError("That goal was already sent with different words.")
+        return False
+    try:
+        return await jobs.start_job(
+            context, JobKind.GOAL, user_id, request.id, text=request.text, nearest_subjects=[]
+        )
+    except DeletedError as error:  # A goal's only parent is its user.
+        raise UnauthorizedError from error
+
+
+async def create_goal(context: Context, user_id: UUID, request: GoalInput) -> Goal:
+    return await jobs.wait_for_job(
+        context,
+        request.id,
+        partial(get_goal, context, user_id, request.id),
+        context.settings.plan_job_wait_seconds,
+        start=partial(_start_goal, context, user_id, request),
+    )

@@ -38,3 +38,8 @@ class JobQueue:
     def send_job(self, kind: JobKind, job_id: UUID) -> None:
         """Blocks. A duplicate message is harmless, because only one run can claim the row."""
         self.celery.send_task(RUN_JOB_TASK_NAME, args=(kind.value, str(job_id)), queue=kind.value)
+
+    def count_messages(self, kind: JobKind) -> int:
+        with self.celery.connection_for_write() as connection:
+            channel: Any = connection.default_channel
+            return int(channel.queue_declare(kind.value).message_count)

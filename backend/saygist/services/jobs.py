@@ -1,16 +1,21 @@
 """The API's side of a job: queue its row, send its message, and wait for its result."""
 
 import asyncio
-import math
 import time
 from collections.abc import AsyncGenerator, Awaitable, Callable
 from contextlib import suppress
+from functools import cache
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from saygist.database.base import JobRow
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+
+from saygist.database.base import JobRow, build_queued_job_values
+from saygist.errors import DeletedError
 from saygist.schemas.jobs import JobKind, JobStatus
 from saygist.services.context import Context
+from saygist.services.job_queue import JOB_MODELS
 
 # Only a lost event makes a request wait this long before it reads the row again.
 POLL_INTERVAL_SECONDS = 2
@@ -45,28 +50,56 @@ async def send_job(context: Context, kind: JobKind, job: JobRow) -> None:
         await asyncio.to_thread(context.job_queue.send_job, kind, job.id)
 
 
-async def watch_job(
-    context: Context,
-    job_id: UUID,
-    load_resource: Callable[[], Awaitable[ResourceT]],
-    timeout_seconds: float = math.inf,
-) -> AsyncGenerator[ResourceT]:
-    """Yields the resource at once and after each possible change, until the job has finished.
+@cache
+def _build_upsert_statement(kind: JobKind, column_names: tuple[str, ...]) -> sa.Executable:
+    model = JOB_MODELS[kind]
+    statement = insert(model)
+    return statement.on_conflict_do_update(
+        index_elements=[model.id],
+        set_={name: statement.excluded[name] for name in column_names},
+        where=(model.job_status == JobStatus.FAILED)
+        & (model.user_id == statement.excluded.user_id),
+    ).returning(model.id)
 
-    No database connection is held between two reads.
+
+async def start_job(
+    context: Context, kind: JobKind, user_id: UUID, job_id: UUID, **inputs: object
+) -> bool:
+    """Inserts a job or queues a failed one again, and sends it. It is atomic, so it needs no lock.
+
+    Returns False when a concurrent request has already started the job.
     """
-    deadline = time.monotonic() + timeout_seconds
+    await consume_quota(context, kind, user_id)
+    values = build_queued_job_values() | inputs
+    statement = _build_upsert_statement(kind, tuple(values))
+    try:
+        async with context.database.engine.connect() as connection:
+            if not await connection.scalar(statement, values | {"id": job_id, "user_id": user_id}):
+                return False
+    except sa.exc.IntegrityError as error:  # The session or the user was deleted after it was read.
+        raise DeletedError from error
+    await asyncio.to_thread(context.job_queue.send_job, kind, job_id)
+    return True
+
+
+async def _wait_for_change(changed: asyncio.Event, timeout_seconds: float) -> None:
+    with suppress(TimeoutError):  # The caller reads the row in either case.
+        async with asyncio.timeout(min(timeout_seconds, POLL_INTERVAL_SECONDS)):
+            await changed.wait()
+    changed.clear()
+
+
+async def watch_job(
+    context: Context, job_id: UUID, load_resource: Callable[[], Awaitable[ResourceT]]
+) -> AsyncGenerator[ResourceT]:
+    """Yields the resource at once and after each possible change, until the job has finished."""
     with context.job_events.subscribe(job_id) as changed:
         while True:
-            changed.clear()
             resource = await load_resource()
             yield resource
-            remaining_seconds = deadline - time.monotonic()
-            if not resource.is_pending or remaining_seconds <= 0:
+            if not resource.is_pending:
                 return
-            with suppress(TimeoutError):  # The next iteration reads the row in either case.
-                async with asyncio.timeout(min(remaining_seconds, POLL_INTERVAL_SECONDS)):
-                    await changed.wait()
+            await _wait_for_change(changed, POLL_INTERVAL_SECONDS)
 
 
 async def wait_for_job(
@@ -74,7 +107,17 @@ async def wait_for_job(
     job_id: UUID,
     load_resource: Callable[[], Awaitable[ResourceT]],
     timeout_seconds: float,
+    start: Callable[[], Awaitable[bool]] | None = None,
 ) -> ResourceT:
-    """Returns the resource when its job has finished, or in its current status at the timeout."""
-    updates = watch_job(context, job_id, load_resource, timeout_seconds)
-    return [resource async for resource in updates][-1]
+    """Returns the resource when its job has finished, or in its current status at the timeout.
+
+    `start` returns whether it queued the job. It runs after the subscription, so the first
+    read can wait for the worker's event. No database connection is held between two reads.
+    """
+    deadline = time.monotonic() + timeout_seconds
+    with context.job_events.subscribe(job_id) as changed:
+        if start and await start():
+            await _wait_for_change(changed, timeout_seconds)
+        while (resource := await load_resource()).is_pending and time.monotonic() < deadline:
+            await _wait_for_change(changed, deadline - time.monotonic())
+        return resource

@@ -28,3 +28,7 @@ class RateLimiter:
     async def consume_daily_quota(self, name: str, key: UUID | str, quota: int) -> None:
         if not await self._limiter.hit(RateLimitItemPerDay(quota), name, str(key)):
             raise QuotaExceededError
+
+    async def refund_limits(self, name: str, key: str, hourly_limit: int, daily_quota: int) -> None:
+        for item in (RateLimitItemPerHour(hourly_limit), RateLimitItemPerDay(daily_quota)):
+            await self._limiter.hit(item, name, key, cost=-1)

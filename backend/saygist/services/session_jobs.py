@@ -1,20 +1,11 @@
 """Requests the in-depth score or the transcription of a stored session."""
 
-import asyncio
+from functools import partial
 from uuid import UUID
 
-import sqlalchemy as sa
-from sqlalchemy.dialects.postgresql import insert
-
-from saygist.database.accounts import UserRow
-from saygist.database.base import build_queued_job_values
-from saygist.database.practice import (
-    ScoreJobRow,
-    SessionJobRow,
-    TranscriptionJobRow,
-)
+from saygist.database.accounts import is_pro_active
+from saygist.database.practice import TranscriptionJobRow
 from saygist.errors import (
-    DeletedError,
     ErrorCode,
     ProRequiredError,
     RecordingMissingError,
@@ -27,55 +18,37 @@ from saygist.schemas.sessions import PracticeSession, Transcription
 from saygist.services import jobs
 from saygist.services.context import Context
 from saygist.services.ownership import get_owned_row
-from saygist.services.sessions import get_session
+from saygist.services.sessions import get_session, load_session_row
 
 TRANSCRIPTION_UNAVAILABLE_MESSAGE = "We can’t transcribe recordings right now. We’ll try again."
 
 
-def _build_queue_statement(model: type[SessionJobRow]) -> sa.Executable:
-    """Inserts a job or queues a failed one again. It is atomic, so it needs no user lock."""
-    statement = insert(model)
-    return statement.on_conflict_do_update(
-        index_elements=[model.id],
-        set_={name: statement.excluded[name] for name in build_queued_job_values()},
-        where=model.job_status == JobStatus.FAILED,
-    )
-
-
-QUEUE_STATEMENTS = {
-    JobKind.SCORE: _build_queue_statement(ScoreJobRow),
-    JobKind.TRANSCRIPTION: _build_queue_statement(TranscriptionJobRow),
-}
-
-
 async def _start_job(
     context: Context, kind: JobKind, user_id: UUID, session: PracticeSession
-) -> None:
+) -> bool:
     if not session.transcript and not session.has_recording:
         raise RecordingMissingError
     if not session.transcript and not context.services.is_transcription_available:
         raise UnavailableError(TRANSCRIPTION_UNAVAILABLE_MESSAGE)
-    await jobs.consume_quota(context, kind, user_id)
-    values = {"id": session.id, "user_id": user_id, **build_queued_job_values()}
-    try:
-        async with context.database.engine.connect() as connection:
-            await connection.execute(QUEUE_STATEMENTS[kind], values)
-    except sa.exc.IntegrityError as error:  # The session was deleted after it was read.
-        raise DeletedError from error
-    await asyncio.to_thread(context.job_queue.send_job, kind, session.id)
+    return await jobs.start_job(context, kind, user_id, session.id)
 
 
-async def score_session(context: Context, user: UserRow, session_id: UUID) -> PracticeSession:
-    session = await get_session(context, user.id, session_id)
-    if not user.is_pro:
+async def _start_score(context: Context, user_id: UUID, session_id: UUID) -> bool:
+    row = await load_session_row(context, user_id, session_id)
+    if not is_pro_active(row.pro_expires_at):
         raise ProRequiredError
-    if session.score_status in (None, JobStatus.FAILED):
-        await _start_job(context, JobKind.SCORE, user.id, session)
+    if row.score_status not in (None, JobStatus.FAILED):
+        return False
+    return await _start_job(context, JobKind.SCORE, user_id, PracticeSession.model_validate(row))
+
+
+async def score_session(context: Context, user_id: UUID, session_id: UUID) -> PracticeSession:
     return await jobs.wait_for_job(
         context,
         session_id,
-        lambda: get_session(context, user.id, session_id),
+        partial(get_session, context, user_id, session_id),
         context.settings.session_job_wait_seconds,
+        start=partial(_start_score, context, user_id, session_id),
     )
 
 

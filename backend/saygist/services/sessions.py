@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -5,8 +6,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from saygist.database.accounts import DeletionRow, UserRow
 from saygist.database.practice import PracticeSessionRow, ScoreJobRow
+from saygist.errors import DeletedError, NotFoundError, UnauthorizedError
 from saygist.schemas.changes import DeletionKind
-from saygist.schemas.jobs import JobStatus
 from saygist.schemas.sessions import (
     PASSING_SCORE,
     PracticeSession,
@@ -14,7 +15,7 @@ from saygist.schemas.sessions import (
     SessionState,
 )
 from saygist.services.context import Context
-from saygist.services.ownership import find_owned_row, get_owned_row, lock_user
+from saygist.services.ownership import find_owned_row, lock_user
 
 INPUT_COLUMN_NAMES = ["id", "user_id", "is_passed", *PracticeSessionInput.model_fields]
 
@@ -84,25 +85,40 @@ async def save_session(
             row.revision = user.allocate_revision()
 
 
-def build_session(row: PracticeSessionRow, score_status: JobStatus | None) -> PracticeSession:
-    fields = {
-        name: getattr(row, name) for name in PracticeSession.model_fields if name != "score_status"
-    }
-    return PracticeSession(**fields, score_status=score_status)
+SESSION_COLUMNS = (
+    *(column for column in PracticeSessionRow.__table__.c if column.name != "in_depth_summary"),
+    PracticeSessionRow.recording_media_type.is_not(None).label("has_recording"),
+    ScoreJobRow.job_status.label("score_status"),
+)
 
-
-def select_sessions(user_id: UUID) -> sa.Select[PracticeSessionRow, JobStatus]:
-    return (
-        sa.select(PracticeSessionRow, ScoreJobRow.job_status)
-        .outerjoin(ScoreJobRow)
-        .where(PracticeSessionRow.user_id == user_id)
+# Returns no row for a deleted user, and null session columns for any other id than the user's own.
+SELECT_SESSION = (
+    sa.select(*SESSION_COLUMNS, UserRow.pro_expires_at)
+    .outerjoin_from(
+        UserRow,
+        PracticeSessionRow,
+        (PracticeSessionRow.id == sa.bindparam("id")) & (PracticeSessionRow.user_id == UserRow.id),
     )
+    .outerjoin(ScoreJobRow, ScoreJobRow.id == PracticeSessionRow.id)
+    .where(UserRow.id == sa.bindparam("user_id"))
+)
+
+
+async def load_session_row(
+    context: Context, user_id: UUID, session_id: UUID
+) -> sa.Row[*tuple[Any, ...]]:
+    """Returns the fields of `PracticeSession`, and the owner's `pro_expires_at`."""
+    async with context.database.engine.connect() as connection:
+        result = await connection.execute(SELECT_SESSION, {"user_id": user_id, "id": session_id})
+    row = result.first()
+    if row is None:
+        raise UnauthorizedError
+    if row.id is None:
+        async with context.database.autocommit() as db:
+            tombstone = await db.get(DeletionRow, (user_id, DeletionKind.SESSION, session_id))
+        raise DeletedError if tombstone else NotFoundError
+    return row
 
 
 async def get_session(context: Context, user_id: UUID, session_id: UUID) -> PracticeSession:
-    async with context.database.autocommit() as db:
-        statement = select_sessions(user_id).where(PracticeSessionRow.id == session_id)
-        if result := (await db.execute(statement)).first():
-            return build_session(*result)
-        # Raises the error for the missing session, unless it has been saved in the meantime.
-        return build_session(await get_owned_row(db, PracticeSessionRow, user_id, session_id), None)
+    return PracticeSession.model_validate(await load_session_row(context, user_id, session_id))

@@ -1,6 +1,8 @@
 """Builds the Celery application of a worker. Each task calls one service function."""
 
+import gc
 from collections.abc import Callable, Collection
+from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
@@ -65,8 +67,13 @@ def _register_tasks(app: "Celery", context: WorkerContext) -> None:
 
 
 def _build_schedule_entry(task_name: str, seconds: float, queue: JobKind) -> dict[str, object]:
-    options = {"queue": queue.value, "expires": seconds}
-    return {"task": task_name, "schedule": seconds, "options": options}
+    """The task also runs at start-up, so that frequent restarts cannot postpone it forever."""
+    return {
+        "task": task_name,
+        "schedule": seconds,
+        "last_run_at": datetime.fromtimestamp(0, UTC),
+        "options": {"queue": queue.value, "expires": seconds},
+    }
 
 
 def create_worker_app(context: WorkerContext) -> "Celery":
@@ -97,5 +104,7 @@ def create_worker_app(context: WorkerContext) -> "Celery":
     @signals.celeryd_after_setup.connect(weak=False)
     def load_engines_before_fork(**_arguments: object) -> None:
         _load_engines(context.engines, app.amqp.queues.consume_from)
+        # A full collection would otherwise scan the engines, and copy their shared pages.
+        gc.freeze()
 
     return app

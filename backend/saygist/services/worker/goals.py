@@ -12,8 +12,8 @@ def plan_goal(run: JobRun[GoalRow]) -> None:
     try:
         plan = run.context.engines.planner.plan_goal(run.job.text)
     except GoalNotCoveredError as error:
-        with run.finish(JobError(code=error.code, message=error.message)) as update:
-            update.job.nearest_subjects = error.nearest_subjects
+        job_error = JobError(code=error.code, message=error.message)
+        run.fail(job_error, nearest_subjects=error.nearest_subjects)
         return
 
     steps = []
@@ -32,11 +32,9 @@ def plan_goal(run: JobRun[GoalRow]) -> None:
         new_topics.append(topic)
         steps.append(ProgramStep(topic_id=str(topic.id), title=step.title))
 
-    with run.finish() as update:
-        update.db.add_all(new_topics)
-        update.job.program = ProgramDraft(
-            title=plan.title,
-            steps=steps,
-            books=plan.books,
-            topics=[topic.to_schema() for topic in new_topics],
-        )
+    topics = [topic.to_schema() for topic in new_topics]
+    program = ProgramDraft(title=plan.title, steps=steps, books=plan.books, topics=topics)
+    if new_topics:
+        run.finish_with_rows(new_topics, program=program)
+    else:
+        run.finish(program=program)

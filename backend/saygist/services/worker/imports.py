@@ -6,9 +6,7 @@ from saygist.services.worker.job_runs import JobRun
 
 def _read_notes(run: JobRun[ImportRow]) -> str:
     def record_progress(finished_page_count: int, page_count: int) -> None:
-        with run.update() as update:
-            update.job.finished_page_count = finished_page_count
-            update.job.page_count = page_count
+        run.update(finished_page_count=finished_page_count, page_count=page_count)
 
     files = [
         ImportFile(
@@ -18,10 +16,12 @@ def _read_notes(run: JobRun[ImportRow]) -> str:
         for index, device_text in enumerate(run.job.device_texts)
     ]
     notes = run.context.engines.reader.read_notes(files, record_progress)
-    with run.update() as update:
-        update.job.extracted_text = notes.text
-        update.job.page_count = update.job.finished_page_count = notes.page_count
-        update.job.unreadable_page_numbers = notes.unreadable_page_numbers
+    run.update(
+        extracted_text=notes.text,
+        page_count=notes.page_count,
+        finished_page_count=notes.page_count,
+        unreadable_page_numbers=notes.unreadable_page_numbers,
+    )
     return notes.text
 
 
@@ -32,7 +32,4 @@ def analyze_import(run: JobRun[ImportRow]) -> None:
     proposal.title = proposal.title[:MAX_TITLE_LENGTH]
     for topic in proposal.topics:
         topic.title = topic.title[:MAX_TITLE_LENGTH]
-    with run.finish() as update:
-        update.job.proposal = proposal
-        update.job.title = proposal.title
-        update.job.classification = proposal.classification
+    run.finish(proposal=proposal, title=proposal.title, classification=proposal.classification)

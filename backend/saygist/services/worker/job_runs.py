@@ -1,21 +1,20 @@
 """The worker's side of a job: claim its row, keep its heartbeat, and write its outcome."""
 
 import threading
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import cache
 from typing import Generic, TypeVar
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import sqlalchemy as sa
 import structlog
 from celery.exceptions import SoftTimeLimitExceeded
-from sqlalchemy.orm import Session
 
 from saygist.analysis.errors import AnalysisError
-from saygist.clock import get_current_time
-from saygist.database.accounts import UserRow, select_locked_user
-from saygist.database.base import JobRow
+from saygist.database.accounts import select_locked_user
+from saygist.database.base import JobRow, OwnedRow
 from saygist.errors import ErrorCode
 from saygist.schemas.jobs import JobError, JobStatus
 from saygist.services.worker.context import WorkerContext
@@ -35,47 +34,70 @@ class RunCancelledError(Exception):
     """The job's row was deleted or queued again after this run claimed it."""
 
 
-@dataclass(frozen=True)
-class JobUpdate(Generic[JobT]):
-    db: Session
-    user: UserRow
-    job: JobT
+def is_current_run(model: type[JobRow]) -> sa.ColumnElement[bool]:
+    """Takes its parameters from `JobRun.key`."""
+    return sa.and_(model.id == sa.bindparam("job_id"), model.run_id == sa.bindparam("job_run_id"))
+
+
+@cache
+def _build_update_statement(model: type[JobRow]) -> sa.Update:
+    """Sets the columns that its parameters name."""
+    return sa.update(model).where(is_current_run(model))
+
+
+@cache
+def _build_claim_statement(model: type[JobRow]) -> sa.Executable:
+    return (
+        sa.update(model)
+        .where(model.id == sa.bindparam("job_id"), model.job_status == JobStatus.QUEUED)
+        .values(
+            job_status=JobStatus.RUNNING,
+            run_id=sa.func.gen_random_uuid(),
+            run_count=model.run_count + 1,
+            heartbeat_at=sa.func.now(),
+        )
+        .returning(model)
+        .execution_options(synchronize_session=False)
+    )
 
 
 @dataclass(frozen=True)
 class JobRun(Generic[JobT]):
-    """`job` is the row as it was claimed. It is changed only through `update` and `finish`."""
+    """`job` is the row as it was claimed. A write raises `RunCancelledError` or is published."""
 
     context: WorkerContext
     job: JobT
 
-    def _is_current_run(self) -> sa.ColumnElement[bool]:
-        model = type(self.job)
-        return sa.and_(model.id == self.job.id, model.run_id == self.job.run_id)
+    @property
+    def key(self) -> dict[str, object]:
+        return {"job_id": self.job.id, "job_run_id": self.job.run_id}
 
-    @contextmanager
-    def update(self) -> Iterator[JobUpdate[JobT]]:
-        """Opens a transaction that has locked the user and the job, and publishes its commit."""
-        with self.context.database.begin() as db:
-            user = db.scalar(select_locked_user(self.job.user_id))
-            job = db.scalar(
-                sa.select(type(self.job)).where(self._is_current_run()).with_for_update()
-            )
-            if user is None or job is None:
+    def write(self, statement: sa.Update, **parameters: object) -> None:
+        """`statement` must change a row only when `is_current_run` holds."""
+        with self.context.database.engine.connect() as connection:
+            if connection.execute(statement, self.key | parameters).rowcount == 0:
                 raise RunCancelledError
-            yield JobUpdate(db, user, job)
         self.context.publish_job_event(self.job.id)
 
-    @contextmanager
-    def finish(self, error: JobError | None = None) -> Iterator[JobUpdate[JobT]]:
-        with self.update() as update:
-            update.job.job_status = JobStatus.FAILED if error else JobStatus.READY
-            update.job.error = error
-            yield update
+    def update(self, **values: object) -> None:
+        self.write(_build_update_statement(type(self.job)), **values)
 
-    def fail(self, error: JobError) -> None:
-        with self.finish(error):
-            logger.warning("job_failed", code=error.code)
+    def finish(self, **values: object) -> None:
+        self.update(job_status=JobStatus.READY, **values)
+
+    def finish_with_rows(self, new_rows: Sequence[OwnedRow], **values: object) -> None:
+        """Like `finish`, and inserts `new_rows` in the same transaction."""
+        parameters = {**self.key, "job_status": JobStatus.READY, **values}
+        with self.context.database.begin() as db:
+            db.execute(select_locked_user(self.job.user_id))
+            statement = _build_update_statement(type(self.job))
+            if db.connection().execute(statement, parameters).rowcount == 0:
+                raise RunCancelledError
+            db.add_all(new_rows)
+        self.context.publish_job_event(self.job.id)
+
+    def fail(self, error: JobError, **values: object) -> None:
+        self.update(job_status=JobStatus.FAILED, error=error, **values)
 
     @contextmanager
     def keep_heartbeat(self) -> Iterator[None]:
@@ -88,28 +110,13 @@ class JobRun(Generic[JobT]):
 
     def _write_heartbeats(self, is_stopped: threading.Event) -> None:
         interval_seconds = self.context.settings.job_stale_seconds / HEARTBEATS_PER_STALE_PERIOD
-        statement = sa.update(type(self.job)).where(self._is_current_run())
+        statement = _build_update_statement(type(self.job))
         while not is_stopped.wait(interval_seconds):
             try:
-                with self.context.database.autocommit() as db:
-                    db.execute(statement.values(heartbeat_at=get_current_time()))
+                with self.context.database.engine.connect() as connection:
+                    connection.execute(statement.values(heartbeat_at=sa.func.now()), self.key)
             except sa.exc.OperationalError as error:
                 logger.warning("heartbeat_failed", error=repr(error))
-
-
-def _claim_job(context: WorkerContext, model: type[JobT], job_id: UUID) -> JobT | None:
-    with context.database.autocommit() as db:
-        return db.scalar(
-            sa.update(model)
-            .where(model.id == job_id, model.job_status == JobStatus.QUEUED)
-            .values(
-                job_status=JobStatus.RUNNING,
-                run_id=uuid4(),
-                run_count=model.run_count + 1,
-                heartbeat_at=get_current_time(),
-            )
-            .returning(model)
-        )
 
 
 def _execute_run(run: JobRun[JobT], execute: Callable[[JobRun[JobT]], None]) -> None:
@@ -117,8 +124,10 @@ def _execute_run(run: JobRun[JobT], execute: Callable[[JobRun[JobT]], None]) -> 
         with run.keep_heartbeat():
             execute(run)
     except AnalysisError as error:
+        logger.warning("job_failed", code=error.code)
         run.fail(JobError(code=error.code, message=error.message))
     except SoftTimeLimitExceeded:
+        logger.warning("job_failed", code=TIMEOUT_ERROR.code)
         run.fail(TIMEOUT_ERROR)
     except (RunCancelledError, sa.exc.OperationalError):
         raise  # After a database failure the row becomes stale, and is then queued again.
@@ -133,8 +142,9 @@ def run_job(
     job_id: UUID,
     execute: Callable[[JobRun[JobT]], None],
 ) -> None:
-    """Does nothing unless the row is queued. `execute` must end with `JobRun.finish`."""
-    job = _claim_job(context, model, job_id)
+    """Does nothing unless the row is queued. `execute` must write a final status."""
+    with context.database.autocommit() as db:
+        job: JobT | None = db.scalar(_build_claim_statement(model), {"job_id": job_id})
     if job is None:
         return
     with structlog.contextvars.bound_contextvars(

@@ -8,16 +8,63 @@ from sqlalchemy.orm import Session
 from saygist.analysis.errors import AnalysisError
 from saygist.analysis.scoring.contracts import Explanation, ScoringTopic
 from saygist.content.library import load_topics_by_id
+from saygist.database.accounts import UserRow
 from saygist.database.plan import TopicRow
-from saygist.database.practice import PracticeSessionRow, ScoreJobRow, TranscriptionJobRow
+from saygist.database.practice import (
+    PracticeSessionRow,
+    ScoreJobRow,
+    SessionJobRow,
+    TranscriptionJobRow,
+)
+from saygist.schemas.jobs import JobStatus
 from saygist.schemas.sessions import MAX_TRANSCRIPT_LENGTH, PASSING_SCORE, InDepthSummary
 from saygist.services.worker.context import WorkerContext
-from saygist.services.worker.job_runs import JobRun, RunCancelledError
+from saygist.services.worker.job_runs import JobRun, RunCancelledError, is_current_run
+
+SELECT_SESSION = sa.select(PracticeSessionRow).where(PracticeSessionRow.id == sa.bindparam("id"))
+
+
+def _build_finish_statement(model: type[SessionJobRow]) -> sa.Update:
+    """Locks the user, finishes the job and updates its session, in this order and atomically."""
+    owner = (
+        sa.update(UserRow)
+        .where(UserRow.id == sa.bindparam("owner_id"))
+        .values(revision=UserRow.revision + 1)
+        .returning(UserRow.id, UserRow.revision)
+        .cte("owner")
+    )
+    job = (
+        sa.update(model)
+        .where(is_current_run(model), model.user_id == owner.c.id)
+        .values(job_status=JobStatus.READY)
+        .returning(model.id, owner.c.revision)
+        .cte("job")
+    )
+    new_transcript = sa.bindparam("new_transcript", type_=PracticeSessionRow.transcript.type)
+    return (
+        sa.update(PracticeSessionRow)
+        .where(PracticeSessionRow.id == job.c.id)
+        .values(
+            revision=job.c.revision,
+            transcript=sa.case(
+                (PracticeSessionRow.transcript == "", new_transcript),
+                else_=PracticeSessionRow.transcript,
+            ),
+        )
+    )
+
+
+FINISH_TRANSCRIPTION = _build_finish_statement(TranscriptionJobRow)
+FINISH_SCORE = _build_finish_statement(ScoreJobRow).values(
+    is_passed=PracticeSessionRow.is_passed | sa.bindparam("is_passing_score"),
+    in_depth_score=sa.bindparam("score"),
+    in_depth_summary=sa.bindparam("summary"),
+)
 
 
 def _load_session(context: WorkerContext, session_id: UUID) -> PracticeSessionRow:
     with context.database.autocommit() as db:
-        session = db.get(PracticeSessionRow, session_id)
+        session = db.scalar(SELECT_SESSION, {"id": session_id})
     if session is None:
         raise RunCancelledError
     return session
@@ -52,9 +99,7 @@ def _get_transcript(context: WorkerContext, session: PracticeSessionRow) -> str:
 
 def transcribe_session(run: JobRun[TranscriptionJobRow]) -> None:
     transcript = _get_transcript(run.context, _load_session(run.context, run.job.id))
-    with run.finish() as update:
-        session = update.db.get_one(PracticeSessionRow, run.job.id)
-        session.transcript = session.transcript or transcript
+    run.write(FINISH_TRANSCRIPTION, owner_id=run.job.user_id, new_transcript=transcript)
 
 
 def score_session(run: JobRun[ScoreJobRow]) -> None:
@@ -68,10 +113,11 @@ def score_session(run: JobRun[ScoreJobRow]) -> None:
     if not explanation.transcript.strip():
         raise AnalysisError("no_words", "We couldn’t hear any words in that recording.")
     score = run.context.engines.scorer.score_explanation(topic, explanation)
-    with run.finish() as update:
-        session = update.db.get_one(PracticeSessionRow, run.job.id)
-        session.transcript = session.transcript or explanation.transcript
-        session.in_depth_score = score
-        session.in_depth_summary = InDepthSummary.model_validate(score)
-        session.is_passed = session.is_passed or score.overall >= PASSING_SCORE
-        session.revision = update.user.allocate_revision()
+    run.write(
+        FINISH_SCORE,
+        owner_id=run.job.user_id,
+        new_transcript=explanation.transcript,
+        is_passing_score=score.overall >= PASSING_SCORE,
+        score=score,
+        summary=InDepthSummary.model_validate(score),
+    )

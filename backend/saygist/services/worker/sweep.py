@@ -43,6 +43,8 @@ def _remove_if_older(path: Path, modified_before: float) -> None:
             logger.info("orphan_removed", path=str(path))
     except FileNotFoundError:
         logger.debug("orphan_already_removed", path=str(path))
+    except OSError as error:  # One path must not stop the sweep.
+        logger.error("file_removal_failed", path=str(path), error=repr(error))
 
 
 def sweep_orphans(context: WorkerContext) -> None:
