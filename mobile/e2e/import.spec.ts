@@ -116,7 +116,7 @@ test('the type can be changed, and an edited program is saved', async ({
   await phone.pressButton('Add to Plan');
 
   await expect(phone.getText('Step 1 of 4')).toBeVisible();
-  await expect(phone.getText('What minerals are')).toBeVisible();
+  await expect(phone.getButton(/^Step 1, What minerals are/)).toBeVisible();
 });
 
 test('a failed import names its cause, and discarding it deletes its files', async ({

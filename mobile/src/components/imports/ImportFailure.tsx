@@ -28,7 +28,7 @@ export function ImportFailure({ job }: { job: Import }) {
     <>
       <Button
         label={t(job.kind === 'pdf' ? 'imports.failure.changePdf' : 'imports.failure.changePhotos')}
-        onPress={() => cancelImport(account)}
+        onPress={() => cancelImport(account, job.error?.message)}
       />
       <View style={layout.tightRow}>
         <View style={layout.fill}>

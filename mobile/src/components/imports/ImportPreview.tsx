@@ -21,6 +21,7 @@ import { TopicPreview } from './TopicPreview';
 import { TypePicker } from './TypePicker';
 
 const SKELETON_HEIGHT = 240;
+const MAX_SINGLE_LINE_LENGTH = 30;
 
 function ReadingSummary({ job }: { job: Import }) {
   const pageNumbers = job.unreadablePageNumbers;
@@ -76,6 +77,8 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
         value={edited.title}
         maxLength={MAX_TITLE_LENGTH}
         error={hasTitle ? null : t('imports.preview.titleRequired')}
+        multiline={proposal.title.length > MAX_SINGLE_LINE_LENGTH}
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         onChangeText={edited.setTitle}
       />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   MAX_FILE_MEGABYTES,
   MAX_PDF_PAGE_COUNT,
@@ -15,6 +15,9 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { IMPORT_TYPES } from './TypePicker';
+
+/** In a shorter window the outcomes would push the last choice out of sight. */
+const MIN_OUTCOMES_WINDOW_HEIGHT = 700;
 
 function Outcomes() {
   const styles = useStyles();
@@ -34,6 +37,7 @@ function Outcomes() {
 
 export function OriginChoices({ onPick }: { onPick: (origin: NotesOrigin) => void }) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   return (
     <>
       <Card variant="hero">
@@ -41,7 +45,7 @@ export function OriginChoices({ onPick }: { onPick: (origin: NotesOrigin) => voi
           {t('imports.selection.heading')}
         </AppText>
         <AppText color="textSecondary">{t('imports.selection.intro')}</AppText>
-        <Outcomes />
+        {height >= MIN_OUTCOMES_WINDOW_HEIGHT && <Outcomes />}
       </Card>
       <Card variant="list">
         <ListRow

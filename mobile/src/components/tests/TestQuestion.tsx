@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getFlashcard, type TestRun } from '../../domain/tests/testRun';
 import type { MemorizationTest } from '../../domain/types';
 import { useAccount } from '../../hooks/useAccount';
@@ -19,10 +19,12 @@ import { RoundProgress } from './RoundProgress';
 
 const MAX_TITLE_LENGTH = 40;
 const MAX_HEADING_LENGTH = 140;
+/** In a shorter window the keyboard leaves room for the question only. */
+const MIN_FULL_WINDOW_HEIGHT = 700;
 
-function getQuestionVariant(question: string): TextVariant {
+function getQuestionVariant(question: string, isShortWindow: boolean): TextVariant {
   if (question.length <= MAX_TITLE_LENGTH) return 'title';
-  return question.length <= MAX_HEADING_LENGTH ? 'heading' : 'bodyStrong';
+  return question.length <= MAX_HEADING_LENGTH && !isShortWindow ? 'heading' : 'bodyStrong';
 }
 
 export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestRun }) {
@@ -31,6 +33,8 @@ export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestR
   const [input, setInput] = useState<'keyboard' | 'voice'>('voice');
   const { question, answer } = getFlashcard(test, run.itemIndexes[run.position], run.isReversed);
   const given = run.answers[run.position];
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
+  const isQuestionOnly = isShortWindow && input === 'keyboard' && !given;
   const total = run.itemIndexes.length;
 
   const header = (
@@ -69,12 +73,18 @@ export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestR
   // The key returns the scroll position to the top for each item.
   return (
     <Screen key={run.position} header={header} footer={footer}>
-      <RoundProgress run={run} />
+      {!isQuestionOnly && <RoundProgress run={run} />}
       <Card variant="hero" style={styles.questionCard}>
-        <AppText variant="overline" color="accent" align="center" numberOfLines={1}>
-          {test.title}
-        </AppText>
-        <AppText role="heading" variant={getQuestionVariant(question)} align="center">
+        {!isQuestionOnly && (
+          <AppText variant="overline" color="accent" align="center" numberOfLines={1}>
+            {test.title}
+          </AppText>
+        )}
+        <AppText
+          role="heading"
+          variant={getQuestionVariant(question, isShortWindow)}
+          align="center"
+        >
           {question}
         </AppText>
       </Card>

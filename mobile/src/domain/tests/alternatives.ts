@@ -1,6 +1,8 @@
 const MAX_SYNONYM_WORD_COUNT = 3;
 const BRACKETED_TEXT = /[([（][^)\]）]*[)\]）]/g;
 const BRACKETED_ABBREVIATION = /\(([A-Z][A-Z\d]+)\)/g;
+/** A glossary entry defines its term first and then elaborates. */
+const FIRST_SENTENCE = /^.{30,}?\p{Ll}{3}\.(?= \p{Lu})/u;
 const LIST_SEPARATOR = /(?<!\d) \/ | \/ (?!\d)|[\n•|／]/;
 /** Excludes units such as "km/h" and "mol/L". */
 const WORD_SLASH = /(?<=\p{L}{2})\/(?=\p{L}{3})/u;
@@ -34,9 +36,11 @@ export function listAlternatives(answer: string, isVocabulary: boolean): string[
   const maskedAnswer = answer.replace(BRACKETED_TEXT, (text) => text.replace(/ \/ /g, '/'));
   return maskedAnswer.split(LIST_SEPARATOR).map((option) => {
     const abbreviations = Array.from(option.matchAll(BRACKETED_ABBREVIATION), (match) => match[1]);
+    const requiredText = option.replace(BRACKETED_TEXT, ' ');
     const forms = [
       option,
-      ...splitOption(option.replace(BRACKETED_TEXT, ' '), isVocabulary),
+      ...splitOption(requiredText, isVocabulary),
+      ...(FIRST_SENTENCE.exec(requiredText) ?? []),
       ...abbreviations.filter((abbreviation) => abbreviation !== undefined),
     ];
     return [...new Set(forms.map((form) => form.trim()))].filter(Boolean);

@@ -33,6 +33,7 @@ test.each([
   ['435', 'Four hundred thirty-five (435)'],
   ['seventeen seventy six', '1776'],
   ['July fourth, 1776', 'July 4, 1776'],
+  ['world war two', 'World War II'],
   ['one half', '1/2'],
   ['three point one four', '3.14'],
   ['minus five', '-5'],
@@ -47,6 +48,7 @@ test.each([
 
 test.each([
   ['tara', 'țară'],
+  ['egg', 'Eggs'],
   ['brekfast', 'breakfast'],
   ['mitochondira', 'mitochondria'],
   ['photosynthesys', 'photosynthesis'],
@@ -63,6 +65,7 @@ test.each([
   ['314', '3.14'],
   ['1777', '1776'],
   ['1000001', '1000000'],
+  ['World War I', 'World War II'],
   ['four', 'fourth'],
   ['km', 'km/h'],
   ['C', 'C++'],
@@ -143,6 +146,14 @@ test.each([
   ['a general decrease in prices over time', 'A general increase in prices over time'],
 ])('rejects the definition "%s" for its one wrong term', (given, definition) => {
   expect(checkFact(given, 'Define it', definition)).toBe('incorrect');
+});
+
+test('accepts the defining sentence of a glossary entry', () => {
+  const entry =
+    'A manuscript that is shared publicly before peer review. Many disciplines run dedicated ' +
+    'servers, where authors collect early feedback, establish priority and reach readers quickly.';
+
+  expect(checkFact('a manuscript shared before peer review', 'Preprint', entry)).toBe('correct');
 });
 
 test('accepts any answer as it is written', () => {

@@ -1,4 +1,5 @@
-import { normalizeSpelling, foldText } from '../text/spelling';
+import { getLemmaCandidates } from '../text/lemmas';
+import { foldText, normalizeSpelling } from '../text/spelling';
 import type { MemorizationTest } from '../types';
 import { listAlternatives } from './alternatives';
 import { getAnswerWords, getPrimaryLanguage, isNumber } from './answerWords';
@@ -17,6 +18,12 @@ type WordComparison = (given: string, expected: string) => boolean;
 
 function areSameWord(given: string, expected: string): boolean {
   return normalizeSpelling(given) === normalizeSpelling(expected);
+}
+
+function differInPlural(a: string, b: string): boolean {
+  const isPluralOf = (plural: string, word: string) =>
+    plural.endsWith('s') && getLemmaCandidates(plural).includes(word);
+  return isPluralOf(a, b) || isPluralOf(b, a);
 }
 
 function startsWith(given: Words, expected: Words, areEqual: WordComparison): boolean {
@@ -115,11 +122,12 @@ export function checkAnswer(
         .split(/\P{L}+/u)
         .includes(word),
     );
-  if (isNamed((a, b) => areSameWord(a, b) || (isTypo(a, b) && !isWordOfTest(a)))) {
-    return 'misspelled';
-  }
+  const isEnglish = getPrimaryLanguage(language ?? 'en') === 'en';
+  const isSlip: WordComparison = (a, b) =>
+    (isTypo(a, b) || (isEnglish && differInPlural(a, b))) && !isWordOfTest(a);
+  if (isNamed((a, b) => areSameWord(a, b) || isSlip(a, b))) return 'misspelled';
 
-  if (language !== null && getPrimaryLanguage(language) !== 'en') return 'incorrect';
+  if (!isEnglish) return 'incorrect';
   const minTermCount = isVocabulary
     ? MIN_VOCABULARY_DEFINITION_TERM_COUNT
     : MIN_DEFINITION_TERM_COUNT;

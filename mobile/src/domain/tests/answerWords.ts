@@ -7,6 +7,8 @@ const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth ten
   /\s+/,
 );
 
+const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi'.split(' ');
+
 /** Applied in order to folded text, so that what is typed and what is spoken agree. */
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // Unicode does not decompose these Latin letters.
@@ -55,6 +57,13 @@ export function isNumber(word: string): boolean {
   return /^\d/.test(word);
 }
 
+/** Converts the numeral that ends a name: "World War II". */
+function convertRomanNumeral(words: readonly string[]): readonly string[] {
+  const value = ROMAN_NUMERALS.indexOf(words.at(-1) ?? '') + 1;
+  const followsName = /^\p{L}{3}/u.test(words.at(-2) ?? '');
+  return value > 0 && followsName ? [...words.slice(0, -1), String(value)] : words;
+}
+
 function convertNumberWords(words: readonly string[]): string[] {
   const converted: string[] = [];
   let nextIndex = 0;
@@ -96,7 +105,7 @@ export function getAnswerWords(text: string, language: string | null): string[] 
     foldText(text),
   );
   const words = removeArticles(
-    convertNumberWords(normalizedText.match(WORD_PATTERN) ?? []),
+    convertNumberWords(convertRomanNumeral(normalizedText.match(WORD_PATTERN) ?? [])),
     language,
   );
   // "July 4th" is "July 4", but "fourth" alone is not "four".

@@ -30,18 +30,19 @@ export function getKeyTerms(words: readonly string[]): string[] {
   return [...new Set(words)].filter((word) => !FUNCTION_WORDS.has(word) && !NEGATIONS.has(word));
 }
 
-function includesTerm(words: readonly string[], term: string): boolean {
-  const lemmas = getLemmaCandidates(term);
-  return words.some(
-    (word) => isTypo(word, term) || getLemmaCandidates(word).some((form) => lemmas.includes(form)),
-  );
+type TermLookup = (term: string) => boolean;
+
+/** The lookup finds a term among `words` in any inflection, or with a typo. */
+function createTermLookup(words: readonly string[]): TermLookup {
+  const lemmas = new Set(words.flatMap(getLemmaCandidates));
+  return (term) =>
+    getLemmaCandidates(term).some((lemma) => lemmas.has(lemma)) ||
+    words.some((word) => isTypo(word, term));
 }
 
-function hasOpposite(given: readonly string[], expected: readonly string[]): boolean {
+function hasOpposite(isGiven: TermLookup, isExpected: TermLookup): boolean {
   const isSwapped = (term: string, opposite: string) =>
-    includesTerm(expected, term) &&
-    !includesTerm(expected, opposite) &&
-    includesTerm(given, opposite);
+    isGiven(opposite) && isExpected(term) && !isExpected(opposite);
   return OPPOSITES.some(([a = '', b = '']) => isSwapped(a, b) || isSwapped(b, a));
 }
 
@@ -57,7 +58,8 @@ export function coversKeyTerms(
   expected: readonly string[],
   question: readonly string[],
 ): boolean {
-  const terms = getKeyTerms(expected).filter((term) => !includesTerm(question, term));
+  const isAsked = createTermLookup(question);
+  const terms = getKeyTerms(expected).filter((term) => !isAsked(term));
   if (terms.length === 0) return false;
   const shareCount = Math.ceil(terms.length * REQUIRED_TERM_SHARE);
   const isParagraph = shareCount > MAX_REQUIRED_TERM_COUNT;
@@ -66,12 +68,14 @@ export function coversKeyTerms(
   const hasOtherPolarity = isNegated(given)
     ? !isNegated(expected)
     : isNegated(expected) && !isParagraph;
-  if (hasOtherPolarity || hasDifferentNumber(given, expected) || hasOpposite(given, expected)) {
-    return false;
-  }
+  if (hasOtherPolarity || hasDifferentNumber(given, expected)) return false;
+  const isGiven = createTermLookup(given);
   const requiredCount =
     terms.length <= MAX_PHRASE_TERM_COUNT
       ? terms.length
       : Math.min(shareCount, MAX_REQUIRED_TERM_COUNT);
-  return terms.filter((term) => includesTerm(given, term)).length >= requiredCount;
+  return (
+    terms.filter(isGiven).length >= requiredCount &&
+    !hasOpposite(isGiven, createTermLookup(expected))
+  );
 }

@@ -21,10 +21,11 @@ function swapLetters(word: string, index: number): string {
 /** True when `given` is one slip away from `expected`, and unlikely to be a different word. */
 export function isTypo(given: string, expected: string): boolean {
   if (given === expected || expected.length < MIN_TYPO_LENGTH) return false;
+  if (given[0] !== expected[0]) return false;
   if (!ALPHABETIC_WORD.test(given) || !ALPHABETIC_WORD.test(expected)) return false;
 
   const index = [...`${given} `].findIndex((letter, position) => letter !== expected[position]);
-  if (index > 0 && swapLetters(given, index) === expected) return true;
+  if (swapLetters(given, index) === expected) return true;
   if (index < PREFIX_LENGTH || distance(given, expected) > 1) return false;
 
   const [givenLetter, expectedLetter] = [given.charAt(index), expected.charAt(index)];

@@ -1,7 +1,7 @@
 import { createStyles, radii, spacing, typography } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.xl },
+  content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   input: {
     ...typography.body,
     flex: 1,

@@ -19,6 +19,8 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 6,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.onAction,
     backgroundColor: colors.action,
   },
   removeTarget: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },
