@@ -52,7 +52,7 @@ test('acceptance check 10: a goal becomes the current program, and passing compl
 
   await phone.pressButton(`Step 1, ${titles[0]}, You are here, Start`);
   await phone.completePractice(firstTopic.referenceSummary);
-  await expect(phone.getButton(`Do this next · step 2, ${titles[1]}`)).toBeVisible();
+  await expect(phone.getButton(`Next · step 2, ${titles[1]}`)).toBeVisible();
   await phone.pressButton('Close');
   await expect(phone.getButton(`Step 2, ${titles[1]}, You are here, Start`)).toBeVisible();
 });

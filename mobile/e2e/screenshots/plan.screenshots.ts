@@ -109,7 +109,7 @@ test('Goal with a language model', async ({ page, phone, createUser, takeScreens
   await page.routeWebSocket('**/jobs/watch', () => {});
   await phone.open({ user: await createUser() });
   await openGoal(phone);
-  await phone.pressButton('Why Rome fell');
+  await page.getByRole('textbox').fill('Why Rome fell');
   await takeScreenshot('goal-language-model');
   await stubGoal(page, { status: 'running' });
   await phone.pressButton('Build my path');

@@ -141,7 +141,7 @@ describe('on Today', () => {
   test('the current step opens the Study Timer', async () => {
     await renderToday({ programs: [buildProgram()] }, [buildSummary({ topicId: 't1' })]);
 
-    await pressButton('Your plan · step 2 of 6, Germs');
+    await pressButton('Plan · step 2 of 6, Germs');
 
     expect(screen.getByRole('heading', { name: 'Germs' })).toBeOnTheScreen();
   });

@@ -28,6 +28,8 @@ export function PlanScreen() {
       }
     >
       <SectionList
+        // A new first item, such as a program that was just saved, resets the scroll position.
+        key={sections[0]?.data[0]?.key}
         sections={sections}
         renderItem={({ item }) => (
           <View style={styles.item}>

@@ -61,7 +61,7 @@ export function GoalForm() {
       {outcome.status === 'notCovered' && (
         <NotCoveredCard nearestSubjects={outcome.nearestSubjects} onChoose={form.submitText} />
       )}
-      {hasExamples && <ExampleGoals onChoose={form.changeText} />}
+      {hasExamples && <ExampleGoals onChoose={form.submitText} />}
       {!hasExamples && !hasFeedback && <GoalOutline />}
     </Screen>
   );

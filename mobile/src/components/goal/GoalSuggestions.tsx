@@ -8,7 +8,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CategoryIcon } from '../ui/CategoryIcon';
 import { Divider } from '../ui/Divider';
-import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
@@ -32,7 +31,6 @@ export function ExampleGoals({ onChoose }: { onChoose: (text: string) => void })
             <ListRow
               leading={<CategoryIcon category={category} size={32} />}
               title={t(`goal.examples.${key}`)}
-              trailing={<Icon name="arrow-up" size={18} color="textSecondary" />}
               onPress={() => onChoose(t(`goal.examples.${key}`))}
             />
           </Fragment>

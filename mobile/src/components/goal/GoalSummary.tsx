@@ -31,7 +31,7 @@ export function GoalSummary({
             {program.title}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {details.filter(Boolean).join(' · ')}
+            {details.filter(Boolean).join('\n')}
           </AppText>
         </View>
         <IconButton

@@ -38,7 +38,7 @@ describe('the next step', () => {
   test('follows a passed step', async () => {
     await openResult({}, { programs: [buildProgram()] });
 
-    expect(screen.getByRole('button', { name: 'Do this next · step 2, Germs' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next · step 2, Germs' })).toBeOnTheScreen();
   });
 
   test('is the same step when it was not passed', async () => {
