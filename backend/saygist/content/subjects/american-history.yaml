@@ -40,6 +40,7 @@ topics:
             - he was looking for a shortcut to India
             - the Spanish king and queen paid for three ships
             - he wanted a sea route to the spices
+            - he was sailing to find Asia but found a new world
           followUpQuestion: What was he trying to do?
         - label: He reached lands already inhabited
           wordings:
@@ -67,17 +68,26 @@ topics:
             - Columbus proved the Earth was round
             - everyone thought the world was flat
             - sailors feared falling off the edge
+            - he wanted to show the world wasn't flat
+            - people back then believed in a flat Earth
           correction: Educated Europeans knew that the Earth was round, and the dispute was about its size.
         - wordings:
             - Columbus was the first person to find America
             - the land was empty
             - he was the first European to get there
+            - nobody was living there yet
           correction: People had lived there for many thousands of years, and Norse sailors came around 1000.
         - wordings:
             - he landed in the mainland United States
             - he came ashore at Plymouth
             - he explored the North American mainland first
+            - he landed in Florida
           correction: He landed in the Bahamas and never reached the mainland United States.
+        - wordings:
+            - Columbus set out to discover a new continent
+            - he knew he had found a new world
+            - he was sailing to find America
+          correction: He was seeking Asia, and insisted until his death that he had reached it.
     searchPhrases: [Christopher Columbus, discovery of America, 1492, Columbian Exchange, age of exploration, what happened to Native Americans, New World]
   - id: t219
     title: The Atlantic slave trade
@@ -125,6 +135,7 @@ topics:
             - guns and cloth were swapped for people
             - ships went round three legs and brought sugar home
             - European merchants and ports got rich
+            - ships carried goods to Africa and then took slaves on the Middle Passage
           followUpQuestion: How did the trade work?
         - label: Millions endured the Middle Passage
           wordings:
@@ -145,6 +156,7 @@ topics:
             - most were taken to the United States
             - the majority went to North America
             - it was mainly a US trade
+            - nearly all of them ended up in the southern states
           correction: Under five per cent went directly to North America, and most went to Brazil and the Caribbean.
         - wordings:
             - slavery ended in 1807
@@ -155,7 +167,13 @@ topics:
             - enslaved people never resisted
             - they just accepted it
             - white campaigners ended it on their own
+            - the slaves never fought back
           correction: Enslaved people resisted constantly, through escape, revolt and campaigning.
+        - wordings:
+            - the Middle Passage carried goods to Europe
+            - the Middle Passage was the leg from Europe to Africa
+            - the Middle Passage was an escape route
+          correction: The Middle Passage was the forced crossing from Africa to the Americas.
     searchPhrases: [history of slavery, transatlantic slavery, Middle Passage, triangular trade, abolition, slave ships]
   - id: t220
     title: The American Revolution
@@ -203,6 +221,7 @@ topics:
             - they threw tea into the harbour
             - Britain cracked down on Boston
             - the first shots came at Lexington and Concord
+            - the Boston Tea Party was about a tax on tea
           followUpQuestion: How did it turn violent?
         - label: They declared independence in 1776
           wordings:
@@ -223,6 +242,7 @@ topics:
             - the war ended in 1776
             - they won on the fourth of July
             - the Declaration started the fighting
+            - the fourth of July is the day Britain surrendered
           correction: Fighting began in 1775, and Britain recognised independence only in 1783.
         - wordings:
             - every colonist wanted independence
@@ -233,7 +253,13 @@ topics:
             - the colonists won without any help
             - the militia beat Britain alone
             - France fought for the British
+            - the Americans beat the British all by themselves
           correction: French money, troops and ships were crucial to the American victory.
+        - wordings:
+            - the Tea Party was about a huge tax rise on tea
+            - the colonists paid far higher taxes than people in Britain
+            - they rebelled because tea got too expensive
+          correction: Colonial taxes were low and the Tea Act made tea cheaper, but colonists denied Parliament's right to tax them.
     searchPhrases: [War of Independence, Revolutionary War, Boston Tea Party, 1776, Declaration of Independence, George Washington, fourth of July]
   - id: t221
     title: The US Constitution
@@ -300,17 +326,24 @@ topics:
             - the Constitution was written in 1776
             - it's the same as the Declaration of Independence
             - Jefferson wrote the Constitution
+            - the Constitution declared independence from Britain
           correction: The Declaration dates from 1776, and the Constitution was drafted in 1787 while Jefferson was in France.
         - wordings:
             - the president can change the Constitution
             - it can never be changed
             - a simple majority can rewrite it
+            - the president can amend it by himself
           correction: Amendments need large majorities in Congress and among the states, and the president has no formal role.
         - wordings:
             - it gave everyone the vote from the start
             - the original banned slavery
             - it originally gave women equal rights
           correction: The original left voting rules to the states and protected slavery.
+        - wordings:
+            - the president makes the laws
+            - the Supreme Court writes the laws
+            - the president is above the other branches
+          correction: Congress makes the laws, and each of the three branches can restrain the others.
     searchPhrases: [Bill of Rights, three branches of government, checks and balances, founding fathers, First Amendment, how US government works]
   - id: t222
     title: The American Civil War
@@ -357,6 +390,7 @@ topics:
             - when Lincoln won the South broke away
             - they formed the Confederacy and attacked Fort Sumter
             - southern states left the Union and war began in 1861
+            - the Union was the North led by Lincoln and the Confederacy was the southern side
           followUpQuestion: What triggered the break?
         - label: Emancipation became a war aim
           wordings:
@@ -364,6 +398,7 @@ topics:
             - Lincoln declared slaves in rebel states free
             - it went from saving the Union to ending slavery
             - Black soldiers joined the fight for freedom
+            - Lincoln went to war to save the Union and later to free the slaves
           followUpQuestion: How did the war's purpose change?
         - label: The stronger North won in 1865
           wordings:
@@ -384,12 +419,24 @@ topics:
             - the war wasn't really about slavery
             - it was only about states' rights
             - the South left because of tariffs
+            - slavery was just a side issue
+            - it was mainly about taxes
           correction: The seceding states' own declarations named protecting slavery as their central reason.
         - wordings:
             - the Emancipation Proclamation freed every slave
             - Lincoln ended all slavery at once in 1863
             - the proclamation covered the whole country
           correction: It applied only to areas in rebellion, and the Thirteenth Amendment ended slavery nationwide.
+        - wordings:
+            - the Confederacy was the North
+            - the Union was the southern side
+            - Lincoln led the Confederacy
+          correction: Lincoln led the Union of the North, and the Confederacy was the breakaway South.
+        - wordings:
+            - Lincoln went to war to free the slaves from day one
+            - the North fought for racial equality from the start
+            - everyone in the North was an abolitionist
+          correction: The North's first aim was to preserve the Union, and emancipation became a war aim later.
     searchPhrases: [Abraham Lincoln, Union versus Confederacy, Gettysburg, what caused the Civil War, Emancipation Proclamation, how slavery ended in America]
   - id: t223
     title: The Great Depression
@@ -450,6 +497,8 @@ topics:
             - FDR created jobs building roads and dams
             - the government brought in Social Security and protected deposits
             - spending on the Second World War finally ended it
+            - Hoover was president during the crash and then Roosevelt brought in the New Deal
+            - Franklin Roosevelt became president and launched the New Deal
           followUpQuestion: What ended it?
       misconceptions:
         - wordings:
@@ -461,12 +510,19 @@ topics:
             - the New Deal ended it straight away
             - Roosevelt fixed it within a year
             - the New Deal restored full employment
+            - the New Deal quickly got everyone back to work
           correction: The New Deal aided recovery, but unemployment stayed high until the war.
         - wordings:
             - prices soared during the Depression
             - America had hyperinflation
             - the dollar became worthless
+            - prices went through the roof
           correction: American prices fell by about a quarter, which made debts harder to repay.
+        - wordings:
+            - Hoover brought in the New Deal
+            - Roosevelt was president during the crash
+            - Theodore Roosevelt launched the New Deal
+          correction: Hoover was president in 1929, and Franklin Roosevelt began the New Deal in 1933.
     searchPhrases: [Wall Street crash, 1929, New Deal, FDR, the 1930s, what caused the Depression, Dust Bowl]
   - id: t224
     title: The civil rights movement
@@ -534,15 +590,22 @@ topics:
             - Rosa Parks was just tired
             - she was a random old lady with sore feet
             - she had never been an activist
+            - she only stayed seated because her feet hurt
           correction: Parks was an experienced activist who refused deliberately.
         - wordings:
             - King did it all by himself
             - one speech ended segregation
             - it was a one man movement
+            - King single handedly won civil rights
           correction: It depended on thousands of local organisers, students and churchgoers over many years.
         - wordings:
             - the movement ended slavery
             - King freed the slaves
             - they were marching to abolish slavery
           correction: Slavery ended in 1865, and the movement fought the segregation that followed.
+        - wordings:
+            - the Civil Rights Act ended racism
+            - after 1964 everyone was treated equally
+            - discrimination disappeared once the laws passed
+          correction: The laws banned segregation, but racism and deep inequalities persisted.
     searchPhrases: [Martin Luther King, Rosa Parks, segregation in America, I have a dream, Jim Crow, Black history, Civil Rights Act]

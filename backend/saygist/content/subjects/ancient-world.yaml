@@ -54,6 +54,7 @@ topics:
             - they saved the best seeds and replanted them
             - people tamed goats and sheep
             - wild grasses slowly became wheat
+            - the first farmers planted wild wheat and bred it
           followUpQuestion: How did wild species become farm species?
         - label: Surplus food supported settlements
           wordings:
@@ -79,7 +80,18 @@ topics:
             - farming immediately made people healthier
             - early farmers had an easier life
             - the first farmers ate better than hunters
+            - farming meant less work and better health
           correction: Skeletons show that early farmers were often shorter and less healthy than foragers.
+        - wordings:
+            - farming began in Europe
+            - the Romans invented farming
+            - farming started a million years ago
+          correction: The earliest known farming began in the Fertile Crescent about twelve thousand years ago.
+        - wordings:
+            - wild crops were the same as today's
+            - the first farmers planted modern wheat
+            - farm animals were always tame
+          correction: Generations of selective breeding turned wild plants and animals into domestic ones.
     searchPhrases: [Neolithic revolution, agricultural revolution, origins of agriculture, hunter gatherers, first farmers, Stone Age life]
   - id: t177
     title: Mesopotamia and the first cities
@@ -146,6 +158,7 @@ topics:
             - Mesopotamia was on the Nile
             - Mesopotamia was in Egypt
             - they wrote hieroglyphs on papyrus
+            - the cities grew up along the Nile
           correction: Mesopotamia lay on the Tigris and Euphrates, and its scribes wrote cuneiform on clay.
         - wordings:
             - writing was invented to tell stories
@@ -157,6 +170,11 @@ topics:
             - it was a single empire from the start
             - one king always ruled it all
           correction: It was a region of rival city states and successive empires.
+        - wordings:
+            - cuneiform was an alphabet
+            - Hammurabi invented writing
+            - the Sumerians wrote on paper
+          correction: Cuneiform used hundreds of signs pressed into clay, and began long before Hammurabi.
     searchPhrases: [Sumerians, Babylon, cradle of civilisation, who invented writing, Code of Hammurabi, cuneiform, ziggurats]
   - id: t178
     title: Ancient Egypt and the pyramids
@@ -223,6 +241,7 @@ topics:
             - slaves built the pyramids
             - Hebrew slaves were whipped into building them
             - they were made by slave labour
+            - thousands of slaves dragged the stones
           correction: Excavated villages and records show that the builders were Egyptian work crews who received rations.
         - wordings:
             - aliens built the pyramids
@@ -234,6 +253,11 @@ topics:
             - every pharaoh had a pyramid
             - Cleopatra built the pyramids
           correction: The great pyramids are far older, and later kings such as Tutankhamun had rock-cut tombs.
+        - wordings:
+            - the pyramids were palaces
+            - pharaohs lived inside the pyramids
+            - the pyramids stored grain
+          correction: The pyramids were royal tombs.
     searchPhrases: [who built the pyramids, pharaohs, mummies, Great Pyramid of Giza, Egyptian civilisation, the Nile, Egyptology]
   - id: t179
     title: Athens, Sparta and Greek democracy
@@ -279,6 +303,7 @@ topics:
             - citizens gathered to vote on laws themselves
             - ordinary men debated and raised their hands
             - officials were picked by lottery
+            - Athens invented democracy
           followUpQuestion: How did Athens make decisions?
         - label: Most people were excluded
           wordings:
@@ -306,6 +331,7 @@ topics:
             - everyone in Athens could vote
             - Athenian women voted too
             - all adults had an equal say
+            - every person in the city got a vote
           correction: Only adult male citizens could vote, a minority of the population.
         - wordings:
             - Athenians elected a parliament to make laws
@@ -317,6 +343,11 @@ topics:
             - Athens defeated Sparta in the end
             - Sparta surrendered to Athens
           correction: Athens surrendered to Sparta in 404 BC.
+        - wordings:
+            - Sparta was a democracy like Athens
+            - Sparta invented democracy
+            - ancient Greece was one united country
+          correction: Greece was many separate city states, and Sparta was ruled by kings and elders.
     searchPhrases: [ancient Greece, where did democracy come from, Spartans, Athens versus Sparta, Greek city states, Peloponnesian War]
   - id: t180
     title: Alexander the Great
@@ -362,6 +393,7 @@ topics:
             - he beat the Persians and took Egypt
             - he marched all the way to India
             - he won every big battle until his men refused to go on
+            - he conquered the whole of Persia and reached India
           followUpQuestion: How far did he get?
         - label: He died young and the empire split
           wordings:
@@ -387,12 +419,18 @@ topics:
             - he was killed in battle
             - he died fighting in India
             - he died of old age
+            - he lived to be an old man
           correction: He died after a fever in Babylon, aged thirty-two.
         - wordings:
             - his empire stayed united for centuries
-            - his son ruled the empire after him
+            - his son inherited and held the whole empire
             - his family kept the empire together
           correction: His generals soon divided it into rival kingdoms.
+        - wordings:
+            - Alexander conquered China
+            - he conquered the whole of India
+            - he conquered all of Europe
+          correction: He took the Persian Empire and turned back in the Punjab.
     searchPhrases: [Alexander of Macedon, who conquered Persia, Hellenistic age, Macedonian empire, greatest ancient general, who founded Alexandria]
   - id: t181
     title: How China became an empire
@@ -459,6 +497,7 @@ topics:
             - the first emperor built the Great Wall we see today
             - today's stone wall dates from the Qin
             - the whole wall was built at once
+            - he built the wall that tourists visit now
           correction: Qin walls were mostly packed earth, and the famous sections are from the much later Ming dynasty.
         - wordings:
             - the Qin dynasty lasted for centuries
@@ -470,6 +509,11 @@ topics:
             - the Qin ruled by Confucian kindness
             - Confucius was the first emperor
           correction: The Qin governed by Legalism, and it was the Han who promoted Confucianism.
+        - wordings:
+            - the Han were the first to unify China
+            - the Ming founded the empire
+            - China had always been united
+          correction: The Qin unified the warring states in 221 BC, before the Han and long before the Ming.
     searchPhrases: [ancient China, first emperor of China, Qin Shi Huang, terracotta army, Han dynasty, who built the Great Wall, Chinese dynasties]
   - id: t182
     title: The Maya, Aztecs and Incas
@@ -510,6 +554,7 @@ topics:
             - two were around Mexico and one was in Peru
             - they lived in different places at different times
             - they farmed corn and potatoes in Central and South America
+            - the Incas lived in Peru in the Andes and the Aztecs and Maya lived in Mexico
           followUpQuestion: Where did each live?
         - label: The Maya had writing and calendars
           wordings:
@@ -549,10 +594,17 @@ topics:
             - the Incas lived in Mexico
             - the Aztecs built Machu Picchu
             - they were all one empire
+            - the Aztecs lived in Peru
+            - the Maya lived in the Andes
           correction: The Aztecs and Maya lived in and near Mexico, while the Incas ruled the distant Andes.
         - wordings:
             - a few hundred Spaniards won all by themselves
             - guns alone beat the Aztecs
             - the Spanish needed no help
           correction: The conquests depended on tens of thousands of Indigenous allies, and on disease.
+        - wordings:
+            - the Maya predicted the world would end in 2012
+            - their calendar foretold the apocalypse
+            - the Maya calendar stopped in 2012
+          correction: In 2012 one calendar cycle ended and another began, with no prophecy of doom.
     searchPhrases: [Mayans, Aztec empire, Inca empire, Machu Picchu, pre-Columbian America, Mesoamerica, Maya calendar]

@@ -32,6 +32,7 @@ topics:
             - he never wrote anything down
             - he was a Greek thinker who talked with people in the marketplace
             - Plato recorded his conversations in dialogues
+            - Plato studied under him and wrote his ideas down in his books
           followUpQuestion: How do we know what Socrates said?
         - label: His questions exposed contradictions
           wordings:
@@ -53,18 +54,31 @@ topics:
             - the city put him on trial and he drank hemlock
             - he said the unexamined life is not worth living
             - he chose execution rather than stop questioning
+            - Socrates could have escaped into exile but he chose to die
           followUpQuestion: Why was he put to death?
       misconceptions:
         - wordings:
             - Socrates wrote many books
             - Socrates wrote the Republic
             - we have his own writings
+            - he wrote his ideas down in his books
           correction: Socrates left no writings; the dialogues are by Plato and others.
         - wordings:
             - Socrates was Plato's student
             - Aristotle taught Socrates
             - Plato was the teacher of Socrates
+            - he studied under Plato
           correction: Socrates taught Plato, who taught Aristotle.
+        - wordings:
+            - Socrates taught by giving lectures
+            - he told his students the right answers
+            - he claimed to know everything
+          correction: He claimed no expert knowledge and worked by questioning other people.
+        - wordings:
+            - Socrates escaped into exile
+            - he died peacefully of old age
+            - the Romans executed him
+          correction: An Athenian jury condemned him, and he refused to flee and drank hemlock.
     searchPhrases: [Socratic method, who was Socrates, Socratic questioning, the unexamined life, ancient Greek philosophy, trial of Socrates]
 
   - id: t261
@@ -104,6 +118,7 @@ topics:
             - a man escapes and discovers the world outside
             - he is blinded at first and then his eyes adjust
             - he gets out and realises the shadows were just copies
+            - once outside he realises the shadows are fake
           followUpQuestion: What is it like to leave the cave?
         - label: The others reject him
           wordings:
@@ -118,18 +133,32 @@ topics:
             - what we see may be only an illusion of a deeper truth
             - the philosopher uses reason to get from ignorance to knowledge
             - learning means questioning what you always took for granted
+            - the sun stands for true knowledge and the shadows stand for illusion
+            - Plato wrote the allegory of the cave to show how we reach the truth
           followUpQuestion: What do the cave and the outside represent?
       misconceptions:
         - wordings:
             - the other prisoners welcome him and follow him out
             - they thank him for telling the truth
             - everyone happily leaves the cave
+            - the others believe him straight away
+            - they treat him as a hero
           correction: They mock him and would kill anyone who tried to free them.
         - wordings:
             - Plato says truth is whatever you perceive
             - the point is that everyone has their own truth
             - the lesson is to trust your senses
           correction: Plato believed in an objective truth that reason reaches and the senses only hint at.
+        - wordings:
+            - the prisoners know the shadows are fake
+            - they realise they are being tricked all along
+            - the shadows stand for true knowledge
+          correction: The prisoners take the shadows for reality, and the shadows stand for mere appearance.
+        - wordings:
+            - Aristotle wrote the allegory of the cave
+            - the cave is a true story
+            - Plato ran the cave as a real experiment
+          correction: It is an imagined story that Plato has Socrates tell in the Republic.
     searchPhrases: [allegory of the cave, Plato's Republic, theory of forms, shadows on the wall, appearance and reality, who was Plato]
 
   - id: t262
@@ -162,6 +191,7 @@ topics:
             - he threw out everything to see what he could know for sure
             - doubt was a tool for finding something solid
             - he looked for one truth nobody could question
+            - he decided to trust only what reason made certain
           followUpQuestion: What was the doubt for?
         - label: Senses, dreams and a demon undermine almost everything
           wordings:
@@ -169,6 +199,7 @@ topics:
             - your eyes can trick you and you could be asleep right now
             - a powerful deceiver could be faking the whole world
             - it could all be an illusion like the Matrix, even maths
+            - Descartes said the senses can't give certain knowledge
           followUpQuestion: What reasons for doubt did he give?
         - label: He could not doubt that he was thinking
           wordings:
@@ -189,12 +220,23 @@ topics:
             - Descartes concluded that nothing is real
             - he decided we can never know anything
             - he really believed a demon controlled him
+            - he ended up believing life is all a dream
           correction: The doubt was a method, and he believed that he had overcome it.
         - wordings:
             - the cogito proves that his body exists
             - I think therefore I am means your thoughts create reality
             - it means you become whatever you think
           correction: It shows only that he exists as a thinking thing while he is thinking.
+        - wordings:
+            - Descartes said the senses give certain knowledge
+            - he decided to trust only his senses
+            - he was an empiricist
+          correction: He was a rationalist who thought that the senses can deceive and that certainty comes from reason.
+        - wordings:
+            - Descartes was an atheist
+            - he proved that God does not exist
+            - he ended up rejecting God
+          correction: He argued that God exists and relied on that to rebuild knowledge.
     searchPhrases: [I think therefore I am, cogito ergo sum, how do we know anything, evil demon argument, are we living in a simulation, Cartesian scepticism, Descartes Meditations]
 
   - id: t263
@@ -228,6 +270,7 @@ topics:
             - we are not born with a plan or a destiny
             - the universe does not hand you a meaning
             - unlike a tool a person is not designed for anything
+            - Sartre said we are born without a fixed purpose
           followUpQuestion: What does existence precedes essence mean?
         - label: We create meaning through our choices
           wordings:
@@ -255,12 +298,23 @@ topics:
             - existentialism says nothing matters so give up
             - it is the same as nihilism
             - existentialists think life is not worth living
+            - existentialists think there is no point in doing anything
           correction: Existentialists deny a given meaning but insist that we can create one.
         - wordings:
             - you can do whatever you like with no responsibility
             - freedom means your actions have no consequences
             - it is an excuse to be selfish
           correction: Existentialists hold you fully responsible for your choices and their effect on others.
+        - wordings:
+            - Sartre said we are born with a fixed purpose
+            - your destiny is already set at birth
+            - our meaning is handed to us by nature
+          correction: Sartre held that we exist first and then define ourselves by choosing.
+        - wordings:
+            - every existentialist is an atheist
+            - existentialists all reject God
+            - you cannot be religious and an existentialist
+          correction: Sartre was an atheist, but Kierkegaard and Marcel were Christians.
     searchPhrases: [what is the meaning of life, Sartre and Camus, existence precedes essence, finding purpose, existential crisis, living authentically, Simone de Beauvoir]
 
   - id: t264
@@ -319,12 +373,24 @@ topics:
             - Nietzsche was a nihilist who promoted giving up
             - he wanted everyone to believe nothing matters
             - Nietzsche celebrated nihilism as the final answer
+            - Nietzsche founded nihilism
+            - his message was that life is pointless
           correction: He diagnosed nihilism as a crisis and sought to overcome it.
         - wordings:
             - Nietzsche was a Nazi
             - the Übermensch is the Aryan master race
             - he supported Hitler
           correction: He died in 1900 and scorned antisemitism and German nationalism; the Nazis later misused his work.
+        - wordings:
+            - Nietzsche meant that God literally died
+            - he thought God once lived and then passed away
+            - God is dead was a happy boast
+          correction: He meant that belief in God had lost its hold, and he saw that as a crisis.
+        - wordings:
+            - the Übermensch is a physically stronger human
+            - the superman has superpowers
+            - the Übermensch is bred from better genes
+          correction: The Übermensch is an ideal of someone who creates values and affirms life.
     searchPhrases: [God is dead, who was Nietzsche, the Ubermensch, does anything matter, eternal return, Thus Spoke Zarathustra, what is nihilism]
 
   - id: t265
@@ -364,6 +430,7 @@ topics:
             - one camp thinks we only feel free
             - others believe the future is truly open and we start new chains of events
             - either give up freedom or reject the idea that everything is fixed
+            - hard determinists deny free will and compatibilists disagree
           followUpQuestion: How do hard determinists and libertarians differ?
         - label: Compatibilists say we can have both
           wordings:
@@ -384,6 +451,7 @@ topics:
             - neuroscience has proved free will does not exist
             - brain scans settled the debate
             - the Libet experiment disproved free will
+            - scientists have proven that we have no choice
           correction: Those experiments concern trivial movements, and their interpretation is disputed.
         - wordings:
             - quantum randomness proves we have free will
@@ -394,7 +462,13 @@ topics:
             - determinism means your choices make no difference
             - the same thing happens whatever you do
             - determinism is the same as fate
+            - if it is all determined there is no point trying
           correction: That is fatalism; under determinism your choices are caused, but they still cause what follows.
+        - wordings:
+            - compatibilists deny free will
+            - compatibilism says free will is an illusion
+            - compatibilists say our choices are uncaused
+          correction: Compatibilists hold that we can be free even if every choice is caused.
     searchPhrases: [do we have free will, determinism, compatibilism, is everything predetermined, are we responsible for our actions, is choice an illusion]
 
   - id: t266
@@ -434,6 +508,7 @@ topics:
             - science can explain how the brain processes information
             - we can map which areas handle vision or attention
             - working out what the brain does is the more tractable part
+            - the easy problem is explaining memory and attention and how the brain processes information
           followUpQuestion: What makes the other problems easy?
         - label: Thought experiments suggest a gap
           wordings:
@@ -454,10 +529,21 @@ topics:
             - the hard problem is finding which brain region is conscious
             - brain scans have solved the hard problem
             - it is just about locating consciousness in the brain
+            - scientists have already figured consciousness out
           correction: Finding which activity goes with experience leaves open why it is felt at all.
         - wordings:
             - the hard problem proves we have a soul
             - it shows the brain has nothing to do with consciousness
             - it proves the mind survives death
           correction: It identifies a gap in explanation, and many philosophers expect a physical answer.
+        - wordings:
+            - the hard problem is explaining memory and attention
+            - the hard problem is how the brain processes information
+            - the hard problem is building a smart computer
+          correction: Explaining such functions is what Chalmers calls the easy problems, and the hard one concerns felt experience.
+        - wordings:
+            - philosophical zombies eat brains
+            - a philosophical zombie behaves differently from us
+            - you could easily spot the zombie
+          correction: A philosophical zombie looks and acts exactly like us and lacks only experience.
     searchPhrases: [what is consciousness, mind body problem, qualia, philosophical zombies, David Chalmers, can machines be conscious, how does the brain create the mind]

@@ -34,6 +34,7 @@ topics:
             - the big wrinkly part does your thinking
             - the cerebrum has two halves and four lobes
             - the frontal lobe makes decisions and the back handles vision
+            - in the cerebrum the left brain moves the right hand and the right hemisphere controls the left side of the body
           followUpQuestion: Which part do you think and see with?
         - label: The cerebellum coordinates movement
           wordings:
@@ -57,12 +58,14 @@ topics:
             - parts deep in the middle handle feelings
           followUpQuestion: What do the amygdala and hippocampus do?
       misconceptions:
-        - wordings: [we only use ten percent of the brain, most of the brain is unused, ninety percent of it sits idle]
+        - wordings: [we only use ten percent of the brain, most of the brain is unused, ninety percent of it sits idle, we use just a tiny fraction of our brains]
           correction: Scans show that we use virtually all of the brain.
-        - wordings: [people are either left-brained or right-brained, creative people use the right brain, logical people use only the left side]
+        - wordings: [people are either left-brained or right-brained, creative people use the right brain, logical people use only the left side, the right side is creative and the left side is logical]
           correction: Some tasks lean on one hemisphere, but everyone uses both and personality does not follow a side.
         - wordings: [the cerebellum does the thinking and decisions, the cerebellum is the biggest part, the cerebellum controls breathing and heartbeat]
           correction: The cerebellum is the smaller part at the back, best known for balance and coordination.
+        - wordings: [each half controls its own side of the body, the left brain moves the left hand, the right hemisphere controls the right side]
+          correction: Each hemisphere controls the opposite side of the body.
     searchPhrases: [brain anatomy, lobes of the brain, what does the frontal lobe do, left brain right brain, amygdala and hippocampus, brain regions, cerebellum]
   - id: t023
     title: Why we sleep
@@ -117,12 +120,14 @@ topics:
             - years of short nights are linked to heart problems and weight gain
           followUpQuestion: What happens if you keep cutting sleep short?
       misconceptions:
-        - wordings: [the brain shuts off during sleep, your brain does nothing at night, everything just switches off]
+        - wordings: [the brain shuts off during sleep, your brain does nothing at night, everything just switches off, your brain powers down like a computer]
           correction: The brain stays highly active during sleep.
-        - wordings: [you can train yourself to need four hours, five hours is plenty for most people, your body adapts to less sleep]
+        - wordings: [you can train yourself to need four hours, five hours is plenty for most people, your body adapts to less sleep, you can get used to hardly sleeping]
           correction: People get used to feeling tired, but almost everyone's performance keeps suffering.
         - wordings: [a weekend lie in fully makes up for it, you can catch up all lost sleep in one night, you can bank a week of sleep on Sunday]
           correction: Catching up helps a little but does not undo the effects of regular short sleep.
+        - wordings: [cramming all night beats sleeping, sleep wipes out what you learned, sleep has nothing to do with memory]
+          correction: Sleep strengthens memories, so sleeping after study helps you learn.
     searchPhrases: [why is sleep important, how much sleep do I need, sleep deprivation, benefits of sleep, why am I always tired, what happens if you don't sleep]
   - id: t024
     title: How neurons communicate
@@ -154,6 +159,7 @@ topics:
             - messages come in through the branches and leave down a long tail
             - a nerve cell listens at one end and sends along a fibre
             - the signal goes from dendrites through the cell body to the axon
+            - dendrites receive the incoming messages and the axon sends the signal out
           followUpQuestion: Which way does a message pass through one neuron?
         - label: An electrical pulse runs along the cell
           wordings:
@@ -177,12 +183,14 @@ topics:
             - some messages say go and others say stop
           followUpQuestion: What decides whether the next neuron fires?
       misconceptions:
-        - wordings: [a spark jumps across the gap, neurons are all joined like wires, the electricity leaps over the synapse]
+        - wordings: [a spark jumps across the gap, neurons are all joined like wires, the electricity leaps over the synapse, neurons touch each other directly]
           correction: At most synapses the cells do not touch, and a chemical carries the message across.
         - wordings: [a stronger stimulus makes a bigger spike, neurons fire harder for more pain, the pulse gets larger with a stronger signal]
           correction: Spikes are all or nothing, so strength is signalled by how often and how many neurons fire.
         - wordings: [nerve signals travel at the speed of light, electrons flow down the axon like in a wire, the signal is instant]
           correction: The pulse is made by moving ions and travels at up to about 120 metres a second.
+        - wordings: [dendrites send the signal out, the axon receives the incoming messages, signals leave through the dendrites]
+          correction: Dendrites mainly receive signals, and the axon carries them away.
     searchPhrases: [nerve cells, synapses, neurotransmitters, action potential, how brain cells send signals, dopamine and serotonin, nerve impulses]
   - id: t025
     title: The body clock
@@ -236,12 +244,14 @@ topics:
             - working nights messes up your sleep and health
           followUpQuestion: What is jet lag?
       misconceptions:
-        - wordings: [light makes you produce melatonin, melatonin wakes you up, melatonin peaks in the daytime]
+        - wordings: [light makes you produce melatonin, melatonin wakes you up, melatonin peaks in the daytime, sunlight boosts your melatonin, blue light makes you sleepy]
           correction: Melatonin rises in darkness, and light suppresses it.
         - wordings: [the body clock is just a habit, without sunlight the rhythm disappears, night owls are simply lazy]
           correction: The clock is built into our cells, runs without daylight and varies with genes and age.
         - wordings: [the clock resets instantly, jet lag is only tiredness from the flight, one night adjusts you to any time zone]
           correction: The clock shifts by only about one time zone a day.
+        - wordings: [the body clock runs on a twelve hour cycle, the circadian rhythm lasts ninety minutes, the circadian cycle takes a week]
+          correction: The circadian rhythm repeats about every 24 hours.
     searchPhrases: [circadian rhythm, jet lag, melatonin, blue light and sleep, night owls and early birds, fix my sleep schedule, shift work]
   - id: t026
     title: Sleep stages and dreams
@@ -296,12 +306,14 @@ topics:
             - they might be a side effect of sorting the day's memories
           followUpQuestion: What are the main ideas about why we dream?
       misconceptions:
-        - wordings: [REM is the deepest sleep, deep sleep and REM are the same, the brain is quietest in REM]
+        - wordings: [REM is the deepest sleep, deep sleep and REM are the same, the brain is quietest in REM, REM is when you are in your deepest sleep]
           correction: Deep sleep is a non-REM stage, and the brain is very active in REM.
-        - wordings: [we only ever dream in REM, some people never dream at all, dreams last just a second]
+        - wordings: [we only ever dream in REM, most people never dream at all, dreams last just a second]
           correction: Almost everyone dreams for minutes at a time, in other stages as well as REM, and forgets most of it.
         - wordings: [you go through the stages once a night, sleep gets steadily deeper until morning, you stay in one stage all night]
           correction: The stages repeat several times, and deep sleep comes mostly early in the night.
+        - wordings: [you move around most during REM, your muscles are most active while dreaming, sleepwalking happens in REM]
+          correction: Muscles are paralysed during REM, and sleepwalking arises from deep non-REM sleep.
     searchPhrases: [why do we dream, REM sleep, deep sleep, sleep cycles, what my sleep tracker means, sleep paralysis, what are dreams]
   - id: t027
     title: How memories form
@@ -324,7 +336,7 @@ topics:
       - {term: sleep, weight: 2, aliases: [repetition, repeat, rehearse, replay]}
       - {term: recall, weight: 2, aliases: [retrieve, retrieval, reconstruct, rebuild]}
     referenceSummary: >-
-      A memory is a pattern of brain activity that can be switched on again. It starts with attention, because what you never notice is never recorded. The information is held for seconds in short-term memory. When a group of neurons fires together, the connections between them strengthen, so the same pattern is easier to trigger later. The hippocampus ties together the sights, sounds and feelings of an event, and replays them during sleep, gradually building a long-term memory across the cortex. Repetition and strong emotion help, which is why you remember your wedding but not last Tuesday's lunch. Finally, recall is not like playing a video. You rebuild the memory each time, which strengthens it but can also change it.
+      A memory is a pattern of brain activity that can be switched on again. It starts with attention, because what you never notice is rarely recorded. The information is held for seconds in short-term memory. When a group of neurons fires together, the connections between them strengthen, so the same pattern is easier to trigger later. The hippocampus ties together the sights, sounds and feelings of an event, and replays them during sleep, gradually building a long-term memory across the cortex. Repetition and strong emotion help, which is why you remember your wedding but not last Tuesday's lunch. Finally, recall is not like playing a video. You rebuild the memory each time, which strengthens it but can also change it.
     rubric:
       keyPoints:
         - label: Attention brings information into short-term memory
@@ -356,12 +368,14 @@ topics:
             - recalling it fires the same pattern again and strengthens it
           followUpQuestion: Why can a vivid memory be wrong?
       misconceptions:
-        - wordings: [memory works like a video camera, memories are exact recordings, once stored a memory never changes]
+        - wordings: [memory works like a video camera, memories are exact recordings, once stored a memory never changes, remembering is like replaying a tape]
           correction: Memories are rebuilt at each recall and can be distorted.
         - wordings: [each memory is kept in a single cell, all memories stay in one spot, the hippocampus stores everything forever]
           correction: A memory is spread across networks of neurons in many regions.
         - wordings: [the brain saves everything you ever experience, nothing is really forgotten, every moment is in there somewhere]
           correction: Most experience is never stored, and much of what is stored fades.
+        - wordings: [short term memory lasts for weeks, short term memory holds unlimited information, short term memory lasts several days]
+          correction: Short-term memory holds only a few items for seconds.
     searchPhrases: [how memory works, why we forget, short-term and long-term memory, hippocampus, false memories, how the brain stores information]
   - id: t028
     title: Neuroplasticity
@@ -416,12 +430,14 @@ topics:
             - it has limits and can lock in bad habits too
           followUpQuestion: Does it stop when you grow up?
       misconceptions:
-        - wordings: [the brain is fixed after childhood, adults cannot rewire their brains, it stops completely at 25]
+        - wordings: [the brain is fixed after childhood, adults cannot rewire their brains, it stops completely at 25, only children's brains can change, once you are an adult it is set in stone]
           correction: Plasticity declines with age but continues throughout life.
         - wordings: [learning grows a new brain cell for each fact, it is mainly about growing new neurons, dead neurons simply grow back]
           correction: Plasticity mostly changes the connections between existing neurons.
         - wordings: [the brain can recover from any damage, you can rewire anything overnight, plasticity is always good for you]
           correction: Change is gradual and limited, and it also underlies addiction and chronic pain.
+        - wordings: [unused connections get stronger, pathways never fade once formed, practice weakens the connections]
+          correction: Connections strengthen with use and weaken without it.
     searchPhrases: [rewire your brain, brain plasticity, can adults change their brain, stroke recovery, how practice changes the brain, use it or lose it]
   - id: t366
     title: Dementia and Alzheimer's
@@ -487,15 +503,22 @@ topics:
             - dementia is a normal part of ageing
             - everyone gets it when they are old enough
             - it is just natural old age forgetfulness
+            - it is just what happens when you get old
           correction: Dementia is caused by disease, and most older people do not have it.
         - wordings:
             - dementia and Alzheimer's are the same thing
             - they are two names for the same illness
             - dementia is a mild type of Alzheimer's
+            - Alzheimer's is just another word for dementia
           correction: Dementia is the set of symptoms, and Alzheimer's is one of several diseases that cause it.
         - wordings:
             - if your parent had it you will definitely get it
             - it is always inherited from your parents
             - it is purely genetic so lifestyle makes no difference
           correction: Only rare forms are directly inherited; for most people, genes just shift the odds.
+        - wordings:
+            - there is a cure for Alzheimer's
+            - medication reverses dementia
+            - crosswords can cure it
+          correction: No treatment cures Alzheimer's, although some ease symptoms or modestly slow it.
     searchPhrases: [Alzheimer's disease, what causes dementia, memory loss in old age, cognitive decline, amyloid plaques, early signs of dementia, vascular dementia]

@@ -39,6 +39,7 @@ topics:
             - electrons form a cloud on the outside
             - protons are positive neutrons neutral and electrons negative
             - opposite charges attract and hold it together
+            - protons are positive and negative electrons orbit around the outside
           followUpQuestion: Where are the electrons, and what keeps them there?
         - label: The proton count defines the element
           wordings:
@@ -46,6 +47,7 @@ topics:
             - how many protons it has decides what it is
             - hydrogen has one proton and carbon has six
             - add a proton and it becomes a different element
+            - the number of protons decides the element
           followUpQuestion: What makes gold different from oxygen?
         - label: Other changes make isotopes and ions
           wordings:
@@ -53,23 +55,33 @@ topics:
             - extra neutrons give a heavier version of the same element
             - gain or lose an electron and it becomes charged
             - that gives you an isotope or an ion
+            - isotopes have different numbers of neutrons
+            - adding an electron makes an ion whereas adding a proton makes a new element
           followUpQuestion: What if an atom gains a neutron or loses an electron?
       misconceptions:
         - wordings:
             - electrons circle like planets on neat tracks
             - an atom is exactly a mini solar system
             - electrons follow fixed circular paths
+            - electrons go round like planets round the sun
           correction: Electrons occupy spread-out clouds called orbitals and follow no definite path.
         - wordings:
             - neutrons are negatively charged
             - electrons are positive
             - electrons sit inside the nucleus
+            - protons are negative
+            - neutrons orbit around the outside
           correction: Neutrons have no charge, and negative electrons surround the nucleus.
         - wordings:
             - atoms cannot be divided
             - an atom is a solid ball
             - nothing is smaller than an atom
           correction: Atoms contain smaller particles and can be split.
+        - wordings:
+            - the number of neutrons decides the element
+            - isotopes have different numbers of protons
+            - adding an electron makes a new element
+          correction: Protons alone fix the element, while neutrons set the isotope and electrons the charge.
     searchPhrases: [atomic structure, protons neutrons and electrons, what is an atom, isotopes and ions, what is everything made of, subatomic particles]
   - id: t121
     title: Solids, liquids and gases
@@ -128,17 +140,24 @@ topics:
             - particles in a solid are completely still
             - atoms in a solid never move at all
             - freezing stops the molecules dead
+            - in a solid the particles don't move
           correction: Particles in a solid keep vibrating about fixed positions.
         - wordings:
             - the molecules themselves expand when heated
             - each particle gets bigger or melts
             - boiling splits water into hydrogen and oxygen
+            - the particles swell up when they get hot
           correction: The molecules stay the same, and only their motion and spacing change.
         - wordings:
             - gases have no mass
             - a gas weighs nothing
             - water vanishes when it evaporates
           correction: A gas is matter and has the same mass as the liquid that it came from.
+        - wordings:
+            - there is air between the particles
+            - the gaps between molecules are filled with air
+            - bubbles in boiling water are made of air
+          correction: Between particles there is only empty space, and the bubbles in boiling water are water vapour.
     searchPhrases: [states of matter, melting and boiling, particle theory, why does ice melt, phase changes, evaporation and condensation]
   - id: t122
     title: The periodic table
@@ -170,6 +189,7 @@ topics:
             - each one has one more proton than the last
             - it lists every kind of atom starting from hydrogen
             - they go in order of how many protons they have
+            - today's table is sorted by atomic number
           followUpQuestion: What decides an element's place?
         - label: Columns behave alike because of outer electrons
           wordings:
@@ -184,6 +204,7 @@ topics:
             - the noble gases at the end have full shells and barely react
             - the first column has very reactive metals
             - neon and helium on the far side are inert
+            - alkali metals are highly reactive and noble gases are the most stable elements
           followUpQuestion: What are the main regions of the table?
         - label: Mendeleev used it to predict elements
           wordings:
@@ -191,18 +212,31 @@ topics:
             - he left gaps that were filled in later
             - a Russian chemist guessed what the missing ones would be like
             - gallium was found just as he said
+            - Mendeleev arranged all the known elements by weight and left gaps
           followUpQuestion: Why was Mendeleev's version so convincing?
       misconceptions:
         - wordings:
             - the modern table is ordered by weight
             - elements are sorted by number of neutrons
             - it is in order of discovery
+            - today's table is sorted by atomic mass
+            - the elements go in alphabetical order
           correction: The modern table is ordered by number of protons.
         - wordings:
             - elements in the same row have similar properties
             - the rows are called groups
             - the columns are called periods
           correction: Similar elements share a column, called a group, and the rows are periods.
+        - wordings:
+            - noble gases are highly reactive
+            - the noble gases react with everything
+            - noble gases are the most unstable elements
+          correction: Noble gases have full outer shells and barely react.
+        - wordings:
+            - Mendeleev discovered all the elements
+            - Mendeleev arranged them by counting protons
+            - his table was already complete
+          correction: Mendeleev ordered the known elements by atomic weight and behaviour, and left gaps for others.
     searchPhrases: [chemical elements, Mendeleev, groups and periods, how to read the periodic table, noble gases, atomic number]
   - id: t123
     title: Chemical bonds
@@ -241,6 +275,7 @@ topics:
             - sodium gives an electron to chlorine to make salt
             - one goes positive and the other negative so they stick
             - one atom steals an electron from another
+            - in an ionic bond one atom steals the electron and in a covalent bond they share it
           followUpQuestion: What holds salt together?
         - label: Covalent bonds share electrons
           wordings:
@@ -261,17 +296,24 @@ topics:
             - breaking bonds releases energy
             - energy bursts out when a bond snaps
             - forming a bond uses up energy
+            - you get energy out by breaking the bond
           correction: Breaking a bond takes energy, and forming one releases it.
         - wordings:
             - ionic bonds share electrons
             - covalent bonds transfer electrons
             - salt is covalent
+            - in a covalent bond one atom steals the electron
           correction: Ionic bonds follow a transfer of electrons, and covalent bonds share them.
         - wordings:
             - atoms swap protons to bond
             - the nuclei merge together
             - neutrons form the bond
           correction: Bonding involves only electrons and leaves the nuclei unchanged.
+        - wordings:
+            - the inner electrons do the bonding
+            - bonds use the electrons closest to the nucleus
+            - the innermost shell forms the bonds
+          correction: Bonds involve the outermost electrons.
     searchPhrases: [ionic and covalent bonds, why do atoms stick together, how molecules form, valence electrons, metallic bonding, octet rule]
   - id: t124
     title: Chemical reactions
@@ -318,6 +360,7 @@ topics:
             - some give off heat like fire
             - others take heat in like a cold pack
             - making the new bonds gives out more than breaking the old ones cost
+            - exothermic reactions give off heat and endothermic reactions absorb heat and feel cold
           followUpQuestion: Why do some reactions get hot?
         - label: Heat and catalysts help past the starting barrier
           wordings:
@@ -331,6 +374,8 @@ topics:
             - burning destroys matter
             - the atoms disappear in a fire
             - atoms turn into different elements
+            - mass is lost when something burns
+            - reactions create brand new atoms
           correction: The same atoms remain, though some may leave as invisible gases.
         - wordings:
             - melting ice is a chemical reaction
@@ -342,6 +387,11 @@ topics:
             - a catalyst supplies the energy
             - the catalyst is consumed like fuel
           correction: A catalyst provides an easier route and is left unchanged.
+        - wordings:
+            - exothermic reactions absorb heat
+            - endothermic reactions give off heat
+            - exothermic ones feel cold
+          correction: Exothermic reactions release heat, and endothermic ones take it in.
     searchPhrases: [why do things burn, exothermic and endothermic, what is a catalyst, balancing equations, why does iron rust, rates of reaction]
   - id: t125
     title: Acids and bases
@@ -374,6 +424,7 @@ topics:
             - acids release hydrogen ions in water
             - sour things like lemon and vinegar give off H plus
             - the more hydrogen it lets go the more acidic it is
+            - acids donate protons and bases release hydroxide
           followUpQuestion: What makes something an acid?
         - label: Bases accept them
           wordings:
@@ -388,6 +439,7 @@ topics:
             - the scale goes from zero to fourteen and seven is neutral
             - below seven is acidic and above is alkaline
             - each step is ten times stronger
+            - a pH of zero is the most acidic seven is neutral and fourteen is the most basic
           followUpQuestion: What does a pH number tell you?
         - label: Together they neutralise into water and a salt
           wordings:
@@ -401,12 +453,24 @@ topics:
             - a higher pH means more acidic
             - acids are above seven
             - a low pH is alkaline
+            - the bigger the number the stronger the acid
+            - fourteen is the most acidic
           correction: The lower the pH, the more acidic the solution.
         - wordings:
             - bases are harmless
             - only acids can burn you
             - all acids are dangerous
           correction: Strong bases burn too, and many weak acids are safe to eat.
+        - wordings:
+            - seven is the most acidic
+            - a pH of zero is neutral
+            - pure water has a pH of fourteen
+          correction: Seven is neutral, like pure water, with acids below it and bases above.
+        - wordings:
+            - acids release hydroxide
+            - bases donate protons
+            - acids are proton acceptors
+          correction: Acids give away hydrogen ions, and bases accept them.
     searchPhrases: [pH scale, what is an alkali, neutralisation, vinegar and baking soda, why is acid corrosive, how do antacids work]
   - id: t126
     title: Why carbon is the basis of organic chemistry
@@ -439,6 +503,7 @@ topics:
             - it can hold on to four other atoms at once
             - it is like a Lego brick with four connectors
             - it shares four electrons in single double or triple bonds
+            - organic molecules are held together by carbon's four covalent bonds
           followUpQuestion: How many bonds can carbon make?
         - label: It builds stable chains and rings
           wordings:
@@ -466,10 +531,21 @@ topics:
             - organic means natural and pesticide free
             - organic compounds only come from living things
             - synthetic chemicals cannot be organic
+            - organic means grown without chemicals
           correction: In chemistry, organic means carbon-based, which includes plastics and synthetic drugs.
         - wordings:
             - carbon is used because it is the most abundant element
             - carbon is the commonest element on Earth
             - there is simply more carbon than anything else
           correction: Carbon is fairly scarce in the Earth's crust, and it is its bonding that makes it special.
+        - wordings:
+            - carbon can only form two bonds
+            - carbon makes six bonds
+            - carbon has eight outer electrons
+          correction: Carbon has four outer electrons and forms four bonds.
+        - wordings:
+            - carbon forms mostly ionic bonds
+            - carbon gives its electrons away
+            - organic molecules are held together by ionic bonds
+          correction: Carbon shares its electrons in covalent bonds.
     searchPhrases: [organic chemistry basics, why is life carbon-based, hydrocarbons, functional groups, what are polymers made of, carbon compounds]

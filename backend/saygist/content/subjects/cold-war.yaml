@@ -67,6 +67,7 @@ topics:
             - Lenin overthrew the tsar
             - the Bolsheviks toppled the tsar in October
             - the tsar was still ruling when Lenin struck
+            - the communists kicked the tsar off the throne
           correction: The tsar fell months earlier, and the Bolsheviks overthrew the Provisional Government.
         - wordings:
             - Stalin led the revolution
@@ -78,6 +79,11 @@ topics:
             - most Russians voted for Lenin
             - the communists won a free election
           correction: They won about a quarter of the vote and then closed the elected assembly.
+        - wordings:
+            - the revolution happened in the Second World War
+            - the revolution was in the 1940s
+            - the tsar fell after World War Two
+          correction: Both revolutions took place in 1917, during the First World War.
     searchPhrases: [Lenin, Bolsheviks, October Revolution, 1917, fall of the Romanovs, how Russia became communist, last tsar]
   - id: t212
     title: How the Cold War began
@@ -144,6 +150,7 @@ topics:
             - America and the Soviets declared war on each other
             - their armies fought head on
             - it was a direct shooting war between the superpowers
+            - America and Russia fought each other on the battlefield
           correction: They never declared war on each other, and competed mainly through allies and proxies.
         - wordings:
             - nobody died in the Cold War
@@ -155,6 +162,11 @@ topics:
             - America fought Russia in World War Two
             - they had never been allies
           correction: They were allies against Nazi Germany from 1941 to 1945.
+        - wordings:
+            - the Iron Curtain was an actual curtain of metal
+            - the Iron Curtain was just the Berlin Wall
+            - the Iron Curtain was made of iron
+          correction: The Iron Curtain was a metaphor, popularised by Churchill, for the division of Europe.
     searchPhrases: [origins of the Cold War, Iron Curtain, Truman Doctrine, Marshall Plan, Berlin airlift, why were America and Russia enemies]
   - id: t213
     title: The Berlin Wall
@@ -194,6 +206,7 @@ topics:
             - the east was communist and the west capitalist
             - the city was split in two after the war
             - West Berlin was an island inside East Germany
+            - East Berlin was the communist side and West Berlin was capitalist
           followUpQuestion: Why was Berlin split?
         - label: It was built in 1961 to stop people leaving
           wordings:
@@ -201,6 +214,7 @@ topics:
             - too many people were fleeing to the West
             - it went up overnight to keep their own people in
             - the communists were losing their skilled workers
+            - people were fleeing from communist East Germany into West Berlin which was capitalist
           followUpQuestion: What was it for?
         - label: It split families and cost lives
           wordings:
@@ -221,6 +235,7 @@ topics:
             - the West built the wall
             - it was built to keep Westerners out
             - West Germany put it up
+            - the Americans put the wall up
           correction: East Germany built it to keep its own people from leaving.
         - wordings:
             - the wall ran across the whole of Germany
@@ -231,7 +246,13 @@ topics:
             - it was built in 1945
             - it went up right after the war
             - Hitler built the wall
+            - the Nazis built it
           correction: It was built in 1961, sixteen years after the war.
+        - wordings:
+            - people were fleeing into East Germany
+            - West Berlin was the communist side
+            - East Berlin was capitalist
+          correction: The East was communist, and people fled from it to the capitalist West.
     searchPhrases: [fall of the Berlin Wall, East and West Germany, why was the wall built, German reunification, divided Berlin, 1989]
   - id: t214
     title: The Cuban Missile Crisis
@@ -271,6 +292,7 @@ topics:
             - Russia secretly put nukes ninety miles from Florida
             - they wanted to protect Castro after the Bay of Pigs
             - it was an answer to American missiles near the USSR
+            - the Soviets put the missiles in Cuba because America put missiles in Turkey
           followUpQuestion: Why were the missiles there?
         - label: Kennedy found them and chose a blockade
           wordings:
@@ -298,6 +320,7 @@ topics:
             - the Soviets backed down and got nothing
             - Kennedy made no concessions
             - America gave up nothing
+            - the Russians just caved with nothing in return
           correction: America pledged not to invade and secretly agreed to remove its missiles from Turkey.
         - wordings:
             - America invaded Cuba during the crisis
@@ -309,6 +332,11 @@ topics:
             - they were Castro's own nuclear weapons
             - Cuba developed the bomb
           correction: The missiles were Soviet and stayed under Soviet control.
+        - wordings:
+            - America put the missiles in Cuba
+            - Stalin sent the missiles
+            - Gorbachev sent the missiles
+          correction: The Soviet leader Khrushchev placed the missiles in Cuba in 1962.
     searchPhrases: [closest we came to nuclear war, Kennedy and Khrushchev, thirteen days, Cuba 1962, nuclear brinkmanship, Bay of Pigs]
   - id: t215
     title: The Space Race
@@ -335,8 +363,8 @@ topics:
       The Space Race was a Cold War contest between the United States and the Soviet Union. Each
       wanted to prove that its system was better, and a rocket that could reach orbit could also
       deliver a nuclear bomb. The Soviets led at first. In 1957 they launched Sputnik, the first
-      artificial satellite, and in 1961 Yuri Gagarin became the first person in space. A shocked
-      America created NASA, and President Kennedy promised a landing on the Moon before the decade
+      artificial satellite, and in 1961 Yuri Gagarin became the first person in space. America had
+      created NASA after Sputnik, and now President Kennedy promised a landing on the Moon before the decade
       was out. After enormous spending, Apollo 11 got there in July 1969, and Neil Armstrong stepped
       out. The rivalry cooled into a joint mission in 1975, leaving us weather forecasts from orbit,
       global communications and better computers.
@@ -355,6 +383,7 @@ topics:
             - the Russians put up the first satellite
             - Yuri Gagarin was the first man in space
             - the Soviets were ahead at the start
+            - the Soviets launched Sputnik and got to space first
           followUpQuestion: Who led at first?
         - label: America reached the Moon in 1969
           wordings:
@@ -375,6 +404,7 @@ topics:
             - an American was first in space
             - Armstrong was the first man in space
             - America launched the first satellite
+            - the Americans got to space first
           correction: The Soviets launched both the first satellite and the first person.
         - wordings:
             - the Moon landing was faked
@@ -386,6 +416,11 @@ topics:
             - the Russians landed men there too
             - Gagarin went to the Moon
           correction: Soviet robots reached the Moon, but no cosmonaut did.
+        - wordings:
+            - Sputnik was American
+            - Sputnik carried the first person
+            - NASA launched Sputnik
+          correction: Sputnik was an uncrewed Soviet satellite.
     searchPhrases: [Moon landing, Apollo 11, Sputnik, Yuri Gagarin, race to the Moon, history of NASA, Neil Armstrong]
   - id: t216
     title: The Vietnam War
@@ -446,6 +481,7 @@ topics:
             - people saw the horror on television
             - students protested against the draft
             - the war became hugely unpopular at home
+            - the Tet Offensive was a communist attack that damaged American support for the war
           followUpQuestion: What happened inside America?
         - label: The north won in 1975
           wordings:
@@ -459,12 +495,23 @@ topics:
             - America won the war
             - the US defeated North Vietnam
             - Vietnam is still divided today
+            - the Americans beat the communists in the end
           correction: North Vietnam won in 1975 and reunited the country.
         - wordings:
             - America fought on the side of the north
             - the south was the communist side
             - the Viet Cong were American allies
           correction: America backed the south against the communist north and the Viet Cong.
+        - wordings:
+            - the war began with the Americans arriving
+            - America colonised Vietnam
+            - Vietnam was a British colony
+          correction: Vietnam was a French colony, and the fighting began long before American combat troops arrived.
+        - wordings:
+            - the Tet Offensive was an American attack
+            - Tet was a communist military victory
+            - Tet boosted American support for the war
+          correction: Tet was a communist offensive that failed militarily but weakened American support for the war.
     searchPhrases: [why did America lose in Vietnam, Viet Cong, domino theory, fall of Saigon, Tet Offensive, Ho Chi Minh, anti-war movement]
   - id: t217
     title: Why the Soviet Union collapsed
@@ -512,6 +559,7 @@ topics:
             - Gorbachev let people speak and they criticised everything
             - his reforms made the shortages worse
             - opening up a little made him lose control
+            - perestroika was the economic reform and glasnost meant free speech
           followUpQuestion: Why did reform weaken it?
         - label: Satellites and republics broke away
           wordings:
@@ -532,6 +580,7 @@ topics:
             - Gorbachev wanted to destroy the Soviet Union
             - he planned to break it up
             - his goal was to end communism
+            - Gorbachev set out to get rid of communism
           correction: Gorbachev was trying to save the union by reforming it.
         - wordings:
             - it collapsed in 1989
@@ -543,4 +592,9 @@ topics:
             - Reagan single-handedly brought it down
             - NATO invaded and ended it
           correction: Outside pressure mattered, but it broke up mainly from internal economic and political crises.
+        - wordings:
+            - glasnost was the economic reform
+            - perestroika meant free speech
+            - glasnost meant tighter censorship
+          correction: Glasnost meant openness, and perestroika meant restructuring.
     searchPhrases: [fall of the USSR, end of the Cold War, Gorbachev, glasnost and perestroika, why communism failed, 1991 breakup]

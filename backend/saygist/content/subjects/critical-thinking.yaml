@@ -63,7 +63,18 @@ topics:
             - a good argument is whichever one wins
             - the most confident speaker has the best argument
             - if it persuades people it must be good
+            - whoever shouts loudest has the better argument
           correction: Bad arguments often persuade; quality depends on true premises and good logic.
+        - wordings:
+            - a true conclusion makes the argument valid
+            - if the conclusion is right the argument must be good
+            - true premises are all you need
+          correction: The conclusion must also follow from the premises, and it can be true by luck.
+        - wordings:
+            - valid and sound mean the same thing
+            - a sound argument can have false premises
+            - sound just means it sounds convincing
+          correction: A sound argument is one that is valid and also has true premises.
     searchPhrases: [valid versus sound, premises and conclusions, how to build an argument, how to win a debate, basics of logic, how to evaluate an argument]
 
   - id: t254
@@ -103,6 +114,7 @@ topics:
             - you insult the speaker rather than answer them
             - dismissing an idea because of who said it
             - going after someone's character and ignoring their argument
+            - ad hominem means insulting the person and a straw man means twisting their argument
           followUpQuestion: What is an ad hominem?
         - label: A straw man distorts the view
           wordings:
@@ -110,6 +122,7 @@ topics:
             - you twist what they said and attack that
             - arguing against an exaggerated version
             - misrepresenting your opponent's position
+            - a straw man twists what someone said while ad hominem attacks someone's character
           followUpQuestion: What is a straw man?
         - label: False dilemmas and slippery slopes misstate the options
           wordings:
@@ -130,12 +143,23 @@ topics:
             - a fallacy proves the conclusion is false
             - if they use a fallacy their claim must be wrong
             - spotting a fallacy automatically makes you right
+            - one fallacy means everything they said is untrue
           correction: A badly argued claim can still be true; assuming otherwise is itself a fallacy.
         - wordings:
             - a fallacy is any false fact
             - fallacy is just another word for a lie
             - fallacies are always deliberate
           correction: A fallacy is a fault in reasoning, and it is often made in good faith.
+        - wordings:
+            - a straw man means insulting the person
+            - a straw man attacks someone's character
+            - ad hominem means twisting their argument
+          correction: An ad hominem attacks the person, whereas a straw man distorts their view.
+        - wordings:
+            - every insult is an ad hominem fallacy
+            - citing an expert is always a fallacy
+            - any warning about consequences is a slippery slope
+          correction: These are fallacies only when they stand in for relevant reasons or evidence.
     searchPhrases: [straw man, ad hominem, slippery slope, bad arguments, errors in reasoning, debate tricks, false dichotomy]
 
   - id: t255
@@ -195,17 +219,24 @@ topics:
             - if lots of people share it then it is true
             - going viral shows it is reliable
             - many likes mean you can trust it
+            - if it is all over social media it must be true
           correction: Popularity measures appeal, and false stories often spread faster than true ones.
         - wordings:
             - a professional looking website is trustworthy
             - you can tell fake news just by looking at it
             - a photo or video proves it happened
+            - a blue tick means it is reliable
           correction: Appearance is easy to fake, so check the source and the claim elsewhere.
         - wordings:
             - only stupid people fall for misinformation
             - educated people are immune to fake news
             - only the other side gets fooled
           correction: Everyone is vulnerable, especially to claims that fit their existing beliefs.
+        - wordings:
+            - misinformation is always spread on purpose
+            - everyone who shares it is lying
+            - misinformation is always completely made up
+          correction: Much of it is shared in good faith, and much is real material taken out of context.
     searchPhrases: [fake news, how to fact check, is this source reliable, disinformation, media literacy, conspiracy theories online, how to tell if a story is true]
 
   - id: t256
@@ -245,6 +276,7 @@ topics:
             - test it while keeping everything else the same
             - compare a group that gets the treatment with one that does not
             - set up a fair test to see if the prediction comes true
+            - one group gets the treatment and the control group gets a placebo
           followUpQuestion: What makes a test fair?
         - label: The data decide whether to keep or revise it
           wordings:
@@ -265,12 +297,24 @@ topics:
             - one experiment proves a hypothesis forever
             - science gives absolute proof
             - once proven it can never change
+            - then it is proven true for good
           correction: Evidence can support an idea very strongly, but conclusions remain open to revision.
         - wordings:
             - a scientific theory is just a guess
             - a theory becomes a law once it is proven
             - theories are hunches with no evidence
+            - a theory is only an opinion
           correction: A theory is a well-tested explanation, whereas a law describes a pattern; one does not turn into the other.
+        - wordings:
+            - the goal is to prove your hypothesis right
+            - you ignore results that disagree with you
+            - a rejected hypothesis means the experiment failed
+          correction: The aim is to test the hypothesis, and a result against it is still useful.
+        - wordings:
+            - you change all the variables at once
+            - the control group gets the treatment
+            - you should change lots of things at the same time
+          correction: A fair test changes one variable and compares it with an untreated control group.
     searchPhrases: [how science works, what is a hypothesis, designing an experiment, peer review, control groups and variables, why trust science, steps of research]
 
   - id: t257
@@ -310,6 +354,7 @@ topics:
             - it goes bottom up from specific examples to a general rule
             - the sun has risen every day so you expect it tomorrow
             - you see something lots of times and assume it always holds
+            - induction generalises from examples by spotting a pattern in observations and deduction applies a general rule to a case
           followUpQuestion: Can you give an example of induction?
         - label: Deduction gives certainty and induction probability
           wordings:
@@ -330,12 +375,23 @@ topics:
             - induction gives certain proof
             - enough examples guarantee the rule
             - inductive conclusions must be true
+            - see it enough times and it is definitely true
           correction: However many cases agree, an inductive conclusion can still be false.
         - wordings:
             - deduction is always right even with false premises
             - a deduction can never give a false conclusion
             - deductive reasoning needs no true starting point
           correction: Deduction guarantees its conclusion only when the argument is valid and the premises are true.
+        - wordings:
+            - deduction generalises from examples
+            - deduction is spotting a pattern in observations
+            - induction applies a general rule to a case
+          correction: Induction generalises from cases, and deduction works out what must follow from premises.
+        - wordings:
+            - induction is useless because it is uncertain
+            - science never uses induction
+            - scientists rely only on deduction
+          correction: Science depends on induction to learn from observations.
     searchPhrases: [deductive versus inductive reasoning, problem of induction, what is a syllogism, black swan example, types of reasoning, David Hume]
 
   - id: t258
@@ -381,6 +437,7 @@ topics:
             - the more things that have to be true the less likely the story
             - if you hear hoofbeats think horses before zebras
             - simple ideas are easier to test
+            - more assumptions make a theory less likely so pick the theory with the fewest
           followUpQuestion: Why is the simpler account a better bet?
         - label: It is a guide and proves nothing
           wordings:
@@ -394,12 +451,24 @@ topics:
             - the simplest explanation is always correct
             - the razor proves which theory is true
             - complicated explanations are always false
+            - the simple answer must be the true one
+            - the easiest answer is always right
           correction: The razor suggests what to prefer among equally good explanations and proves nothing.
         - wordings:
             - simplest means easiest to understand
             - pick the shortest answer regardless of evidence
             - choose whatever comes to mind first
           correction: Simplest means needing the fewest assumptions while still explaining all the evidence.
+        - wordings:
+            - the razor favours the most detailed explanation
+            - pick the theory with the most assumptions
+            - more assumptions make a theory more likely
+          correction: Each extra assumption is another chance to be wrong, so the razor favours fewer.
+        - wordings:
+            - Occam's razor is a law of nature
+            - it is a proven scientific law
+            - Occam's razor replaces the need for evidence
+          correction: It is a rule of thumb, and evidence always overrides it.
     searchPhrases: [Ockham's razor, simplest explanation, principle of parsimony, horses not zebras, mental models, choosing between theories]
 
   - id: t259
@@ -439,6 +508,7 @@ topics:
             - you can never finally prove a theory, only disprove it
             - a single counterexample is enough to knock it down
             - scientists should try to break their ideas instead of confirming them
+            - Popper said science can only prove theories false
           followUpQuestion: Why look for refutations instead of confirmations?
         - label: It separates science from pseudoscience
           wordings:
@@ -459,10 +529,21 @@ topics:
             - falsifiable means the theory is false
             - a falsifiable claim has already been disproved
             - falsifiability means faking the data
+            - falsifiable means it is fake
           correction: Falsifiable means only that evidence could count against it; our best theories are falsifiable.
         - wordings:
             - an unfalsifiable theory is the strongest kind
             - if nothing could disprove it then it must be true
             - good science is impossible to refute
           correction: A claim that fits every possible result cannot be tested, which is a weakness.
+        - wordings:
+            - Popper said science proves theories true
+            - enough confirmations prove a theory for good
+            - Popper told scientists to look for confirming evidence
+          correction: Popper held that tests can refute a theory but never finally prove it.
+        - wordings:
+            - anything unfalsifiable must be false
+            - Popper said untestable ideas are meaningless
+            - unfalsifiable means proven wrong
+          correction: An unfalsifiable claim may be true or meaningful, but Popper would not count it as science.
     searchPhrases: [Karl Popper, science versus pseudoscience, falsification, what makes something scientific, is astrology a science, demarcation problem, unfalsifiable claims]

@@ -39,6 +39,7 @@ topics:
             - underneath is a thick layer of hot rock that flows very slowly
             - the mantle is the biggest part and moves like putty
             - its slow churning shifts the plates
+            - the mantle is the thickest layer and the crust is the thinnest layer
           followUpQuestion: What is the mantle like?
         - label: The iron core is liquid outside and solid inside
           wordings:
@@ -59,6 +60,7 @@ topics:
             - the mantle is liquid magma
             - the crust floats on a sea of lava
             - the mantle is molten rock
+            - under the crust it is all liquid lava
           correction: The mantle is almost entirely solid rock that creeps very slowly.
         - wordings:
             - the inner core is liquid
@@ -70,6 +72,11 @@ topics:
             - we have samples from the core
             - we know by digging through the layers
           correction: The deepest hole is about twelve kilometres, and the evidence comes mainly from seismic waves.
+        - wordings:
+            - the crust is the thickest layer
+            - most of the Earth is crust
+            - the mantle is the thinnest layer
+          correction: The crust is a thin skin, and the mantle makes up most of the Earth's volume.
     searchPhrases: [what is inside the Earth, crust mantle and core, structure of the Earth, centre of the Earth, Earth's magnetic field, Earth's interior]
   - id: t135
     title: The rock cycle
@@ -101,6 +108,7 @@ topics:
             - melted rock cools and goes hard
             - granite and basalt come from molten rock
             - lava from a volcano sets solid
+            - granite is an igneous rock
           followUpQuestion: How does granite form?
         - label: Eroded grains build sedimentary rock
           wordings:
@@ -108,6 +116,7 @@ topics:
             - wind and rain wear rock into little bits
             - sand and mud pile up in layers and get pressed together
             - that makes sedimentary rock like sandstone
+            - fossils are mostly found in sedimentary rock made of squashed sand
           followUpQuestion: How does sand become stone?
         - label: Heat and pressure make metamorphic rock
           wordings:
@@ -133,7 +142,18 @@ topics:
             - metamorphic rock forms by melting
             - marble is rock that melted and cooled
             - sedimentary rock comes from cooled lava
+            - igneous rock is made of squashed sand
           correction: Rock that melts and cools is igneous, while metamorphic rock changes as a solid.
+        - wordings:
+            - fossils are mostly found in igneous rock
+            - granite is full of fossils
+            - granite is a sedimentary rock
+          correction: Granite is igneous, and fossils are found mainly in sedimentary rock.
+        - wordings:
+            - rocks never change
+            - a rock stays the same type forever
+            - the whole cycle takes a few years
+          correction: Rocks do change from one type to another, usually over millions of years.
     searchPhrases: [types of rock, igneous sedimentary metamorphic, how are rocks formed, weathering and erosion, how is marble made, where does sand come from]
   - id: t136
     title: Plate tectonics
@@ -179,6 +199,7 @@ topics:
             - they crash together and push up mountains like the Himalayas
             - where they pull apart new sea floor forms
             - they grind past or dive under causing earthquakes and volcanoes
+            - the Himalayas formed as plates collided and new sea floor forms where plates pull apart
           followUpQuestion: What happens where plates meet?
         - label: Coasts, fossils and the seabed show past movement
           wordings:
@@ -192,12 +213,23 @@ topics:
             - plates float on liquid magma
             - they sail on an ocean of molten rock
             - the continents float on water
+            - the plates drift on a sea of lava
           correction: Plates ride on solid mantle rock that deforms very slowly.
         - wordings:
             - each continent is exactly one plate
             - plates end at the coastline
             - only the land moves and the sea floor stays still
           correction: Most plates include both continent and ocean floor.
+        - wordings:
+            - plates move metres every year
+            - the plates move miles a year
+            - the continents have stopped moving
+          correction: Plates are still moving, at a few centimetres a year.
+        - wordings:
+            - the Himalayas formed as plates pulled apart
+            - new sea floor forms where plates collide
+            - plates pulling apart cause subduction
+          correction: Collisions cause subduction and ranges like the Himalayas, while spreading makes new sea floor.
     searchPhrases: [continental drift, Pangaea, how do mountains form, tectonic plates, plate boundaries, Alfred Wegener]
   - id: t137
     title: Why earthquakes happen
@@ -244,6 +276,7 @@ topics:
             - vibrations ripple out and shake the ground
             - the shaking is usually worst near the epicentre
             - the waves can topple buildings far away
+            - the focus is deep underground where the rock breaks and the epicentre is on the surface
           followUpQuestion: How does the shaking reach distant places?
         - label: Magnitude gives the size, and big ones bring further hazards
           wordings:
@@ -257,12 +290,23 @@ topics:
             - scientists can predict the exact day
             - animals reliably warn of earthquakes
             - hot weather causes earthquakes
+            - we can tell exactly when one is coming
           correction: No method predicts when a quake will strike, and weather is no guide.
         - wordings:
             - magnitude eight is twice as strong as four
             - the scale is linear
             - a seven is only slightly bigger than a six
           correction: Each step of magnitude releases about 32 times more energy.
+        - wordings:
+            - the epicentre is deep underground
+            - the focus is on the surface
+            - the epicentre is where the rock breaks below ground
+          correction: The break begins at the focus, and the epicentre is the point on the surface above it.
+        - wordings:
+            - small quakes prevent big ones
+            - little tremors release all the stress
+            - minor quakes make a fault safe
+          correction: Small quakes release far too little energy to prevent a large one.
     searchPhrases: [what causes earthquakes, Richter scale, fault lines, what causes a tsunami, San Andreas fault, seismology]
   - id: t138
     title: How volcanoes work
@@ -295,6 +339,7 @@ topics:
             - melted rock is lighter so it pushes upwards
             - magma pools underground beneath the mountain
             - hot molten rock works its way up through cracks
+            - it is called magma underground and it becomes lava once it erupts above ground
           followUpQuestion: Why does magma rise?
         - label: They form at plate edges and hotspots
           wordings:
@@ -322,12 +367,23 @@ topics:
             - lava comes from the Earth's core
             - volcanoes are pipes down to the centre of the Earth
             - they tap a global ocean of magma
+            - magma comes up from the core
           correction: Magma forms in pockets in the upper mantle and crust, far above the core.
         - wordings:
             - all volcanoes explode violently
             - runny lava makes the biggest explosions
             - lava flows are the main killer
           correction: Many eruptions are gentle, and the deadliest involve sticky magma, hot ash flows and mudflows.
+        - wordings:
+            - it is called lava underground
+            - it becomes magma once it erupts
+            - magma is the name above ground
+          correction: Molten rock is called magma underground and lava once it reaches the surface.
+        - wordings:
+            - volcanoes only form at plate edges
+            - Hawaii sits on a plate boundary
+            - volcanoes never form in the middle of a plate
+          correction: Most volcanoes lie at plate edges, but some, like those of Hawaii, form over hotspots.
     searchPhrases: [why do volcanoes erupt, magma and lava, Ring of Fire, Vesuvius and Pompeii, supervolcanoes, types of volcano]
   - id: t139
     title: Ice ages
@@ -360,6 +416,7 @@ topics:
             - glaciers buried Canada and much of Europe
             - so much water froze that the sea dropped
             - you could walk across land bridges
+            - sea levels fell during the ice age and rose when it ended
           followUpQuestion: What was the world like at the last peak?
         - label: Orbital cycles set the timing
           wordings:
@@ -387,12 +444,23 @@ topics:
             - the whole planet was covered in ice in the last ice age
             - everything froze even the tropics
             - the ice age killed the dinosaurs
+            - the entire Earth froze over
           correction: Ice covered about a quarter of the land, tens of millions of years after the dinosaurs died.
         - wordings:
             - there was only one ice age
             - ice ages happen because the Sun burns less brightly
             - the ice arrived suddenly within a few years
           correction: Ice has advanced many times, over millennia, paced by changes in the Earth's orbit.
+        - wordings:
+            - sea levels rose during the ice age
+            - the seas were higher when the ice spread
+            - more ice meant higher oceans
+          correction: Ice sheets locked up water, so the sea was about 120 metres lower.
+        - wordings:
+            - the ice age ended millions of years ago
+            - humans never lived through an ice age
+            - dinosaurs lived in the last ice age
+          correction: The last glacial period ended about twelve thousand years ago, and people lived through it.
     searchPhrases: [what caused the ice age, Milankovitch cycles, glaciers, last glacial period, when mammoths lived, will there be another ice age]
   - id: t140
     title: How we know the age of the Earth
@@ -439,6 +507,7 @@ topics:
             - you compare how much uranium and lead is in a crystal
             - more lead means an older rock
             - measure what is left and work backwards
+            - uranium decays into lead so less uranium means an older rock
           followUpQuestion: How do you read that clock?
         - label: Meteorites date the planet's birth
           wordings:
@@ -452,10 +521,21 @@ topics:
             - carbon dating gives the age of the Earth
             - they carbon date the rocks
             - carbon 14 measures billions of years
+            - we know it from carbon dating
           correction: Carbon dating reaches back only about 50,000 years, so rocks need slower clocks such as uranium.
         - wordings:
             - the Earth is only a few thousand years old
             - the Earth is 4.5 million years old
             - the Earth is as old as the universe
           correction: The Earth is about 4.5 billion years old, a third of the age of the universe.
+        - wordings:
+            - lead decays into uranium
+            - more uranium means an older rock
+            - after two half lives all the uranium is gone
+          correction: Uranium decays into lead, halving with each half-life, so older crystals hold a larger share of lead.
+        - wordings:
+            - we get the age by counting rock layers
+            - fossils give the age of the planet
+            - tree rings tell us the Earth's age
+          correction: The figure comes from radioactive dating, above all of meteorites.
     searchPhrases: [how old is the Earth, radiometric dating, how do we date rocks, deep time, uranium-lead dating, geological time]

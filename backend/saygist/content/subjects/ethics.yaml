@@ -58,12 +58,23 @@ topics:
             - if it is legal it is ethical
             - ethics just means obeying the law
             - anything the law allows is morally fine
+            - right and wrong is just whatever the law says
           correction: Laws can be unjust, and many wrongs, such as betraying a friend, are legal.
         - wordings:
-            - you need religion to have ethics
+            - every ethical theory is based on religion
             - ethics is the same as religion
             - atheists cannot have morals
           correction: Religions contain ethical teachings, but the main ethical theories can be argued for without them.
+        - wordings:
+            - ethics is just following your gut
+            - ethics is simply doing what feels good
+            - ethics needs no reasons
+          correction: Ethics tests gut feelings by asking for reasons.
+        - wordings:
+            - all ethical theories give the same answer
+            - philosophers all agree on what is right
+            - ethics is one fixed list of rules
+          correction: The main approaches can disagree, and philosophers still debate them.
     searchPhrases: [what is morality, right and wrong, introduction to moral philosophy, ethics versus law, main ethical theories, how to make ethical decisions]
 
   - id: t247
@@ -123,12 +134,24 @@ topics:
             - Stoicism means having no emotions
             - Stoics bottle up their feelings
             - you should suppress everything you feel
+            - you are supposed to feel nothing
+            - it is about hiding your emotions
           correction: Stoics examine the judgements behind destructive emotions, and they value joy and affection.
         - wordings:
             - Stoics just give up and do nothing
             - it means being passive about injustice
             - a Stoic does not care about anything
           correction: Stoics must act justly and do their best; what they accept is the outcome.
+        - wordings:
+            - Marcus Aurelius founded Stoicism
+            - Stoicism started in Rome
+            - Seneca invented Stoicism
+          correction: Zeno founded it in Athens, centuries before the Roman Stoics.
+        - wordings:
+            - Stoics say pleasure is the highest good
+            - Stoics believe you can control everything
+            - Stoics think wealth brings happiness
+          correction: Stoics hold that only your own choices are up to you and that virtue is the only good.
     searchPhrases: [Marcus Aurelius Meditations, how to be a stoic, dichotomy of control, Seneca and Epictetus, philosophy for staying calm, stoic philosophy, dealing with setbacks]
 
   - id: t248
@@ -152,7 +175,7 @@ topics:
       - {term: intuition, weight: 1, aliases: [gut, instinct, feels wrong]}
       - {term: self-driving, weight: 1, aliases: [driverless, autonomous, triage]}
     referenceSummary: >-
-      The trolley problem is a thought experiment introduced by Philippa Foot. A runaway tram is about to kill five people, and you can pull a lever to send it onto a track where it will kill one. Most people say they would. Now suppose you can stop it only if you push a large stranger off a bridge. The numbers are the same, yet most people refuse. Why? A utilitarian counts outcomes, so both cases look alike. An ethics of duty says that using a person as a tool is worse than causing harm as a side effect. The puzzle shows that our moral intuitions follow more than one principle. Similar choices arise when doctors ration treatment and when engineers program self-driving cars.
+      The trolley problem is a thought experiment introduced by Philippa Foot and developed by Judith Thomson. A runaway tram is about to kill five people, and you can pull a lever to send it onto a track where it will kill one. Most people say they would. Now suppose you can stop it only if you push a large stranger off a bridge. The numbers are the same, yet most people refuse. Why? A utilitarian counts outcomes, so both cases look alike. An ethics of duty says that using a person as a tool is worse than causing harm as a side effect. The puzzle shows that our moral intuitions follow more than one principle. Similar choices arise when doctors ration treatment and when engineers program self-driving cars.
     rubric:
       keyPoints:
         - label: You can divert a trolley to kill one instead of five
@@ -175,6 +198,7 @@ topics:
             - one view says save the most lives and the other says killing is just wrong
             - it shows a clash between consequences and moral rules
             - there is a difference between killing someone and letting them die
+            - a utilitarian would pull the lever and push the man to save five but Kant would refuse
           followUpQuestion: Which two moral views collide here?
         - label: It bears on real decisions
           wordings:
@@ -193,7 +217,18 @@ topics:
             - most people would happily push the man
             - people answer both versions the same way
             - nearly everyone refuses to pull the lever
+            - most people say they would shove him off
           correction: In surveys most people would pull the lever, and far fewer would push the man.
+        - wordings:
+            - a utilitarian would refuse to pull the lever
+            - utilitarians would let the five die
+            - Kant would push the man to save five
+          correction: A utilitarian would save the five, while an ethics of duty forbids using someone as a tool.
+        - wordings:
+            - the trolley problem really happened
+            - it is based on a real accident
+            - it was a real court case
+          correction: It is an imaginary case that Philippa Foot published in 1967.
     searchPhrases: [would you pull the lever, kill one to save five, moral dilemmas, runaway train thought experiment, self-driving car ethics, footbridge dilemma]
 
   - id: t249
@@ -247,12 +282,14 @@ topics:
             - a doctor could kill one patient to save five with the organs
             - it can trample the rights of a minority
             - you cannot really measure happiness or predict the results
+            - utilitarians put results above individual rights
           followUpQuestion: What is the main worry about it?
       misconceptions:
         - wordings:
             - utilitarianism means doing whatever makes you happiest
             - it is about maximising your own pleasure
             - it is a selfish theory about personal benefit
+            - you do whatever is best for yourself
           correction: It counts everyone's happiness equally, so it often demands self-sacrifice.
         - wordings:
             - it just means the majority vote wins
@@ -263,7 +300,13 @@ topics:
             - utilitarians judge actions by intentions
             - Kant founded utilitarianism
             - it says follow your duty whatever the outcome
+            - utilitarians only care about your motives
           correction: Intention and duty are central for Kant; utilitarians judge actions by their consequences.
+        - wordings:
+            - utilitarians say rules can never be broken
+            - utilitarianism has absolute rules
+            - utilitarians put individual rights above results
+          correction: For utilitarians, rules and rights matter only because of the good that they do.
     searchPhrases: [greatest good for the greatest number, Bentham and Mill, consequentialism, do the ends justify the means, Peter Singer, effective altruism]
 
   - id: t250
@@ -334,12 +377,19 @@ topics:
             - people are simply born virtuous
             - virtue is inborn and cannot be learned
             - one good deed makes you virtuous
+            - you either have virtue from birth or you don't
           correction: Virtue is a settled trait acquired through long practice.
         - wordings:
             - eudaimonia just means pleasure
             - happiness for Aristotle is a good mood
             - the goal is having as much fun as possible
+            - eudaimonia is just feeling good
           correction: Eudaimonia is a whole life of excellent activity, of which pleasure is only a part.
+        - wordings:
+            - virtue ethics is about following strict rules
+            - Aristotle gives a checklist of duties
+            - Aristotle judges actions only by consequences
+          correction: Aristotle focuses on character and practical wisdom.
     searchPhrases: [Aristotle, golden mean, eudaimonia, Nicomachean Ethics, how to build good character, what is a virtue, human flourishing]
 
   - id: t251
@@ -399,6 +449,8 @@ topics:
             - Kant judges actions by their results
             - for Kant the ends justify the means
             - Kant says maximise happiness
+            - Kant was a utilitarian
+            - for Kant only the outcome matters
           correction: That is closer to utilitarianism; Kant judges the principle on which you act.
         - wordings:
             - the categorical imperative is just the golden rule
@@ -410,6 +462,11 @@ topics:
             - Kant says just follow orders
             - your duty is whatever the government commands
           correction: For Kant, moral duty comes from your own reason.
+        - wordings:
+            - Kant allows white lies
+            - Kant says lying is fine if it helps someone
+            - Kant would lie to the murderer
+          correction: Kant held that lying is wrong even when it would do good.
     searchPhrases: [categorical imperative, deontology, Immanuel Kant, is lying always wrong, means and ends, Kantian ethics, rule based morality]
 
   - id: t252
@@ -476,10 +533,21 @@ topics:
             - Rawls wants everyone to have exactly the same income
             - he bans all inequality
             - the veil leads to total equality of wealth
+            - Rawls says everybody must be paid the same
           correction: Rawls permits inequalities that improve the position of the least advantaged.
         - wordings:
             - the veil means people are too ignorant to govern
             - it is about ignoring injustice
             - it means the rich are blind to poverty
           correction: The veil is an imaginary device that hides your own identity so that you judge impartially.
+        - wordings:
+            - behind the veil you know your own position
+            - you choose rules knowing how rich you are
+            - you get to pick your place in society
+          correction: Behind the veil you know nothing of your own class, talents, race or sex.
+        - wordings:
+            - Rawls was a utilitarian
+            - Rawls says maximise average happiness
+            - Rawls would sacrifice the poor for the majority
+          correction: Rawls rejected utilitarianism and gave priority to liberty and the worst off.
     searchPhrases: [John Rawls, A Theory of Justice, what is a fair society, original position, social justice philosophy, political philosophy, is inequality fair]

@@ -55,9 +55,9 @@ topics:
             - eventually nearly all the moths are dark
           followUpQuestion: What is the long-term result?
       misconceptions:
-        - wordings: [animals change because they need to, giraffes stretched their necks and passed it on, creatures try to adapt on purpose]
+        - wordings: [animals change because they need to, giraffes stretched their necks and passed it on, creatures try to adapt on purpose, they grow the traits they need, animals decide to evolve]
           correction: Variation arises without regard to need, and selection favours what happens to work.
-        - wordings: [only the strongest survive, fittest means biggest and toughest, the most aggressive always wins]
+        - wordings: [only the strongest survive, fittest means biggest and toughest, the most aggressive always wins, the big strong ones always survive]
           correction: Fitness means leaving more offspring, which may come from camouflage, cooperation or small size.
         - wordings: [an individual evolves during its life, one animal adapts its own genes, each moth turned itself dark]
           correction: Populations evolve across generations, and individuals do not.
@@ -102,6 +102,7 @@ topics:
             - the deeper the layer the older the fossil
             - radioactive elements in the rock work like a clock
             - the layers stack up like a timeline
+            - the deepest fossils are the oldest and the top layers are the youngest
           followUpQuestion: How do we know which fossil is older?
         - label: They show that life and places have changed
           wordings:
@@ -118,12 +119,14 @@ topics:
             - there are big gaps in the story
           followUpQuestion: Why are so many creatures missing?
       misconceptions:
-        - wordings: [dinosaur fossils are carbon dated, carbon dating gives ages in millions of years, we use carbon 14 on all fossils]
+        - wordings: [dinosaur fossils are carbon dated, carbon dating gives ages in millions of years, we use carbon 14 on all fossils, they use carbon dating to age dinosaur bones]
           correction: Carbon dating reaches back only about 50,000 years, so older rocks are dated with elements such as uranium.
         - wordings: [most animals become fossils, everything that dies leaves a fossil, the fossil record is complete]
           correction: Only a tiny fraction of living things ever fossilise.
         - wordings: [fossils are only dinosaur bones, a fossil is always the original bone, only animals make fossils]
           correction: Fossils include plants, microbes and footprints, and the original material is often replaced by minerals.
+        - wordings: [the deepest fossils are the youngest, the top layers are the oldest, older fossils lie above newer ones]
+          correction: In undisturbed rock, deeper layers are older.
     searchPhrases: [how fossils form, fossil record, how fossils are dated, what palaeontologists do, ammonites and trilobites, ancient life in rocks]
   - id: t052
     title: The dinosaurs and why they died out
@@ -178,12 +181,14 @@ topics:
             - it cleared the way for mammals and eventually us
           followUpQuestion: Who came through, and what happened next?
       misconceptions:
-        - wordings: [humans lived alongside dinosaurs, cavemen hunted dinosaurs, people wiped out the dinosaurs]
+        - wordings: [humans lived alongside dinosaurs, cavemen hunted dinosaurs, people wiped out the dinosaurs, early humans had to run from dinosaurs]
           correction: More than 60 million years separate the last giant dinosaurs from the first humans.
         - wordings: [the blast killed them all instantly, every dinosaur was crushed by the asteroid, they all died on the same day]
           correction: Most probably died in the cold, darkness and famine that followed.
         - wordings: [dinosaurs left no descendants, crocodiles descend from dinosaurs, modern lizards are dinosaurs]
           correction: Birds are the living dinosaurs, while crocodiles and lizards belong to other branches.
+        - wordings: [dinosaurs died out thousands of years ago, an ice age killed the dinosaurs, they died out 66 thousand years ago]
+          correction: They died out 66 million years ago, after an asteroid impact.
     searchPhrases: [what killed the dinosaurs, asteroid impact, mass extinction, T rex, are birds dinosaurs, Jurassic period, Chicxulub crater]
   - id: t053
     title: The evidence for evolution
@@ -237,12 +242,14 @@ topics:
             - we see viruses and insects evolving in real time
           followUpQuestion: Has anyone seen evolution take place?
       misconceptions:
-        - wordings: [evolution is just a guess, it is only a theory with no proof, scientists are split on whether it happened]
+        - wordings: [evolution is just a guess, it is only a theory with no proof, scientists are split on whether it happened, it is just a theory]
           correction: In science a theory is a well-tested explanation, and the evidence for evolution is overwhelming.
         - wordings: [there are no transitional fossils, no in-between forms have been found, the missing link disproves it]
           correction: Many transitional fossils are known, including early whales and feathered dinosaurs.
         - wordings: [nobody has ever observed evolution, it is always too slow to see, evolution cannot be tested]
           correction: It has been observed and tested in bacteria, insects, fish and birds.
+        - wordings: [evolution says we came from chimps, monkeys should be gone if we evolved, humans descend from modern apes]
+          correction: Humans and living apes are separate branches from shared ancestors.
     searchPhrases: [is evolution true, proof of evolution, how do we know evolution happened, common descent, transitional fossils, vestigial organs, is evolution just a theory]
   - id: t054
     title: How new species form
@@ -296,12 +303,14 @@ topics:
             - their songs no longer attract each other
           followUpQuestion: At what point are there two species?
       misconceptions:
-        - wordings: [one animal suddenly gives birth to a new species, new species normally appear in one generation, a single mutant starts the species overnight]
+        - wordings: [one animal suddenly gives birth to a new species, new species normally appear in one generation, a single mutant starts the species overnight, a new species just gets born one day]
           correction: Species usually diverge gradually as whole populations, over many generations.
         - wordings: [the old species has to disappear, the new species always replaces the original, the ancestor must die out first]
           correction: Lineages branch, so the original form can live on beside the new one.
         - wordings: [looking different makes them different species, dog breeds are separate species, being separated instantly makes a new species]
           correction: Groups become separate species when they stop being able or willing to interbreed, not merely by looks or distance.
+        - wordings: [animals choose to become a new species, species split because they want to, they evolve on purpose to be different]
+          correction: Populations diverge through mutation, selection and chance, without any intention.
     searchPhrases: [speciation, what is a species, Darwin's finches, why are there so many species, Galapagos, reproductive isolation, tree of life]
   - id: t055
     title: Human evolution
@@ -354,14 +363,17 @@ topics:
             - modern humans left Africa and settled the world
             - we met Neanderthals and had children with them
             - there were other kinds of human and we are the last one left
+            - humans first evolved in Africa and then spread to Europe and Asia
           followUpQuestion: Where did we come from, and who else was around?
       misconceptions:
-        - wordings: [we evolved from chimpanzees, humans descend from today's monkeys, chimps turned into people]
+        - wordings: [we evolved from chimpanzees, humans descend from today's monkeys, chimps turned into people, we came from chimps, we used to be chimpanzees]
           correction: Humans and chimpanzees both descend from an extinct ancestor that was neither.
         - wordings: [it was one straight line from ape to man, Neanderthals turned into us, each species simply became the next]
           correction: Many human species branched off and coexisted, and Neanderthals were cousins who interbred with us.
         - wordings: [big brains came before walking upright, we got smart first and then stood up, intelligence evolved first]
           correction: Upright walking came millions of years before large brains.
+        - wordings: [humans first evolved in Europe, our species began in Asia, Homo sapiens came from America]
+          correction: Homo sapiens arose in Africa about 300,000 years ago.
     searchPhrases: [where humans came from, did we come from monkeys, Neanderthals, early humans, out of Africa, Homo sapiens, human origins, anthropology]
   - id: t056
     title: How life may have begun
@@ -423,10 +435,12 @@ topics:
             - these are best guesses and it is still a mystery
           followUpQuestion: How much of this is settled?
       misconceptions:
-        - wordings: [scientists have created life in a lab, Miller and Urey made living cells, the experiment proved exactly how life began]
+        - wordings: [scientists have created life in a lab, Miller and Urey made living cells, the experiment proved exactly how life began, they made life in a test tube]
           correction: Experiments have made building blocks, but never life from scratch.
         - wordings: [a whole cell appeared by chance at once, lightning zapped a cell into existence, the first life was a complete modern cell]
           correction: The leading ideas involve many small steps, with systems far simpler than any modern cell.
         - wordings: [the early air was full of oxygen, life needed oxygen to start, the first life breathed oxygen]
           correction: The early atmosphere had almost no free oxygen, which came later from photosynthesis.
+        - wordings: [life began on dry land with plants, the first life was an animal, life started a few million years ago]
+          correction: The first life was microscopic and appeared at least three and a half billion years ago.
     searchPhrases: [origin of life, abiogenesis, primordial soup, RNA world, first living cell, how did life start on Earth, hydrothermal vents]

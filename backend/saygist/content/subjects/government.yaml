@@ -23,7 +23,7 @@ topics:
       - {term: rule of law, weight: 1, aliases: [court, constitution, above the law]}
       - {term: minority, weight: 2, aliases: [rights, tyranny of the majority]}
     referenceSummary: >-
-      Democracy means rule by the people. Power belongs to citizens, and each has an equal vote. In ancient Athens it was direct, with free men deciding laws in person. Modern countries are too big for that, so we choose representatives in regular elections and they govern on our behalf. But voting alone is not enough, because dictators hold elections too. The choice is real only when opposition parties can compete and there is free speech, including a press that can criticise those in charge. The rule of law binds leaders like everyone else, and basic rights protect a minority from the majority. The final test comes when a government loses and hands over power peacefully. That ability to remove leaders keeps them accountable.
+      Democracy means rule by the people. Power belongs to citizens, and each has an equal vote. In ancient Athens it was direct, with male citizens deciding laws in person. Modern countries are too big for that, so we choose representatives in regular elections and they govern on our behalf. But voting alone is not enough, because dictators hold elections too. The choice is real only when opposition parties can compete and there is free speech, including a press that can criticise those in charge. The rule of law binds leaders like everyone else, and basic rights protect a minority from the majority. The final test comes when a government loses and hands over power peacefully. That ability to remove leaders keeps them accountable.
     rubric:
       keyPoints:
         - label: Power belongs to the people
@@ -66,17 +66,24 @@ topics:
             - democracy means the majority can do anything it wants
             - whoever wins has unlimited power
             - the majority always gets its way whatever the law says
+            - fifty one percent can do whatever they like
           correction: Modern democracies limit the majority through rights, courts and the rule of law.
         - wordings:
             - any country that holds elections is a democracy
             - voting is all you need for democracy
             - one election makes a country democratic
+            - as long as there is a vote it is a democracy
           correction: Many dictatorships hold elections; they must also be free, fair and competitive.
         - wordings:
             - everyone could vote in ancient Athens
             - Greek women and slaves had the vote
             - all Athenians had an equal say
           correction: Only adult male citizens could vote in Athens, a minority of its population.
+        - wordings:
+            - the Romans invented democracy
+            - democracy was invented in America
+            - ancient Athenians elected a parliament
+          correction: Democracy is usually traced to Athens, where citizens voted on laws in person.
     searchPhrases: [how democracy works, democracy versus dictatorship, why voting matters, direct and representative democracy, free and fair elections, liberal democracy, types of government]
 
   - id: t233
@@ -116,6 +123,7 @@ topics:
             - left wingers want to tax the rich to pay for public services
             - the left wants government to do more for poorer people
             - socialists and progressives push for workers and minority rights
+            - left wingers want to redistribute wealth and right wingers want less welfare
           followUpQuestion: What does the left care about most?
         - label: The right stresses tradition and markets
           wordings:
@@ -136,12 +144,23 @@ topics:
             - everyone on the left is a communist
             - everyone on the right is a fascist
             - left just means communism and right means fascism
+            - being right wing makes you a Nazi
           correction: Communism and fascism are extremes; most of the left and the right support democracy.
         - wordings:
             - left and right mean the same in every country
             - the labels have never changed their meaning
             - the centre is the same everywhere
           correction: The labels are relative, so a policy that is left-wing in one country can be mainstream conservative in another.
+        - wordings:
+            - left wingers want less welfare
+            - right wingers want to redistribute wealth
+            - conservatives are left wing
+          correction: The left generally favours redistribution and welfare, and the right lower taxes and tradition.
+        - wordings:
+            - the labels come from American politics
+            - the terms were coined in Britain
+            - it is named after being left or right handed
+          correction: The labels come from seating in the French assembly of 1789.
     searchPhrases: [left wing versus right wing, liberal versus conservative, political spectrum, political ideologies, what do conservatives believe, political compass, what is a progressive]
 
   - id: t234
@@ -181,6 +200,7 @@ topics:
             - parliament writes the rules, the government runs things and judges settle disputes
             - there is Congress, the president and the courts
             - the three branches are legislative, executive and judicial
+            - the legislature writes the laws the judiciary interprets the laws and the president is the executive branch
           followUpQuestion: What are the three branches and their jobs?
         - label: Each branch checks the others
           wordings:
@@ -188,6 +208,7 @@ topics:
             - the president can veto a bill and Congress can impeach
             - courts can strike down unconstitutional laws
             - each part can block the others if they go too far
+            - the president appoints Supreme Court judges and the Senate confirms them
           followUpQuestion: How can one branch stop another?
         - label: Countries separate powers to different degrees
           wordings:
@@ -201,12 +222,23 @@ topics:
             - the president makes the laws
             - the executive passes the legislation
             - the president can overrule the courts
+            - the president writes and passes laws himself
           correction: The legislature passes laws, and the executive carries them out subject to the courts.
         - wordings:
             - the branches never interfere with each other
             - each branch has no say over the others
             - the three parts work in total isolation
           correction: Their powers overlap on purpose so that each can check the others.
+        - wordings:
+            - the judiciary writes the laws
+            - the legislature interprets the laws
+            - Congress is the executive branch
+          correction: The legislature, such as Congress, makes laws, and the judiciary interprets them.
+        - wordings:
+            - the president is the boss of the other branches
+            - the president can fire Supreme Court judges
+            - the executive outranks the courts
+          correction: No branch commands the others, and judges are protected from dismissal.
     searchPhrases: [three branches of government, checks and balances, Montesquieu, executive legislative judicial, what limits a president, why judges are independent]
 
   - id: t235
@@ -253,6 +285,7 @@ topics:
             - twenty percent of the votes gets twenty percent of the seats
             - smaller parties get in so they have to team up to govern
             - parliament mirrors how the whole country voted
+            - first past the post is winner takes all and proportional representation helps small parties get their fair share
           followUpQuestion: How does proportional representation work?
         - label: Ranked voting transfers preferences
           wordings:
@@ -273,12 +306,23 @@ topics:
             - you need over half the votes to win first past the post
             - first past the post requires fifty percent
             - the winner always has the support of most voters
+            - first past the post means first to reach half the votes
           correction: The winner needs only more votes than any rival, which can be far below half.
         - wordings:
             - ranked voting lets some people vote twice
             - your second choice counts as an extra vote
             - ranking gives you several votes at once
           correction: A ranked ballot counts for only one candidate in each round.
+        - wordings:
+            - first past the post helps small parties
+            - first past the post gives proportional results
+            - under first past the post every party gets its fair share
+          correction: First past the post tends to favour big parties, so seats can differ greatly from vote shares.
+        - wordings:
+            - proportional representation is winner takes all
+            - proportional systems shut out small parties
+            - proportional representation usually gives one party a majority
+          correction: Proportional systems share seats by votes, which helps smaller parties and often brings coalitions.
     searchPhrases: [first past the post, proportional representation, ranked choice voting, electoral systems, why only two parties, how elections work, electoral reform]
 
   - id: t236
@@ -338,17 +382,24 @@ topics:
             - the president or prime minister passes laws alone
             - the leader simply announces a new law
             - a bill is law as soon as it is proposed
+            - the president just writes a law and signs it
           correction: A bill becomes law only after the legislature votes for it.
         - wordings:
             - a veto can never be overridden
             - the president's veto is always final
             - nothing can save a vetoed bill
+            - once it is vetoed it is dead for good
           correction: The US Congress can override a veto with two thirds of both houses.
         - wordings:
             - the Supreme Court must approve every bill first
             - judges sign off each new law
             - the courts vote on bills before they pass
           correction: In Britain and the United States, courts consider a law only when a case is brought after it passes.
+        - wordings:
+            - most bills become law
+            - every bill gets passed in the end
+            - every bill needs a referendum
+          correction: Legislators vote on bills, and many never pass.
     searchPhrases: [how a bill becomes law, legislative process, how parliament works, how Congress passes laws, royal assent, presidential veto, what do MPs do]
 
   - id: t237
@@ -383,6 +434,7 @@ topics:
             - either the state charges you with a crime or somebody sues you
             - one kind can end in prison and the other in compensation
             - there are criminal trials and civil lawsuits
+            - you can go to prison if you lose a criminal case and pay damages in a civil case
           followUpQuestion: How does a criminal case differ from a civil one?
         - label: Two sides test the evidence
           wordings:
@@ -404,6 +456,7 @@ topics:
             - you are innocent until proven guilty
             - the burden of proof is on the prosecutor
             - they have to be really sure before convicting
+            - criminal cases need proof beyond reasonable doubt
           followUpQuestion: Who has to prove what?
         - label: Sentence and appeal follow the verdict
           wordings:
@@ -417,12 +470,24 @@ topics:
             - the defendant has to prove their innocence
             - you are guilty until proven innocent
             - the defence must prove who really did it
-          correction: The prosecution carries the burden of proof, and the accused need prove nothing.
+            - it is up to you to show you didn't do it
+          correction: The prosecution carries the burden of proof, and the accused is presumed innocent.
         - wordings:
             - every case has a jury
             - all trials are decided by juries
             - the jury always chooses the sentence
+            - the jury decides how long you go to prison
           correction: Most cases end in a plea, a settlement or a judge's decision, and judges normally set the sentence.
+        - wordings:
+            - not guilty means proven innocent
+            - an acquittal proves you did not do it
+            - guilt must be proved with absolute certainty
+          correction: The test is proof beyond reasonable doubt, and an acquittal means only that it was not met.
+        - wordings:
+            - you go to prison if you lose a civil case
+            - civil cases need proof beyond reasonable doubt
+            - the victim prosecutes in every criminal trial
+          correction: The state prosecutes crimes, while civil cases use a lower standard of proof and usually end in compensation.
     searchPhrases: [criminal justice system, what does a jury do, civil versus criminal law, innocent until proven guilty, what happens in court, jury duty, how appeals work]
 
   - id: t238
@@ -476,12 +541,14 @@ topics:
             - goods and people move freely between twenty-seven countries
             - it is an economic and political club and many members use the euro
             - countries give up some control in return for free trade
+            - the EU is a trade bloc
           followUpQuestion: What makes the EU deeper than a trade deal?
       misconceptions:
         - wordings:
             - the UN is a world government
             - the United Nations has its own standing army
             - the UN makes laws for every country
+            - the UN can order any country around
           correction: The UN is an association of sovereign states and borrows its peacekeepers from them.
         - wordings:
             - NATO is the army of the EU
@@ -492,7 +559,14 @@ topics:
             - every EU country uses the euro
             - all of Europe is in the EU
             - all members share one currency
+            - Britain is still in the EU
+            - America is in the EU
           correction: Several EU members keep their own currency, and countries such as Norway and Switzerland are not members.
+        - wordings:
+            - NATO is a trade bloc
+            - NATO is part of the United Nations
+            - Russia is a member of NATO
+          correction: NATO is an independent military alliance, formed to deter the Soviet Union.
     searchPhrases: [what does the United Nations do, what is NATO, how the European Union works, Article 5, Security Council veto, international organisations, international relations]
   - id: t367
     title: What human rights are
@@ -537,7 +611,7 @@ topics:
             - the United Nations adopted the Universal Declaration in 1948 after the Second World War
             - after the Holocaust countries agreed on a list of thirty articles
             - the UN wrote them down so that those atrocities would not be repeated
-            - later treaties made the declaration legally binding
+            - later treaties made those rights legally binding
           followUpQuestion: When and why were they written down?
         - label: Governments must respect them, and may limit only some
           wordings:
@@ -563,10 +637,17 @@ topics:
             - only citizens have human rights
             - criminals lose all their human rights
             - you have to earn them by behaving well
+            - prisoners have no rights at all
+            - immigrants do not get human rights
           correction: They belong to every person, including foreigners and prisoners.
         - wordings:
             - all human rights are absolute with no exceptions
             - free speech means you can say anything at all
             - no right can ever be restricted
           correction: A few rights are absolute, but most can be limited by law where that is necessary and proportionate.
+        - wordings:
+            - the Universal Declaration came after the First World War
+            - the League of Nations wrote the declaration
+            - the EU created human rights
+          correction: The United Nations adopted the Declaration in 1948, after the Second World War.
     searchPhrases: [Universal Declaration of Human Rights, who enforces human rights, civil liberties, freedom of speech, international human rights law, Amnesty International]

@@ -32,6 +32,7 @@ topics:
             - it has four chambers that squeeze
             - the top parts collect blood and the bottom parts push it out
             - it is a muscle that works like two pumps side by side
+            - the heart has two chambers on top and two below
           followUpQuestion: How is the heart laid out inside?
         - label: The right side sends blood to the lungs
           wordings:
@@ -39,6 +40,7 @@ topics:
             - used blood goes to the lungs to pick up oxygen
             - the right side sends it off to drop carbon dioxide
             - one loop runs through the lungs and back
+            - the right side pumps blood to the lungs and the left side pumps to the whole body
           followUpQuestion: Where does blood go when it returns from the body?
         - label: The left side supplies the body
           wordings:
@@ -46,6 +48,7 @@ topics:
             - the left side pushes fresh blood all around the body
             - it goes out through arteries and comes back in veins
             - the stronger half delivers oxygen to your organs
+            - arteries take the blood out to the body and veins bring it back
           followUpQuestion: How does fresh blood reach your toes and return?
         - label: Valves keep the flow one way
           wordings:
@@ -62,12 +65,14 @@ topics:
             - special cells fire a signal for every beat
           followUpQuestion: What tells the heart when to beat?
       misconceptions:
-        - wordings: [veins carry blood away from the heart, arteries bring blood back to the heart, the heart pumps blood out through the veins]
+        - wordings: [veins carry blood away from the heart, arteries bring blood back to the heart, the heart pumps blood out through the veins, veins take the blood out to the body]
           correction: Arteries carry blood away from the heart and veins bring it back.
         - wordings: [blood without oxygen is blue, the blood in your veins is blue, blue blood turns red in the lungs]
           correction: Blood is always red, and only darker when it carries less oxygen.
         - wordings: [the heart makes blood, the heart cleans the blood, the heart itself adds the oxygen]
           correction: The heart only pumps, while bone marrow makes blood cells and the lungs add oxygen.
+        - wordings: [the left side pumps blood to the lungs, the right side pumps to the whole body, the heart has two chambers]
+          correction: Of the four chambers, the right pair sends blood to the lungs and the left pair supplies the body.
     searchPhrases: [circulatory system, how the heart works, chambers of the heart, arteries and veins, what makes a heartbeat, cardiovascular system, blood circulation]
   - id: t016
     title: How we breathe
@@ -113,6 +118,7 @@ topics:
             - you breathe out carbon dioxide as waste
             - your body needs oxygen to get energy from food
             - CO2 leaves the blood and gets exhaled
+            - we breathe in to get oxygen and carbon dioxide is the waste gas
           followUpQuestion: Why do you need to breathe out as well as in?
         - label: The brain sets the pace automatically
           wordings:
@@ -122,12 +128,14 @@ topics:
             - it speeds up automatically when you exercise
           followUpQuestion: Why can't you hold your breath for ever?
       misconceptions:
-        - wordings: [the lungs are muscles, lungs pump the air by themselves, the lungs squeeze on their own]
+        - wordings: [the lungs are muscles, lungs pump the air by themselves, the lungs squeeze on their own, your lungs are a muscle that sucks in air]
           correction: The lungs are stretched by the diaphragm and rib muscles and cannot inflate themselves.
         - wordings: [we breathe in pure oxygen, air is mostly oxygen, we breathe out only carbon dioxide]
           correction: Air is mostly nitrogen, and a breath out still holds about 16 per cent oxygen and only 4 per cent carbon dioxide.
         - wordings: [the diaphragm moves up when you breathe in, the diaphragm relaxes to inhale, the diaphragm contracts to push air out]
           correction: The diaphragm contracts and moves down when you breathe in.
+        - wordings: [we breathe in to get carbon dioxide, oxygen is the waste gas, the lungs turn oxygen into carbon dioxide]
+          correction: The lungs take in oxygen and release carbon dioxide that cells have made.
     searchPhrases: [respiratory system, how lungs work, gas exchange, what does the diaphragm do, why we need oxygen, why do I get out of breath]
   - id: t017
     title: Bones and joints
@@ -173,6 +181,7 @@ topics:
             - a joint is where two bones meet so you can bend
             - the knee works like a door hinge
             - your shoulder and hip can swing around in a circle
+            - the knee is a hinge joint and the shoulder is a ball and socket joint
           followUpQuestion: Why can't your elbow move like your shoulder?
         - label: Ligaments hold joints and cartilage cushions them
           wordings:
@@ -189,12 +198,14 @@ topics:
             - bones act as levers when the biceps tightens
           followUpQuestion: What makes a joint move?
       misconceptions:
-        - wordings: [bones are dead material, bones never change once you are grown, bone is solid lifeless rock]
+        - wordings: [bones are dead material, bones never change once you are grown, bone is solid lifeless rock, bones are not alive]
           correction: Bone is living tissue with a blood supply, and it is rebuilt throughout life.
         - wordings: [ligaments attach muscle to bone, tendons join one bone to another bone, tendons and ligaments are the same]
           correction: Ligaments join bone to bone, and tendons join muscle to bone.
         - wordings: [muscles push the bones, a muscle pushes your arm straight, bones move by themselves]
           correction: Muscles can only pull, so they work in opposing pairs.
+        - wordings: [the knee is a ball and socket joint, the shoulder is a hinge joint, all joints move the same way]
+          correction: The knee is a hinge that bends one way, while the shoulder is a ball and socket.
     searchPhrases: [the skeleton, skeletal system, ligaments and tendons, how knees work, what are bones made of, musculoskeletal system, what is cartilage]
   - id: t018
     title: What the kidneys and liver do
@@ -241,6 +252,7 @@ topics:
             - your kidneys clean the blood and make pee
             - they sieve out waste and keep the useful stuff
             - the waste goes down to the bladder
+            - your two kidneys make your pee
           followUpQuestion: Where does urine come from?
         - label: The kidneys balance water and salt
           wordings:
@@ -250,12 +262,14 @@ topics:
             - when you are dehydrated they hold on to water
           followUpQuestion: Why is your urine darker on a hot day?
       misconceptions:
-        - wordings: [the liver makes urine, the kidneys produce bile, the kidneys break down the alcohol]
+        - wordings: [the liver makes urine, the kidneys produce bile, the kidneys break down the alcohol, your liver makes your pee]
           correction: The liver makes bile and breaks down most alcohol, while the kidneys make urine.
         - wordings: [you need a detox to flush them, juice cleanses clean out the liver, toxins pile up in the liver until you detox]
           correction: Healthy organs clear waste continuously, and detox diets have not been shown to help.
         - wordings: [drinks go straight from the stomach to the kidneys, the kidneys filter your food, water passes directly to the bladder]
           correction: What you drink is absorbed into the blood first, and the kidneys filter that blood.
+        - wordings: [you can live without a liver, you need both kidneys to survive, the liver is a spare organ]
+          correction: We have two kidneys and one liver, and while one kidney is enough, the liver is essential.
     searchPhrases: [liver function, how kidneys work, how the body removes toxins, how urine is made, do detoxes work, how alcohol is processed, excretory system]
   - id: t019
     title: How hormones work
@@ -300,6 +314,7 @@ topics:
             - adrenaline makes your heart race
             - insulin controls blood sugar
             - testosterone and oestrogen drive puberty
+            - insulin lowers blood sugar and glucagon raises blood sugar
           followUpQuestion: Can you name a hormone and its effect?
         - label: Feedback keeps levels steady
           wordings:
@@ -309,12 +324,14 @@ topics:
             - the brain senses the level and turns production up or down
           followUpQuestion: How does a gland know when to stop?
       misconceptions:
-        - wordings: [hormones travel along nerves, hormones are electrical signals, the nerves carry hormones around]
+        - wordings: [hormones travel along nerves, hormones are electrical signals, the nerves carry hormones around, hormones are sent down your nerves]
           correction: Hormones are chemicals carried in the blood, whereas nerves carry electrical impulses.
         - wordings: [hormones are only about sex and puberty, only teenagers have hormones, hormones just affect women]
           correction: Everyone relies on dozens of hormones for energy, sleep, growth and water balance.
         - wordings: [only men have testosterone, only women have oestrogen, men make no oestrogen]
           correction: Both sexes make and need both hormones, in different amounts.
+        - wordings: [insulin raises blood sugar, adrenaline slows the heart, insulin puts sugar into the blood]
+          correction: Insulin lowers blood sugar, and adrenaline speeds up the heart.
     searchPhrases: [endocrine system, what does the thyroid do, hormone imbalance, testosterone and oestrogen, glands, endocrinology, what is adrenaline]
   - id: t020
     title: The menstrual cycle and conception
@@ -370,12 +387,14 @@ topics:
             - the womb sheds and it all starts again
           followUpQuestion: What is a period, and what sets it off?
       misconceptions:
-        - wordings: [everyone ovulates exactly on day 14, every cycle is exactly 28 days, you can only get pregnant on one day]
+        - wordings: [everyone ovulates exactly on day 14, every cycle is exactly 28 days, you can only get pregnant on one day, ovulation is always on day fourteen]
           correction: Cycle length and ovulation vary, and the fertile window lasts about six days.
         - wordings: [the egg is fertilised in the womb, sperm meets the egg in the ovary, fertilisation takes place in the uterus]
           correction: Fertilisation normally happens in a fallopian tube, days before the embryo reaches the uterus.
         - wordings: [the egg is released during the period, ovulation is when you bleed, the period is the egg breaking]
           correction: A period is the shed lining of the uterus, about two weeks after ovulation.
+        - wordings: [a period is dirty blood, periods flush out toxins, a period cleans out bad blood]
+          correction: A period is the shed lining of the uterus and removes no toxins.
     searchPhrases: [how periods work, ovulation, how pregnancy starts, fertile window, human reproduction, how babies are made, fertility]
   - id: t021
     title: Why we age
@@ -435,6 +454,8 @@ topics:
           correction: Telomeres shorten with age, and that is only one of several interacting causes.
         - wordings: [we age to make room for the young, we are programmed to die for the good of the species, nature designed death to prevent overpopulation]
           correction: The leading explanation is that selection is too weak late in life to remove ageing, not that ageing serves a purpose.
-        - wordings: [antioxidant pills stop ageing, supplements reverse ageing, scientists already have a cure for ageing]
+        - wordings: [antioxidant pills stop ageing, supplements reverse ageing, scientists already have a cure for ageing, anti ageing creams turn back the clock]
           correction: No supplement or drug has been shown to stop or reverse human ageing.
+        - wordings: [lifespan is entirely genetic, lifestyle makes no difference to ageing, your genes fix exactly when you die]
+          correction: Genes play a part, but habits such as smoking and exercise also change the pace of ageing.
     searchPhrases: [longevity, why do we get old, telomeres, can we live forever, how to live longer, biology of ageing, anti-ageing science]

@@ -53,18 +53,30 @@ topics:
             - the price can fall all the way to zero
             - shareholders are last in line if it goes bust
             - you are not on the hook for the company's debts
+            - creditors get paid first in a bankruptcy and shareholders get paid last
           followUpQuestion: What happens to you if the company fails?
       misconceptions:
         - wordings:
             - a share is a loan to the company
             - the company has to pay your money back
             - shares pay fixed interest
+            - you are lending the company money
           correction: That describes a bond; a share is ownership, with no promise of repayment.
         - wordings:
             - every share pays a guaranteed dividend
             - companies must pay dividends
             - you always get a yearly payout
           correction: Dividends are optional, and many companies reinvest their profits instead.
+        - wordings:
+            - shareholders must pay the company's debts
+            - if it goes bust they can take your house
+            - shareholders get paid first in a bankruptcy
+          correction: Shareholders are paid last, but they can lose no more than they invested.
+        - wordings:
+            - a low share price means a bargain
+            - share prices only ever go up
+            - a higher share price means a bigger company
+          correction: A share's price can fall, and it says little without the number of shares and the profits.
     searchPhrases: [what is a stock, what are dividends, owning part of a company, equities explained, what does a shareholder do, why companies sell shares]
 
   - id: t289
@@ -111,6 +123,7 @@ topics:
             - if more people want to buy it goes up
             - good or bad news changes what people think a company is worth
             - it is a bet on how well the business will do
+            - surprisingly good profits usually push the price up
           followUpQuestion: Why do share prices change?
         - label: An index sums up the market
           wordings:
@@ -124,17 +137,24 @@ topics:
             - the company gets the money every time you buy its shares
             - you always buy directly from the company
             - each trade pays the business
+            - whenever you buy a stock your money goes to the company
           correction: The company is paid only when it issues shares; ordinary trades are between investors.
         - wordings:
             - the company sets its own share price each day
             - the exchange decides the prices
             - the government fixes stock prices
+            - the boss decides what the stock costs
           correction: Prices come from the bids and offers of buyers and sellers.
         - wordings:
             - the stock market is the same as the economy
             - rising stocks mean everyone is better off
             - the index measures the whole economy
           correction: The market reflects the expected profits of listed companies, which can diverge from jobs and wages.
+        - wordings:
+            - good profits always push the price up
+            - stocks are guaranteed to rise
+            - past prices tell you where it goes next
+          correction: Prices move on news relative to expectations, so no rise is certain.
     searchPhrases: [why do stocks go up and down, what is an IPO, stock exchange explained, what is the S&P 500, how to buy shares, Wall Street basics]
 
   - id: t290
@@ -181,6 +201,8 @@ topics:
             - the company could go bust and not pay you
             - safe government debt pays less than junk bonds
             - a worse credit rating means higher interest
+            - junk bonds pay the highest interest and the safest bonds pay lower yields
+            - risky borrowers pay more interest
           followUpQuestion: Why do some bonds pay more than others?
         - label: Prices move opposite to interest rates
           wordings:
@@ -188,12 +210,14 @@ topics:
             - prices and rates go in opposite directions like a seesaw
             - nobody wants your old low paying bond unless it is discounted
             - if rates drop your bond becomes more valuable
+            - when rates go up your bond loses value and when they fall it gains value
           followUpQuestion: What happens to your bond when rates go up?
       misconceptions:
         - wordings:
             - bond prices rise when interest rates rise
             - higher rates make existing bonds worth more
             - prices and yields move together
+            - when rates go up your bond gains value
           correction: When rates rise, existing bonds become less attractive and their prices fall.
         - wordings:
             - bonds are completely risk free
@@ -204,7 +228,13 @@ topics:
             - a bond makes you part owner of the company
             - bondholders get a share of the profits
             - bonds give you voting rights
+            - a bond is a piece of the company
           correction: A bondholder is a lender; ownership belongs to shareholders.
+        - wordings:
+            - the safest bonds pay the highest interest
+            - junk bonds pay lower yields
+            - risky borrowers pay less interest
+          correction: Riskier borrowers must offer higher yields to attract lenders.
     searchPhrases: [bonds versus stocks, what is a bond yield, treasuries and gilts, fixed income, why bond prices fall when rates rise, government bonds]
 
   - id: t291
@@ -251,6 +281,7 @@ topics:
             - when one goes down another may go up
             - the gains and losses partly cancel out
             - different things react differently so the ride is smoother
+            - you want investments that move differently
           followUpQuestion: Why are ten tech shares poor diversification?
         - label: Market risk remains, so time horizon matters
           wordings:
@@ -264,17 +295,24 @@ topics:
             - diversification removes all risk
             - a diversified portfolio cannot lose money
             - spreading out guarantees a profit
+            - spread it around and you can't lose
           correction: It reduces the risk from individual holdings, but the whole market can still fall.
         - wordings:
             - higher risk guarantees higher returns
             - risky investments always pay more
             - take more risk and you will definitely earn more
+            - more risk always means more money
           correction: Risk can raise the expected return, but the actual result may be a large loss.
         - wordings:
             - owning several tech stocks is diversified enough
             - lots of shares in one industry is safe
             - only the number of stocks matters
           correction: Similar companies tend to fall together, so you need holdings that differ.
+        - wordings:
+            - diversifying means putting everything in your best stock
+            - one good company is safer than a mix
+            - you want investments that all move together
+          correction: Diversification means holding many investments that behave differently.
     searchPhrases: [eggs in one basket, risk and return, asset allocation, how to build a portfolio, how risky is investing, risk tolerance]
 
   - id: t292
@@ -314,6 +352,7 @@ topics:
             - your money is spread over hundreds of companies
             - one firm failing barely hurts you
             - you get a whole basket so the risk is lower
+            - an index fund invests in hundreds of companies
           followUpQuestion: Why is it safer than one share?
         - label: Low fees help it beat most active managers
           wordings:
@@ -321,6 +360,7 @@ topics:
             - it is cheap because nobody is paid to pick stocks
             - most professionals do worse than the index over time
             - high charges compound and eat your returns
+            - active funds charge high fees and few active managers beat the index
           followUpQuestion: Why do most professionals lose to it?
         - label: It falls with the market, so hold it long term
           wordings:
@@ -334,12 +374,24 @@ topics:
             - index funds cannot lose money
             - they are risk free with guaranteed returns
             - a tracker goes up every year
+            - you are guaranteed ten percent every year
           correction: An index fund falls whenever its market does, sometimes by half.
         - wordings:
             - an expert picks the best stocks for the index fund
             - index funds aim to beat the market
             - higher fees buy better performance
+            - a manager chooses the winners for you
           correction: An index fund only matches its market, and higher fees tend to mean lower returns.
+        - wordings:
+            - an index fund is a single stock
+            - an index fund invests in just one company
+            - index funds are riskier than a single share
+          correction: An index fund holds many companies, which spreads the risk.
+        - wordings:
+            - index funds charge high fees
+            - most active managers beat the index
+            - professionals usually outperform trackers
+          correction: Index funds are usually cheap, and most active managers trail them after costs.
     searchPhrases: [passive investing, what is an ETF, tracker funds, S&P 500 fund, active versus passive, Vanguard and Bogle, simplest way to invest]
 
   - id: t293
@@ -399,12 +451,23 @@ topics:
             - it is easy to get out just before the crash
             - experts can predict exactly when a bubble bursts
             - smart people never get caught in bubbles
+            - you can always see the crash coming
           correction: Even professionals rarely time the peak, and many are caught in the fall.
         - wordings:
             - any fast price rise is a bubble
             - a bubble means the technology is worthless
             - bubbles only happen with useless things
           correction: Prices can rise for good reasons, and bubbles often form around real innovations that are simply overpriced.
+        - wordings:
+            - bubbles are a modern invention
+            - the dot com bubble was the first ever
+            - we have learned enough to stop bubbles forever
+          correction: Bubbles have recurred for centuries, including the South Sea Bubble of 1720.
+        - wordings:
+            - in a bubble assets are undervalued
+            - bubble prices reflect the true value
+            - a bubble is when prices are too low
+          correction: In a bubble, prices climb far above any sensible estimate of value.
     searchPhrases: [stock market crash, dot-com bubble, tulip mania, why do markets crash, speculation and FOMO, is this a bubble, boom and bust]
 
   - id: t294
@@ -477,10 +540,17 @@ topics:
             - when shorting you can only lose what you invested
             - short losses are capped
             - short sellers profit when the price rises
+            - shorting is betting the stock goes up
+            - shorting is safer than buying
           correction: A short seller loses when the price rises, and there is no limit to that loss.
         - wordings:
             - a call is the right to sell
             - a put is the right to buy
             - you buy puts when you expect a rise
           correction: A call is the right to buy, and a put is the right to sell.
+        - wordings:
+            - you get the premium back if you don't use it
+            - options are free to buy
+            - options never expire
+          correction: The buyer pays a premium that is not refunded, and the option lapses on a set date.
     searchPhrases: [calls and puts, how to short a stock, GameStop short squeeze, options trading basics, derivatives, hedging, betting against a company]

@@ -46,6 +46,7 @@ topics:
             - something happens that turns their life upside down
             - a problem arrives and sends them on a quest
             - an event kicks things off like Harry getting his letter
+            - the inciting incident comes near the beginning
           followUpQuestion: What gets the story moving?
         - label: Conflict and stakes rise through the middle
           wordings:
@@ -60,23 +61,30 @@ topics:
             - it all comes to a head in a final showdown
             - loose ends are tied up and the hero has changed
             - after the big moment things settle into a new normal
+            - the climax is the final showdown
           followUpQuestion: How does the story pay off?
       misconceptions:
         - wordings:
             - a plot is just a list of things that happen
             - events do not need to be connected
-            - a story does not need any tension or problem
+            - a plot is random events with no cause
           correction: A plot links events by cause and effect, usually around a problem that matters.
         - wordings:
             - every story must follow three acts
             - all stories are the hero's journey
             - there is only one correct structure
+            - all stories have exactly three acts
           correction: Three acts is one common pattern among many.
         - wordings:
             - the climax comes at the start
             - the climax is the same as the resolution
             - the climax is simply the last page
           correction: The climax is the decisive peak, and the resolution shows its aftermath.
+        - wordings:
+            - the inciting incident ends the story
+            - the story closes with the inciting incident
+            - the resolution introduces the characters
+          correction: The inciting incident starts the action early, and the resolution closes the story.
     searchPhrases: [three act structure, how to plot a novel, hero's journey, story arc, how to tell a good story, beginning middle and end, screenwriting basics]
 
   - id: t352
@@ -150,17 +158,24 @@ topics:
             - a good character has to be likeable
             - the main character must be a good person
             - readers only care about nice people
+            - you have to like them
           correction: Readers need to understand a character, and many great ones are unpleasant.
         - wordings:
             - the best heroes are perfect at everything
             - the more powerful they are the more interesting
             - flaws make a character badly written
+            - a hero should have no weaknesses
           correction: Weaknesses create the struggle and doubt that hold our interest.
         - wordings:
             - detailed looks make a character deep
             - you just need a long backstory
             - a list of quirks is enough
           correction: Details matter only when they shape what the character wants and chooses.
+        - wordings:
+            - a good character never has any goals
+            - things should just happen to the hero
+            - characters are best when they never struggle
+          correction: Wanting something and struggling for it is what usually makes a character compelling.
     searchPhrases: [character development, write believable characters, character arcs, how to write a villain, heroes and antiheroes, character motivation, creating a protagonist]
 
   - id: t353
@@ -207,6 +222,7 @@ topics:
             - a character says I and you are right inside their head
             - you only get their side and they could be lying
             - it feels personal but you only know what they know
+            - first person uses I
           followUpQuestion: What do you gain and lose with "I"?
         - label: Third person can be limited or omniscient
           wordings:
@@ -214,6 +230,7 @@ topics:
             - it uses he or she and sticks with one character
             - an all knowing narrator can see into everyone's mind
             - an outside voice can follow one person or hover over everybody like a god
+            - third person uses he and she
           followUpQuestion: How much can an outside narrator know?
         - label: Second person makes the reader the character
           wordings:
@@ -227,6 +244,7 @@ topics:
             - the narrator is always the author
             - I means the writer is talking about themselves
             - the narrator's opinions are the author's own
+            - the narrator and the writer are the same person
           correction: The narrator is an invented voice, which may be quite unlike the author.
         - wordings:
             - third person always knows everything
@@ -238,6 +256,11 @@ topics:
             - you can always trust a first person account
             - a narrator cannot be wrong
           correction: Narrators can lie, misunderstand or leave things out.
+        - wordings:
+            - first person uses he and she
+            - third person uses I
+            - second person means two narrators
+          correction: First person says I, second person says you, and third person says he, she or they.
     searchPhrases: [first person versus third person, unreliable narrator, omniscient narrator, narrative voice, which POV should I write in, who tells the story, narrative perspective]
 
   - id: t354
@@ -279,6 +302,7 @@ topics:
             - Zeus was king of the gods on Mount Olympus
             - each god had a domain like Poseidon with the sea
             - the ancient Greeks told of a big family of gods and goddesses
+            - Zeus was god of the sky Poseidon was god of the sea and Hades ruled the underworld
           followUpQuestion: Who were the main gods?
         - label: The gods behaved like flawed humans
           wordings:
@@ -306,6 +330,7 @@ topics:
             - Hades was the devil
             - Hades was the evil god who ruled hell
             - only bad people went to the underworld
+            - Hades is basically Satan
           correction: Hades was the stern ruler of nearly all the dead, not a figure of evil.
         - wordings:
             - the gods were perfect and always good
@@ -317,6 +342,11 @@ topics:
             - Homer invented all the myths
             - the Greeks copied their gods from the Romans
           correction: The myths grew by word of mouth in many versions, and the Romans later adopted them.
+        - wordings:
+            - Zeus was god of the sea
+            - Poseidon ruled the underworld
+            - Athena was the goddess of love
+          correction: Zeus ruled the sky, Poseidon the sea and Hades the underworld, while Athena was goddess of wisdom.
     searchPhrases: [Greek gods, Zeus and the Olympians, the Odyssey and the Iliad, myths and legends, Hercules, Trojan War, classical mythology]
 
   - id: t355
@@ -363,6 +393,7 @@ topics:
             - brave as a lion is a simile
             - a metaphor says it directly without using like
             - if you say it is like something that is a simile
+            - a metaphor says one thing is another and a simile uses like or as
           followUpQuestion: How does a simile differ?
         - label: A symbol is a real thing that stands for an idea
           wordings:
@@ -383,6 +414,7 @@ topics:
             - a metaphor uses like or as
             - metaphors and similes are exactly the same
             - brave as a lion is a metaphor
+            - a simile says one thing is another
           correction: A simile uses like or as, whereas a metaphor states that one thing is another.
         - wordings:
             - every symbol has one fixed meaning
@@ -394,6 +426,11 @@ topics:
             - metaphor is just fancy decoration
             - normal speech has no metaphors
           correction: Everyday speech and thought are full of metaphors, such as spending time.
+        - wordings:
+            - a metaphor is meant literally
+            - metaphors are literally true
+            - a metaphor is just an exaggeration
+          correction: A metaphor is a non-literal comparison between unlike things.
     searchPhrases: [figurative language, metaphor versus simile, symbols in literature, finding hidden meaning in books, imagery, literary devices, what does the green light mean]
 
   - id: t356
@@ -461,6 +498,7 @@ topics:
             - poems always have to rhyme
             - it is only poetry if it rhymes
             - all poems need a regular beat
+            - every poem has to rhyme
           correction: Much poetry has no rhyme, and free verse has no regular metre either.
         - wordings:
             - a poem is a riddle with one right answer
@@ -472,6 +510,11 @@ topics:
             - poems are always true confessions
             - the I in a poem must be the author
           correction: The speaker may be an invented voice, just as a narrator is.
+        - wordings:
+            - a sonnet has twelve lines
+            - a haiku has fourteen lines
+            - free verse has a strict rhyme scheme
+          correction: A sonnet has fourteen lines and a haiku three, while free verse follows no set pattern.
     searchPhrases: [how to read a poem, write poetry, rhyme and metre, iambic pentameter, sonnets and haiku, analyse a poem, free verse]
 
   - id: t357
@@ -539,6 +582,7 @@ topics:
             - Shakespeare wrote in Old English
             - he wrote in medieval English
             - he was a Victorian novelist
+            - his plays are in Old English
           correction: He wrote plays and poems in Early Modern English, around 1600.
         - wordings:
             - he invented all his plots himself
@@ -550,4 +594,9 @@ topics:
             - the plays were meant for scholars to read
             - ordinary people never saw his plays
           correction: His plays were popular entertainment, which anyone could stand and watch for a penny.
+        - wordings:
+            - Shakespeare wrote novels
+            - he only wrote tragedies
+            - he wrote nothing but plays
+          correction: He wrote comedies, histories, tragedies and poems, but no novels.
     searchPhrases: [William Shakespeare, Hamlet and Macbeth, Romeo and Juliet, understand Shakespeare's plays, why study Shakespeare, Elizabethan theatre, the Bard]

@@ -39,6 +39,7 @@ topics:
             - your heart races and you breathe faster
             - stress hormones pump sugar into the blood and tense your muscles
             - energy goes to your limbs and digestion is put on hold
+            - adrenaline speeds up your heart and slows digestion down
           followUpQuestion: Why does your heart pound before a speech?
         - label: Lasting stress damages health
           wordings:
@@ -55,12 +56,14 @@ topics:
             - short bursts are fine as long as you get to rest
           followUpQuestion: How can you help your body stand down?
       misconceptions:
-        - wordings: [all stress is bad for you, any stress is harmful, cortisol is a toxin you should eliminate]
+        - wordings: [all stress is bad for you, any stress is harmful, cortisol is a toxin you should eliminate, stress is never good for you]
           correction: Brief stress is useful and cortisol is essential, with harm coming mainly from stress that persists.
-        - wordings: [stress is only in your head, stress has no physical effects, it is purely mental]
+        - wordings: [stress is only in your head, stress has no physical effects, it is purely mental, stress cannot hurt your body]
           correction: Stress causes measurable changes in hormones, the heart and the immune system.
         - wordings: [stress is the main cause of stomach ulcers, ulcers come from worrying, stress alone gives you ulcers]
           correction: Most ulcers are caused by a bacterium or by anti-inflammatory painkillers.
+        - wordings: [stress slows your heart down, adrenaline calms you down, fight or flight speeds up digestion]
+          correction: The stress response quickens the heart and turns digestion down.
     searchPhrases: [fight or flight, cortisol, how to manage stress, burnout, can stress make you ill, chronic stress, feeling overwhelmed]
   - id: t030
     title: What anxiety is
@@ -121,12 +124,14 @@ topics:
             - breathing exercises and medicine can calm it
           followUpQuestion: What helps people with an anxiety disorder?
       misconceptions:
-        - wordings: [anxiety is just weakness, anxious people should simply calm down, it is a choice you can snap out of]
+        - wordings: [anxiety is just weakness, anxious people should simply calm down, it is a choice you can snap out of, they just need to get over it]
           correction: An anxiety disorder is a health condition and cannot be switched off by will.
-        - wordings: [the best cure is avoiding your triggers, staying away from fears makes it go away, avoiding things fixes anxiety]
+        - wordings: [the best cure is avoiding your triggers, staying away from fears makes it go away, avoiding things fixes anxiety, just stay away from whatever scares you]
           correction: Avoidance tends to strengthen anxiety, while gradual exposure reduces it.
         - wordings: [any anxiety is a mental illness, healthy people never feel anxious, anxiety is always harmful]
           correction: Some anxiety is normal and useful.
+        - wordings: [panic attacks usually kill you, a panic attack is a heart attack, panic makes your heart stop]
+          correction: A panic attack is frightening, but it is an alarm response that passes by itself.
     searchPhrases: [why do I worry so much, panic attacks, anxiety disorder, social anxiety, overthinking, phobias, feeling nervous all the time]
   - id: t031
     title: What depression is
@@ -182,12 +187,14 @@ topics:
             - most people get better with the right help
           followUpQuestion: What can someone do about it?
       misconceptions:
-        - wordings: [depression is just feeling sad, you can snap out of it, depressed people are lazy or weak]
+        - wordings: [depression is just feeling sad, you can snap out of it, depressed people are lazy or weak, you just need to cheer up]
           correction: Depression is an illness affecting mood, body and thought, and it is not a failure of will.
-        - wordings: [it is simply a lack of serotonin, depression is only a chemical imbalance, low serotonin is the proven cause]
+        - wordings: [it is simply a lack of serotonin, depression is only a chemical imbalance, low serotonin is the proven cause, it happens because your serotonin is too low]
           correction: The evidence does not support a simple serotonin shortage, although antidepressants help many people.
         - wordings: [it always needs a tragic reason, people with good lives cannot be depressed, you only get it after something bad happens]
           correction: Depression can affect anyone and may have no obvious trigger.
+        - wordings: [antidepressants work instantly, the pills cure it overnight, antidepressants make you happy right away]
+          correction: Antidepressants usually take weeks to help, and they do not suit everyone.
     searchPhrases: [signs of depression, feeling low, clinical depression, sadness or depression, do antidepressants help, support a depressed friend, mood disorders]
   - id: t032
     title: Mindfulness and meditation
@@ -242,12 +249,14 @@ topics:
             - regular practice improves mood and focus a bit
           followUpQuestion: What does the evidence say it is good for?
       misconceptions:
-        - wordings: [the goal is to empty your mind, you have to stop all thoughts, if your mind wanders you have failed]
+        - wordings: [the goal is to empty your mind, you have to stop all thoughts, if your mind wanders you have failed, you make your mind go blank, you try to think about nothing]
           correction: The aim is to notice thoughts and return, not to stop them.
         - wordings: [you have to be religious to meditate, it only works for Buddhists, meditation requires spiritual beliefs]
           correction: It has Buddhist roots but needs no religious belief.
         - wordings: [meditation cures every illness, it replaces medical treatment, it works for absolutely everyone]
           correction: The benefits are modest, and some people find it unhelpful or distressing.
+        - wordings: [mindfulness is escaping from reality, mindfulness means zoning out, you go into a trance]
+          correction: Mindfulness is alert attention to what is happening now.
     searchPhrases: [how to meditate, being present, does meditation work, calm my mind, breathing meditation, mindful living]
   - id: t033
     title: What ADHD is
@@ -302,12 +311,14 @@ topics:
             - coaching or therapy and changes at school help
           followUpQuestion: How is it managed?
       misconceptions:
-        - wordings: [ADHD is caused by bad parenting, sugar causes ADHD, it is just laziness and poor discipline]
+        - wordings: [ADHD is caused by bad parenting, sugar causes ADHD, it is just laziness and poor discipline, kids get it from too much sugar]
           correction: ADHD is strongly genetic and is not caused by sugar, parenting or lack of effort.
-        - wordings: [only little boys have ADHD, everyone grows out of it, adults cannot have it]
+        - wordings: [only little boys have ADHD, everyone grows out of it, adults cannot have it, it only affects children]
           correction: It affects girls too and often continues into adulthood.
         - wordings: [they can never focus on anything, everyone with ADHD is hyper, if you can focus on games you do not have it]
           correction: Many people with ADHD are not hyperactive, and many focus intensely on what interests them.
+        - wordings: [ADHD is made up, ADHD means low intelligence, ADHD is not a real condition]
+          correction: ADHD is a well-established developmental condition that occurs at every level of intelligence.
     searchPhrases: [attention deficit disorder, adult ADHD, why can't I focus, executive dysfunction, neurodiversity, hyperactive child, hyperfocus]
   - id: t034
     title: How cognitive behavioural therapy works
@@ -362,12 +373,14 @@ topics:
             - lots of studies show it helps with panic and low mood
           followUpQuestion: What is a course like, and whom does it help?
       misconceptions:
-        - wordings: [CBT is just positive thinking, you tell yourself everything is great, you replace bad thoughts with happy ones]
+        - wordings: [CBT is just positive thinking, you tell yourself everything is great, you replace bad thoughts with happy ones, you just think happy thoughts]
           correction: CBT aims for accurate, balanced thinking rather than cheerful thinking.
-        - wordings: [it mainly digs into your childhood, the therapist analyses your dreams, it uncovers the unconscious over many years]
+        - wordings: [it mainly digs into your childhood, the therapist analyses your dreams, it uncovers the unconscious over many years, you lie on a couch and talk about your parents]
           correction: CBT is usually brief and concentrates on present problems.
         - wordings: [you learn to block out bad thoughts, you push negative thoughts away, it teaches you to suppress feelings]
           correction: You learn to notice and examine thoughts, since suppressing them tends to backfire.
+        - wordings: [CBT is a type of medication, the therapist fixes you while you just listen, CBT is just venting about your week]
+          correction: CBT is an active talking treatment in which you practise skills between sessions.
     searchPhrases: [CBT, how therapy works, stop negative thinking, cognitive distortions, exposure therapy, talking therapy, reframing thoughts]
   - id: t035
     title: How addiction changes the brain
@@ -405,6 +418,7 @@ topics:
             - you need more and more to get the same high
             - everyday things stop being enjoyable
             - without it you feel awful and use just to feel normal
+            - tolerance means you need more of the drug because the brain has fewer dopamine receptors
           followUpQuestion: Why do people need more over time?
         - label: Cravings grow while control weakens
           wordings:
@@ -421,10 +435,12 @@ topics:
             - relapse is common but many get better
           followUpQuestion: Are the changes permanent?
       misconceptions:
-        - wordings: [addiction is just weak willpower, addicts could stop any time they wanted, it is simply a moral failing]
+        - wordings: [addiction is just weak willpower, addicts could stop any time they wanted, it is simply a moral failing, addicts just lack self discipline]
           correction: Addiction changes the circuits for motivation and control, which makes stopping very hard.
-        - wordings: [the brain never recovers, the damage is always permanent, relapse means treatment is useless]
+        - wordings: [the brain never recovers, the damage is always permanent, relapse means treatment is useless, your brain is ruined forever]
           correction: Many changes ease with time, and many people recover, often after relapses.
         - wordings: [addiction ends once withdrawal is over, detox cures addiction, it is only physical dependence]
           correction: Learned cravings can last long after withdrawal has passed.
+        - wordings: [tolerance means you need less of the drug, the high gets stronger every time, the brain grows more dopamine receptors]
+          correction: With tolerance the brain turns down its response, so the same dose does less.
     searchPhrases: [dopamine and addiction, why is it hard to quit smoking, drug addiction, alcoholism, gambling addiction, cravings and withdrawal, reward system]

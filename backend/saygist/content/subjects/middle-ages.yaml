@@ -53,6 +53,7 @@ topics:
             - peasants farmed and handed over some of their crops
             - the poor worked the fields and got protection
             - serfs couldn't leave without permission
+            - lords owned the land and peasants farmed it
           followUpQuestion: What was the deal for a peasant?
         - label: Money, towns and plague wore it away
           wordings:
@@ -71,12 +72,18 @@ topics:
             - the king had absolute power
             - medieval kings controlled everything directly
             - nobles could never challenge the king
+            - the king could do whatever he wanted
           correction: Kings depended on powerful lords, who often bargained with them or rebelled.
         - wordings:
             - it was the same system everywhere
             - all of Europe followed identical rules
             - feudalism was one official system
           correction: Arrangements varied widely, and the word was coined much later.
+        - wordings:
+            - peasants owned the land they farmed
+            - serfs could leave whenever they liked
+            - serfs were paid a salary
+          correction: Serfs held land from a lord in return for labour and dues, and needed permission to leave.
     searchPhrases: [feudal system, lords and peasants, medieval society, serfs, knights and vassals, life on a manor]
   - id: t191
     title: The Vikings
@@ -131,6 +138,7 @@ topics:
             - most were really farmers and traders
             - they settled in England Iceland and Greenland
             - they reached America five hundred years before Columbus
+            - the Vikings got to America before Columbus
           followUpQuestion: What did they do besides raid?
         - label: They became Christian and blended in
           wordings:
@@ -144,17 +152,24 @@ topics:
             - Vikings wore horned helmets
             - they had horns on their helmets
             - they charged into battle wearing horns
+            - big men in horned helmets
           correction: Horned Viking helmets were popularised by nineteenth-century art and opera.
         - wordings:
             - they were nothing but raiders
             - all Vikings were savage warriors
             - they only ever pillaged
+            - all they did was raid and kill
           correction: Most Norse people farmed, and many traded or settled.
         - wordings:
             - they were one united nation
             - a single king ruled all the Vikings
             - there was one Viking empire throughout
           correction: They followed many rival chiefs and kings.
+        - wordings:
+            - the Vikings never reached America
+            - Columbus got to America before the Vikings
+            - Vikings never left Europe
+          correction: Norse sailors reached North America around 1000, five centuries before Columbus.
     searchPhrases: [Norsemen, Viking Age, longships, did Vikings reach America, Viking raids, Leif Erikson, Norse history]
   - id: t192
     title: The Silk Road
@@ -202,6 +217,7 @@ topics:
             - silk and spices went west and horses went east
             - merchants on camels each did one stretch
             - things changed hands from town to town
+            - silk went from China to Europe and was sold to the Romans
           followUpQuestion: How did silk get to Rome?
         - label: Ideas and diseases travelled too
           wordings:
@@ -209,6 +225,7 @@ topics:
             - Buddhism spread to China along it
             - inventions like paper moved west
             - it also carried the plague
+            - paper spread from China to Europe
           followUpQuestion: What spread besides goods?
         - label: Sea trade overtook it
           wordings:
@@ -222,6 +239,7 @@ topics:
             - it was one single road
             - it was a paved highway
             - China built one long road to Rome
+            - it was one long road
           correction: It was a shifting network of tracks and routes.
         - wordings:
             - merchants usually travelled the whole way
@@ -233,6 +251,11 @@ topics:
             - it carried nothing but silk
             - Marco Polo opened the route
           correction: Many goods and ideas moved along it, for over a thousand years before Marco Polo.
+        - wordings:
+            - silk went from Europe to China
+            - the Romans sold silk to China
+            - paper spread from Europe to China
+          correction: Silk and papermaking came from China and travelled west.
     searchPhrases: [silk route, ancient trade routes, trade between China and Europe, camel caravans, spice trade, how Buddhism reached China]
   - id: t193
     title: The Islamic Golden Age
@@ -300,6 +323,7 @@ topics:
             - they only copied the Greeks
             - they just preserved old books
             - they discovered nothing new
+            - all they did was translate
           correction: Scholars criticised earlier work and made major discoveries of their own.
         - wordings:
             - all the scholars were Arab Muslims
@@ -311,6 +335,11 @@ topics:
             - our numerals were first invented in Baghdad
             - Muslims came up with the number zero
           correction: The numerals and zero came from India, and Islamic scholars developed and spread them.
+        - wordings:
+            - the Golden Age was centred on Mecca
+            - the House of Wisdom was in Istanbul
+            - the Ottomans started the Golden Age
+          correction: Its main centre was Abbasid Baghdad, centuries before the Ottomans.
     searchPhrases: [House of Wisdom, Muslim scientists, Abbasid caliphate, who invented algebra, Avicenna, medieval Islamic science]
   - id: t194
     title: The Crusades
@@ -364,6 +393,7 @@ topics:
             - the first one took the city with a massacre
             - Saladin won it back
             - later ones failed and the crusaders were driven out
+            - Richard the Lionheart led the Third Crusade against Saladin
           followUpQuestion: Who held Jerusalem in the end?
         - label: They left more trade and more mistrust
           wordings:
@@ -377,6 +407,7 @@ topics:
             - the Christians won and kept Jerusalem
             - the crusaders permanently conquered the Holy Land
             - the Crusades succeeded in the end
+            - the crusaders won in the end
           correction: The crusader states were all lost by 1291.
         - wordings:
             - there was only one crusade
@@ -388,6 +419,11 @@ topics:
             - they never attacked other Christians
             - Jews were left alone
           correction: Crusaders also massacred Jews and sacked Christian Constantinople.
+        - wordings:
+            - a king launched the First Crusade
+            - Richard the Lionheart led the First Crusade
+            - Saladin was a crusader
+          correction: Pope Urban II launched the First Crusade, and Richard fought the Muslim leader Saladin in the Third.
     searchPhrases: [holy wars, First Crusade, Saladin, crusaders, medieval wars over Jerusalem, why did the Crusades happen]
   - id: t195
     title: The Mongol Empire
@@ -453,6 +489,7 @@ topics:
             - the Mongols won through sheer numbers
             - they were a disorganised horde
             - they just swarmed enemies without tactics
+            - they won just because there were so many of them
           correction: They were often outnumbered, and won by planning, speed and discipline.
         - wordings:
             - the empire collapsed as soon as Genghis died
@@ -464,6 +501,11 @@ topics:
             - they took over western Europe
             - they were never defeated
           correction: Their invasions of Japan failed, and they never conquered western Europe.
+        - wordings:
+            - the Mongols forced everyone to convert
+            - the Mongols banned other religions
+            - they imposed one religion on the empire
+          correction: The Mongols generally tolerated many faiths.
     searchPhrases: [Genghis Khan, the Mongols, largest land empire, Kublai Khan, Mongol conquests, Pax Mongolica]
   - id: t196
     title: The Black Death and what it changed
@@ -510,6 +552,7 @@ topics:
             - about half the population died
             - tens of millions were dead in a few years
             - it wiped out at least a third of Europe
+            - the plague killed up to fifty percent of Europe
           followUpQuestion: How deadly was it?
         - label: People blamed sin and scapegoats
           wordings:
@@ -530,6 +573,7 @@ topics:
             - the Black Death was a virus
             - it was a viral infection like flu
             - it was caused by bad air
+            - a virus carried by rats
           correction: Plague is caused by the bacterium Yersinia pestis.
         - wordings:
             - doctors wore beak masks during the Black Death
@@ -541,4 +585,9 @@ topics:
             - surviving peasants ended up poorer
             - there were too few jobs afterwards
           correction: Workers became scarce, so wages and living standards eventually rose.
+        - wordings:
+            - the plague killed ninety percent of Europe
+            - it only killed a few thousand people
+            - it only affected England
+          correction: It killed roughly a third to a half of Europe's people and struck Asia and North Africa too.
     searchPhrases: [bubonic plague, medieval pandemic, the plague, deadliest pandemic in history, rats and fleas, why serfdom ended]

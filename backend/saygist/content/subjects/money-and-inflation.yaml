@@ -23,7 +23,7 @@ topics:
       - {term: trust, weight: 3, aliases: [believe, confidence, accept, faith]}
       - {term: government, weight: 1, aliases: [fiat, legal tender, central bank]}
     referenceSummary: >-
-      Money is anything that people widely accept as payment. Without it we would need barter, and a baker who wanted shoes would have to find a shoemaker who wanted bread. Money does three jobs. It is a medium of exchange, so you can trade with anyone. It is a unit of account, so you can compare prices. And it is a store of value, so you can earn today and spend next year. People have used shells, gold and paper, but most money now is digital, just numbers in bank accounts. Modern currency cannot be cashed in for metal. It works because of trust that others will take it, supported by a government that collects taxes in it. When that trust fails, money can quickly become worthless.
+      Money is anything that people widely accept as payment. Without it we would rely on favours or barter, and a baker who wanted shoes would have to find a shoemaker who wanted bread. Money does three jobs. It is a medium of exchange, so you can trade with anyone. It is a unit of account, so you can compare prices. And it is a store of value, so you can earn today and spend next year. People have used shells, gold and paper, but most money now is digital, just numbers in bank accounts. Modern currency cannot be cashed in for metal. It works because of trust that others will take it, supported by a government that collects taxes in it. When that trust fails, money can quickly become worthless.
     rubric:
       keyPoints:
         - label: It avoids the problem of barter
@@ -59,12 +59,24 @@ topics:
             - money today is backed by gold
             - you can swap your notes for gold at the central bank
             - every dollar has gold in a vault behind it
+            - we are still on the gold standard
+            - each note stands for some gold
           correction: Major currencies are fiat money and cannot be redeemed for gold.
         - wordings:
             - most money is physical cash
             - all money is notes and coins
             - every pound in an account exists as a banknote
           correction: Most money exists only as bank deposits.
+        - wordings:
+            - notes are valuable because of the paper
+            - money needs intrinsic value to work
+            - a coin is worth the metal inside it
+          correction: Modern money has value because people trust that others will accept it.
+        - wordings:
+            - money always keeps its value
+            - a pound always buys the same amount
+            - money can never become worthless
+          correction: Inflation erodes what money buys, and a currency can collapse if trust fails.
     searchPhrases: [why does money have value, functions of money, fiat currency, history of money, barter, is money backed by gold]
 
   - id: t275
@@ -96,6 +108,7 @@ topics:
             - it looks after your money and lends to other people
             - the profit is the gap between the two rates
             - they pay you a little on savings and charge a lot on mortgages
+            - banks charge borrowers more than they pay savers so loan rates are higher than savings rates
           followUpQuestion: How does a bank make a profit?
         - label: Lending creates new money
           wordings:
@@ -123,12 +136,23 @@ topics:
             - banks keep all your money in a vault
             - your cash just sits there until you want it
             - the bank holds every deposit in full
+            - your money is locked in a safe with your name on it
           correction: Banks hold only a fraction as cash and reserves; most of their assets are loans and securities.
         - wordings:
             - only the government can create money
             - ordinary banks never create money
             - banks can create unlimited money with no constraints
           correction: Commercial banks create most money by lending, within limits set by capital, regulation and demand for loans.
+        - wordings:
+            - banks pay savers more than they charge borrowers
+            - savings rates are higher than loan rates
+            - banks lend money for free
+          correction: Banks earn money by charging borrowers a higher rate than they pay savers.
+        - wordings:
+            - all deposits are insured without limit
+            - banks can never go bust
+            - the government guarantees any amount
+          correction: Banks can fail, and deposit insurance covers savings only up to a limit.
     searchPhrases: [how do banks make money, fractional reserve banking, what is a bank run, how is money created, is my money safe in the bank, deposits and loans]
 
   - id: t276
@@ -161,6 +185,7 @@ topics:
             - everything gets dearer so your money buys less
             - cash loses value over time
             - the same basket of shopping costs more each year
+            - inflation makes your money worth less
           followUpQuestion: What does inflation do to your money?
         - label: Demand can outrun supply
           wordings:
@@ -195,6 +220,7 @@ topics:
             - when inflation falls prices go back down
             - lower inflation means things get cheaper
             - falling inflation means falling prices
+            - once inflation drops prices return to what they were
           correction: Lower inflation means that prices rise more slowly; falling prices are deflation.
         - wordings:
             - printing money makes everyone richer
@@ -206,6 +232,11 @@ topics:
             - any inflation at all is a disaster
             - the target is for prices to fall
           correction: Most central banks aim for about two percent, partly because falling prices can deepen a slump.
+        - wordings:
+            - inflation makes your money worth more
+            - inflation increases purchasing power
+            - inflation is good for cash savings
+          correction: Inflation reduces what each unit of money can buy.
     searchPhrases: [inflation, why is everything so expensive, cost of living crisis, why not just print money, what causes inflation, hyperinflation, why groceries cost more]
 
   - id: t277
@@ -245,6 +276,7 @@ topics:
             - when rates go up people borrow less and save more
             - bigger mortgage payments leave less to spend which brings inflation down
             - hiking is the brake on an overheating economy
+            - they put rates up to stop people spending and higher rates reward savers
           followUpQuestion: How does a rate rise reduce inflation?
         - label: Lower rates encourage spending and jobs
           wordings:
@@ -252,6 +284,7 @@ topics:
             - cheap loans get people spending again
             - low rates boost growth and hiring
             - cutting is the accelerator when things are slow
+            - lower rates make borrowing and mortgages cheaper to get people spending
           followUpQuestion: Why cut rates in a downturn?
         - label: Delays make it a balancing act
           wordings:
@@ -265,17 +298,25 @@ topics:
             - they cut rates to bring inflation down
             - raising rates encourages more borrowing
             - higher rates are meant to boost spending
+            - they put rates up to get people spending
+            - lowering rates cools the economy
           correction: Central banks raise rates to reduce borrowing, spending and inflation.
         - wordings:
             - the president or prime minister sets interest rates
             - politicians vote on the base rate
             - parliament decides the rate
+            - the president decides the interest rate
           correction: In most rich countries an independent central bank sets the rate.
         - wordings:
             - rate changes work immediately
             - inflation drops overnight after a rate rise
             - the effect on prices is instant
           correction: The full effect usually takes one to two years.
+        - wordings:
+            - higher rates make borrowing cheaper
+            - low rates reward savers
+            - rate rises make mortgages cheaper
+          correction: Higher rates make borrowing dearer and saving more rewarding.
     searchPhrases: [why do central banks raise rates, what does the Fed do, monetary policy, Bank of England base rate, why did my mortgage go up, rate cuts explained]
 
   - id: t278
@@ -322,6 +363,7 @@ topics:
             - when the pound falls holidays abroad cost more
             - a strong currency hurts exporters but foreign goods get cheap
             - firms selling overseas win while shoppers at home lose
+            - a strong pound makes foreign holidays cheaper and a weak currency makes imports cost more
           followUpQuestion: Who benefits from a weak currency?
         - label: Rates can float or be pegged
           wordings:
@@ -335,12 +377,23 @@ topics:
             - a strong currency is always good for everyone
             - a weak currency is always bad
             - a stronger currency boosts exports
+            - you always want your currency as strong as possible
           correction: A strong currency makes imports cheaper but makes exports harder to sell.
         - wordings:
             - the country whose unit is worth more is richer
             - Japan is poor because one yen is worth so little
             - a higher number means a better economy
           correction: The size of a currency unit is arbitrary and says nothing about a country's wealth.
+        - wordings:
+            - a weak pound makes foreign holidays cheaper
+            - a falling currency lowers import prices
+            - a strong currency makes imports cost more
+          correction: A weaker currency buys less abroad, so imports and foreign holidays cost more.
+        - wordings:
+            - governments set all exchange rates
+            - exchange rates never change
+            - exchange rates depend on gold reserves
+          correction: Most major currencies float, so supply and demand move them constantly.
     searchPhrases: [why do currencies go up and down, strong dollar, weak pound, foreign exchange, forex basics, currency devaluation, fixed versus floating currency]
 
   - id: t279
@@ -387,6 +440,7 @@ topics:
             - loans and mortgages cost less so people spend and invest
             - investors move into shares and feel wealthier
             - it pushes down interest rates to stimulate the economy
+            - quantitative easing lowers interest rates and puts money into the economy
           followUpQuestion: How does buying bonds help the economy?
         - label: It risks inequality, bubbles and inflation
           wordings:
@@ -400,12 +454,23 @@ topics:
             - the central bank hands out free cash to the public
             - they print banknotes and give them away
             - it is a gift of free money to banks
+            - everyone gets sent a cheque
           correction: The central bank buys assets with electronic money, so the sellers give up bonds in exchange.
         - wordings:
             - quantitative easing always causes hyperinflation
             - it led to runaway prices straight after 2008
             - any money creation ends like Zimbabwe
           correction: Inflation stayed mostly low for a decade after 2008; the effect depends on the state of the economy.
+        - wordings:
+            - quantitative easing raises interest rates
+            - it is meant to slow the economy down
+            - quantitative easing takes money out of the economy
+          correction: Quantitative easing adds money to lower long-term rates and support spending.
+        - wordings:
+            - quantitative easing is paid for with taxes
+            - it is a government spending programme
+            - quantitative easing means cutting taxes
+          correction: It is a central bank's purchase of assets with newly created money.
     searchPhrases: [what is QE, money printing, central bank bond buying, quantitative tightening, Fed balance sheet, stimulus after 2008]
 
   - id: t280
@@ -430,7 +495,7 @@ topics:
       - {term: bailout, weight: 2, aliases: [bail out, bailed, rescue]}
       - {term: recession, weight: 2, aliases: [unemployment, lost their jobs, downturn]}
     referenceSummary: >-
-      The 2008 crisis began with an American housing bubble. Lenders gave subprime mortgages to people who could barely afford them, assuming that prices would keep rising. Banks bundled these loans into securities, which received top safety ratings and were sold around the world. When house prices fell, borrowers began to default and the securities plunged in value. Because banks had borrowed heavily, even modest losses could wipe them out, and nobody knew who was exposed. After Lehman Brothers collapsed in September 2008, lending froze. Governments responded with huge bailouts, and central banks slashed interest rates. That saved the system, but it could not prevent the worst recession since the 1930s, in which millions lost jobs and homes. Tougher banking rules followed.
+      The 2008 crisis began with an American housing bubble. Lenders gave subprime mortgages to people who could barely afford them, assuming that prices would keep rising. Banks bundled these loans into securities, which received top safety ratings and were sold around the world. When house prices fell, borrowers began to default and the securities plunged in value. Because banks had borrowed heavily, even modest losses could wipe them out, and nobody knew who was exposed. After Lehman Brothers collapsed in September 2008, lending froze. Governments responded with huge bailouts, and central banks slashed interest rates. That saved the system, but it could not prevent what was then the worst recession since the 1930s, in which millions lost jobs and homes. Tougher banking rules followed.
     rubric:
       keyPoints:
         - label: Risky mortgages fed a housing bubble
@@ -439,6 +504,7 @@ topics:
             - banks lent to people who could not afford to repay
             - everyone assumed house prices would keep going up
             - easy home loans with few checks drove a property boom
+            - subprime loans went to the riskiest borrowers
           followUpQuestion: What was wrong with the lending?
         - label: The loans were packaged and sold as safe
           wordings:
@@ -466,10 +532,21 @@ topics:
             - Lehman Brothers was bailed out
             - the government rescued Lehman
             - every bank was saved
+            - the government stepped in and saved Lehman
           correction: Lehman was allowed to go bankrupt, which intensified the panic.
         - wordings:
             - poor borrowers alone caused the crisis
             - it was only the fault of homeowners
             - the banks were just innocent victims
           correction: Loose lending, heavy bank borrowing, flawed ratings and weak regulation turned mortgage losses into a crisis.
+        - wordings:
+            - subprime loans went to the safest borrowers
+            - subprime means a low interest rate
+            - subprime mortgages were high quality
+          correction: Subprime mortgages went to borrowers with weak credit, who were likelier to default.
+        - wordings:
+            - the crisis only affected America
+            - it started with the dot com crash
+            - the crisis began in Greece
+          correction: It began in American mortgages and spread through banks around the world.
     searchPhrases: [credit crunch, Great Recession, subprime mortgage crisis, Lehman Brothers collapse, The Big Short explained, bank bailouts, housing crash]

@@ -53,6 +53,7 @@ topics:
             - most pop counts in fours and a waltz counts in threes
             - beats come in repeating groups with the first one stressed
             - four four means four beats in each measure
+            - a waltz has three beats in a bar and four four means four beats per bar
           followUpQuestion: Why does a waltz feel different from a march?
         - label: Syncopation stresses the unexpected
           wordings:
@@ -66,6 +67,7 @@ topics:
             - rhythm and beat are the same thing
             - rhythm is just the steady pulse
             - rhythm means how fast the music is
+            - rhythm is just another word for tempo
           correction: The beat is the steady pulse, tempo is its speed, and rhythm is the varying pattern over it.
         - wordings:
             - the time signature tells you the speed
@@ -77,6 +79,11 @@ topics:
             - syncopation is speeding up
             - offbeat notes are mistakes
           correction: Syncopation deliberately stresses weak positions while the pulse stays steady.
+        - wordings:
+            - a waltz has four beats in a bar
+            - all music is in four four
+            - three four means four beats per bar
+          correction: The top number of a simple time signature counts the beats, so a waltz in three four has three.
     searchPhrases: [time signatures, beat and tempo, how to count music, what is syncopation, keeping time, what does four four mean, drumming basics]
 
   - id: t338
@@ -130,6 +137,7 @@ topics:
             - the smallest move on a piano is a half step
             - the black keys are the sharps and flats in between
             - there are twelve different notes altogether
+            - a sharp raises the pitch a semitone and a flat lowers the note
           followUpQuestion: How many different notes lie within an octave?
         - label: A scale is a pattern of steps, such as major or minor
           wordings:
@@ -148,12 +156,18 @@ topics:
             - all the steps in a major scale are the same size
             - there is a black key between every white key
             - there are only seven notes in total
+            - every step is a whole tone
           correction: There are twelve notes, and a major scale picks seven using a mix of whole and half steps.
         - wordings:
             - minor scales are the black keys
             - major means high notes and minor means low notes
             - minor just means playing slower
           correction: Major and minor differ in their pattern of steps, and either can start on any note.
+        - wordings:
+            - a sharp lowers the note
+            - a flat raises the pitch
+            - sharp means a semitone down
+          correction: A sharp raises a note by a semitone, and a flat lowers it.
     searchPhrases: [major and minor scales, what is an octave, sharps and flats, notes on a piano, do re mi, tones and semitones, what is pitch]
 
   - id: t339
@@ -221,6 +235,7 @@ topics:
             - f means loud and p means soft
             - Italian words tell you how fast and with what feeling
             - extra signs say when to get louder or quieter
+            - forte means loud and piano means soft
           followUpQuestion: How do you know how loudly to play?
       misconceptions:
         - wordings:
@@ -232,12 +247,18 @@ topics:
             - the shape of a note tells you its pitch
             - black notes mean the black keys
             - higher on the stave means louder
+            - the note's shape tells you which key to press
           correction: Position shows pitch, shape shows duration, and separate marks show loudness.
         - wordings:
             - the time signature tells you how fast to play
             - the two numbers give the speed
             - the key signature sets the tempo
           correction: Speed comes from the tempo marking; the signatures give the metre and the key.
+        - wordings:
+            - forte means soft
+            - piano means loud
+            - the bass clef is for high notes
+          correction: Forte means loud and piano soft, and the bass clef is for low notes.
     searchPhrases: [read music notation, treble and bass clef, sight reading, what do music symbols mean, notes on the staff, crotchets and quavers, read piano music]
 
   - id: t340
@@ -304,6 +325,7 @@ topics:
             - harmony is the main tune
             - harmony and melody are the same thing
             - a chord is a single note
+            - the harmony is the tune you sing along to
           correction: Melody is notes in succession, while chords and harmony are notes combined.
         - wordings:
             - dissonance is always a mistake
@@ -315,6 +337,11 @@ topics:
             - minor chords are just played lower or quieter
             - major chords are the more important ones
           correction: Major and minor triads both have three notes and differ only by a semitone in the third.
+        - wordings:
+            - a triad has four notes
+            - a triad is three neighbouring notes
+            - any three notes make a major chord
+          correction: A triad has three notes, a root with the third and fifth above it.
     searchPhrases: [chord progressions, major and minor chords, what is a triad, guitar chords explained, why songs sound sad, four chord songs, how to harmonise]
 
   - id: t341
@@ -370,6 +397,7 @@ topics:
             - it started in New Orleans in the early nineteen hundreds
             - African rhythms mixed with European instruments and harmony
             - Louis Armstrong took it from Louisiana to the world
+            - jazz began in New Orleans and spread to Chicago and New York
           followUpQuestion: Where and from what did jazz form?
         - label: Jazz is built on improvisation and swing
           wordings:
@@ -390,6 +418,7 @@ topics:
             - jazz is just playing random notes
             - improvising has no rules or structure
             - jazz musicians play whatever with no practice
+            - in jazz they just play anything
           correction: Most improvisation follows a tune's chords and form and takes years of practice.
         - wordings:
             - the blues came from jazz
@@ -401,6 +430,11 @@ topics:
             - any sad song is the blues
             - blues is only about being miserable
           correction: The blues is a musical form and style, and it includes fast, funny dance music.
+        - wordings:
+            - jazz began in New York
+            - jazz started in Chicago
+            - the blues started in Britain
+          correction: Jazz arose in New Orleans and the blues in the American South.
     searchPhrases: [history of jazz, twelve bar blues, how jazz improvisation works, Louis Armstrong, origins of rock and roll, how to listen to jazz, swing and bebop]
 
   - id: t342
@@ -448,6 +482,7 @@ topics:
             - Mozart and Haydn wrote elegant tidy tunes
             - music got simpler with one clear melody
             - the symphony and sonata took shape
+            - the Baroque came before the Classical era and then came the Romantic era
           followUpQuestion: How did Mozart's generation differ from Bach's?
         - label: Beethoven led into the emotional Romantic era
           wordings:
@@ -468,6 +503,7 @@ topics:
             - Mozart was a Baroque composer
             - Bach was a Romantic composer
             - Bach came after Beethoven
+            - Beethoven was a Baroque composer
           correction: Bach was Baroque, Mozart was Classical, and Beethoven came next, leading into Romanticism.
         - wordings:
             - Romantic music means love songs
@@ -479,6 +515,11 @@ topics:
             - nobody writes classical music any more
             - it all ended in the nineteenth century
           correction: The tradition spans about a thousand years and continues today.
+        - wordings:
+            - the Romantic era came before the Baroque
+            - the Classical era came before the Baroque
+            - Baroque was the last era
+          correction: The order is Baroque, Classical, Romantic and then modern.
     searchPhrases: [history of classical music, Baroque Classical Romantic, Bach Mozart and Beethoven, great composers, get into classical music, musical periods, history of the symphony]
 
   - id: t343
@@ -532,6 +573,7 @@ topics:
             - C has none G has one sharp and D has two
             - going the other way you pick up flats
             - it tells you the key signature
+            - G major has one sharp and C major has none
           followUpQuestion: What changes with each step round?
         - label: Nearby keys and relative minors share notes
           wordings:
@@ -552,6 +594,7 @@ topics:
             - the circle goes in alphabetical order
             - each step round is one semitone
             - neighbours on the circle are next to each other on the piano
+            - it goes A B C D round the circle
           correction: Each step is a fifth, seven semitones, so the order runs C, G, D, A.
         - wordings:
             - going clockwise adds flats
@@ -563,4 +606,9 @@ topics:
             - C major and C minor use the same notes
             - a relative minor starts on the same note
           correction: The relative minor shares the notes but has a different tonic, so C major pairs with A minor.
+        - wordings:
+            - the circle has only five keys
+            - C major has one sharp
+            - there are seven keys on the circle
+          correction: The circle has twelve major keys, starting from C, which has no sharps or flats.
     searchPhrases: [key signatures, what key is a song in, changing key, relative minor, how to transpose, modulation in music, which chords go together]

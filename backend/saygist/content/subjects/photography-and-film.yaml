@@ -46,6 +46,7 @@ topics:
             - a hole gets bigger or smaller like your pupil
             - the shutter opens for a split second
             - how wide and how long it opens sets the brightness
+            - the shutter controls how long light comes in and the aperture is the size of the hole
           followUpQuestion: How does it avoid too much or too little light?
         - label: A sensor or film records the light
           wordings:
@@ -66,6 +67,7 @@ topics:
             - more megapixels always means better photos
             - quality depends only on the megapixels
             - the pixel count is all that matters
+            - more pixels guarantee a sharper photo
           correction: The lens, sensor size and lighting usually matter more than the pixel count.
         - wordings:
             - the camera sends out rays to capture the scene
@@ -77,6 +79,11 @@ topics:
             - the image is stored in the lens
             - the shutter does the focusing
           correction: The lens focuses, the shutter times the exposure, and the sensor records.
+        - wordings:
+            - the aperture controls how long light comes in
+            - the shutter is the size of the hole
+            - a smaller aperture lets in more light
+          correction: The aperture sets the size of the opening, and the shutter sets the time.
     searchPhrases: [parts of a camera, digital camera sensor, how phone cameras work, what are megapixels, camera lenses, how photos are captured, film versus digital]
 
   - id: t359
@@ -143,6 +150,7 @@ topics:
             - the subject must always be in the centre
             - you must always obey the rule of thirds
             - breaking the rules always ruins a photo
+            - always put the person dead centre
           correction: Placement is a choice, and both centred and off-centre pictures can work.
         - wordings:
             - an expensive camera gives you good composition
@@ -153,7 +161,13 @@ topics:
             - fit as much as possible into the picture
             - the more things in the shot the better
             - the background does not matter
+            - cram everything into the frame
           correction: Extra elements compete with the subject, so leaving things out usually helps.
+        - wordings:
+            - the rule of thirds means centring the subject
+            - the rule of thirds means three subjects
+            - the subject should fill exactly a third
+          correction: The rule of thirds places the subject off centre, on the lines of a three by three grid.
     searchPhrases: [rule of thirds, photo composition, take better pictures on my phone, leading lines, framing a shot, why my photos look boring, travel photography tips]
 
   - id: t360
@@ -200,6 +214,7 @@ topics:
             - a big opening blurs the background
             - a low f number lets in more light
             - a small hole keeps everything in focus
+            - a small aperture keeps everything sharp and a wide aperture blurs the background
           followUpQuestion: How do you blur a background?
         - label: Shutter speed sets light and motion blur
           wordings:
@@ -207,6 +222,7 @@ topics:
             - a fast shutter freezes action
             - leaving it open longer is brighter but smears movement
             - slow speeds show camera shake
+            - a long exposure makes the picture brighter
           followUpQuestion: How do you freeze a runner?
         - label: Higher ISO brightens but shows more noise
           wordings:
@@ -214,6 +230,7 @@ topics:
             - turn up the ISO in the dark but it gets grainy
             - ISO is like the sensitivity of the sensor
             - keep it low for a clean picture
+            - high ISO makes it more grainy
           followUpQuestion: What is the price of a high ISO?
         - label: The three settings trade off
           wordings:
@@ -232,12 +249,19 @@ topics:
             - a faster shutter lets in more light
             - a fast shutter makes the photo brighter
             - a slow shutter freezes motion
+            - a long exposure makes the picture darker
           correction: A faster shutter admits less light and freezes motion.
         - wordings:
             - higher ISO gives better quality
             - raising the ISO has no downside
             - ISO lets more light into the camera
+            - high ISO makes it less grainy
           correction: ISO only brightens what was captured, so high values show more noise.
+        - wordings:
+            - a wide aperture keeps everything sharp
+            - a small aperture blurs the background
+            - a low f number gives deep focus
+          correction: A wide aperture gives a shallow depth of field, and a narrow one keeps more in focus.
     searchPhrases: [exposure triangle, aperture shutter speed and ISO, shoot in manual mode, why are my photos dark, blurry background, what is an f stop, camera settings]
 
   - id: t361
@@ -278,6 +302,7 @@ topics:
             - midday sun makes harsh sharp shadows
             - a window or cloudy day is gentle and flattering
             - spreading the light out softens the shadows
+            - a big source gives soft light and small lights make harsh shadows
           followUpQuestion: Why is a cloudy day good for portraits?
         - label: Direction reveals or flattens shape
           wordings:
@@ -305,6 +330,7 @@ topics:
             - more light is always better
             - bright midday sun is best for portraits
             - good lighting removes every shadow
+            - just make it as bright as possible
           correction: Quality and direction matter more than quantity, and shadows give shape.
         - wordings:
             - soft light just means dim light
@@ -316,6 +342,11 @@ topics:
             - the key light goes behind the subject to fill shadows
             - all three lights should be equally bright
           correction: The key is the main light, and the fill is weaker so that some shadow remains.
+        - wordings:
+            - a small source gives soft light
+            - big lights make harsh shadows
+            - cloudy days give hard light
+          correction: Small sources give hard light, and large ones such as a cloudy sky give soft light.
     searchPhrases: [three point lighting, portrait lighting, hard and soft light, golden hour, lighting for video, natural light photography, cinematic lighting]
 
   - id: t362
@@ -364,6 +395,7 @@ topics:
             - they pick the actors and hire the crew
             - shots are storyboarded and sets and costumes are made
             - everything is planned because filming days are expensive
+            - casting happens in pre production
           followUpQuestion: What happens between the go-ahead and the first day on set?
         - label: The director leads the shoot, usually out of order
           wordings:
@@ -378,6 +410,7 @@ topics:
             - an editor cuts the footage together
             - music and special effects get added afterwards
             - months are spent piecing the best takes into a story
+            - editing happens in post production after filming
           followUpQuestion: What turns raw footage into a film?
         - label: Distribution brings it to audiences
           wordings:
@@ -391,6 +424,7 @@ topics:
             - films are shot in story order
             - they film from the first scene to the last
             - each scene is filmed just once
+            - they shoot it from start to finish in order
           correction: Scenes are usually shot out of order, in many takes, to suit locations and schedules.
         - wordings:
             - the producer and director do the same job
@@ -402,6 +436,11 @@ topics:
             - shooting takes up nearly all the time
             - all the sound is recorded on set
           correction: Post-production often takes longer than the shoot and creates much of the sound.
+        - wordings:
+            - editing happens in pre production
+            - casting happens in post production
+            - the script is written after filming
+          correction: The script and casting come before the shoot, and editing belongs to post-production.
     searchPhrases: [how movies are made, stages of film production, what does a director do, what does a producer do, make a short film, behind the scenes in Hollywood, from script to screen]
 
   - id: t363
@@ -442,6 +481,7 @@ topics:
             - a wide shot shows where we are
             - getting close to a face shows emotion
             - the nearer the camera the more intimate it feels
+            - a wide shot establishes the location and a close up is best for facial expressions
           followUpQuestion: When would you use a wide shot, and when a close-up?
         - label: Angle suggests power
           wordings:
@@ -479,7 +519,13 @@ topics:
             - a low angle makes someone look weak
             - a high angle makes a character look powerful
             - filming from above makes people dominant
+            - shooting from below makes them seem small
           correction: Looking up at someone usually suggests power, and looking down suggests weakness.
+        - wordings:
+            - a close up establishes the location
+            - a wide shot is best for facial expressions
+            - an establishing shot is a tight shot of a face
+          correction: Wide shots establish the setting, and close-ups reveal emotion.
     searchPhrases: [types of camera shots, camera angles, cinematography basics, pan tilt and dolly, close up and wide shot, visual storytelling, film language]
 
   - id: t364
@@ -534,6 +580,7 @@ topics:
             - good cuts feel invisible
             - matching movement makes separate takes flow as one scene
             - someone looks and then we see what they see so it feels seamless
+            - continuity editing is meant to be invisible
           followUpQuestion: Why don't we notice most cuts?
         - label: Pace shapes emotion
           wordings:
@@ -554,6 +601,7 @@ topics:
             - editing is just removing the mistakes
             - the editor only trims the bad bits
             - editing cannot change the story
+            - editors just chop out the bloopers
           correction: Editing builds the story, the performances and their meaning from the footage.
         - wordings:
             - the actor changed his expression in the Kuleshov experiment
@@ -565,4 +613,9 @@ topics:
             - good editing should always be flashy
             - editing means adding special effects
           correction: Editing is the selection and timing of shots, and it often works best unnoticed.
+        - wordings:
+            - continuity editing is meant to be noticed
+            - a jump cut hides the join
+            - a montage shows events in real time
+          correction: Continuity editing hides the joins, while jump cuts and montages visibly skip time.
     searchPhrases: [Kuleshov effect, what is a montage, video editing principles, types of cuts, what does a film editor do, cross cutting, pacing in movies]

@@ -38,6 +38,7 @@ topics:
             - the plant takes CO2 from the air
             - roots pull up water and leaves take in gas
             - it combines water with the gas we breathe out
+            - plants take in carbon dioxide to make their food
           followUpQuestion: What raw materials does the plant need?
         - label: Sugar is made and oxygen released
           wordings:
@@ -54,12 +55,14 @@ topics:
             - without it animals would starve
           followUpQuestion: Why does it matter to you?
       misconceptions:
-        - wordings: [plants get their food from the soil, a tree's mass comes from the ground, roots suck up ready-made food]
+        - wordings: [plants get their food from the soil, a tree's mass comes from the ground, roots suck up ready-made food, plants suck their food out of the ground]
           correction: Plants make their own food, and most of their dry mass comes from carbon dioxide.
-        - wordings: [photosynthesis uses up oxygen, photosynthesis releases carbon dioxide, plants turn oxygen into carbon dioxide to make sugar]
+        - wordings: [photosynthesis uses up oxygen, photosynthesis releases carbon dioxide, plants turn oxygen into carbon dioxide to make sugar, plants take in oxygen to make their food]
           correction: Photosynthesis takes in carbon dioxide and releases oxygen.
         - wordings: [chlorophyll absorbs mostly green light, leaves are green because they soak up green, plants only use green light]
           correction: Chlorophyll absorbs mainly red and blue light, leaving more green to reach your eyes.
+        - wordings: [photosynthesis happens at night, photosynthesis happens in the roots, photosynthesis happens in the mitochondria]
+          correction: Photosynthesis needs light and takes place in chloroplasts, mainly in the leaves.
     searchPhrases: [how plants make food, why are leaves green, chlorophyll, how trees make oxygen, why plants need sunlight, chloroplasts]
   - id: t058
     title: Food chains
@@ -92,6 +95,7 @@ topics:
             - it starts with plants making food from sunlight
             - grass or algae are at the bottom
             - all the energy comes from the sun
+            - plants are the producers and animals are the consumers
           followUpQuestion: Where does a food chain begin?
         - label: Consumers pass it on by eating
           wordings:
@@ -106,6 +110,8 @@ topics:
             - most of it is used up or lost as heat
             - there is less to go round so top predators are rare
             - it narrows like a pyramid
+            - ninety percent of the energy is lost and ten percent is passed on
+            - the animal at the top gets the least energy
           followUpQuestion: Why are there more rabbits than foxes?
         - label: Decomposers recycle the nutrients
           wordings:
@@ -124,10 +130,12 @@ topics:
       misconceptions:
         - wordings: [energy is recycled back to plants, energy goes round in a circle, decomposers return the energy to the start]
           correction: Nutrients are recycled, but energy flows one way and leaves as heat.
-        - wordings: [top predators get the most energy, energy builds up along the chain, all the energy is passed on]
+        - wordings: [top predators get the most energy, energy builds up along the chain, all the energy is passed on, ninety percent of the energy is passed on, the animal at the top gets the most energy]
           correction: Only about a tenth passes to each next level, so the top has the least.
         - wordings: [losing a predator affects nothing else, removing one species only affects its neighbour, prey are always better off without predators]
           correction: Changes ripple through the whole web, as when unchecked grazers strip their own food.
+        - wordings: [animals are the producers, plants are the consumers, herbivores are producers]
+          correction: Producers such as plants make their own food, and animals are consumers.
     searchPhrases: [food webs, who eats whom, predators and prey, trophic levels, producers and consumers, energy pyramid, how ecosystems work]
   - id: t059
     title: Pollination and why bees matter
@@ -182,12 +190,14 @@ topics:
             - planting flowers and using fewer chemicals helps them
           followUpQuestion: Why are bees in trouble?
       misconceptions:
-        - wordings: [all our food depends on bees, humans would die in four years without bees, no crops could grow without bees]
+        - wordings: [all our food depends on bees, humans would die in four years without bees, no crops could grow without bees, without bees we would all starve]
           correction: Staples such as wheat, rice and maize need no bees, although many fruits and nuts do.
         - wordings: [bees pollinate on purpose, bees want to help the flowers, bees carry seeds between flowers]
           correction: Bees are gathering food and move pollen, not seeds, by accident.
         - wordings: [honeybees are the only pollinators, all bees make honey, only bees can pollinate]
           correction: There are about 20,000 bee species, most of which make no honey, and many other animals pollinate too.
+        - wordings: [pollen is the plant's seed, pollen and nectar are the same thing, honey is made from pollen]
+          correction: Pollen carries a plant's male cells, while nectar is the sugary reward from which bees make honey.
     searchPhrases: [save the bees, how flowers reproduce, pollinators, why do plants have flowers, why are bees dying, how fruit forms]
   - id: t060
     title: What plants need from soil
@@ -233,6 +243,7 @@ topics:
             - too much water drowns the roots
             - soil has to drain so they can breathe
             - packed or soggy ground has no air gaps
+            - roots need air and rot in waterlogged soil
           followUpQuestion: Why does overwatering kill plants?
         - label: Soil life and compost renew the supply
           wordings:
@@ -242,12 +253,14 @@ topics:
             - bacteria on bean roots fix nitrogen
           followUpQuestion: Why doesn't a forest's soil run out?
       misconceptions:
-        - wordings: [plants eat the soil, plants get their energy from soil, most of a plant's weight comes from dirt]
+        - wordings: [plants eat the soil, plants get their energy from soil, most of a plant's weight comes from dirt, the soil is the plant's food]
           correction: Soil supplies water and minerals, while energy comes from light and carbon from the air.
         - wordings: [more fertiliser is always better, you cannot overfeed a plant, the more water the better]
           correction: Excess fertiliser harms roots and pollutes rivers, and excess water starves roots of oxygen.
         - wordings: [plants take nitrogen straight from the air, leaves absorb nitrogen gas, plants can use nitrogen gas directly]
           correction: Plants cannot use nitrogen gas until bacteria or industry convert it into compounds.
+        - wordings: [roots do not need air, roots grow best in waterlogged soil, soil is just dead dirt]
+          correction: Roots need oxygen from air gaps, and healthy soil is full of living things.
     searchPhrases: [soil health, how fertiliser works, NPK, why my houseplants die, composting, plant nutrients, gardening basics]
   - id: t061
     title: Why biodiversity matters
@@ -293,6 +306,7 @@ topics:
             - if one species fails another can take its place
             - when everything is the same one disease can wipe it out
             - everything is connected so losing pieces can make it collapse
+            - more species make an ecosystem stronger
           followUpQuestion: Why is a single-crop field fragile?
         - label: Human activity is causing permanent losses
           wordings:
@@ -302,12 +316,14 @@ topics:
             - once something is extinct it is gone forever
           followUpQuestion: What is threatening it?
       misconceptions:
-        - wordings: [it only means saving big rare animals, only cute animals matter, insects and microbes do not count]
+        - wordings: [it only means saving big rare animals, only cute animals matter, insects and microbes do not count, it is only about pandas and tigers]
           correction: Plants, insects, fungi and microbes do most of the work in ecosystems.
         - wordings: [today's extinction rate is natural, species are dying no faster than usual, humans have little to do with it]
           correction: Extinctions are running at least tens to hundreds of times the natural rate because of human activity.
         - wordings: [biodiversity just means lots of animals, a plantation is as good as a wild forest, it is the total number of individuals]
           correction: Biodiversity is about variety, so a million identical trees have very little.
+        - wordings: [losing species does not affect humans, we do not depend on nature, fewer species make an ecosystem stronger]
+          correction: People depend on ecosystems, and variety tends to make them more resilient.
     searchPhrases: [endangered species, conservation, sixth mass extinction, why protect wildlife, rainforest loss, ecosystem services, nature loss]
   - id: t062
     title: Coral reefs and ocean life
@@ -361,14 +377,17 @@ topics:
             - when the water gets too warm they kick out the algae
             - the coral turns white and can starve
             - carbon dioxide makes the sea more acidic and harms their skeletons
+            - bleaching is when algae move out
           followUpQuestion: What is coral bleaching?
       misconceptions:
-        - wordings: [coral is a plant, coral is just a colourful rock, corals are a kind of seaweed]
+        - wordings: [coral is a plant, coral is just a colourful rock, corals are a kind of seaweed, corals are underwater plants]
           correction: Corals are animals that host algae and build stony skeletons.
         - wordings: [bleached coral is already dead, bleached coral can never recover, white coral is always dead]
           correction: Bleached coral is alive but starving, and can recover if the water cools soon enough.
         - wordings: [bleaching is caused by bleach in the water, acid burns the colour off, sunscreen is the main cause of bleaching]
           correction: Mass bleaching is caused mainly by unusually warm water.
+        - wordings: [the algae are parasites that harm the coral, coral gets nothing from its algae, bleaching is when algae move in]
+          correction: The algae feed the coral, and bleaching happens when it loses them.
     searchPhrases: [coral bleaching, Great Barrier Reef, marine biology, ocean acidification, is coral alive, marine ecosystems, life in the sea]
   - id: t063
     title: The carbon cycle
@@ -407,6 +426,7 @@ topics:
             - animals breathe it back out
             - when things die and rot it returns to the air
             - microbes and fires let it out again
+            - respiration releases carbon dioxide and photosynthesis removes carbon dioxide from the air
           followUpQuestion: How does it get back to the atmosphere?
         - label: Oceans and rocks store it for ages
           wordings:
@@ -425,8 +445,10 @@ topics:
       misconceptions:
         - wordings: [volcanoes emit more than humans, the extra carbon dioxide is mostly from volcanoes, human emissions are too small to matter]
           correction: People emit roughly a hundred times more carbon dioxide than volcanoes do.
-        - wordings: [burning creates new carbon, plants destroy the carbon, carbon disappears when it is used]
+        - wordings: [burning creates new carbon, plants destroy the carbon, carbon disappears when it is used, trees make the carbon vanish]
           correction: Carbon atoms are only moved between stores, not created or destroyed.
         - wordings: [our breathing causes global warming, people exhaling raises the CO2 level, breathing adds extra carbon to the cycle]
           correction: Breathing returns carbon that plants recently took from the air, so it adds none overall.
+        - wordings: [photosynthesis releases carbon dioxide, respiration removes carbon dioxide from the air, plants never give off carbon dioxide]
+          correction: Photosynthesis takes carbon dioxide in, and respiration, in plants too, releases it.
     searchPhrases: [carbon sinks, where does CO2 go, how trees store carbon, how fossil fuels formed, carbon sequestration, nutrient cycles]

@@ -39,6 +39,7 @@ topics:
             - paper stops alpha and aluminium stops beta
             - gamma rays need thick lead or concrete
             - it can be a helium nucleus an electron or high energy light
+            - gamma is the most penetrating and paper stops alpha
           followUpQuestion: What are the three kinds, and what blocks them?
         - label: Decay is random but has a fixed half-life
           wordings:
@@ -59,17 +60,24 @@ topics:
             - after two half-lives it is all gone
             - the half-life is half the time it takes to vanish
             - it is completely safe after one half-life
+            - wait two half lives and nothing is left
           correction: Each half-life halves what remains, so a quarter is left after two.
         - wordings:
             - anything exposed to radiation becomes radioactive
             - irradiated food turns radioactive
             - radiation is contagious
+            - if radiation hits you then you become radioactive
           correction: Ordinary alpha, beta and gamma exposure doesn't make things radioactive, though contamination with the material can.
         - wordings:
             - all radioactivity is man made
             - radiation only comes from bombs and reactors
             - there is no radioactivity in nature
           correction: Rocks, air, food and our own bodies are all slightly radioactive.
+        - wordings:
+            - alpha is the most penetrating
+            - paper stops gamma rays
+            - alpha goes straight through lead
+          correction: Alpha is stopped by paper, and gamma is the most penetrating.
     searchPhrases: [what is radiation, half-life, alpha beta gamma, Marie Curie, why is uranium dangerous, radioactive decay, carbon dating]
   - id: t100
     title: What a quantum is
@@ -115,6 +123,7 @@ topics:
             - a packet of light is called a photon
             - blue light particles carry more energy than red ones
             - the colour sets how big each packet is
+            - high frequency means high energy and longer wavelengths have less energy
           followUpQuestion: How does a blue photon differ from a red one?
         - label: Electrons jump between fixed levels
           wordings:
@@ -133,7 +142,18 @@ topics:
             - brighter light has more energetic photons
             - turning up the brightness makes each photon bigger
             - all photons have the same energy
+            - brighter light means stronger photons
           correction: Brighter light has more photons, and each one's energy depends on its frequency.
+        - wordings:
+            - red photons carry more energy than blue
+            - longer wavelengths have more energy
+            - low frequency means high energy
+          correction: A photon's energy rises with its frequency, so blue carries more than red.
+        - wordings:
+            - a bound electron can have any energy it likes
+            - electrons slide smoothly between levels
+            - electrons can sit halfway between levels
+          correction: An electron in an atom can have only certain energies.
     searchPhrases: [quantum physics for beginners, what is a photon, Planck's constant, photoelectric effect, quantum leap, energy levels]
   - id: t101
     title: Nuclear fission and fusion
@@ -187,18 +207,30 @@ topics:
             - you need millions of degrees because the nuclei push each other away
             - fusion leaves less waste but we cannot keep it going yet
             - holding the hot plasma takes more power than we get out
+            - fission makes more radioactive waste than fusion
           followUpQuestion: Why is fusion power so difficult?
       misconceptions:
         - wordings:
             - today's power stations run on fusion
             - commercial reactors fuse uranium
             - fusion already powers the grid
+            - our nuclear plants use fusion
           correction: Nuclear power stations use fission, and fusion is still experimental.
         - wordings:
             - the Sun is powered by fission
             - fusion is splitting atoms
             - fission is joining atoms
           correction: Fission splits nuclei, while fusion, which powers the Sun, joins them.
+        - wordings:
+            - fusion makes more waste than fission
+            - fusion is dirtier than fission
+            - fission leaves no radioactive waste
+          correction: Fission leaves long-lived radioactive waste, and fusion would leave much less.
+        - wordings:
+            - a reactor can explode like an atom bomb
+            - power stations can go off like a nuke
+            - reactors burn uranium like coal
+          correction: Reactors release heat by controlled fission, and their design cannot produce a bomb's nuclear explosion.
     searchPhrases: [splitting the atom, how does an atomic bomb work, fusion energy, nuclear energy, Oppenheimer and the bomb, chain reaction, hydrogen bomb]
   - id: t102
     title: The double-slit experiment
@@ -251,18 +283,32 @@ topics:
             - put a detector at the slits and the pattern disappears
             - if you watch which way it goes it acts like a particle
             - observing collapses the wave and you get two bands
+            - watching the slits makes the stripes disappear
+            - measuring turns it into a particle
+            - the detector destroys the interference pattern
           followUpQuestion: What happens when you find out which slit it used?
       misconceptions:
         - wordings:
             - human consciousness changes the result
             - the electron knows a person is watching
             - your mind creates reality
+            - it changes because a conscious person looks at it
           correction: Any physical record of the path removes the stripes, whether or not anyone looks.
         - wordings:
             - the stripes come from electrons bumping into each other
             - the electron breaks into two halves
             - half a particle is found at each slit
           correction: The pattern builds up even with lone particles, and each is always detected whole.
+        - wordings:
+            - watching the slits makes the stripes appear
+            - the detector creates the interference pattern
+            - measuring turns it into a wave
+          correction: Detecting the path destroys the interference pattern.
+        - wordings:
+            - the experiment proves light is only a particle
+            - firing them singly gives no stripes
+            - electrons never act like waves
+          correction: Even single particles build up stripes, which shows wave behaviour.
     searchPhrases: [wave-particle duality, is light a wave or a particle, observer effect, quantum superposition, Young's slits, Schrodinger's cat]
   - id: t103
     title: The uncertainty principle
@@ -293,6 +339,7 @@ topics:
             - you cannot know exactly where it is and how fast it is going
             - pin down the location and the speed gets fuzzier
             - the better you know one the worse you know the other
+            - a sharper position gives a fuzzier momentum
           followUpQuestion: Which two things trade off against each other?
         - label: It is built into nature
           wordings:
@@ -320,12 +367,23 @@ topics:
             - our instruments just are not good enough yet
             - better technology will remove the uncertainty
             - it is only because measuring bumps the particle
+            - our equipment is just too clumsy
           correction: The spread belongs to the quantum state itself, before any measurement disturbs it.
         - wordings:
             - it means nothing can ever be known
             - everything is uncertain so science cannot predict anything
             - you can never measure position accurately at all
           correction: Either quantity alone can be made very precise, and the theory predicts with great accuracy.
+        - wordings:
+            - Einstein came up with the uncertainty principle
+            - Schrodinger discovered the uncertainty principle
+            - Newton stated the uncertainty principle
+          correction: Werner Heisenberg stated it in 1927.
+        - wordings:
+            - knowing the position tells you the exact speed
+            - both can be measured perfectly together
+            - a sharper position gives a sharper momentum
+          correction: The more precisely position is fixed, the more spread out momentum becomes.
     searchPhrases: [Heisenberg, position and momentum, why can't we know where an electron is, quantum uncertainty, quantum fuzziness, indeterminacy]
   - id: t104
     title: Quantum entanglement
@@ -385,12 +443,23 @@ topics:
             - entanglement lets you send messages faster than light
             - we can use it for instant communication
             - wiggle one particle and the other one moves
+            - you could text another galaxy instantly
           correction: Nothing that you do to one particle produces a detectable signal at the other.
         - wordings:
             - the values were simply decided from the start
             - it is exactly like gloves in two boxes
             - each particle carries hidden instructions
           correction: Bell tests show correlations stronger than any local, prearranged values could give.
+        - wordings:
+            - the link gets weaker with distance
+            - entanglement only works close together
+            - the particles must be touching
+          correction: The correlations do not fade with distance.
+        - wordings:
+            - entanglement can teleport people
+            - it beams matter across space
+            - the particles stay linked forever after measuring
+          correction: Entanglement moves no matter, and measuring the particles normally ends it.
     searchPhrases: [spooky action at a distance, Bell's theorem, EPR paradox, entangled particles, faster than light communication, quantum nonlocality]
   - id: t105
     title: How quantum computers work
@@ -456,10 +525,21 @@ topics:
             - they are faster at everything
             - they will replace all normal computers
             - any program runs quicker on one
+            - it is just a much faster laptop
           correction: They offer an advantage only for particular kinds of problem.
         - wordings:
             - they just try every answer and pick the best
             - you can read out all the answers at once
             - a qubit gives you infinite information
           correction: A measurement gives only one result, so interference must first make the right one likely.
+        - wordings:
+            - a qubit is just a smaller faster bit
+            - a qubit simply has three values
+            - quantum computers just use tinier transistors
+          correction: A qubit holds a weighted blend of zero and one, which no ordinary bit can do.
+        - wordings:
+            - quantum computers have already broken encryption
+            - qubits never make errors
+            - they can already crack any password
+          correction: Today's machines are error-prone and far too small to break modern encryption.
     searchPhrases: [quantum computing, what is a qubit, will quantum break encryption, Shor's algorithm, quantum supremacy, quantum chips]

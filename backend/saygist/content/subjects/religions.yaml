@@ -60,6 +60,7 @@ topics:
             - Jews worship Jesus as the Messiah
             - Judaism follows the New Testament
             - Jewish people believe Jesus is the son of God
+            - Jews think Jesus was the Messiah
           correction: Judaism does not regard Jesus as the Messiah or as divine, and the New Testament is not its scripture.
         - wordings:
             - the Jewish Sabbath is on Sunday
@@ -71,6 +72,11 @@ topics:
             - Hanukkah is the Jewish Christmas
             - their most important holiday is Hanukkah
           correction: Hanukkah is a minor festival; Yom Kippur is the holiest day of the year.
+        - wordings:
+            - Jews worship many gods
+            - Jews worship Moses
+            - the Jewish holy book is the Quran
+          correction: Jews worship one God, and their central scripture is the Torah.
     searchPhrases: [what do Jews believe, Jewish religion, the Torah, what is kosher, Passover and the Sabbath, Moses and the Ten Commandments, Jewish traditions]
 
   - id: t240
@@ -117,6 +123,7 @@ topics:
             - he died on the cross and came back to life
             - Easter celebrates the resurrection
             - he was executed and they say his tomb was found empty
+            - Christmas celebrates the birth of Jesus and Easter marks the resurrection
           followUpQuestion: What do Christians remember at Easter?
         - label: His death and rising offer salvation
           wordings:
@@ -137,6 +144,7 @@ topics:
             - Christians worship three separate gods
             - the Trinity means three gods
             - Jesus is a second god
+            - the Father Son and Spirit are three different gods
           correction: The Trinity is the belief in one God in three persons.
         - wordings:
             - Jesus wrote the Bible
@@ -148,6 +156,11 @@ topics:
             - Catholicism is a separate religion from Christianity
             - the Pope leads all Christians
           correction: Catholics are the largest branch of Christianity, and the Pope leads that branch only.
+        - wordings:
+            - Easter celebrates the birth of Jesus
+            - Christmas marks the resurrection
+            - Jesus was born at Easter
+          correction: Christmas celebrates the birth of Jesus, and Easter his resurrection.
     searchPhrases: [what do Christians believe, who was Jesus, the Bible explained, meaning of Easter, Catholic versus Protestant, the Trinity, Christian faith]
 
   - id: t241
@@ -180,6 +193,7 @@ topics:
             - Muslims believe there is only a single God
             - it is a strictly monotheistic faith
             - they worship Allah, the God of Abraham
+            - Muslims pray to Allah alone and follow Muhammad
           followUpQuestion: What is the most basic belief in Islam?
         - label: The Quran was revealed to Muhammad
           wordings:
@@ -201,12 +215,14 @@ topics:
             - there was an argument over the Prophet's successor
             - Shia backed his cousin Ali while Sunnis accepted Abu Bakr
             - the two main branches are the Sunni majority and the Shia minority
+            - most Muslims are Sunni and Shia are the minority
           followUpQuestion: Why are there Sunni and Shia Muslims?
       misconceptions:
         - wordings:
             - Muslims worship Muhammad
             - Muhammad is their god
             - Muhammad is the son of God
+            - Muslims pray to Muhammad
           correction: Muslims honour Muhammad as a human prophet and worship God alone.
         - wordings:
             - most Muslims are Arabs
@@ -218,6 +234,11 @@ topics:
             - Jesus has no place in Islam
             - Islam has nothing in common with Judaism or Christianity
           correction: Islam honours Jesus, Moses and Abraham as prophets, though it does not consider Jesus divine.
+        - wordings:
+            - most Muslims are Shia
+            - Sunnis are the minority
+            - Sunni and Shia have different holy books
+          correction: Most Muslims are Sunni, and both branches share the Quran.
     searchPhrases: [what do Muslims believe, five pillars, Prophet Muhammad, the Quran, Sunni versus Shia, what is Ramadan, Muslim faith]
 
   - id: t242
@@ -284,6 +305,7 @@ topics:
             - the goal is to keep being reincarnated forever
             - the final aim is to be reborn rich
             - Hindus hope for endless rebirth
+            - the whole point is to come back as something better
           correction: The highest goal is moksha, release from rebirth altogether.
         - wordings:
             - Hinduism was founded by one prophet
@@ -295,6 +317,11 @@ topics:
             - the cow is the supreme god
             - the religion is mainly cow worship
           correction: Cows are revered as sacred givers of life, but worship centres on deities such as Vishnu, Shiva and the Goddess.
+        - wordings:
+            - karma is instant punishment
+            - karma is just random luck
+            - karma means fate that you cannot change
+          correction: Karma is the effect of your own actions, which may unfold over many lives.
     searchPhrases: [what do Hindus believe, karma and reincarnation, Hindu gods, Bhagavad Gita, Vishnu and Shiva, religion of India, what is dharma]
 
   - id: t243
@@ -341,6 +368,7 @@ topics:
             - you meditate and live kindly to learn to let go
             - follow the middle way with right speech, right action and mindfulness
             - there are eight steps for training your mind and behaviour
+            - the Buddha rejected extreme self punishment for a middle way
           followUpQuestion: What does a Buddhist actually practise?
         - label: The goal is nirvana
           wordings:
@@ -354,17 +382,24 @@ topics:
             - Buddha is the god who created the world
             - Buddhists believe Buddha is God
             - Buddha was a prophet sent by God
+            - they worship Buddha as their creator
           correction: The Buddha was a human teacher who awakened, and Buddhism has no creator god.
         - wordings:
             - nirvana is the Buddhist heaven
             - nirvana is a paradise you go to
             - nirvana is a place in the afterlife
+            - nirvana is basically heaven
           correction: Nirvana is the ending of craving and suffering, which can be reached in this life.
         - wordings:
             - Buddhism started in China
             - the Buddha was Chinese
             - it began in Tibet or Japan
           correction: It began in the region of northern India and Nepal and spread east later.
+        - wordings:
+            - the Buddha taught extreme self punishment
+            - Buddhism says starve yourself
+            - Buddhists seek out suffering
+          correction: The Buddha taught a middle way between indulgence and self-denial, in order to end suffering.
     searchPhrases: [what do Buddhists believe, who was the Buddha, four noble truths, what is nirvana, Zen and enlightenment, eightfold path, Buddhist philosophy]
 
   - id: t244
@@ -397,6 +432,7 @@ topics:
             - they are two Chinese philosophies about how to live in balance
             - they began about 2500 years ago in a time of war and chaos
             - each was an answer to disorder in China
+            - in ancient China Confucius founded Confucianism and Laozi is said to have founded Taoism
           followUpQuestion: What problem were both trying to solve?
         - label: Confucius stressed relationships, ritual and virtue
           wordings:
@@ -418,12 +454,14 @@ topics:
             - you could be Confucian at work and Taoist at home
             - they complement each other like yin and yang
             - one is about rules and society while the other is about letting go
+            - Confucianism is about rules and hierarchy while Taoism is about nature
           followUpQuestion: How can the two fit together?
       misconceptions:
         - wordings:
             - wu wei means being lazy
             - Taoism says do absolutely nothing
             - Taoists believe you should never act
+            - wu wei means sitting around doing nothing
           correction: Wu wei is skilful action that does not force things.
         - wordings:
             - Confucius is the god of Confucianism
@@ -435,6 +473,11 @@ topics:
             - yin and yang are good fighting evil
             - yang must defeat yin
           correction: Yin and yang are complementary opposites, and each needs the other.
+        - wordings:
+            - Confucius founded Taoism
+            - Laozi founded Confucianism
+            - Taoism is about strict rules and hierarchy
+          correction: Confucius stressed social roles and ritual, while Taoism, linked with Laozi, stresses naturalness.
     searchPhrases: [Chinese philosophy, who was Confucius, Daoism, Tao Te Ching, Lao Tzu, yin and yang, eastern philosophy, filial piety]
 
   - id: t245
@@ -458,7 +501,7 @@ topics:
       - {term: free will, weight: 2, aliases: [freedom, free choice, theodicy]}
       - {term: evidence, weight: 2, aliases: [proof, prove, faith]}
     referenceSummary: >-
-      Philosophers have long asked whether reason can show that God exists. The cosmological argument says that the universe depends on something else, so there must be a first cause. Critics ask why the universe cannot simply exist by itself. The design argument says that nature's order points to a designer, as a watch points to a watchmaker. Evolution explains living things without one, though believers reply that physics still looks fine-tuned for life. The strongest argument against is the problem of evil. If God is all-powerful and perfectly good, why do innocent people suffer? Believers answer that free will makes wrongdoing possible, but that hardly explains earthquakes. No argument convinces everyone, because people weigh the evidence differently, and so theists, atheists and agnostics still disagree.
+      Philosophers have long asked whether reason can show that God exists. The cosmological argument says that the universe depends on something else, so there must be a first cause. Critics ask why the universe cannot simply exist by itself. The design argument says that nature's order points to a designer, as a watch points to a watchmaker. Evolution explains living things without one, though believers reply that physics still looks fine-tuned for life. The best-known argument against is the problem of evil. If God is all-powerful and perfectly good, why do innocent people suffer? Believers answer that free will makes wrongdoing possible, though critics say that this leaves earthquakes unexplained. No argument convinces everyone, because people weigh the evidence differently, and so theists, atheists and agnostics still disagree.
     rubric:
       keyPoints:
         - label: The cosmological argument seeks a first cause
@@ -467,6 +510,7 @@ topics:
             - something must have started everything
             - you cannot get something from nothing so there has to be a creator
             - Aquinas said the chain of causes must end in God
+            - the cosmological argument is about a first cause
           followUpQuestion: How does the first cause argument go?
         - label: The design argument points to order
           wordings:
@@ -482,12 +526,13 @@ topics:
             - the universe could simply exist by itself
             - natural selection or a multiverse could produce the look of design
           followUpQuestion: How do sceptics answer those arguments?
-        - label: Evil is the strongest objection
+        - label: Evil is the best-known objection
           wordings:
             - the problem of evil asks why an all powerful good God lets innocent people suffer
             - a loving God would not allow so much pain
             - believers answer that evil comes from free will
             - terrible things like child cancer count against a caring creator
+            - the problem of evil is an argument against God about suffering
           followUpQuestion: What is the problem of evil, and how do believers respond?
         - label: No argument settles the matter
           wordings:
@@ -501,10 +546,21 @@ topics:
             - science has proved there is no God
             - evolution disproves God
             - the Big Bang proves God exists
+            - scientists have shown God is not real
           correction: Science bears on particular arguments but has neither proved nor disproved God's existence.
         - wordings:
             - if you cannot disprove God then he must exist
             - the lack of disproof proves God is real
             - God exists because nobody has shown otherwise
           correction: That a claim has not been disproved does not show that it is true.
+        - wordings:
+            - the problem of evil is an argument for God
+            - the design argument is about a first cause
+            - the cosmological argument is about suffering
+          correction: The cosmological argument seeks a first cause, the design argument points to order, and the problem of evil argues against God.
+        - wordings:
+            - agnostics are certain there is no God
+            - agnostic means the same as atheist
+            - atheists worship the devil
+          correction: Atheists do not believe in any god, while agnostics say that we do not or cannot know.
     searchPhrases: [does God exist, problem of evil, atheism versus theism, cosmological argument, philosophy of religion, watchmaker argument, can you prove God]

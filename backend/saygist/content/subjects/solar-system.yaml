@@ -40,6 +40,7 @@ topics:
             - the closest four are small and made of rock
             - the inner ones have solid ground
             - near the Sun it was too hot for anything but rock and metal
+            - the inner planets like Mars are rocky and the outer planets are gas giants
           followUpQuestion: What do the inner planets have in common?
         - label: The outer four are giants of gas and ice
           wordings:
@@ -60,6 +61,7 @@ topics:
             - there are nine planets
             - Pluto is still the ninth planet
             - the furthest planet is Pluto
+            - we have nine planets including Pluto
           correction: There are eight planets, and Pluto is classed as a dwarf planet.
         - wordings:
             - Mercury is the hottest planet
@@ -71,6 +73,11 @@ topics:
             - Saturn is the biggest planet
             - you could land on Jupiter's solid surface
           correction: All four giants have rings and lack a solid surface, and Jupiter is the largest.
+        - wordings:
+            - the inner planets are gas giants
+            - Mars is a gas planet
+            - Jupiter is a rocky planet
+          correction: The four inner planets are rocky, and the four outer ones are giants of gas and ice.
     searchPhrases: [order of the planets, why isn't Pluto a planet, Mars and Jupiter, gas giants, how did the solar system form, asteroids and comets]
   - id: t107
     title: Why we have seasons
@@ -129,12 +136,24 @@ topics:
             - summer is when the Earth is closer to the Sun
             - winter happens because we are further away
             - the oval orbit causes the seasons
+            - it is hot in summer because we are nearer the Sun
+            - in winter the Sun is far away
           correction: Tilt causes the seasons, and the Earth is closest to the Sun in January.
         - wordings:
             - the axis rocks back and forth each year
             - the tilt flips direction every six months
             - the Earth wobbles to make the seasons
           correction: The axis keeps pointing the same way while the Earth moves round the Sun.
+        - wordings:
+            - it is summer everywhere at the same time
+            - the whole planet has winter together
+            - both hemispheres have the same season
+          correction: The hemispheres have opposite seasons, because one leans towards the Sun as the other leans away.
+        - wordings:
+            - the Earth's daily spin causes the seasons
+            - the Sun gives out more heat in summer
+            - winter is when we are on the night side
+          correction: The spin makes day and night, while seasons come from the tilt as the Earth orbits a steady Sun.
     searchPhrases: [why is summer hot, Earth's tilt, solstice and equinox, why are winter days short, what causes winter, midnight sun]
   - id: t108
     title: Moon phases and eclipses
@@ -174,6 +193,7 @@ topics:
             - the Moon gets in front of the Sun and blocks it
             - the Moon's shadow lands on us
             - it covers the Sun and day goes dark
+            - a solar eclipse happens at new moon with the Moon blocking the Sun
           followUpQuestion: What lines up in a solar eclipse?
         - label: In a lunar eclipse the Earth shades the Moon
           wordings:
@@ -181,6 +201,7 @@ topics:
             - the Earth gets in the middle and blocks the light
             - our shadow falls on it and it turns red
             - the Moon passes behind the Earth
+            - a lunar eclipse happens at full moon when the Moon is in the Earth's shadow
           followUpQuestion: What lines up in a lunar eclipse?
         - label: A tilted orbit makes eclipses rare
           wordings:
@@ -194,12 +215,23 @@ topics:
             - phases are caused by the Earth's shadow
             - a crescent is the Earth blocking the light
             - our shadow covers part of it each night
+            - the dark part of the Moon is the Earth's shadow
           correction: Phases come from our viewing angle, and the Earth's shadow matters only in a lunar eclipse.
         - wordings:
             - the Moon makes its own light
             - the Moon glows by itself
             - the far side is permanently dark
           correction: The Moon only reflects sunlight, which falls on its near and far sides in turn.
+        - wordings:
+            - a solar eclipse happens at full moon
+            - a lunar eclipse happens at new moon
+            - a lunar eclipse is the Moon blocking the Sun
+          correction: The new moon blocks the Sun in a solar eclipse, and the Earth shades the full moon in a lunar one.
+        - wordings:
+            - there is an eclipse every month
+            - every full moon is an eclipse
+            - every new moon blocks the Sun
+          correction: The Moon's tilted orbit usually carries it above or below the line needed for an eclipse.
     searchPhrases: [why does the Moon change shape, solar eclipse, lunar eclipse, blood moon, waxing and waning, lunar cycle]
   - id: t109
     title: What causes tides
@@ -231,6 +263,7 @@ topics:
             - the Moon tugs the sea towards it
             - water piles up on the side facing the Moon
             - the Moon's pull lifts the ocean
+            - the Moon affects tides more than the Sun
           followUpQuestion: What moves the water?
         - label: Its uneven pull makes two bulges
           wordings:
@@ -252,12 +285,14 @@ topics:
             - when the Sun and Moon line up tides are bigger
             - you get extra high water at full and new moon
             - the Sun can add to the pull or partly cancel it
+            - spring tides are the biggest and come at full moon and neap tides are the weakest
           followUpQuestion: What part does the Sun play?
       misconceptions:
         - wordings:
             - there is only one bulge facing the Moon
             - the far side has low tide
             - high tide comes just once a day when the Moon is overhead
+            - we get one high tide a day
           correction: There is a bulge on each side, so most coasts have two high tides a day.
         - wordings:
             - spring tides happen only in springtime
@@ -268,7 +303,13 @@ topics:
             - the wind causes the tides
             - the Moon attracts water magnetically
             - the Sun is the main cause of tides
+            - the Sun affects tides more than the Moon
           correction: The main cause is the Moon's gravity, with a smaller part from the Sun's.
+        - wordings:
+            - neap tides are the biggest
+            - spring tides are the weakest
+            - neap tides come at full moon
+          correction: Spring tides, at new and full moon, are the largest, and neap tides are the smallest.
     searchPhrases: [high and low tide, how does the Moon move the sea, spring and neap tides, why does the tide go out, tidal forces, why two tides a day]
   - id: t110
     title: How the Sun shines
@@ -327,6 +368,8 @@ topics:
             - the Sun is a ball of fire
             - it burns gas with oxygen
             - it shines by chemical combustion
+            - the Sun is literally on fire
+            - it is burning like a giant bonfire
           correction: The Sun is powered by nuclear fusion, not by burning.
         - wordings:
             - the Sun splits atoms
@@ -338,6 +381,11 @@ topics:
             - the Sun will become a black hole
             - it will blow up when the fuel ends
           correction: The Sun is too light for that, and will swell into a red giant and end as a white dwarf.
+        - wordings:
+            - the Sun is made of lava
+            - the Sun is molten rock
+            - the Sun is mostly oxygen
+          correction: The Sun is hot gas, mostly hydrogen and helium.
     searchPhrases: [what is the Sun made of, why is the Sun hot, what powers the Sun, is the Sun on fire, when will the Sun die, solar fusion]
   - id: t111
     title: How orbits work
@@ -395,6 +443,8 @@ topics:
             - there is no gravity in orbit
             - astronauts float because they have escaped gravity
             - satellites are beyond the Earth's pull
+            - there is no gravity in space
+            - they float because gravity does not reach that far
           correction: Gravity is what holds them in orbit, and they float because they are falling freely.
         - wordings:
             - satellites need engines running all the time
@@ -406,6 +456,11 @@ topics:
             - outer planets travel quicker than inner ones
             - it speeds up as it gets further away
           correction: Orbital speed is lower at greater distances.
+        - wordings:
+            - planets orbit in perfect circles
+            - every orbit is a perfect circle
+            - a planet always moves at the same speed
+          correction: Orbits are ellipses, and a body moves fastest when it is closest.
     searchPhrases: [why don't satellites fall, orbital mechanics, Kepler's laws, why do astronauts float, how does the space station stay up, Newton's cannonball]
   - id: t112
     title: How we find planets around other stars
@@ -464,10 +519,21 @@ topics:
             - most are found by taking photographs
             - telescopes show their surfaces in detail
             - we send probes to visit them
+            - we just point a telescope and see the planet
           correction: Nearly all are detected indirectly, and the few imaged are mere dots.
         - wordings:
             - being in the habitable zone means it has life
             - we have already found life on exoplanets
             - every Goldilocks planet is just like Earth
           correction: The zone only means that liquid water is possible, and it is no evidence of life.
+        - wordings:
+            - the star gets brighter during a transit
+            - a transit is a flash of light
+            - the planet makes its star brighten as it crosses
+          correction: A transiting planet blocks a little light, so the star dims.
+        - wordings:
+            - we have only found a handful of exoplanets
+            - planets around other stars are extremely rare
+            - exoplanets are inside our solar system
+          correction: Thousands have been found around other stars, and they appear to be common.
     searchPhrases: [exoplanets, search for alien life, habitable zone, Kepler telescope, transit method, are there other Earths]

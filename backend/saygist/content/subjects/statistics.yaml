@@ -32,6 +32,7 @@ topics:
             - add them all up and divide by how many there are
             - it is what everyone would get if you shared equally
             - the usual average is the total over the count
+            - you add them all up to get the mean which is the total divided by the count
           followUpQuestion: How do you calculate the mean?
         - label: The median is the middle value
           wordings:
@@ -46,6 +47,7 @@ topics:
             - it is whichever comes up most often
             - the most popular answer like a favourite colour
             - the most common one
+            - the mode is the most frequent number
           followUpQuestion: What is the mode?
         - label: Outliers pull the mean but not the median
           wordings:
@@ -53,6 +55,7 @@ topics:
             - one billionaire drags the mean way up
             - for salaries or house prices the median is more typical
             - extreme values hardly move the middle
+            - the mean gets dragged by outliers so the median is best for skewed incomes
           followUpQuestion: When does the mean mislead?
       misconceptions:
         - wordings:
@@ -64,7 +67,18 @@ topics:
             - the mode is the biggest number
             - the median is the most common value
             - the mode is the middle one
+            - the mode is the highest value
           correction: The mode is the most frequent value, and the median is the middle one.
+        - wordings:
+            - the median is the total divided by the count
+            - you add them all up to get the median
+            - the mean is the most frequent number
+          correction: Adding and dividing gives the mean, while the median is the middle of the ordered values.
+        - wordings:
+            - outliers do not affect the mean
+            - the median gets dragged by outliers
+            - the mean is best for skewed incomes
+          correction: Outliers pull the mean and barely move the median.
     searchPhrases: [types of average, how to calculate an average, mean versus median, measures of central tendency, why averages mislead, descriptive statistics]
   - id: t142
     title: What probability is
@@ -123,12 +137,24 @@ topics:
             - after lots of heads tails is due
             - a losing streak makes a win more likely
             - the coin has to balance out next time
+            - after five heads the next one is probably tails
+            - you are due for a win
           correction: Independent events have no memory, so the chance is the same on every toss.
         - wordings:
             - anything with two outcomes is fifty fifty
             - it either happens or not so the odds are even
             - one in six guarantees a six in six rolls
           correction: Outcomes needn't be equally likely, and a probability guarantees nothing in a short run.
+        - wordings:
+            - you add the chances to get both events
+            - two heads in a row is fifty percent
+            - you add probabilities for independent events
+          correction: To find the chance that two independent events both happen, you multiply.
+        - wordings:
+            - a probability can be greater than one
+            - probabilities can be negative
+            - a probability of zero means certain
+          correction: Probability runs from zero, for impossible, to one, for certain.
     searchPhrases: [how do odds work, coin flips and dice, gambler's fallacy, calculating chances, law of large numbers, odds of winning the lottery]
   - id: t143
     title: Correlation and causation
@@ -186,12 +212,23 @@ topics:
             - a strong correlation proves causation
             - with enough data a correlation becomes proof
             - if it happened afterwards it was caused by it
+            - if they go together one must cause the other
           correction: Even a strong correlation in a huge data set can come from a confounder or reversed cause.
         - wordings:
             - correlations are meaningless
             - correlated things are never causally related
             - a correlation tells you nothing
           correction: A correlation is a useful clue and often does reflect a cause, but needs more evidence.
+        - wordings:
+            - ice cream really causes drowning
+            - eating ice cream makes people drown
+            - correlation and causation are the same thing
+          correction: Two things can rise together because a third, such as hot weather, drives both.
+        - wordings:
+            - a negative correlation means no relationship
+            - negative correlation means they are unrelated
+            - correlation always means both go up
+          correction: In a negative correlation, one thing tends to fall as the other rises.
     searchPhrases: [correlation does not imply causation, confounding variables, spurious correlations, cause and effect, how to read health studies, causal inference]
   - id: t144
     title: How polls and samples work
@@ -230,6 +267,7 @@ topics:
             - the answer is give or take a few percent
             - asking more people narrows the range
             - a small lead could just be noise
+            - a bigger sample has a smaller margin of error
           followUpQuestion: How precise is a poll of a thousand people?
         - label: Bias matters more than size
           wordings:
@@ -255,7 +293,18 @@ topics:
             - a bigger sample removes bias
             - a huge online poll must be accurate
             - the margin of error covers every kind of mistake
+            - ask enough people and the bias goes away
           correction: Size and the margin of error concern random variation only, and don't deal with bias.
+        - wordings:
+            - random means asking whoever is nearby
+            - asking your friends is a random sample
+            - volunteers make a random sample
+          correction: A random sample is drawn by chance from the whole population, with nobody selecting themselves.
+        - wordings:
+            - doubling the sample halves the margin of error
+            - a bigger sample has a bigger margin of error
+            - a poll gives the exact result
+          correction: Every poll has a margin of error, and halving it takes four times as many people.
     searchPhrases: [opinion polls, why are election polls wrong, margin of error, how surveys work, sampling bias, sample size]
   - id: t145
     title: The normal distribution
@@ -278,7 +327,7 @@ topics:
       - {term: height, weight: 2, aliases: [tall, IQ, test scores, measurement error]}
       - {term: central limit theorem, weight: 1, aliases: [many small, lots of small, add up, lots of little]}
     referenceSummary: >-
-      The normal distribution is the familiar bell curve. It is symmetric, with most values near the middle and fewer and fewer out in the tails. Two numbers describe it. The mean sets the centre, and the standard deviation sets the spread. About 68 per cent of values lie within one standard deviation of the mean, 95 per cent within two, and 99.7 within three, so you can tell how unusual any value is. It appears whenever many small, independent influences add up, a result called the central limit theorem. Adult height, shaped by many genes and by diet, is a good example. But not everything is normal. Incomes are lopsided, and market crashes happen far more often than the curve would predict.
+      The normal distribution is the familiar bell curve. It is symmetric, with most values near the middle and fewer and fewer out in the tails. Two numbers describe it. The mean sets the centre, and the standard deviation sets the spread. About 68 per cent of values lie within one standard deviation of the mean, 95 per cent within two, and 99.7 within three, so you can tell how unusual any value is. It tends to appear when many small, independent influences add up, a result called the central limit theorem. Height among adults of one sex, shaped by many genes and by diet, is a good example. But not everything is normal. Incomes are lopsided, and market crashes happen far more often than the curve would predict.
     rubric:
       keyPoints:
         - label: It is a symmetric bell around the mean
@@ -294,6 +343,7 @@ topics:
             - the average sets the centre and the spread sets the width
             - standard deviation tells you how wide it is
             - a small sigma makes it tall and narrow
+            - the mean marks the peak and the standard deviation sets the width of the curve
           followUpQuestion: Which two numbers fix the curve?
         - label: About 68% lie within one deviation and 95% within two
           wordings:
@@ -314,12 +364,23 @@ topics:
             - all data follows a bell curve
             - income is normally distributed
             - any big enough data set becomes normal
+            - everything in nature is normally distributed
           correction: Many things, such as income, stay skewed however much data you collect.
         - wordings:
             - 95 percent lie within one standard deviation
             - values beyond three deviations are impossible
             - a bigger standard deviation makes it narrower
           correction: About 68% lie within one deviation, a larger one widens the curve, and the tails never quite end.
+        - wordings:
+            - the bell curve is skewed to one side
+            - most values are out in the tails
+            - every value is equally likely
+          correction: The curve is symmetric, with most values near the middle.
+        - wordings:
+            - standard deviation is the average value
+            - the mean sets the width of the curve
+            - the standard deviation marks the peak
+          correction: The mean sets the centre, and the standard deviation sets the width.
     searchPhrases: [bell curve, standard deviation, Gaussian distribution, central limit theorem, z-scores, 68 95 99.7 rule]
   - id: t146
     title: What a p-value means
@@ -365,6 +426,7 @@ topics:
             - the usual cut-off is five percent
             - under one in twenty counts as significant
             - that threshold is only a convention
+            - a low p-value means it is significant and below 0.05 you reject the null
           followUpQuestion: When is a result called significant?
         - label: It doesn't show truth or importance
           wordings:
@@ -378,6 +440,8 @@ topics:
             - it is the probability that the null hypothesis is true
             - it means you are 95 percent sure the effect is real
             - it is the chance that your theory is wrong
+            - it is the chance that your result is a fluke
+            - it tells you how likely your hypothesis is
           correction: It is the probability of such data assuming the null, not the probability of any hypothesis.
         - wordings:
             - a smaller p-value means a bigger effect
@@ -389,6 +453,11 @@ topics:
             - not significant means the null is true
             - above the cut-off shows it definitely does nothing
           correction: A large p-value only means that the evidence is weak, perhaps because the study was small.
+        - wordings:
+            - a high p-value means it is significant
+            - you want a big p-value
+            - above 0.05 you reject the null
+          correction: It is a small p-value, conventionally below 0.05, that counts as significant.
     searchPhrases: [statistical significance, hypothesis testing, null hypothesis, p-hacking, what does p less than 0.05 mean, replication crisis, A/B test results]
   - id: t147
     title: Bayes' theorem
@@ -420,6 +489,7 @@ topics:
             - it tells you how much to change your mind
             - you revise your belief when new information comes in
             - each clue shifts how confident you are
+            - the prior is your starting belief and the posterior is the updated probability
           followUpQuestion: What is Bayes' theorem used for?
         - label: You start from a prior
           wordings:
@@ -427,6 +497,7 @@ topics:
             - begin with how likely it was in the first place
             - you need the base rate
             - first ask how common the thing is
+            - the prior is your starting belief before the evidence
           followUpQuestion: What do you need before looking at the evidence?
         - label: The likelihood turns it into a posterior
           wordings:
@@ -434,6 +505,7 @@ topics:
             - ask how likely the evidence is if you are right versus wrong
             - multiply your starting guess by how well the clue fits
             - stronger evidence moves you further to a new estimate
+            - the posterior is the updated probability after the evidence
           followUpQuestion: What decides how far your belief should move?
         - label: For rare things, most positives can be false
           wordings:
@@ -447,10 +519,21 @@ topics:
             - a 99 percent accurate test means a 99 percent chance you are ill
             - the test's accuracy is your chance of having the disease
             - how rare it is makes no difference
+            - test positive and you almost certainly have the rare disease
           correction: Your chance also depends on how common the disease is.
         - wordings:
             - the probability of A given B equals B given A
             - you can just swap the conditional round
             - it is the same in both directions
           correction: The two usually differ, and the theorem is how you convert one into the other.
+        - wordings:
+            - the prior comes after the evidence
+            - the posterior is your starting belief
+            - the prior is the updated probability
+          correction: The prior is your belief before the evidence, and the posterior is the updated one.
+        - wordings:
+            - new evidence replaces your old belief completely
+            - you should ignore the base rate
+            - Bayes gives you certainty
+          correction: Evidence is combined with the prior to give a new probability.
     searchPhrases: [Bayesian thinking, conditional probability, base rate fallacy, false positives in medical tests, updating beliefs, priors and posteriors]

@@ -32,6 +32,7 @@ topics:
             - the Sun heats the sea and turns water into vapour
             - puddles and lakes dry up into the air
             - water becomes an invisible gas and rises
+            - evaporation is liquid turning into gas
           followUpQuestion: How does water get into the air?
         - label: Rising air cools and vapour condenses into clouds
           wordings:
@@ -39,6 +40,7 @@ topics:
             - it is colder up high so it turns back into tiny droplets
             - little drops gather on dust and make clouds
             - condensation forms the clouds
+            - condensation is gas turning into liquid
           followUpQuestion: How does a cloud form?
         - label: Droplets grow until they fall
           wordings:
@@ -59,12 +61,23 @@ topics:
             - clouds are made of water vapour
             - clouds are a gas like smoke
             - the white stuff you see is vapour
+            - clouds are just gas
           correction: Vapour is invisible, and clouds are tiny liquid droplets or ice crystals.
         - wordings:
             - water has to boil to evaporate
             - the Sun boils the ocean
             - evaporation only happens at a hundred degrees
           correction: Water evaporates from its surface at ordinary temperatures.
+        - wordings:
+            - condensation is liquid turning into gas
+            - evaporation is gas turning into liquid
+            - vapour condenses when it warms up
+          correction: Evaporation turns liquid into vapour, and cooling condenses it back into droplets.
+        - wordings:
+            - the salt evaporates with the water
+            - rain from the sea is salty
+            - clouds create brand new water
+          correction: The same water circulates, and it leaves its salt behind when it evaporates.
     searchPhrases: [why does it rain, how do clouds form, evaporation and condensation, hydrological cycle, where does rain come from, how does snow form]
   - id: t128
     title: What makes wind and weather
@@ -102,6 +115,7 @@ topics:
             - warm air rises and cooler air rushes in to replace it
             - wind is air moving to even out the pressure
             - a bigger difference makes it blow harder
+            - warm air rises and cold air sinks because cold air is heavier
           followUpQuestion: What makes air move?
         - label: The Earth's spin bends the winds
           wordings:
@@ -122,12 +136,23 @@ topics:
             - wind blows from low to high pressure
             - high pressure brings storms
             - low pressure means sunny weather
+            - air gets sucked into the high pressure
           correction: Air moves from high towards low pressure, and it is lows that bring storms.
         - wordings:
             - wind is caused only by the Earth spinning
             - the ground turns underneath still air to make wind
             - clouds push the air along
           correction: Uneven heating drives the wind, and the Earth's spin only steers it.
+        - wordings:
+            - cold air rises
+            - warm air sinks
+            - hot air is heavier than cold air
+          correction: Warm air is less dense, so it rises while cold air sinks.
+        - wordings:
+            - the Sun heats the whole Earth evenly
+            - the poles get as much sun as the equator
+            - the sea heats up faster than land
+          correction: The equator is heated more than the poles, and land warms faster than sea.
     searchPhrases: [why does the wind blow, high and low pressure, cold and warm fronts, read a weather map, Coriolis effect, sea breeze]
   - id: t129
     title: The greenhouse effect
@@ -166,6 +191,7 @@ topics:
             - carbon dioxide methane and water vapour trap the heat
             - they act like a blanket round the planet
             - some warmth gets sent back down instead of escaping to space
+            - the main greenhouse gases let incoming sunlight through and trap the heat
           followUpQuestion: What do greenhouse gases do?
         - label: The natural effect keeps the Earth habitable
           wordings:
@@ -186,12 +212,23 @@ topics:
             - the ozone hole lets extra heat in
             - the ozone layer causes the greenhouse effect
             - the gases trap ultraviolet rays
+            - it is caused by the hole in the ozone layer
           correction: The effect involves outgoing infrared and is separate from the ozone hole.
         - wordings:
             - the greenhouse effect is entirely man made
             - it is purely harmful and we should get rid of it
             - it did not exist before pollution
           correction: The effect is natural and essential, and the problem is that we are strengthening it.
+        - wordings:
+            - oxygen is the main greenhouse gas
+            - nitrogen traps most of the heat
+            - all gases trap heat equally
+          correction: Nitrogen and oxygen let infrared through, while water vapour, carbon dioxide and methane absorb it.
+        - wordings:
+            - greenhouse gases trap the incoming sunlight
+            - carbon dioxide magnifies the Sun's rays
+            - the gases form a solid lid
+          correction: The gases are mixed through the air, let sunlight pass and absorb outgoing infrared.
     searchPhrases: [greenhouse gases, how does CO2 trap heat, why does carbon dioxide warm the planet, methane and warming, why is Venus so hot, Earth's energy balance]
   - id: t130
     title: How hurricanes form
@@ -251,12 +288,23 @@ topics:
             - the eye is the most violent part
             - winds are strongest inside the eye
             - the very centre has the worst weather
+            - the eye is the most dangerous bit
           correction: The eye is calm, and the strongest winds are in the wall around it.
         - wordings:
             - hurricanes form when hot and cold fronts collide
             - they are just big tornadoes
             - they gain strength over land
           correction: Hurricanes grow from warm seas, without fronts, and usually weaken over land.
+        - wordings:
+            - hurricanes form over cold water
+            - hurricanes have high pressure at the centre
+            - they feed on cold dry air
+          correction: Hurricanes are low-pressure storms that feed on warm, moist ocean air.
+        - wordings:
+            - hurricanes form right on the equator
+            - the Coriolis effect is strongest at the equator
+            - they all spin the same way in both hemispheres
+          correction: The Coriolis effect vanishes at the equator and turns storms in opposite directions on either side.
     searchPhrases: [typhoons and cyclones, tropical storms, eye of the storm, what causes a hurricane, storm surge, why do hurricanes spin]
   - id: t131
     title: Why the climate is changing
@@ -315,6 +363,8 @@ topics:
             - it is just a natural cycle
             - the Sun is causing the current warming
             - volcanoes emit more carbon than humans
+            - the warming is all natural
+            - the Sun is just getting hotter
           correction: Natural factors can't explain recent warming, and people emit far more carbon dioxide than volcanoes do.
         - wordings:
             - the hole in the ozone layer causes global warming
@@ -326,6 +376,11 @@ topics:
             - it snowed so the planet is not warming
             - weather and climate are the same
           correction: Climate is the long-term average, and cold spells still occur as it rises.
+        - wordings:
+            - scientists are evenly split on the cause
+            - there is no scientific consensus
+            - half of climate scientists disagree
+          correction: Nearly all climate scientists agree that human emissions cause the current warming.
     searchPhrases: [global warming, what causes climate change, is climate change man-made, carbon emissions, net zero, rising sea levels]
   - id: t132
     title: Ocean currents and El Niño
@@ -371,6 +426,7 @@ topics:
             - the winds die down and warm water sloshes back to South America
             - normally it is piled up near Indonesia but every few years it shifts
             - the cold water stops welling up off Peru
+            - El Niño is the warm phase and La Niña is the cold phase
           followUpQuestion: What changes in the Pacific during El Niño?
         - label: It shifts rain and temperature worldwide
           wordings:
@@ -384,12 +440,23 @@ topics:
             - El Niño is a big storm
             - El Niño is caused by global warming
             - it is a new man made phenomenon
+            - El Niño is a kind of hurricane
           correction: El Niño is a natural ocean pattern that has recurred for thousands of years.
         - wordings:
             - El Niño happens when trade winds get stronger
             - El Niño cools the eastern Pacific
             - it happens every year
           correction: It comes every two to seven years, when the trade winds weaken and the eastern Pacific warms.
+        - wordings:
+            - La Niña is the warm phase
+            - El Niño is the cold phase
+            - El Niño and La Niña are the same
+          correction: El Niño warms the eastern tropical Pacific, and La Niña cools it.
+        - wordings:
+            - El Niño happens in the Atlantic
+            - El Niño is part of the Gulf Stream
+            - El Niño starts in the Arctic
+          correction: El Niño arises in the tropical Pacific.
     searchPhrases: [El Nino and La Nina, Gulf Stream, ocean conveyor belt, thermohaline circulation, ENSO, how oceans affect weather]
   - id: t133
     title: Climate feedbacks and tipping points
@@ -428,6 +495,7 @@ topics:
             - white ice reflects sunlight but dark water soaks it up
             - less ice means more heat which melts more ice
             - the Arctic loses its mirror
+            - the sea absorbs more sunlight than ice because ice reflects more light
           followUpQuestion: Why does melting ice cause more melting?
         - label: Thawing ground releases greenhouse gases
           wordings:
@@ -448,10 +516,21 @@ topics:
             - positive feedback is good for the climate
             - negative feedback makes warming worse
             - positive means beneficial
+            - positive feedback helps cool things down
           correction: Positive means that it amplifies a change, and negative that it dampens one.
         - wordings:
             - at exactly 1.5 degrees everything collapses overnight
             - after one tipping point cutting emissions is pointless
             - the Earth will turn into Venus
           correction: There are several uncertain thresholds, and every bit of avoided warming still limits the harm.
+        - wordings:
+            - ice absorbs more sunlight than the sea
+            - dark water reflects more light
+            - losing sea ice cools the planet
+          correction: Ice reflects sunlight and dark water absorbs it, so losing ice adds warming.
+        - wordings:
+            - tipping points are easy to reverse
+            - it bounces straight back once we stop
+            - we know exactly where each tipping point is
+          correction: The thresholds are uncertain, and a change beyond one is effectively irreversible.
     searchPhrases: [climate point of no return, melting permafrost, ice albedo, runaway warming, Amazon dieback, why 1.5 degrees matters]

@@ -73,6 +73,7 @@ topics:
             - GDP is how much money the government has
             - it is the tax revenue the government collects
             - GDP is all the wealth and savings a country owns
+            - GDP is the government's bank balance
           correction: GDP is a flow of production over a period, not the government's income or the nation's stock of wealth.
         - wordings:
             - GDP measures how happy people are
@@ -84,6 +85,11 @@ topics:
             - buying shares adds to GDP
             - it counts every transaction including used goods
           correction: Only newly produced final goods and services count, so resales and share trades are excluded.
+        - wordings:
+            - GDP includes unpaid housework
+            - volunteering counts in GDP
+            - GDP subtracts environmental damage
+          correction: GDP leaves out unpaid work and makes no deduction for damage to nature.
     searchPhrases: [gross domestic product, what is economic growth, how big is an economy, GDP per capita, real versus nominal GDP, how is the economy measured, national income]
 
   - id: t296
@@ -138,6 +144,7 @@ topics:
             - some people are between jobs while others have skills nobody needs any more
             - firms lay people off in a recession because demand drops
             - machines replace workers or whole industries close down
+            - cyclical unemployment is caused by recessions frictional unemployment is just being between jobs and structural unemployment is about outdated skills
           followUpQuestion: What different reasons leave people out of work?
         - label: It costs income, health and skills
           wordings:
@@ -158,6 +165,7 @@ topics:
             - everyone without a job counts as unemployed
             - retired people and children are included in the unemployed
             - the rate is the share of the whole population not working
+            - anyone who is not working is unemployed
           correction: Only people who are available and seeking work count, as a share of the labour force.
         - wordings:
             - a healthy economy has zero unemployment
@@ -169,6 +177,11 @@ topics:
             - you are only unemployed if you get the dole
             - the figure comes from counting welfare cheques
           correction: The official rate comes from household surveys and includes job seekers who claim nothing.
+        - wordings:
+            - frictional unemployment is caused by recessions
+            - structural unemployment is just being between jobs
+            - cyclical unemployment is about outdated skills
+          correction: Frictional means between jobs, structural means mismatched skills, and cyclical comes from recessions.
     searchPhrases: [jobless rate, why people lose their jobs, labour market, types of unemployment, what is full employment, jobs report, why is it hard to find work]
 
   - id: t297
@@ -243,6 +256,7 @@ topics:
             - a recession is when the stock market falls
             - recession just means share prices going down
             - every stock market drop is a recession
+            - it means the stock market crashed
           correction: A recession is a fall in production and jobs; share prices can fall without one.
         - wordings:
             - a recession is when prices go up
@@ -254,6 +268,11 @@ topics:
             - higher rates get the economy growing again
             - you fix a recession by making borrowing more expensive
           correction: Central banks normally cut rates in a recession to encourage borrowing and spending.
+        - wordings:
+            - one bad month makes a recession
+            - a recession is just slower growth
+            - recessions never end
+          correction: A recession is a fall in activity that lasts for months, and economies recover from it.
     searchPhrases: [what is a recession, economic downturn, business cycle, boom and bust, why does the economy crash, Keynes and stimulus, is a recession coming]
 
   - id: t298
@@ -328,6 +347,7 @@ topics:
             - trade is zero sum so one country wins and the other loses
             - exports are winning and imports are losing
             - one country only gains at the other's expense
+            - in every trade there is a winner and a loser
           correction: Both sides of a voluntary trade can gain, and imports are the benefit that exports pay for.
         - wordings:
             - a country that is best at everything has no reason to trade
@@ -339,6 +359,11 @@ topics:
             - nobody loses from trade
             - all workers always benefit from imports
           correction: The gains exceed the losses overall, but some workers and regions suffer lasting harm.
+        - wordings:
+            - countries are richest when they make everything themselves
+            - self sufficiency makes a country richer
+            - imports make a country poorer
+          correction: Specialising and trading lets a country consume more than it could make alone.
     searchPhrases: [comparative advantage, free trade, imports and exports, international trade, is globalisation good, David Ricardo, why is everything made abroad]
 
   - id: t299
@@ -413,6 +438,7 @@ topics:
             - the foreign country pays the tariff
             - China pays the tariffs to our government
             - the exporting government gets the bill
+            - the other country has to pay the tax
           correction: The importing business pays the tariff, and much of the cost usually reaches buyers at home.
         - wordings:
             - tariffs make goods cheaper at home
@@ -424,6 +450,11 @@ topics:
             - a tariff is a limit on the quantity that can be imported
             - tariffs forbid imports completely
           correction: A tariff is a tax; a limit on quantity is a quota and a ban is an embargo.
+        - wordings:
+            - trade wars are easy to win
+            - other countries never retaliate
+            - tariffs help every industry at home
+          correction: Partners often retaliate, and tariffs hurt exporters and firms that use imported parts.
     searchPhrases: [who pays for tariffs, protectionism, import taxes, US China trade war, Trump tariffs, customs duties, do tariffs save jobs]
 
   - id: t300
@@ -464,6 +495,7 @@ topics:
             - the government spends more than it takes in that year
             - taxes do not cover the bills so there is a gap
             - it is the yearly shortfall between money in and money out
+            - a deficit means spending exceeds taxes
           followUpQuestion: What has to happen in a year for there to be a deficit?
         - label: The debt is past deficits added up
           wordings:
@@ -498,6 +530,7 @@ topics:
             - debt and deficit are the same thing
             - cutting the deficit means the debt goes down
             - the deficit is the total amount the country owes
+            - deficit is just another word for the debt
           correction: The deficit is one year's shortfall and the debt is the running total, which grows even when the deficit shrinks.
         - wordings:
             - a government is just like a household and must pay it all off
@@ -509,6 +542,11 @@ topics:
             - debt never matters because we can print more
             - a country can borrow unlimited amounts for free
           correction: Creating money to cover large deficits risks inflation and a falling currency.
+        - wordings:
+            - a budget deficit is when imports exceed exports
+            - a deficit means taxes exceed spending
+            - the budget deficit is the trade deficit
+          correction: A budget deficit is government spending above revenue, which is separate from the trade balance.
     searchPhrases: [national debt, budget deficit, who does the government owe, fiscal policy, austerity, can a country go bankrupt, debt ceiling, public borrowing]
 
   - id: t301
@@ -584,6 +622,7 @@ topics:
             - poor countries are poor because people are lazy
             - people in rich countries just work harder
             - rich nations have naturally smarter people
+            - poor nations just don't work hard enough
           correction: People in poorer countries often work longer hours; the gap lies in tools, opportunities and institutions.
         - wordings:
             - natural resources guarantee that a country is rich
@@ -595,4 +634,9 @@ topics:
             - one country can only get rich by making another poor
             - wealth cannot be created only moved around
           correction: Exploitation has been real, but rising productivity creates new wealth, so countries can grow together.
+        - wordings:
+            - poor countries can never catch up
+            - geography alone decides who is rich
+            - a poor country stays poor forever
+          correction: Several poor countries, such as South Korea, became rich within a few generations.
     searchPhrases: [why nations fail, global poverty, economic development, global inequality, how countries get rich, developing countries, resource curse, how did South Korea grow]
