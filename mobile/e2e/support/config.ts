@@ -47,7 +47,7 @@ function describeServer(scriptName: string, readyPattern: RegExp) {
     command: `node --import tsx scripts/${scriptName}.ts`,
     cwd: ROOT_DIRECTORY,
     wait: { stdout: readyPattern },
-    timeout: 300_000,
+    timeout: 600_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 } as const,
   };
 }
