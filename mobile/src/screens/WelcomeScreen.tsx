@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Benefit } from '../components/onboarding/Benefit';
 import { LegalLinks } from '../components/settings/LegalLinks';
 import { SocialSignInButtons } from '../components/social/SocialSignInButtons';
@@ -6,26 +6,24 @@ import { AppText } from '../components/ui/AppText';
 import { BrandMark } from '../components/ui/BrandMark';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
+import { useIsShort } from '../hooks/useIsShort';
 import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
 import { useStyles } from '../styles/onboarding/Welcome.styles';
 
-/** Below this window height, the pitch shrinks so that the buttons stay in view. */
-const COMPACT_HEIGHT = 700;
-
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isShort = useIsShort();
   return (
     <Screen variant="hero">
       <View style={styles.pitch}>
-        <BrandMark height={isCompact ? 48 : 120} />
+        <BrandMark height={isShort ? 48 : 120} />
         <View style={styles.headline}>
           <AppText variant="overline" color="accent">
             {t('onboarding.welcome.brand')}
           </AppText>
-          <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
+          <AppText role="heading" variant={isShort ? 'title' : 'display'}>
             {t('onboarding.welcome.headline')}
           </AppText>
         </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import { useStyles } from '../../styles/onboarding/SetupStep.styles';
 import { Button } from '../ui/Button';
@@ -35,6 +36,7 @@ export function SetupStep({
   ...props
 }: SetupStepProps) {
   const styles = useStyles();
+  const isShort = useIsShort();
   return (
     <Screen
       header={
@@ -55,13 +57,15 @@ export function SetupStep({
         </>
       }
     >
-      <Card variant="hero" style={styles.illustration}>
-        <View style={styles.ripples}>
-          <Ripples size={400}>
-            <Icon name={icon} size={52} color="accent" />
-          </Ripples>
-        </View>
-      </Card>
+      {!isShort && (
+        <Card variant="hero" style={styles.illustration}>
+          <View style={styles.ripples}>
+            <Ripples size={400}>
+              <Icon name={icon} size={52} color="accent" />
+            </Ripples>
+          </View>
+        </Card>
+      )}
       <StepIntro title={title} message={message} />
       {children}
     </Screen>

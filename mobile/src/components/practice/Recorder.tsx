@@ -4,6 +4,7 @@ import { MAX_RECORDING_COUNT, type ActiveSession } from '../../domain/practice/a
 import { useCapture, type CaptureState } from '../../hooks/practice/useCapture';
 import { useLeaveConfirmation } from '../../hooks/practice/useLeaveConfirmation';
 import { useRecorderAvailability } from '../../hooks/practice/useRecorderAvailability';
+import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/practice/Recorder.styles';
@@ -29,6 +30,7 @@ function CaptureNotice({ state, needsServer }: { state: CaptureState; needsServe
 
 export function Recorder({ session }: { session: ActiveSession }) {
   const styles = useStyles();
+  const isShort = useIsShort();
   const availability = useRecorderAvailability();
   const { levels, pushLevel } = useLevelHistory();
   const { state, startCapture, stopCapture } = useCapture({
@@ -76,7 +78,7 @@ export function Recorder({ session }: { session: ActiveSession }) {
               <AppText variant="overline" color="textSecondary" align="center">
                 {t('practice.record.overline')}
               </AppText>
-              <AppText role="heading" variant="title" align="center">
+              <AppText role="heading" variant={isShort ? 'heading' : 'title'} align="center">
                 {session.topic.title}
               </AppText>
             </View>

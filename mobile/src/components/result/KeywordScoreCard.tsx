@@ -6,6 +6,7 @@ import {
 } from '../../domain/scoring/keywordScore';
 import { countWords } from '../../domain/text/tokenize';
 import type { KeywordScore } from '../../domain/types';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { t } from '../../locales/i18n';
 import { useStyles } from '../../styles/result/ScoreCard.styles';
 import { AppText } from '../ui/AppText';
@@ -26,6 +27,7 @@ function getVerdict(score: number): string {
 
 export function KeywordScoreCard({ keywordScore, transcript, isFallback }: KeywordScoreCardProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { score, covered, missed } = keywordScore;
   const termCount = t('result.termCount', {
     covered: covered.length,
@@ -34,7 +36,7 @@ export function KeywordScoreCard({ keywordScore, transcript, isFallback }: Keywo
   return (
     <>
       <Card style={styles.card}>
-        <ScoreRing score={score} size={104} />
+        <ScoreRing score={score} size={isNarrow ? 88 : 104} />
         <View style={styles.verdict}>
           <AppText variant="overline" color="textSecondary">
             {t(isFallback ? 'result.fallbackScore' : 'result.keywordScore')}

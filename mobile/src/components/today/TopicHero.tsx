@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Topic } from '../../domain/types';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDifficulty } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
@@ -22,14 +23,15 @@ interface TopicHeroProps {
 
 export function TopicHero({ topic, overline, details, children }: TopicHeroProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Card variant="hero">
       <View style={styles.ripples}>
         <Ripples size={230}>
-          <Icon name={ICON_BY_CATEGORY[topic.category]} size={34} color="accent" />
+          {!isNarrow && <Icon name={ICON_BY_CATEGORY[topic.category]} size={34} color="accent" />}
         </Ripples>
       </View>
-      <View style={styles.badges}>
+      <View style={[layout.wrap, !isNarrow && styles.besideIcon]}>
         <Badge label={t(`common.category.${topic.category}`)} tone="accent" />
         <Badge
           label={formatDifficulty(topic.difficulty)}
@@ -41,7 +43,7 @@ export function TopicHero({ topic, overline, details, children }: TopicHeroProps
         <AppText variant="overline" color="textSecondary">
           {overline}
         </AppText>
-        <AppText role="heading" variant="title" testID="hero-topic-title">
+        <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} testID="hero-topic-title">
           {topic.title}
         </AppText>
       </View>

@@ -4,5 +4,4 @@ export const useStyles = createStyles(() => ({
   pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   headline: { gap: spacing.sm, marginTop: spacing.md },
   actions: { gap: spacing.sm, marginBottom: -spacing.xl },
-  links: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
 }));

@@ -8,7 +8,7 @@ export const useStyles = createStyles(({ colors }) => ({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
+    columnGap: spacing.lg,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
