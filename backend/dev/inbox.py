@@ -26,9 +26,10 @@ class Inbox:
         return "250 OK"
 
     @contextmanager
-    def serve(self) -> Iterator[str]:
+    def serve(self, port: int | None = None) -> Iterator[str]:
         """Yields the `SMTP_URL` of the running server."""
-        controller = Controller(self, "127.0.0.1", find_free_port(), server_hostname="localhost")
+        port = port or find_free_port()
+        controller = Controller(self, "127.0.0.1", port, server_hostname="localhost")
         controller.start()
         try:
             yield f"smtp://127.0.0.1:{controller.port}"

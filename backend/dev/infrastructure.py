@@ -1,11 +1,12 @@
-"""Creates and removes the databases and Redis keys of a dev instance or a test run."""
+"""Manages the databases, Redis keys and processes of a dev instance or a test run."""
 
 import os
 import socket
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from uuid import uuid4
 
+import psutil
 import psycopg
 from psycopg import sql
 from redis import Redis
@@ -31,6 +32,17 @@ def create_unique_name() -> str:
 def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return int(listener.getsockname()[1])
+
+
+def kill_process_tree(root: psutil.Popen) -> None:
+    children = []
+    with suppress(psutil.NoSuchProcess):  # It has already exited.
+        root.suspend()  # It could otherwise start a child after the listing.
+        children = root.children(recursive=True)
+    for process in [root, *children]:
+        with suppress(psutil.NoSuchProcess):
+            process.kill()
+    root.wait()
 
 
 def _replace_database_name(database_url: str, name: str) -> str:

@@ -6,7 +6,7 @@ import socket
 import subprocess
 import sys
 from collections.abc import Iterator
-from contextlib import ExitStack, contextmanager, suppress
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
@@ -83,10 +83,7 @@ def run_worker(arguments: list[str]) -> Iterator[None]:
     try:
         yield
     finally:
-        for process in [worker, *worker.children(recursive=True)]:
-            with suppress(psutil.NoSuchProcess):  # It has already exited.
-                process.kill()
-        worker.wait()
+        infrastructure.kill_process_tree(worker)
 
 
 def exit_once(_signal_number: int, _frame: object) -> None:

@@ -8,6 +8,7 @@ from tests.api.factories import (
     UNTRANSCRIBED,
     build_program,
     build_session,
+    build_vocabulary_pdf,
     build_wav,
     create_email,
     create_id,
@@ -84,6 +85,10 @@ class ApiUser:
     def upload_import(self, contents=(PDF_BYTES,), **fields):
         files = [("files", ("notes", content)) for content in contents]
         return self.post("/imports", data={"id": create_id()} | fields, files=files)
+
+    def upload_notes(self):
+        """Uploads a PDF that the real engines can read."""
+        return self.upload_import([build_vocabulary_pdf()]).raise_for_status()
 
     def wait_for_import(self, import_id):
         wait_until(lambda: self.get_json(f"/imports/{import_id}")["status"] != "analyzing")

@@ -4,6 +4,8 @@ import wave
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
+from reportlab.pdfgen.canvas import Canvas
+
 PDF_BYTES = b"%PDF-1.7 notes"
 JPEG_BYTES = b"\xff\xd8\xff\xe0 photo"
 
@@ -71,12 +73,27 @@ def build_wav(seconds=0.1, sample_rate=16_000, channel_count=1):
     return output.getvalue()
 
 
-def wait_until(get_value, timeout_seconds=20):
+def build_vocabulary_pdf():
+    canvas = Canvas(io.BytesIO())
+    text = canvas.beginText(72, 720)
+    text.textLines("""
+        le chat = the cat
+        le chien = the dog
+        la maison = the house
+        le livre = the book
+        la pomme = the apple
+        la voiture = the car
+    """)
+    canvas.drawText(text)
+    return canvas.getpdfdata()
+
+
+def wait_until(get_value, timeout_seconds=20, interval_seconds=0.01):
     """Returns the first truthy result of `get_value`."""
     deadline = time.monotonic() + timeout_seconds
     while not (value := get_value()):
         assert time.monotonic() < deadline, f"The condition did not hold in {timeout_seconds} s"
-        time.sleep(0.01)
+        time.sleep(interval_seconds)
     return value
 
 

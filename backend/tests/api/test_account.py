@@ -135,3 +135,5 @@ def test_token_of_a_deleted_account_is_refused(user):
 
     assert user.get("/me").status_code == 401
     assert user.put(f"/sessions/{create_id()}", json=build_session()).status_code == 401
+    assert user.get(f"/sessions/{create_id()}").status_code == 401
+    assert user.post("/goals", json={"id": create_id(), "text": "tides"}).status_code == 401

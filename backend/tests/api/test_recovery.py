@@ -1,9 +1,11 @@
+import io
 import os
+from zipfile import ZipFile
 
 from celery.exceptions import SoftTimeLimitExceeded
 
 from saygist.schemas.jobs import JobKind
-from saygist.services.job_queue import RUN_JOB_TASK_NAME
+from saygist.services.job_queue import RUN_JOB_TASK_NAME, JobQueue
 from saygist.services.worker.recovery import MAX_RUN_COUNT, recover_stale_jobs
 from saygist.services.worker.sweep import sweep_orphans
 from tests.api.factories import create_id, wait_until
@@ -79,6 +81,22 @@ def test_replaced_run_cannot_write_its_result(user, worker, engines):
     assert engines.analyzer.analyze_notes.call_count == 1
 
 
+def test_replaced_score_run_cannot_write_to_its_session(pro_user, worker, engines, create_client):
+    user = pro_user.use_client(create_client(session_job_wait_seconds=0.05))
+    session_id = user.create_session()
+    engines.pause()
+    user.post(f"/sessions/{session_id}/score")
+    wait_until(lambda: engines.scorer.score_explanation.called)
+
+    statement = "UPDATE score_jobs SET job_status = 'failed', run_id = NULL WHERE id = :id"
+    execute_sql(worker, statement, id=session_id)
+    engines.resume()
+    wait_for_idle_worker()
+
+    session = user.get_json(f"/sessions/{session_id}")
+    assert (session["scoreStatus"], session["inDepthScore"]) == ("failed", None)
+
+
 def test_running_job_renews_its_heartbeat(user, worker, engines, monkeypatch):
     monkeypatch.setattr(worker.settings, "job_stale_seconds", 0.1)
     engines.pause()
@@ -119,3 +137,31 @@ def test_sweep_keeps_a_file_whose_row_may_not_have_committed_yet(user, worker):
     sweep_orphans(worker)
 
     assert path.exists()
+
+
+def test_job_that_waits_in_a_backlog_is_not_sent_again(user, worker, monkeypatch):
+    import_id = user.create_import()
+    make_import_stale(worker, import_id, "queued", run_count=0)
+    unconsumed_prefix = f"{worker.settings.redis_key_prefix}:backlog"
+    job_queue = JobQueue(worker.settings.model_copy(update={"redis_key_prefix": unconsumed_prefix}))
+    monkeypatch.setattr(worker, "job_queue", job_queue)
+    job_queue.send_job(JobKind.IMPORT, import_id)
+
+    recover_stale_jobs(worker)
+
+    assert job_queue.count_messages(JobKind.IMPORT) == 1
+
+
+def test_file_missing_after_a_restore_is_not_found(user, worker):
+    session_id = user.create_recorded_session()
+    worker.files.get_recording_path(user.id, session_id).unlink()
+
+    assert user.get(f"/sessions/{session_id}/recording").status_code == 404
+
+
+def test_export_lists_a_file_missing_after_a_restore(user, worker):
+    session_id = user.create_recorded_session()
+    worker.files.get_recording_path(user.id, session_id).unlink()
+
+    with ZipFile(io.BytesIO(user.get("/me/export").content)) as archive:
+        assert session_id in archive.read("missing-files.txt").decode()
