@@ -13,6 +13,7 @@ import { submitImport } from '../../store/importUpload';
 import { layout } from '../../styles/layout';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { LanguageModelNote } from '../ui/LanguageModelNote';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { ImportFrame } from './ImportFrame';
@@ -97,6 +98,7 @@ export function NotesSelection({ source: { photos, pdf } }: { source: ImportSour
       {hasPhotos && (
         <AddPhotoButtons isDisabled={photos.length >= MAX_PHOTO_COUNT} onPick={pickNotes} />
       )}
+      {(hasPhotos || pdf !== null) && <LanguageModelNote content="notes" />}
       {(hasPhotos || pdf !== null || isPicking) && (
         <Button
           label={t(isPicking ? 'imports.selection.preparing' : 'imports.selection.submit')}

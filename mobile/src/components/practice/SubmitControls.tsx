@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { MAX_RECORDING_COUNT, type ActiveSession } from '../../domain/practice/activeSession';
 import { useAccount, useIsPro } from '../../hooks/useAccount';
-import { useServerConfig } from '../../hooks/useApp';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { t } from '../../locales/i18n';
 import { submitPractice } from '../../store/practiceActions';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { LanguageModelNote } from '../ui/LanguageModelNote';
 import { Notice } from '../ui/Notice';
 
 interface SubmitControlsProps {
@@ -19,7 +19,6 @@ export function SubmitControls({ session, canRetry, onRetry }: SubmitControlsPro
   const account = useAccount();
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const usesLanguageModel = useServerConfig()?.usesLanguageModel;
   const count = MAX_RECORDING_COUNT - session.recordingCount;
 
   const submitting = useAsyncAction(async () => {
@@ -30,9 +29,11 @@ export function SubmitControls({ session, canRetry, onRetry }: SubmitControlsPro
   return (
     <>
       {submitting.error ? <Notice tone="danger" message={submitting.error} /> : null}
-      {(!isPro || usesLanguageModel) && (
+      {isPro ? (
+        <LanguageModelNote content="transcript" />
+      ) : (
         <AppText variant="caption" color="textSecondary" align="center">
-          {t(isPro ? 'practice.record.modelNotice' : 'practice.record.adNotice')}
+          {t('practice.record.adNotice')}
         </AppText>
       )}
       <Button label={t('practice.record.submit')} onPress={submitting.run} />
