@@ -81,7 +81,7 @@ async def export_user_data(context: Context, user: UserRow) -> Iterator[bytes]:
         "export", user.id, context.settings.daily_export_quota
     )
     select_sessions = (
-        select(*SESSION_COLUMNS)
+        select(PracticeSessionRow.id, PracticeSessionRow.recording_media_type, *SESSION_COLUMNS)
         .outerjoin_from(PracticeSessionRow, ScoreJobRow)
         .where(PracticeSessionRow.user_id == user.id)
         .order_by(PracticeSessionRow.submitted_at)
@@ -100,7 +100,7 @@ async def export_user_data(context: Context, user: UserRow) -> Iterator[bytes]:
     documents = {
         "account.json": User.model_validate(user),
         "sign-ins.json": [{"issuer": row.issuer, "subject": row.subject} for row in identities],
-        "sessions.json": (PracticeSession.model_validate(row) for row in sessions),
+        "sessions.json": (PracticeSession.model_validate(row._asdict()) for row in sessions),
         "goals.json": (Goal.model_validate(row) for row in goals),
         "imports.json": (Import.model_validate(row) for row in imports),
         "programs.json": (Program.model_validate(row) for row in programs),

@@ -13,7 +13,8 @@ from saygist.services.context import Context
 
 # Returns no row for a deleted user, and null columns for an unused goal id.
 SELECT_GOAL = (
-    sa.select(GoalRow.__table__, GoalRow.job_status.label("status"))
+    sa.select(GoalRow.id, GoalRow.user_id, GoalRow.text, GoalRow.job_status.label("status"))
+    .add_columns(GoalRow.program, GoalRow.nearest_subjects, GoalRow.error)
     .outerjoin_from(UserRow, GoalRow, GoalRow.id == sa.bindparam("goal_id"))
     .where(UserRow.id == sa.bindparam("user_id"))
 )
@@ -29,7 +30,7 @@ async def _find_goal(context: Context, user_id: UUID, goal_id: UUID) -> Goal | N
         return None
     if row.user_id != user_id:
         raise NotFoundError
-    return Goal.model_validate(row)
+    return Goal.model_validate(row._asdict())
 
 
 async def get_goal(context: Context, user_id: UUID, goal_id: UUID) -> Goal:

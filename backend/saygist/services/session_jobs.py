@@ -3,8 +3,8 @@
 from functools import partial
 from uuid import UUID
 
-from saygist.database.accounts import is_pro_active
-from saygist.database.practice import TranscriptionJobRow
+from saygist.database.accounts import UserRow, is_pro_active
+from saygist.database.practice import PracticeSessionRow, TranscriptionJobRow
 from saygist.errors import (
     ErrorCode,
     ProRequiredError,
@@ -15,31 +15,38 @@ from saygist.errors import (
 )
 from saygist.schemas.jobs import JobKind, JobStatus
 from saygist.schemas.sessions import PracticeSession, Transcription
-from saygist.services import jobs
+from saygist.services import jobs, sessions
 from saygist.services.context import Context
 from saygist.services.ownership import get_owned_row
-from saygist.services.sessions import get_session, load_session_row
+from saygist.services.sessions import get_session
 
 TRANSCRIPTION_UNAVAILABLE_MESSAGE = "We can’t transcribe recordings right now. We’ll try again."
+SELECT_SCORE_PRECONDITIONS = sessions.select_owned_session(
+    (PracticeSessionRow.transcript != "").label("has_transcript"),
+    sessions.HAS_RECORDING,
+    sessions.SCORE_STATUS,
+    UserRow.pro_expires_at,
+)
 
 
-async def _start_job(
-    context: Context, kind: JobKind, user_id: UUID, session: PracticeSession
-) -> bool:
-    if not session.transcript and not session.has_recording:
+def _require_recording(context: Context, *, has_recording: bool) -> None:
+    if not has_recording:
         raise RecordingMissingError
-    if not session.transcript and not context.services.is_transcription_available:
+    if not context.services.is_transcription_available:
         raise UnavailableError(TRANSCRIPTION_UNAVAILABLE_MESSAGE)
-    return await jobs.start_job(context, kind, user_id, session.id)
 
 
 async def _start_score(context: Context, user_id: UUID, session_id: UUID) -> bool:
-    row = await load_session_row(context, user_id, session_id)
-    if not is_pro_active(row.pro_expires_at):
+    row = await sessions.load_owned_session(
+        context, SELECT_SCORE_PRECONDITIONS, user_id, session_id
+    )
+    if not is_pro_active(row["pro_expires_at"]):
         raise ProRequiredError
-    if row.score_status not in (None, JobStatus.FAILED):
+    if row["score_status"] not in (None, JobStatus.FAILED):
         return False
-    return await _start_job(context, JobKind.SCORE, user_id, PracticeSession.model_validate(row))
+    if not row["has_transcript"]:
+        _require_recording(context, has_recording=row["has_recording"])
+    return await jobs.start_job(context, JobKind.SCORE, user_id, session_id)
 
 
 async def score_session(context: Context, user_id: UUID, session_id: UUID) -> PracticeSession:
@@ -64,7 +71,8 @@ async def transcribe_session(context: Context, user_id: UUID, session_id: UUID) 
     async with context.database.autocommit() as db:
         previous_job = await db.get(TranscriptionJobRow, session_id)
     if previous_job is None or previous_job.job_status is JobStatus.FAILED:
-        await _start_job(context, JobKind.TRANSCRIPTION, user_id, session)
+        _require_recording(context, has_recording=session.has_recording)
+        await jobs.start_job(context, JobKind.TRANSCRIPTION, user_id, session_id)
     timeout_seconds = context.settings.session_job_wait_seconds
     job = await jobs.wait_for_job(context, session_id, load_job, timeout_seconds)
     if job.is_pending:

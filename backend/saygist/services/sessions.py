@@ -85,35 +85,43 @@ async def save_session(
             row.revision = user.allocate_revision()
 
 
-SESSION_COLUMNS = (
-    *(column for column in PracticeSessionRow.__table__.c if column.name != "in_depth_summary"),
-    PracticeSessionRow.recording_media_type.is_not(None).label("has_recording"),
-    ScoreJobRow.job_status.label("score_status"),
-)
+HAS_RECORDING = PracticeSessionRow.recording_media_type.is_not(None).label("has_recording")
+SCORE_STATUS = ScoreJobRow.job_status.label("score_status")
 
-# Returns no row for a deleted user, and null session columns for any other id than the user's own.
-SELECT_SESSION = (
-    sa.select(*SESSION_COLUMNS, UserRow.pro_expires_at)
-    .outerjoin_from(
-        UserRow,
-        PracticeSessionRow,
-        (PracticeSessionRow.id == sa.bindparam("id")) & (PracticeSessionRow.user_id == UserRow.id),
+
+def select_owned_session(*columns: sa.SQLColumnExpression[Any]) -> sa.Executable:
+    """Returns no row for a deleted user, and a null `id` for a session that is not the user's."""
+    is_owned = PracticeSessionRow.user_id == UserRow.id
+    return (
+        sa.select(PracticeSessionRow.id, *columns)
+        .outerjoin_from(
+            UserRow, PracticeSessionRow, is_owned & (PracticeSessionRow.id == sa.bindparam("id"))
+        )
+        .outerjoin(ScoreJobRow, ScoreJobRow.id == PracticeSessionRow.id)
+        .where(UserRow.id == sa.bindparam("user_id"))
     )
-    .outerjoin(ScoreJobRow, ScoreJobRow.id == PracticeSessionRow.id)
-    .where(UserRow.id == sa.bindparam("user_id"))
+
+
+SESSION_COLUMNS = (
+    *(PracticeSessionRow.__table__.c[name] for name in PracticeSessionInput.model_fields),
+    PracticeSessionRow.is_passed,
+    PracticeSessionRow.in_depth_score,
+    HAS_RECORDING,
+    SCORE_STATUS,
 )
+SELECT_SESSION = select_owned_session(*SESSION_COLUMNS)
 
 
-async def load_session_row(
-    context: Context, user_id: UUID, session_id: UUID
-) -> sa.Row[*tuple[Any, ...]]:
-    """Returns the fields of `PracticeSession`, and the owner's `pro_expires_at`."""
+async def load_owned_session(
+    context: Context, statement: sa.Executable, user_id: UUID, session_id: UUID
+) -> sa.RowMapping:
+    """Checks the user and reads the session in one query, built by `select_owned_session`."""
     async with context.database.engine.connect() as connection:
-        result = await connection.execute(SELECT_SESSION, {"user_id": user_id, "id": session_id})
-    row = result.first()
+        result = await connection.execute(statement, {"user_id": user_id, "id": session_id})
+    row = result.mappings().first()
     if row is None:
         raise UnauthorizedError
-    if row.id is None:
+    if row["id"] is None:
         async with context.database.autocommit() as db:
             tombstone = await db.get(DeletionRow, (user_id, DeletionKind.SESSION, session_id))
         raise DeletedError if tombstone else NotFoundError
@@ -121,4 +129,5 @@ async def load_session_row(
 
 
 async def get_session(context: Context, user_id: UUID, session_id: UUID) -> PracticeSession:
-    return PracticeSession.model_validate(await load_session_row(context, user_id, session_id))
+    row = await load_owned_session(context, SELECT_SESSION, user_id, session_id)
+    return PracticeSession.model_validate(dict(row))

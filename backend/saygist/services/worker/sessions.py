@@ -1,9 +1,6 @@
 """Transcribes and scores a stored session."""
 
-from uuid import UUID
-
 import sqlalchemy as sa
-from sqlalchemy.orm import Session
 
 from saygist.analysis.errors import AnalysisError
 from saygist.analysis.scoring.contracts import Explanation, ScoringTopic
@@ -18,10 +15,16 @@ from saygist.database.practice import (
 )
 from saygist.schemas.jobs import JobStatus
 from saygist.schemas.sessions import MAX_TRANSCRIPT_LENGTH, PASSING_SCORE, InDepthSummary
-from saygist.services.worker.context import WorkerContext
 from saygist.services.worker.job_runs import JobRun, RunCancelledError, is_current_run
 
-SELECT_SESSION = sa.select(PracticeSessionRow).where(PracticeSessionRow.id == sa.bindparam("id"))
+SELECT_SESSION = sa.select(
+    PracticeSessionRow.topic_id,
+    PracticeSessionRow.transcript,
+    PracticeSessionRow.duration_sec,
+    PracticeSessionRow.long_pause_count,
+).where(PracticeSessionRow.id == sa.bindparam("id"))
+
+SessionJobRun = JobRun[ScoreJobRow] | JobRun[TranscriptionJobRow]
 
 
 def _build_finish_statement(model: type[SessionJobRow]) -> sa.Update:
@@ -62,57 +65,51 @@ FINISH_SCORE = _build_finish_statement(ScoreJobRow).values(
 )
 
 
-def _load_session(context: WorkerContext, session_id: UUID) -> PracticeSessionRow:
-    with context.database.autocommit() as db:
-        session = db.scalar(SELECT_SESSION, {"id": session_id})
+def _transcribe_recording(run: SessionJobRun) -> str:
+    transcriber = run.context.engines.transcriber
+    if transcriber is None:
+        raise AnalysisError("transcription_unavailable", "We can’t transcribe recordings.")
+    path = run.context.files.get_recording_path(run.job.user_id, run.job.id)
+    return transcriber.transcribe_recording(path)[:MAX_TRANSCRIPT_LENGTH]
+
+
+def _load_explanation(run: SessionJobRun) -> tuple[str, Explanation]:
+    """Also returns the topic id. A session without a transcript is transcribed."""
+    with run.context.database.engine.connect() as connection:
+        session = connection.execute(SELECT_SESSION, {"id": run.job.id}).first()
     if session is None:
         raise RunCancelledError
-    return session
-
-
-def _find_user_topic(db: Session, session: PracticeSessionRow) -> TopicRow | None:
-    return db.scalar(
-        sa.select(TopicRow).where(
-            TopicRow.user_id == session.user_id, sa.cast(TopicRow.id, sa.Text) == session.topic_id
-        )
-    )
-
-
-def _load_topic(context: WorkerContext, session: PracticeSessionRow) -> ScoringTopic:
-    if library_topic := load_topics_by_id().get(session.topic_id):
-        return ScoringTopic.model_validate(library_topic)
-    with context.database.autocommit() as db:
-        user_topic = _find_user_topic(db, session)
-    if user_topic is None:
-        raise AnalysisError("topic_not_found", "This topic no longer exists.")
-    return ScoringTopic.model_validate(user_topic.content)
-
-
-def _get_transcript(context: WorkerContext, session: PracticeSessionRow) -> str:
-    if session.transcript:
-        return session.transcript
-    if context.engines.transcriber is None:
-        raise AnalysisError("transcription_unavailable", "We can’t transcribe recordings.")
-    path = context.files.get_recording_path(session.user_id, session.id)
-    return context.engines.transcriber.transcribe_recording(path)[:MAX_TRANSCRIPT_LENGTH]
-
-
-def transcribe_session(run: JobRun[TranscriptionJobRow]) -> None:
-    transcript = _get_transcript(run.context, _load_session(run.context, run.job.id))
-    run.write(FINISH_TRANSCRIPTION, owner_id=run.job.user_id, new_transcript=transcript)
-
-
-def score_session(run: JobRun[ScoreJobRow]) -> None:
-    session = _load_session(run.context, run.job.id)
-    topic = _load_topic(run.context, session)
-    explanation = Explanation(
-        transcript=_get_transcript(run.context, session),
+    return session.topic_id, Explanation(
+        transcript=session.transcript or _transcribe_recording(run),
         duration_sec=session.duration_sec,
         long_pause_count=session.long_pause_count,
     )
+
+
+def _load_topic(run: SessionJobRun, topic_id: str) -> ScoringTopic:
+    if library_topic := load_topics_by_id().get(topic_id):
+        return ScoringTopic.model_validate(library_topic)
+    with run.context.database.autocommit() as db:
+        content = db.scalar(
+            sa.select(TopicRow.content).where(
+                TopicRow.user_id == run.job.user_id, sa.cast(TopicRow.id, sa.Text) == topic_id
+            )
+        )
+    if content is None:
+        raise AnalysisError("topic_not_found", "This topic no longer exists.")
+    return ScoringTopic.model_validate(content)
+
+
+def transcribe_session(run: JobRun[TranscriptionJobRow]) -> None:
+    _topic_id, explanation = _load_explanation(run)
+    run.write(FINISH_TRANSCRIPTION, owner_id=run.job.user_id, new_transcript=explanation.transcript)
+
+
+def score_session(run: JobRun[ScoreJobRow]) -> None:
+    topic_id, explanation = _load_explanation(run)
     if not explanation.transcript.strip():
         raise AnalysisError("no_words", "We couldn’t hear any words in that recording.")
-    score = run.context.engines.scorer.score_explanation(topic, explanation)
+    score = run.context.engines.scorer.score_explanation(_load_topic(run, topic_id), explanation)
     run.write(
         FINISH_SCORE,
         owner_id=run.job.user_id,
