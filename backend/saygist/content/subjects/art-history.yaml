@@ -77,6 +77,11 @@ topics:
             - a colour always looks the same whatever is around it
             - colour meanings are universal
           correction: A colour's look depends on its surroundings, and its meaning depends on culture.
+        - wordings:
+            - the primary paints are the rainbow's seven colours
+            - there are seven primary colours
+            - every rainbow colour is a primary
+          correction: Painters traditionally use three primaries, which are red, yellow and blue.
     searchPhrases: [colour theory, the colour wheel, complementary colours, mixing paint, warm and cool colours, which colours go together, choosing a palette]
 
   - id: t345
@@ -143,6 +148,7 @@ topics:
             - the horizon is always in the middle of the page
             - the horizon line is wherever the hills meet the sky
             - the horizon has nothing to do with where you stand
+            - the horizon must go halfway up the paper
           correction: The horizon line is the viewer's eye level and can sit anywhere in the picture.
         - wordings:
             - there can only ever be one vanishing point
@@ -154,6 +160,11 @@ topics:
             - far away objects have more detail
             - the background gets the strongest colours
           correction: Air makes distant things paler, bluer and less distinct.
+        - wordings:
+            - Leonardo invented it
+            - Picasso invented it
+            - it was Leonardo's invention
+          correction: Brunelleschi demonstrated linear perspective decades before Leonardo was born.
     searchPhrases: [vanishing point, one point perspective, how to draw depth, make drawings look 3D, drawing buildings, linear perspective, learn to draw]
 
   - id: t346
@@ -222,6 +233,7 @@ topics:
             - Renaissance artists rejected religion
             - they stopped painting religious subjects
             - the art was against the church
+            - they turned their backs on Christianity
           correction: Most works were religious, and the Church was a leading patron.
         - wordings:
             - Leonardo painted the Sistine Chapel
@@ -233,6 +245,11 @@ topics:
             - it began in Paris
             - it started in England
           correction: The name is French, but the movement began in Italy.
+        - wordings:
+            - Monet was a Renaissance painter
+            - Van Gogh was a Renaissance artist
+            - Picasso was a Renaissance master
+          correction: Monet, Van Gogh and Picasso worked centuries after the Renaissance.
     searchPhrases: [Leonardo da Vinci, Michelangelo, why is the Mona Lisa famous, Italian painting, art in Florence, Sistine Chapel, old masters]
 
   - id: t347
@@ -317,7 +334,13 @@ topics:
             - flying buttresses are just decoration
             - the buttresses are only there for looks
             - thick walls hold up all the weight
+            - the buttresses are purely ornamental
           correction: Buttresses carry the vault's outward thrust, which is why the walls can be thin.
+        - wordings:
+            - the cathedrals were built by slaves
+            - slave labour put them up
+            - enslaved gangs carved the stone
+          correction: They were built by paid masons, carpenters and labourers.
     searchPhrases: [Notre Dame, flying buttresses, medieval architecture, stained glass windows, how cathedrals were built, Gothic architecture, old churches of Europe]
 
   - id: t348
@@ -384,6 +407,7 @@ topics:
             - it was popular with critics from the start
             - everyone loved the paintings straight away
             - it was the official approved style
+            - it was an instant hit with the critics
           correction: Many critics ridiculed the pictures, and the group had to hold its own exhibitions.
         - wordings:
             - they painted blurry because they lacked skill
@@ -395,6 +419,11 @@ topics:
             - Van Gogh founded Impressionism
             - Impressionists painted dreams and abstract shapes
           correction: The Impressionists painted what they saw; Van Gogh and Picasso belong to later movements.
+        - wordings:
+            - Impressionism began in Italy
+            - it was an Italian movement
+            - it started in Holland
+          correction: Impressionism began in France, among painters working in and around Paris.
     searchPhrases: [Claude Monet, water lilies, French painters, Renoir and Degas, plein air painting, nineteenth century art, impressionist paintings]
 
   - id: t349
@@ -467,12 +496,18 @@ topics:
             - Picasso could not draw properly
             - they painted like that because they had no skill
             - abstract art is just random mess with no thought
+            - they had no talent for proper drawing
           correction: Most of these artists were highly trained and chose their methods deliberately.
         - wordings:
             - every abstract painting hides a real object to find
             - there is one correct hidden meaning
             - you have to work out what it is a picture of
           correction: Many abstract works depict nothing and act through colour and form themselves.
+        - wordings:
+            - Dali invented it
+            - Warhol started it
+            - Rembrandt was a Cubist
+          correction: Picasso and Braque developed Cubism from about 1907.
     searchPhrases: [Picasso, understand modern art, what is the point of abstract art, Kandinsky and Mondrian, twentieth century painting, why is modern art weird, Guernica]
 
   - id: t350
@@ -552,4 +587,9 @@ topics:
             - the Bauhaus was against machines
             - it only dealt with buildings
           correction: It embraced industry and plain forms across furniture, textiles, type and architecture.
+        - wordings:
+            - the Bauhaus was founded in Switzerland
+            - it was a Swedish school
+            - it started in Austria
+          correction: The Bauhaus was founded in Weimar, Germany.
     searchPhrases: [form follows function, modernist architecture, Walter Gropius, minimalist design, history of product design, mid century furniture, why modern buildings look plain]

@@ -67,6 +67,7 @@ topics:
             - AI is conscious and has feelings
             - it thinks exactly like a human
             - today's AI is alive and self aware
+            - the machine really feels emotions
           correction: Fluent behaviour comes from learned patterns and is not good evidence of feelings or awareness.
         - wordings:
             - AI means robots
@@ -78,6 +79,11 @@ topics:
             - computers cannot make mistakes so AI is reliable
             - AI knows everything
           correction: AI makes predictions from imperfect data and can be confidently wrong.
+        - wordings:
+            - AI is magic
+            - it runs on sorcery
+            - AI is supernatural
+          correction: AI is ordinary software that applies rules or learned patterns.
     searchPhrases: [what is AI, AI explained simply, can machines think, narrow versus general AI, what is AGI, examples of AI, introduction to AI]
 
   - id: t324
@@ -155,6 +161,11 @@ topics:
             - the quality of the data does not matter
             - any data will do if there is enough
           correction: Wrong or unrepresentative data teaches the wrong patterns however much there is.
+        - wordings:
+            - overfitting is desirable
+            - overfitting is the goal
+            - overfitting is ideal
+          correction: An overfitted model follows its training examples too closely and does badly on new ones.
     searchPhrases: [machine learning basics, how is AI trained, supervised learning, training data, overfitting, what is a model in AI, how computers recognise cats]
 
   - id: t325
@@ -221,6 +232,7 @@ topics:
             - it works exactly like a human brain
             - it is made of real brain cells
             - a neural network is a digital copy of the brain
+            - it is a perfect replica of the brain
           correction: It is arithmetic that was only loosely inspired by biological neurons.
         - wordings:
             - programmers set each weight by hand
@@ -232,6 +244,11 @@ topics:
             - it rewrites its own code to learn
             - learning adds more layers
           correction: In ordinary training the structure stays fixed and only the weights change.
+        - wordings:
+            - each neuron memorises a fact
+            - it archives the photos
+            - it is a lookup table
+          correction: What a network learns is spread across many weights, not filed as separate records.
     searchPhrases: [deep learning, artificial neurons, backpropagation, weights and layers, gradient descent, how image recognition works, neural nets explained]
 
   - id: t326
@@ -310,6 +327,11 @@ topics:
             - every message permanently updates the model
             - it rewires its brain during the conversation
           correction: Its weights stay fixed during a chat; it only uses the conversation as context.
+        - wordings:
+            - staff script its replies
+            - its answers are prewritten
+            - an operator is typing
+          correction: The model generates each reply itself, one token at a time.
     searchPhrases: [how ChatGPT works, what is an LLM, large language models, why AI hallucinates, next word prediction, AI assistants, how does AI write]
 
   - id: t327
@@ -384,6 +406,7 @@ topics:
             - AI is neutral because it is just maths
             - computers are always objective
             - a machine cannot be biased
+            - algorithms are impartial by nature
           correction: A model reflects its data and design choices, including their biases.
         - wordings:
             - bias only happens when programmers put it in on purpose
@@ -395,6 +418,11 @@ topics:
             - if it cannot see gender it cannot discriminate
             - just hide the sensitive fields and it is fair
           correction: Other details, such as postcodes or hobbies, can stand in for the removed ones.
+        - wordings:
+            - the only risk is killer robots
+            - the dangers are all science fiction
+            - AI has never harmed anyone yet
+          correction: Unfair decisions, scams and deepfakes already cause harm.
     searchPhrases: [AI ethics, is AI dangerous, algorithmic bias, AI safety, deepfakes, will AI take my job, AI regulation, alignment problem]
 
   - id: t328
@@ -469,6 +497,7 @@ topics:
             - it cuts and pastes bits of existing pictures
             - it makes a collage from stored photos
             - it searches the internet for a matching image
+            - it stitches together pieces of other people's photos
           correction: It generates pixels from learned patterns, though it can occasionally reproduce a training picture closely.
         - wordings:
             - it draws stroke by stroke like a person
@@ -480,6 +509,11 @@ topics:
             - there is one fixed image for each prompt
             - nothing random is involved
           correction: Each run normally starts from different random noise, so the results vary.
+        - wordings:
+            - copyright is settled
+            - the artists all consented
+            - artists get royalties
+          correction: Much training material was used without permission, and the law is still disputed.
     searchPhrases: [AI art, diffusion models, Midjourney and DALL-E, Stable Diffusion, text to image, how AI makes pictures, image generators]
 
   - id: t329
@@ -545,7 +579,7 @@ topics:
       misconceptions:
         - wordings:
             - transformers read the input strictly one word at a time
-            - it only looks at the previous word
+            - it forgets everything but the latest word
             - it can only see neighbouring words
           correction: Attention links tokens across the whole context in parallel, although replies are generated token by token.
         - wordings:
@@ -558,4 +592,9 @@ topics:
             - the attention scores are set by hand
             - each word has one fixed meaning whatever the sentence
           correction: The model learns how to score attention, and a word's representation changes with its context.
+        - wordings:
+            - Microsoft invented it
+            - Facebook invented it
+            - Apple invented it
+          correction: Researchers at Google introduced the transformer in 2017, for translation.
     searchPhrases: [attention is all you need, transformer architecture, self attention, what does GPT stand for, tokens and embeddings, inside a language model, context window]

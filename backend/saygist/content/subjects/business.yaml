@@ -66,6 +66,7 @@ topics:
             - profit is all the money that comes in
             - revenue and profit are the same thing
             - big sales always mean big profit
+            - whatever goes in the till is profit
           correction: Revenue is what comes in; profit is only what remains after every cost.
         - wordings:
             - raising prices always increases profit
@@ -77,6 +78,11 @@ topics:
             - fixed costs go up with every sale
             - ingredients are a fixed cost
           correction: Fixed costs such as rent stay the same as sales change, while variable costs such as ingredients rise with them.
+        - wordings:
+            - breaking even means you have gone bankrupt
+            - break even is when profit peaks
+            - break even is the point of maximum profit
+          correction: At break-even, revenue exactly covers costs, so there is neither profit nor loss.
     searchPhrases: [revenue versus profit, how companies make money, break even point, profit margin, fixed and variable costs, how to price a product, business model]
 
   - id: t303
@@ -143,6 +149,7 @@ topics:
             - marketing is just advertising
             - marketing only means making ads
             - it is the same thing as selling
+            - marketing is nothing but adverts
           correction: Advertising is one part; marketing also covers research, the product, its price and its distribution.
         - wordings:
             - good marketing targets absolutely everyone
@@ -154,6 +161,11 @@ topics:
             - branding is only the name and colours
             - a good product sells itself without marketing
           correction: A brand is what people know and expect of you, and even a good product has to earn that.
+        - wordings:
+            - marketing is tricking people into buying
+            - marketing is basically lying to customers
+            - the job is to fool buyers
+          correction: Lasting marketing meets a real need, because misled customers do not return.
     searchPhrases: [four Ps of marketing, how to get customers, branding basics, advertising, target audience, promote my business, marketing mix, digital marketing]
 
   - id: t304
@@ -233,12 +245,18 @@ topics:
             - if friends and family love it the idea is proven
             - people saying they like it proves demand
             - compliments mean it will sell
+            - if your mum loves it you have a winner
           correction: Praise is free and often polite; payment or repeated use is the real evidence.
         - wordings:
             - keep your idea secret so nobody steals it
             - never tell anyone about the idea
-            - the idea matters more than the execution
+            - talking about your idea gets it stolen
           correction: Ideas are rarely stolen, and secrecy costs you the feedback that you need.
+        - wordings:
+            - MVP means most valuable
+            - an MVP must be polished
+            - an MVP must be flawless
+          correction: A minimum viable product is the simplest version that can test your idea.
     searchPhrases: [lean startup, minimum viable product, validate my idea, product market fit, will my idea work, customer interviews, market research for a startup]
 
   - id: t305
@@ -306,6 +324,7 @@ topics:
             - for you to win the other side has to lose
             - negotiation is a battle where the most aggressive person wins
             - be tough and never give an inch
+            - you have to crush the other side
           correction: Most deals involve several issues, so cooperation can leave both sides better off.
         - wordings:
             - never make the first offer
@@ -317,6 +336,11 @@ topics:
             - you must always reach an agreement
             - walking away means you failed
           correction: A deal worse than your best alternative should be refused.
+        - wordings:
+            - always split the difference
+            - the midpoint is automatically best
+            - always settle at the midpoint
+          correction: The midpoint depends on the opening offers, and trading across issues often does better.
     searchPhrases: [salary negotiation, ask for a raise, how to haggle, getting to yes, BATNA, bargaining tactics, get a better deal]
 
   - id: t306
@@ -395,6 +419,11 @@ topics:
             - you cannot start a company without investors
             - most new businesses are funded by VCs
           correction: Very few businesses take venture capital; most rely on savings, sales and loans.
+        - wordings:
+            - most startups succeed
+            - returns are guaranteed
+            - startups are a safe bet
+          correction: Most startups fail, and a few big winners supply most of the returns.
     searchPhrases: [venture capital, angel investors, raise money for my startup, seed round and series A, equity and dilution, what is an IPO, pitching to investors]
 
   - id: t307
@@ -473,6 +502,11 @@ topics:
             - the balance sheet tells you what the company would sell for
             - book value equals market value
           correction: Book equity rests largely on past costs, whereas market value reflects expected future earnings.
+        - wordings:
+            - audits guarantee honesty
+            - audited accounts are infallible
+            - auditors catch every fraud
+          correction: An audit gives reasonable assurance, and can miss errors or fraud.
     searchPhrases: [accounting basics, how to read a balance sheet, profit and loss, cash flow statement, annual report, company accounts, assets and liabilities]
 
   - id: t308
@@ -546,6 +580,7 @@ topics:
             - being first to market guarantees success
             - the first mover always wins
             - having the idea first is enough
+            - whoever gets there first is unbeatable
           correction: Pioneers are often overtaken unless they build something that followers cannot copy.
         - wordings:
             - just cutting prices is a competitive advantage
@@ -557,4 +592,9 @@ topics:
             - a big brand can never be beaten
             - a moat is permanent
           correction: Technology, tastes and imitation wear advantages down.
+        - wordings:
+            - a moat is a weakness
+            - a moat is a handicap
+            - a moat is a liability
+          correction: A moat is a barrier that protects a firm's profits from rivals.
     searchPhrases: [business strategy, economic moat, Michael Porter, how to beat competitors, network effects, unique selling point, why some companies dominate]

@@ -69,6 +69,8 @@ topics:
           correction: Animal cells have a membrane but no cell wall.
         - wordings: [cells are the same as atoms, cells are smaller than molecules, everything including rocks is made of cells]
           correction: Only living things are made of cells, and each cell contains vast numbers of molecules.
+        - wordings: [cells are flat, a cell is hollow, cells are empty]
+          correction: A cell is a three-dimensional structure crowded with molecules.
     searchPhrases: [parts of a cell, organelles, plant and animal cells, cell structure, what are living things made of, nucleus and mitochondria, cell theory]
   - id: t044
     title: What DNA is
@@ -125,10 +127,12 @@ topics:
       misconceptions:
         - wordings: [DNA is made of protein, DNA is a chain of amino acids, DNA is a kind of protein]
           correction: DNA is made of nucleotides and holds the instructions for making proteins.
-        - wordings: [each type of cell has different DNA, eye cells only contain eye genes, DNA is only found in blood]
+        - wordings: [each type of cell has different DNA, eye cells only contain eye genes, DNA is only found in blood, each organ has its own separate DNA]
           correction: Nearly all your cells hold the same DNA and differ in which genes they use.
         - wordings: [A pairs with G, C pairs with T, any base can pair with any other]
           correction: A pairs with T, and C pairs with G.
+        - wordings: [DNA is a triple helix, DNA has three strands, uracil is one of the DNA bases]
+          correction: DNA has two strands, and its bases are adenine, thymine, cytosine and guanine.
     searchPhrases: [double helix, what is a gene, genetic code, chromosomes, structure of DNA, human genome, deoxyribonucleic acid]
   - id: t045
     title: How traits are inherited
@@ -183,12 +187,14 @@ topics:
             - it is rarely just one gene for one trait
           followUpQuestion: Why doesn't height follow the simple rules?
       misconceptions:
-        - wordings: [dominant traits are always more common, dominant genes are better and stronger, recessive genes die out over time]
+        - wordings: [dominant traits are always more common, dominant genes are better and stronger, recessive genes die out over time, the dominant gene is the one most people have]
           correction: Dominant only means that one copy is enough to show, not that it is common or better.
         - wordings: [every trait is controlled by one gene, there is a single gene for height, eye colour is just one gene]
           correction: Most traits, including eye colour and height, involve many genes.
         - wordings: [the parents' genes blend like paint, children are an average of their parents, the two genes melt into one]
           correction: Genes are passed on as separate units, so a hidden one can reappear unchanged.
+        - wordings: [skills your parents learned are inherited, muscles built in the gym pass to your children, acquired traits get written into your genes]
+          correction: Training and learning do not rewrite the genes in eggs or sperm.
     searchPhrases: [heredity, dominant and recessive genes, Mendel's peas, Punnett squares, why do I look like my parents, eye colour genetics, genetic inheritance]
   - id: t046
     title: How cells divide
@@ -250,6 +256,8 @@ topics:
           correction: DNA is copied beforehand, so both cells from mitosis have a full set.
         - wordings: [we grow only because cells get bigger, adult cells never divide, division stops once you are grown]
           correction: Growth comes mostly from making more cells, and adults replace billions every day.
+        - wordings: [mitosis takes seconds, division is instantaneous, cells split instantly]
+          correction: A typical human cell needs about a day to copy itself and divide.
     searchPhrases: [mitosis, meiosis, cell cycle, mitosis versus meiosis, how cells reproduce, how wounds grow new cells, cell division stages]
   - id: t047
     title: How cells get energy from food
@@ -317,6 +325,8 @@ topics:
           correction: Plants have mitochondria and respire day and night.
         - wordings: [mitochondria create energy from nothing, the food's mass turns into pure energy, oxygen itself is the fuel]
           correction: Energy is transferred from a chemical reaction, and the atoms leave as carbon dioxide and water.
+        - wordings: [the Golgi makes ATP, the nucleus makes ATP, ribosomes make ATP]
+          correction: Respiration begins in the cytoplasm and is completed in the mitochondria.
     searchPhrases: [cellular respiration, what is ATP, what mitochondria do, Krebs cycle, glycolysis, aerobic and anaerobic respiration, powerhouse of the cell]
   - id: t048
     title: How genes make proteins
@@ -377,6 +387,8 @@ topics:
           correction: Transcription makes the RNA first, and translation then builds the protein.
         - wordings: [each letter codes for one amino acid, the RNA itself turns into the protein, a codon makes a whole protein]
           correction: Three letters specify each amino acid, and the RNA is only read, not converted.
+        - wordings: [proteins are chains of sugars, proteins are built from fatty acids, the ribosome strings glucose together]
+          correction: Proteins are chains of amino acids.
     searchPhrases: [protein synthesis, transcription and translation, central dogma, what is RNA, gene expression, ribosomes and codons]
   - id: t049
     title: How CRISPR edits genes
@@ -431,10 +443,12 @@ topics:
             - people worry about designer babies
           followUpQuestion: What are the hopes and the fears?
       misconceptions:
-        - wordings: [CRISPR is perfectly precise, it never makes mistakes, it always edits only the intended gene]
+        - wordings: [CRISPR is perfectly precise, it never makes mistakes, it always edits only the intended gene, the editing is flawless every time]
           correction: It can cut similar sequences elsewhere, and repairs can have unintended results.
         - wordings: [we can already design smarter babies, you can pick any trait you like, CRISPR can easily boost intelligence]
           correction: Traits such as intelligence involve thousands of genes and cannot be designed this way.
         - wordings: [every edit is passed to your children, treating an adult changes their descendants, all CRISPR changes are inherited]
           correction: Only edits to embryos, eggs, sperm or the cells that make them are inherited.
+        - wordings: [CRISPR is a tiny robot, nanobots do the editing, a laser cuts the gene]
+          correction: An enzyme, steered by a guide RNA, makes the cut.
     searchPhrases: [gene editing, genetic engineering, Cas9, designer babies, gene therapy, can we change our DNA, genetically modified organisms]

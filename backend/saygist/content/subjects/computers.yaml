@@ -73,12 +73,23 @@ topics:
             - RAM is where your files are saved permanently
             - more RAM gives more room for photos
             - RAM and storage are the same thing
+            - RAM keeps your documents forever
           correction: RAM holds work temporarily, while storage keeps files when the power is off.
         - wordings:
             - the CPU is the whole box
             - the processor stores all your files
             - the tower under the desk is the CPU
           correction: The CPU is one small chip that carries out instructions.
+        - wordings:
+            - the monitor computes
+            - the monitor is the brain
+            - the screen does the thinking
+          correction: The monitor only shows results, and the processor does the work.
+        - wordings:
+            - the motherboard is software
+            - RAM is an app
+            - the CPU is software
+          correction: These are hardware, the physical parts on which software runs.
     searchPhrases: [what is RAM, memory versus storage, what is a motherboard, building a PC, computer components, what is inside a laptop]
   - id: t170
     title: Binary numbers
@@ -154,6 +165,11 @@ topics:
             - the binary columns are ones tens and hundreds
             - you just count how many ones there are
           correction: Binary columns double in value, so one followed by zero means two.
+        - wordings:
+            - binary is encryption
+            - binary is a cipher
+            - binary is Morse
+          correction: Binary is simply a way of writing numbers, and hides nothing.
     searchPhrases: [ones and zeros, bits and bytes, how to count in binary, base two, why do computers use binary, binary code]
   - id: t171
     title: What an operating system does
@@ -231,6 +247,11 @@ topics:
             - only PCs need one
             - mobiles run apps with no operating system
           correction: Android and iOS are full operating systems.
+        - wordings:
+            - Photoshop is an OS
+            - PowerPoint is an OS
+            - Excel is an OS
+          correction: These programs are apps that run on an operating system.
     searchPhrases: [what is an OS, Windows Mac and Linux, what is a kernel, how multitasking works, what is Android, device drivers]
   - id: t172
     title: Transistors and logic gates
@@ -301,6 +322,16 @@ topics:
             - an OR gate needs both inputs on
             - an AND gate fires if either is on
           correction: AND needs every input on, while OR needs at least one.
+        - wordings:
+            - transistors are made of plastic
+            - a transistor is a tiny light bulb
+            - transistors are little batteries
+          correction: A transistor is a semiconductor switch, usually made of silicon.
+        - wordings:
+            - a chip has only a few hundred transistors
+            - a processor holds a few dozen gates
+            - there are a couple of thousand switches in a modern chip
+          correction: A modern processor contains billions of transistors.
     searchPhrases: [what is a transistor, AND OR NOT gates, Boolean logic, how computers add numbers, digital circuits, truth tables]
   - id: t173
     title: How a processor runs a program
@@ -380,6 +411,16 @@ topics:
             - clock speed is all that matters
             - twice the cores always doubles the speed
           correction: Speed also depends on the design, the memory and whether the work can be divided.
+        - wordings:
+            - the clock shows the date
+            - the clock is a calendar
+            - the clock is an alarm
+          correction: The processor's clock is a steady pulse that keeps its steps in time.
+        - wordings:
+            - gigahertz measures storage space
+            - more gigahertz means room for more files
+            - gigahertz and gigabytes are the same
+          correction: Gigahertz measures clock ticks a second, while gigabytes measure capacity.
     searchPhrases: [how does a CPU work, fetch decode execute, machine code, what is clock speed, assembly language, von Neumann architecture]
   - id: t174
     title: How microchips are made
@@ -454,12 +495,23 @@ topics:
             - robots place each transistor one by one
             - the transistors are soldered on individually
             - tiny parts are assembled by hand
+            - workers solder every transistor on
           correction: Transistors are formed all together by patterning layers of the wafer.
         - wordings:
             - chips are made of silicone rubber
             - the wafer is plastic
             - chips are carved out of solid metal
           correction: Chips are built on silicon, a crystalline semiconductor.
+        - wordings:
+            - tiny drills carve the circuits
+            - the transistors are cut with miniature blades
+            - a needle scratches each wire
+          correction: Light defines the pattern, and chemicals or plasma etch it.
+        - wordings:
+            - purity is irrelevant
+            - dirty silicon will do
+            - the sand is unrefined
+          correction: The silicon must first be refined to extreme purity.
     searchPhrases: [semiconductor manufacturing, from sand to chips, TSMC and ASML, photolithography, chip factories, silicon wafers, why chips are hard to make]
   - id: t175
     title: How data compression works
@@ -530,10 +582,16 @@ topics:
             - you can keep zipping a file to make it ever smaller
             - any file can be shrunk
             - compressing twice halves it again
+            - zip it again and again and it keeps shrinking
           correction: Once the patterns are used up, further lossless compression gains nothing.
         - wordings:
             - you can restore the full original from a JPEG
             - converting an MP3 back recovers the quality
             - lossy detail comes back when you open it
           correction: Detail discarded by lossy compression is gone for good.
+        - wordings:
+            - compression physically squeezes the bits closer
+            - the bits themselves get tinier
+            - it packs the data tighter on the disk surface
+          correction: Compression describes the data with fewer bits, and the bits themselves are unchanged.
     searchPhrases: [how zip files work, lossy versus lossless, how JPEG works, MP3 compression, Huffman coding, making files smaller]

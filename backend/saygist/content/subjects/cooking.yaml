@@ -55,12 +55,14 @@ topics:
             - memory and expectation shape the result
           followUpQuestion: Where is flavour actually created?
       misconceptions:
-        - wordings: [each part of the tongue tastes one thing, sweet is at the tip and bitter at the back, the tongue has a map of taste zones]
+        - wordings: [each part of the tongue tastes one thing, sweet is at the tip and bitter at the back, the tongue has a map of taste zones, different zones of the tongue handle different tastes]
           correction: The tongue map is a myth, and every region with taste buds detects all five tastes.
         - wordings: [spicy is one of the basic tastes, taste buds detect spiciness, hot chilli is a taste]
           correction: Chilli activates heat and pain sensors rather than taste receptors.
         - wordings: [flavour comes only from the tongue, there are just four tastes, the nose has nothing to do with it]
           correction: The tongue detects at least five tastes, and smell provides most of a flavour's detail.
+        - wordings: [taste buds never regrow, taste buds are irreplaceable, a scalded tongue never heals]
+          correction: The cells in taste buds are replaced every few weeks.
     searchPhrases: [taste buds, what is umami, five basic tastes, taste and smell, why is chilli hot, how to season food, balancing flavours]
   - id: t072
     title: How heat cooks food
@@ -114,12 +116,14 @@ topics:
             - bacteria die so you do not get food poisoning
           followUpQuestion: Why must chicken be cooked right through?
       misconceptions:
-        - wordings: [microwaves cook from the inside out, a microwave heats the centre first, microwaves make food radioactive]
+        - wordings: [microwaves cook from the inside out, a microwave heats the centre first, microwaves make food radioactive, the microwave starts cooking in the middle]
           correction: Microwaves heat the outer few centimetres, leave no radioactivity and rely on conduction for the middle.
         - wordings: [a harder boil is hotter, turning up the flame makes boiling water hotter, a rolling boil raises the temperature above 100]
           correction: In an open pan, boiling water stays at about 100 degrees Celsius however hard it bubbles.
         - wordings: [searing seals in the juices, a crust locks moisture inside, high heat closes the pores of meat]
           correction: Searing adds flavour but does not seal in moisture.
+        - wordings: [salt makes water boil much faster, salting the water lowers its boiling point, a pinch of salt speeds up the boil]
+          correction: Salt raises the boiling point very slightly, and cooks add it for flavour.
     searchPhrases: [conduction and convection in cooking, why eggs set, cooking methods, boiling frying and roasting, what happens when you cook meat, cooking temperatures]
   - id: t073
     title: Why bread rises
@@ -174,12 +178,14 @@ topics:
             - baking leaves the holes fixed in place
           followUpQuestion: Why doesn't a baked loaf collapse?
       misconceptions:
-        - wordings: [yeast gives off oxygen, the bubbles are oxygen, yeast pumps air into the dough]
+        - wordings: [yeast gives off oxygen, the bubbles are oxygen, yeast pumps air into the dough, yeast breathes out oxygen]
           correction: The gas that yeast produces is carbon dioxide.
         - wordings: [yeast is a chemical like baking powder, yeast is a kind of bacteria, the yeast itself swells to fill the dough]
           correction: Yeast is a living fungus, and it is the gas it makes that inflates the dough.
         - wordings: [gluten produces the gas, boiling water wakes the yeast, bread cannot rise without added sugar]
           correction: Yeast makes the gas from sugars in the flour, and very hot water kills it.
+        - wordings: [kneading gets rid of the gluten, you knead to destroy the gluten, kneading weakens the dough]
+          correction: Kneading develops the gluten network that traps the gas.
     searchPhrases: [how yeast works, baking bread, what is gluten, why knead dough, sourdough, why is my bread dense, proving dough]
   - id: t074
     title: Why food spoils
@@ -234,12 +240,14 @@ topics:
             - follow the use-by date rather than sniffing it
           followUpQuestion: Is the sniff test reliable?
       misconceptions:
-        - wordings: [freezing kills all the bacteria, the fridge kills germs, cold sterilises food]
+        - wordings: [freezing kills all the bacteria, the fridge kills germs, cold sterilises food, the freezer wipes out the germs]
           correction: Cold slows or pauses microbes, and many resume growing when food warms up.
         - wordings: [if it smells fine it is safe, you can always see when food is bad, your nose detects dangerous germs]
           correction: Many dangerous germs do not change how food looks, smells or tastes.
         - wordings: [reheating makes any old food safe, cooking destroys every toxin, you can boil spoiled food and eat it]
           correction: Some bacteria leave toxins that survive reheating.
+        - wordings: [the five second rule keeps food safe, germs need five seconds to get on, dropped food is clean if you grab it quickly]
+          correction: Bacteria can transfer to food as soon as it touches a surface.
     searchPhrases: [food safety, food preservation, why does food go mouldy, use by and best before, food poisoning, how long do leftovers last, why refrigerate]
   - id: t075
     title: Why food browns
@@ -293,12 +301,14 @@ topics:
             - heated sugar goes golden and nutty
           followUpQuestion: How does caramel differ from a steak's crust?
       misconceptions:
-        - wordings: [browning seals in the juices, searing locks in moisture, the crust keeps the juice inside]
+        - wordings: [browning seals in the juices, searing locks in moisture, the crust keeps the juice inside, the sear traps the juices in]
           correction: The crust is not waterproof, and its value is flavour and texture.
         - wordings: [Maillard and caramelisation are the same, steak browns purely by caramelising, all browning is caramelised sugar]
           correction: The Maillard reaction needs amino acids as well as sugar, whereas caramelisation needs only sugar.
         - wordings: [browning is just slight burning, the brown is simply charred carbon, blacker always means tastier]
           correction: Browning builds new flavour molecules, while burning destroys them.
+        - wordings: [crowding improves browning, dampness helps browning, steaming browns best]
+          correction: Water holds the surface near 100 degrees Celsius, which is too cool for quick browning.
     searchPhrases: [Maillard reaction, caramelisation, how to sear a steak, why toast tastes good, getting a good crust, why roast vegetables taste better]
   - id: t076
     title: How fermentation works
@@ -360,6 +370,8 @@ topics:
           correction: Many foods, including yoghurt, are fermented by bacteria that mainly make lactic acid.
         - wordings: [all fermented foods contain live probiotics, bread and beer are full of live cultures, every pickle is fermented]
           correction: Baking and pasteurising kill the microbes, and many pickles are simply soaked in vinegar.
+        - wordings: [viruses do the fermenting, fermentation is caused by viruses, fermenting is purely chemical with nothing alive]
+          correction: Living yeasts and bacteria carry out fermentation.
     searchPhrases: [how beer and wine are made, kimchi and sauerkraut, how yoghurt is made, fermented foods, home brewing, kombucha, lacto fermentation]
   - id: t077
     title: Emulsions and sauces
@@ -414,10 +426,12 @@ topics:
             - you can rescue a split sauce with a fresh yolk
           followUpQuestion: Why does a sauce split, and can you save it?
       misconceptions:
-        - wordings: [the oil dissolves in the water, they react to form a new substance, the oil and vinegar become a solution]
+        - wordings: [the oil dissolves in the water, they react to form a new substance, the oil and vinegar become a solution, the oil melts into the vinegar]
           correction: The oil stays oil, divided into droplets too small to see.
         - wordings: [shaking alone keeps it mixed forever, whisking hard enough makes it permanent, you never need an emulsifier]
           correction: Without an emulsifier, the droplets soon merge and separate.
         - wordings: [mayonnaise is thick from whipped air, the egg cooks and thickens mayonnaise, mayonnaise is made with cream]
           correction: Mayonnaise is thick because its oil droplets are packed tightly together.
+        - wordings: [a split sauce is unfixable, splitting is irreversible, curdled mayonnaise is unsalvageable]
+          correction: You can usually rescue a split sauce by whisking it slowly into a fresh yolk.
     searchPhrases: [how to make mayonnaise, why oil and water don't mix, why did my sauce split, vinaigrette, hollandaise, what is an emulsifier]

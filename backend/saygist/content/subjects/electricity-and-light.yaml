@@ -59,6 +59,7 @@ topics:
             - the bulb uses up the current
             - electrons get consumed by the device
             - less current comes back to the battery
+            - the lamp eats up the electrons
           correction: The same current returns to the battery, and it is energy that the bulb takes.
         - wordings:
             - the battery creates electrons
@@ -70,6 +71,11 @@ topics:
             - voltage and current are the same thing
             - voltage is the speed of the electrons
           correction: Current is the flow, and voltage is the push between two points.
+        - wordings:
+            - electrons travel at lightspeed
+            - electrons teleport
+            - each electron arrives instantly
+          correction: Electrons drift very slowly, and it is the electric field that spreads quickly.
     searchPhrases: [volts amps and ohms, Ohm's law, what is electricity, series and parallel, how does a light switch work, voltage versus current]
   - id: t093
     title: How magnets work
@@ -139,6 +145,11 @@ topics:
             - the electrons all gather at one end
             - poles are made of static charge
           correction: A magnet has no charged ends, and its poles come from aligned electron spins.
+        - wordings:
+            - magnetism is gravity
+            - magnets work by suction
+            - magnets need air
+          correction: Magnetism is a force of its own, and works in a vacuum.
     searchPhrases: [magnetism, magnetic fields, how does a compass work, electromagnets, why is iron magnetic, fridge magnets]
   - id: t094
     title: What sound is
@@ -208,6 +219,11 @@ topics:
             - water and solids slow sound down
             - higher notes travel faster than low ones
           correction: Sound is faster in water and most solids than in air, and pitch barely affects its speed.
+        - wordings:
+            - loudness increases speed
+            - shouts arrive sooner
+            - whispers travel slower
+          correction: Loudness depends on amplitude, which does not set the speed of sound.
     searchPhrases: [sound waves, how do we hear, speed of sound, pitch and frequency, why is space silent, acoustics]
   - id: t095
     title: Light and the electromagnetic spectrum
@@ -277,6 +293,11 @@ topics:
             - red light is more energetic than blue
             - radio waves have the highest frequency
           correction: Shorter wavelengths have the higher frequency and the more energetic photons.
+        - wordings:
+            - microwaves are radioactive
+            - wifi is radioactive
+            - radio waves are ionising
+          correction: Radio waves and microwaves have too little energy to ionise atoms or make anything radioactive.
     searchPhrases: [what is light, radio waves and microwaves, UV and infrared, how do X-rays differ from light, EM radiation, wavelength and colour]
   - id: t096
     title: Why the sky is blue
@@ -335,6 +356,7 @@ topics:
             - the sky reflects the ocean
             - it is a reflection of the sea
             - water vapour makes it blue
+            - the sky mirrors the colour of the sea
           correction: The colour comes from scattering by air molecules, even over dry deserts.
         - wordings:
             - the air absorbs all the other colours
@@ -346,6 +368,11 @@ topics:
             - red scatters more than blue
             - long waves scatter the most
           correction: Blue has a shorter wavelength than red, and short waves scatter most.
+        - wordings:
+            - ozone makes it blue
+            - the blue comes from ozone
+            - it is the ozone layer
+          correction: The daytime blue comes from scattering by nitrogen and oxygen molecules.
     searchPhrases: [Rayleigh scattering, why are sunsets red, colour of the sky, why isn't the sky violet, scattering of light, why is the sky black on the Moon]
   - id: t097
     title: How lenses and rainbows bend light
@@ -409,12 +436,18 @@ topics:
             - the raindrops add colour to the light
             - a prism creates new colours
             - the glass dyes the light
+            - the water paints the light different colours
           correction: The colours are already in white light and are only separated.
         - wordings:
             - red bends the most
             - violet is refracted least
             - longer wavelengths bend more
           correction: Violet is refracted most and red least.
+        - wordings:
+            - you can walk to the end of a rainbow
+            - a rainbow is an object in a fixed place
+            - the rainbow touches the ground at one spot
+          correction: A rainbow appears at a fixed angle from your eye, so it moves as you do.
     searchPhrases: [refraction, how do rainbows form, how do glasses work, prisms, how does a magnifying glass work, optics, Snell's law]
   - id: t098
     title: How generators and motors work
@@ -484,4 +517,9 @@ topics:
             - rubbing the magnet on the wire builds up charge
             - the generator manufactures new electrons
           correction: A changing magnetic field pushes electrons already in the wire, with no rubbing needed.
+        - wordings:
+            - Edison discovered induction
+            - Einstein invented the generator
+            - Newton discovered induction
+          correction: Michael Faraday demonstrated induction in 1831.
     searchPhrases: [electromagnetic induction, Faraday's law, how does a dynamo work, electric motor, alternator, how do magnets make electricity]

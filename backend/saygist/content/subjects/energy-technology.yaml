@@ -72,6 +72,16 @@ topics:
             - the white clouds from cooling towers are pollution
             - cooling towers release the carbon dioxide
           correction: Cooling towers release water vapour and droplets, while exhaust gases leave by the chimney.
+        - wordings:
+            - the smoke turns the turbine
+            - flames make the electricity directly
+            - the steam itself becomes electricity
+          correction: Steam only turns the turbine, and a generator makes the electricity.
+        - wordings:
+            - power stations are lossless
+            - the conversion is perfect
+            - efficiency is a hundred percent
+          correction: A coal station typically loses about three fifths of its fuel's energy as heat.
     searchPhrases: [how is electricity generated, coal power plant, gas power station, steam turbines, fossil fuel electricity, how a power plant works]
   - id: t156
     title: How wind turbines work
@@ -149,6 +159,11 @@ topics:
             - they never pay back their energy
             - making them pollutes more than they save
           correction: A turbine typically repays the energy used to build it within about a year.
+        - wordings:
+            - turbines cause cancer
+            - the noise is carcinogenic
+            - they emit radiation
+          correction: There is no evidence that wind turbines cause cancer.
     searchPhrases: [wind power, wind farms, windmills for electricity, offshore wind, wind energy, how does wind make electricity]
   - id: t157
     title: How batteries work
@@ -214,6 +229,7 @@ topics:
             - a battery is a tank full of electricity
             - it goes flat when it runs out of electrons
             - charging fills it with new electrons
+            - the electrons get used up until it is empty
           correction: A flat battery has as many electrons as a full one, but its chemicals have reacted.
         - wordings:
             - electrons flow through the electrolyte
@@ -225,6 +241,11 @@ topics:
             - lithium batteries have a memory effect
             - running it to zero keeps it healthy
           correction: Lithium-ion batteries last longer when you avoid draining them completely.
+        - wordings:
+            - protons flow through the wire
+            - neutrons carry the current
+            - protons run round the circuit
+          correction: Electrons carry the current through the wire.
     searchPhrases: [lithium-ion battery, why do batteries die, rechargeable batteries, what is inside a battery, phone battery, anode and cathode, electrochemistry]
   - id: t158
     title: How solar panels work
@@ -308,6 +329,11 @@ topics:
             - a panel charges up and holds the power
             - the cells save sunlight for later
           correction: Panels store nothing, so night-time use needs a battery or the grid.
+        - wordings:
+            - panels make steam
+            - panels contain turbines
+            - the panel burns sunlight
+          correction: Photovoltaic cells turn light straight into current, with no steam or moving parts.
     searchPhrases: [solar power, photovoltaics, solar energy, how does sunlight become electricity, rooftop solar, solar cells]
   - id: t159
     title: How the power grid works
@@ -379,6 +405,16 @@ topics:
             - they raise the voltage to speed it up
             - transformers add extra energy
           correction: High voltage lowers the current and so the heat loss, without adding speed or energy.
+        - wordings:
+            - each house has a dedicated plant
+            - every home has a private generator
+            - green tariffs deliver special electrons
+          correction: All generators feed one shared network, from which every home draws.
+        - wordings:
+            - birds are safe because power lines are all insulated
+            - overhead lines are wrapped in rubber
+            - pylon cables are safe to touch
+          correction: Overhead transmission lines are bare metal and deadly to approach.
     searchPhrases: [national grid, how electricity gets to my house, why do blackouts happen, high voltage power lines, electrical transformers, balancing the grid]
   - id: t160
     title: How nuclear reactors work
@@ -453,6 +489,7 @@ topics:
             - a reactor can explode like an atomic bomb
             - a meltdown is a nuclear explosion
             - the plant could go off like a nuke
+            - it can blow up like Hiroshima
           correction: Reactor fuel cannot detonate like a bomb, and accidents involve overheating, steam or hydrogen.
         - wordings:
             - reactors fuse atoms together
@@ -464,6 +501,11 @@ topics:
             - the clouds from the towers are radiation
             - reactors pump out lots of carbon dioxide
           correction: The clouds from cooling towers are ordinary water.
+        - wordings:
+            - nuclear waste is glowing green goo
+            - the waste is a green liquid
+            - spent fuel is barrels of slime
+          correction: Spent fuel is solid ceramic pellets sealed in metal rods.
     searchPhrases: [nuclear power, is nuclear energy safe, atomic energy, nuclear power plant, nuclear waste, what is a meltdown]
   - id: t161
     title: How fridges and heat pumps work
@@ -529,6 +571,7 @@ topics:
             - a fridge creates cold
             - it pumps coldness into the box
             - the machine generates cold and adds it to the food
+            - the fridge manufactures cold
           correction: Cold is not a substance, and a fridge works by removing heat.
         - wordings:
             - heat pumps can't work below freezing
@@ -540,4 +583,9 @@ topics:
             - an open fridge works as air conditioning
             - the fridge destroys the heat
           correction: A fridge releases more heat than it removes, so an open one warms the room.
+        - wordings:
+            - the refrigerant gets used up like fuel
+            - a heat pump burns its refrigerant
+            - you must refill the coolant every year
+          correction: The refrigerant circulates in a sealed loop and is not consumed.
     searchPhrases: [how does a refrigerator work, air conditioning, should I get a heat pump, refrigeration cycle, air source heat pump, why is the back of the fridge warm]

@@ -59,8 +59,10 @@ topics:
           correction: Moderate activity such as brisk walking brings large benefits.
         - wordings: [it is only useful for losing weight, thin people do not need exercise, it is pointless unless the scales move]
           correction: Exercise improves health at any size, with or without weight loss.
-        - wordings: [you sweat out toxins, sweating detoxes the body, sweat is fat melting away]
+        - wordings: [you sweat out toxins, sweating detoxes the body, sweat is fat melting away, a good sweat flushes out poisons]
           correction: Sweat cools you down, while the liver and kidneys deal with toxins.
+        - wordings: [exercise is dangerous for old people, the elderly should just rest, it is too late to start after sixty]
+          correction: Suitable exercise improves strength, balance and health at any age.
     searchPhrases: [benefits of exercise, how much exercise do I need, is walking enough, why work out, exercise and mental health, physical activity, is sitting bad for you]
   - id: t037
     title: How muscles grow
@@ -114,12 +116,14 @@ topics:
             - make it gradually harder or you plateau
           followUpQuestion: Why does progress stall with the same weights?
       misconceptions:
-        - wordings: [fat turns into muscle, lifting converts your fat to muscle, muscle turns to fat when you stop]
+        - wordings: [fat turns into muscle, lifting converts your fat to muscle, muscle turns to fat when you stop, your flab gets converted into muscle]
           correction: Muscle and fat are separate tissues that grow and shrink independently.
         - wordings: [you have to be sore to grow, no pain means no gain, more soreness means more muscle]
           correction: Soreness is a poor guide, and muscles can grow without it.
         - wordings: [protein shakes alone make you big, eating protein builds muscle without training, the more protein the more muscle]
           correction: Protein supports growth only up to a point, and training supplies the signal.
+        - wordings: [lifting makes women bulky overnight, you get huge in a week or two, a few workouts make you massive]
+          correction: Muscle grows slowly, over months of training.
     searchPhrases: [build muscle, strength training, weightlifting, hypertrophy, how to get stronger, progressive overload, protein for the gym, bodybuilding]
   - id: t038
     title: How endurance improves
@@ -174,12 +178,14 @@ topics:
             - you push a bit and then rest so the body adapts
           followUpQuestion: How would you train for a first long race?
       misconceptions:
-        - wordings: [your lungs get much bigger, training grows larger lungs, stamina is mainly lung size]
+        - wordings: [your lungs get much bigger, training grows larger lungs, stamina is mainly lung size, your lungs expand to a bigger size]
           correction: The lungs change little, and the main gains are in the heart, blood and muscles.
         - wordings: [every workout should be all out, easy runs are a waste of time, you only improve by going flat out]
           correction: Most endurance training is done at an easy pace, with a little hard work added.
         - wordings: [lactic acid makes you sore the next day, lactate is just a poison, leftover lactic acid causes the aching]
           correction: Lactate is a fuel that clears within about an hour, and later soreness comes from tissue strain.
+        - wordings: [training makes your heart shrink, endurance work wears out your limited heartbeats, running weakens the heart]
+          correction: Endurance training makes the heart stronger, so that it pumps more with each beat.
     searchPhrases: [build stamina, train for a marathon, VO2 max, get better at running, cardio fitness, zone 2 training, aerobic exercise]
   - id: t039
     title: What blood pressure means
@@ -234,12 +240,14 @@ topics:
             - tablets help when lifestyle is not enough
           followUpQuestion: What can you do about a high reading?
       misconceptions:
-        - wordings: [you can always feel high blood pressure, you would know from the headaches, no symptoms means it is fine]
+        - wordings: [you can always feel high blood pressure, you would know from the headaches, no symptoms means it is fine, you can tell it is high by how you feel]
           correction: High blood pressure usually causes no symptoms.
         - wordings: [blood pressure is how fast your heart beats, it is the same as your pulse, the bottom number is your heart rate]
           correction: Pulse counts beats, whereas both blood pressure numbers measure force on the arteries.
         - wordings: [diastolic is the top number, systolic is when the heart rests, systolic is the bottom number]
           correction: Systolic is the top number, measured as the heart contracts.
+        - wordings: [hypertension means nervousness, hypertension is a personality, hypertension is just anxiety]
+          correction: Hypertension is lasting high pressure in the arteries, and calm people can have it too.
     searchPhrases: [high blood pressure, hypertension, systolic and diastolic, what is 120 over 80, how to lower blood pressure, salt and health]
   - id: t040
     title: Heart attacks and strokes
@@ -308,6 +316,8 @@ topics:
           correction: A stroke happens in the brain.
         - wordings: [there is always crushing chest pain, only old men have heart attacks, you should wait to see if it passes]
           correction: They can strike women and younger people and may feel mild, so call for help at once.
+        - wordings: [coughing hard stops a heart attack, you can cough your way out of it, sleep it off and see a doctor tomorrow]
+          correction: Coughing or resting cannot clear the blockage, so call an ambulance at once.
     searchPhrases: [heart disease, signs of a stroke, blocked arteries, what causes a heart attack, cardiovascular disease, blood clots, coronary artery disease]
   - id: t041
     title: What cancer is
@@ -367,7 +377,7 @@ topics:
           correction: Benign tumours do not invade or spread and are not cancer.
         - wordings: [cancer is contagious, cancer is a germ that invades you, you can catch cancer from someone]
           correction: Cancer arises from your own cells and is not contagious, although some infections raise the risk.
-        - wordings: [cancer is mostly inherited, you only get it if it runs in the family, it always comes from your parents]
+        - wordings: [cancer is mostly inherited, you only get it if it runs in the family, it always comes from your parents, most cancers are handed down in families]
           correction: Only about 5 to 10 per cent of cancers are due to an inherited faulty gene.
     searchPhrases: [how cancer starts, tumours, why is cancer hard to cure, how chemotherapy works, oncology, metastasis, what causes cancer]
   - id: t042
@@ -435,4 +445,6 @@ topics:
           correction: Only a controlled trial in people can separate a drug's effect from natural recovery and chance.
         - wordings: [patients choose which group they join, doctors pick who gets the real drug, the sickest get the real medicine]
           correction: Groups are assigned at random, because choosing would bias the result.
+        - wordings: [a placebo is diluted, placebos are poisonous, patients are blindfolded]
+          correction: A placebo has no active ingredient, and blinding means not knowing who received it.
     searchPhrases: [clinical trials, placebo effect, randomised controlled trial, drug development, FDA approval, double blind study, how do we know a drug works]

@@ -69,6 +69,11 @@ topics:
             - force is mass times velocity
             - faster objects carry more force
           correction: Force is mass times acceleration, while mass times velocity is momentum.
+        - wordings:
+            - Darwin wrote them
+            - they are Edison's laws
+            - Einstein formulated them
+          correction: Isaac Newton published the three laws in 1687.
     searchPhrases: [F equals ma, what is inertia, action and reaction, Isaac Newton, three laws of motion, what is a force, friction]
   - id: t086
     title: How gravity works
@@ -138,6 +143,11 @@ topics:
             - gravity is a kind of magnetism
             - air pressure holds us down
           correction: Gravity comes from mass and needs no spin, magnetism or air.
+        - wordings:
+            - orbit is beyond gravity
+            - gravity switches off in orbit
+            - astronauts escape gravity
+          correction: Gravity at the space station is about nine tenths as strong as on the ground, and astronauts float because they are falling.
     searchPhrases: [why do things fall, Newton's apple, mass versus weight, law of gravitation, what holds us on the ground, free fall]
   - id: t087
     title: What energy is
@@ -196,6 +206,7 @@ topics:
             - energy gets used up and disappears
             - friction destroys energy
             - when it stops the energy is gone for good
+            - the energy just vanishes
           correction: Energy never vanishes, but spreads into the surroundings, mostly as heat.
         - wordings:
             - power stations create energy from nothing
@@ -207,6 +218,11 @@ topics:
             - only moving things have energy
             - something sitting still has no energy
           correction: Energy differs from force, and a still object can store plenty of it.
+        - wordings:
+            - energy is measured in watts
+            - the unit of energy is the newton
+            - energy is counted in volts
+          correction: Energy is measured in joules, while a watt is a joule each second.
     searchPhrases: [conservation of energy, kinetic and potential energy, types of energy, first law of thermodynamics, work and power, perpetual motion]
   - id: t088
     title: Why things float
@@ -265,6 +281,7 @@ topics:
             - heavy things always sink and light things always float
             - only the weight decides whether it floats
             - big objects sink because they are big
+            - anything heavy is bound to sink
           correction: Density decides, so a huge ship floats while a tiny nail sinks.
         - wordings:
             - sinking objects feel no buoyancy
@@ -276,6 +293,11 @@ topics:
             - deeper water makes things float better
             - a bigger lake gives more lift
           correction: A ship's support depends on the water that it displaces, not on surface tension or depth.
+        - wordings:
+            - water sucks things down
+            - whirlpools cause sinking
+            - suction makes it sink
+          correction: An object sinks when its weight is greater than the upward push of the water.
     searchPhrases: [buoyancy, Archimedes' principle, how do ships stay up, sink or float, what is density, why do balloons rise]
   - id: t089
     title: Heat and temperature
@@ -339,12 +361,18 @@ topics:
             - cold flows out of the ice
             - the cold seeps into warm things
             - coldness is a kind of energy
+            - the ice gives its cold to the drink
           correction: Cold doesn't flow; energy leaves the warmer object.
         - wordings:
             - metal is naturally colder than wood
             - metal has a lower temperature than the room
             - blankets produce their own heat
-          correction: Materials in one room share a temperature and differ in how quickly they conduct heat.
+          correction: Metal, wood and blankets make no heat or cold, and differ in how quickly they conduct heat.
+        - wordings:
+            - the atoms swell
+            - the molecules inflate
+            - the molecules melt
+          correction: Heated particles move faster and usually spread apart, but do not grow.
     searchPhrases: [heat transfer, conduction convection radiation, thermal energy, why does metal feel cold, what makes things hot, thermal physics]
   - id: t090
     title: Momentum and collisions
@@ -414,6 +442,11 @@ topics:
             - momentum is a force
             - momentum is mass times acceleration
           correction: Momentum is mass times velocity, a different quantity from force and energy.
+        - wordings:
+            - crumpling is a defect
+            - crumple zones are bad engineering
+            - airbags are useless
+          correction: Airbags and crumple zones lengthen the stop, which reduces the force.
     searchPhrases: [conservation of momentum, physics of car crashes, Newton's cradle, elastic and inelastic collisions, impulse, how do airbags work]
   - id: t091
     title: Entropy
@@ -486,4 +519,14 @@ topics:
             - entropy destroys energy
             - entropy is a type of energy
           correction: Entropy is a statistical property, and energy is conserved as it spreads out.
+        - wordings:
+            - entropy is measured in degrees
+            - entropy is just another word for temperature
+            - entropy is the same as heat
+          correction: Entropy measures the number of possible arrangements, and differs from both heat and temperature.
+        - wordings:
+            - Newton discovered entropy
+            - entropy is Einstein's idea
+            - Darwin introduced entropy
+          correction: Rudolf Clausius introduced entropy, and Ludwig Boltzmann explained it through probability.
     searchPhrases: [second law of thermodynamics, arrow of time, heat death of the universe, why does disorder increase, why can't time go backwards, Boltzmann]

@@ -68,6 +68,8 @@ topics:
           correction: Most bacteria are harmless, and many are essential to our health.
         - wordings: [viruses are bigger than bacteria, a virus is a type of bacteria, viruses are living cells that divide by themselves]
           correction: Viruses are not cells, are usually far smaller than bacteria and multiply only inside a host cell.
+        - wordings: [green snot proves it is bacterial, yellow mucus means you need antibiotics, coloured phlegm shows it is bacteria]
+          correction: Viral infections colour mucus too, so its colour does not show the cause.
     searchPhrases: [what are germs, is a virus alive, viral or bacterial infection, what causes colds and flu, microbes, how viruses replicate, microorganisms]
   - id: t003
     title: How infections spread
@@ -130,12 +132,14 @@ topics:
             - clean water and vaccines prevent outbreaks
           followUpQuestion: What can you do to avoid passing an illness on?
       misconceptions:
-        - wordings: [cold weather itself gives you a cold, you catch a cold from wet hair, getting chilly causes the infection]
+        - wordings: [cold weather itself gives you a cold, you catch a cold from wet hair, getting chilly causes the infection, going out without a coat gives you a cold]
           correction: Colds are caused by viruses, so cold weather can favour their spread but cannot infect you by itself.
         - wordings: [you are only contagious when you have symptoms, people who feel fine cannot spread it, you have to look sick to pass it on]
           correction: Many infections spread before symptoms start, or from people who never have any.
         - wordings: [mosquitoes spread HIV, you catch HIV from touching someone, malaria spreads by coughing]
           correction: Each germ has its own routes, with malaria carried by mosquitoes and HIV by blood, sex, birth or breast milk.
+        - wordings: [bad smells cause disease, foul odours infect you, germs appear spontaneously from dirt]
+          correction: Germs come from other germs, and a smell by itself cannot infect you.
     searchPhrases: [how do you catch a cold, disease transmission, why wash your hands, how covid spreads, contagious diseases, how epidemics start, do masks work]
   - id: t004
     title: The immune system
@@ -196,6 +200,8 @@ topics:
           correction: Antibodies are proteins your body makes, whereas antibiotics are medicines against bacteria.
         - wordings: [one antibody works against every germ, the same antibodies attack all diseases, after one infection you are immune to everything]
           correction: Each antibody fits a particular antigen, so immunity to one germ rarely protects against unrelated ones.
+        - wordings: [megadoses of vitamins supercharge your immunity, supplements make you immune to infection, vitamin pills stop you ever getting sick]
+          correction: Supplements help if you are deficient, but extra does not make you immune.
     searchPhrases: [how the body fights infection, white blood cells, what are antibodies, why do we get a fever, innate and adaptive immunity, T cells and B cells, natural defences]
   - id: t001
     title: How vaccines work
@@ -312,12 +318,14 @@ topics:
             - doctors hand out too many and farmers feed them to animals
           followUpQuestion: What can we do to keep antibiotics working?
       misconceptions:
-        - wordings: [your body becomes resistant to antibiotics, people get immune to the medicine, your body gets used to the drug]
+        - wordings: [your body becomes resistant to antibiotics, people get immune to the medicine, your body gets used to the drug, you build up a tolerance to the pills]
           correction: It is the bacteria that become resistant, not the person.
         - wordings: [antibiotics kill viruses, antibiotics cure colds and flu, the viruses become resistant to antibiotics]
           correction: Antibiotics act on bacteria and have never worked on viruses.
         - wordings: [bacteria learn to fight the drug, bacteria mutate on purpose to survive, the germs figure out how to beat it]
           correction: Resistance arises by chance mutation or gene swapping, and the drug simply selects the bacteria that have it.
+        - wordings: [stronger antibiotics are always better, it is fine to take leftover antibiotics, take antibiotics just in case whenever you feel ill]
+          correction: Unneeded or unsuitable antibiotics cause side effects and encourage resistance.
     searchPhrases: [antibiotic resistance, superbugs, penicillin, what is MRSA, why no antibiotics for a cold, antimicrobial resistance, drug resistant bacteria]
   - id: t006
     title: Herd immunity
@@ -385,6 +393,8 @@ topics:
           correction: The threshold depends on how contagious the disease is, reaching about 95 per cent for measles.
         - wordings: [unvaccinated people become immune too, immunity rubs off on the people around you, with herd immunity nobody can ever catch it]
           correction: Unvaccinated people can still catch the disease and are only less likely to meet it.
+        - wordings: [herd immunity lasts forever, once you reach it you can stop vaccinating for good, the protection is permanent]
+          correction: New births, fading immunity and new variants can all bring a disease back.
     searchPhrases: [community immunity, why everyone should get vaccinated, what is the R number, measles outbreaks, how pandemics end, vaccination rates, population immunity]
   - id: t007
     title: Allergies and autoimmune disease
@@ -447,10 +457,12 @@ topics:
             - medicine dampens the attack but usually cannot cure it
           followUpQuestion: How do doctors manage each kind?
       misconceptions:
-        - wordings: [allergies come from a weak immune system, autoimmune disease means your immune system is too weak, your defences are not strong enough]
+        - wordings: [allergies come from a weak immune system, autoimmune disease means your immune system is too weak, your defences are not strong enough, allergic people have feeble immunity]
           correction: In both, the immune system is active but aimed at the wrong target.
         - wordings: [lactose intolerance is an allergy, an intolerance and an allergy are the same, any food that upsets your stomach is an allergy]
           correction: An intolerance is usually a digestive problem, whereas an allergy is an immune reaction.
         - wordings: [autoimmune diseases are contagious, AIDS is an autoimmune disease, you catch autoimmune disease from other people]
           correction: Autoimmune diseases cannot be caught, and AIDS is an immune deficiency caused by a virus.
+        - wordings: [antibiotics cure allergies, antihistamines cure the allergy for good, you treat hay fever with antibiotics]
+          correction: Antihistamines only ease the symptoms, and antibiotics do nothing for an allergy.
     searchPhrases: [why do I get hay fever, peanut allergy, why the body attacks itself, what is anaphylaxis, lupus and rheumatoid arthritis, how antihistamines work, autoimmunity]

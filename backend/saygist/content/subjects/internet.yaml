@@ -66,6 +66,7 @@ topics:
             - most internet traffic goes through satellites
             - data is beamed through space between continents
             - the internet is mostly wireless
+            - your messages bounce off satellites to cross the ocean
           correction: Almost all traffic between continents travels through undersea fibre cables.
         - wordings:
             - a file travels in one piece along a dedicated line
@@ -77,6 +78,11 @@ topics:
             - one company owns and runs the internet
             - there is a main hub controlling all traffic
           correction: The internet is tens of thousands of independent networks that follow common protocols.
+        - wordings:
+            - Bill Gates invented it
+            - Steve Jobs invented it
+            - Zuckerberg created the internet
+          correction: The internet grew out of publicly funded research networks, such as ARPANET.
     searchPhrases: [packets and routers, what is an IP address, TCP IP, undersea cables, how does a message get sent online, what is the internet, packet switching]
 
   - id: t317
@@ -154,6 +160,11 @@ topics:
             - HTTPS proves the website is not a scam
             - a lock icon guarantees an honest site
           correction: The padlock means that the connection is encrypted, and fraudulent sites can have one too.
+        - wordings:
+            - the browser hosts websites
+            - the browser contains every site
+            - websites live inside your browser
+          correction: Pages are kept on servers, and the browser fetches copies when you ask.
     searchPhrases: [what happens when you type a URL, how browsers work, HTTP and HTTPS, HTML CSS and JavaScript, what is a web server, how websites load, web development basics]
 
   - id: t318
@@ -225,12 +236,18 @@ topics:
             - Wi-Fi is the same thing as the internet
             - full Wi-Fi bars guarantee fast internet
             - the router creates the internet
+            - Wi-Fi is just another word for the internet
           correction: Wi-Fi only links you to the router, which needs its own connection to the internet.
         - wordings:
             - Wi-Fi uses sound waves
             - the signals are radioactive
             - 5G radiation damages your DNA
           correction: Both use low-energy radio waves, which are not sound and cannot break the bonds in DNA.
+        - wordings:
+            - 5G spreads viruses
+            - 5G masts caused covid
+            - phone signals give you coronavirus
+          correction: Viruses cannot travel on radio waves.
     searchPhrases: [how does wifi work, what is 5G, cell towers, why is my wifi slow, wireless networks, how mobile phones work, wifi versus mobile data]
 
   - id: t319
@@ -297,6 +314,7 @@ topics:
             - the data floats in the air
             - the cloud is up in the sky on satellites
             - it is not stored anywhere physical
+            - your photos hover somewhere in the sky
           correction: Cloud data sits on physical drives in buildings on the ground.
         - wordings:
             - nothing in the cloud can ever be lost
@@ -308,6 +326,11 @@ topics:
             - it is nothing but photo backup
             - the cloud cannot run programs
           correction: The cloud also runs applications, databases and most large websites.
+        - wordings:
+            - bad weather disrupts the cloud
+            - rain clouds affect your files
+            - the cloud is made of water vapour
+          correction: The name is only a metaphor for servers in data centres.
     searchPhrases: [cloud computing, where are my photos stored, what is AWS, data centres, iCloud and Google Drive, cloud storage, software as a service]
 
   - id: t320
@@ -384,7 +407,13 @@ topics:
             - sites pay Google to rank higher in the normal results
             - all the results are paid for
             - you have to pay to be listed
+            - companies buy their place in the organic results
           correction: Payment buys labelled adverts; the ordinary results are ranked separately.
+        - wordings:
+            - stuffing guarantees first place
+            - keyword stuffing works best
+            - results are alphabetical
+          correction: Engines rank pages by many signals and penalise keyword stuffing.
     searchPhrases: [how Google works, PageRank, SEO basics, web crawlers, how results are ranked, get my site on Google, search engine optimisation]
 
   - id: t321
@@ -456,12 +485,18 @@ topics:
             - the app secretly listens through your microphone
             - your phone records your conversations to pick posts
             - it knows because it hears you talking
+            - your phone eavesdrops on you
           correction: There is no good evidence of routine listening; behavioural data explains the uncanny guesses.
         - wordings:
             - only likes affect your feed
             - if you never press like it learns nothing
             - just watching does not count
           correction: Watch time, pauses and skips are among the strongest signals.
+        - wordings:
+            - staff handpick the posts for you
+            - a human editor chooses your feed
+            - the posts are picked completely at random
+          correction: Software ranks the posts by predicting how you will react.
     searchPhrases: [TikTok algorithm, Instagram feed, YouTube recommendations, echo chambers, why can't I stop scrolling, attention economy, recommendation systems]
 
   - id: t322
@@ -539,4 +574,9 @@ topics:
             - it always has to ask the root first
             - DNS changes reach everyone instantly
           correction: Cached answers are reused until they expire, which skips steps and delays changes.
+        - wordings:
+            - DNS stands for digital network service
+            - DNS means data network security
+            - DNS is short for dynamic network system
+          correction: DNS stands for Domain Name System.
     searchPhrases: [domain name system, how domain names work, name servers, DNS lookup, what is a DNS error, DNS propagation, phone book of the internet]

@@ -58,12 +58,23 @@ topics:
             - opportunity cost is all the alternatives added together
             - you add up every option you did not pick
             - it is the sum of everything you missed
+            - you total up all the other options
           correction: Only the single best alternative counts, because you could not have had them all.
         - wordings:
             - opportunity cost is just the price you pay
             - free things have no opportunity cost
             - it is only about cash spent
           correction: It is whatever you forgo, including time and enjoyment.
+        - wordings:
+            - opportunity cost is money you already spent
+            - it is the same as a sunk cost
+            - it is what you wasted in the past
+          correction: A sunk cost is already gone, whereas opportunity cost is what a choice makes you forgo.
+        - wordings:
+            - rich people have no opportunity costs
+            - billionaires never face trade offs
+            - with enough money nothing is sacrificed
+          correction: Everyone's time is limited, so every choice rules out something else.
     searchPhrases: [trade-offs, scarcity and choice, no such thing as a free lunch, hidden cost of decisions, next best alternative, is it worth my time]
 
   - id: t268
@@ -128,6 +139,16 @@ topics:
             - price depends only on production cost
             - buyers have no effect on price
           correction: Prices depend on both sellers' costs and what buyers are willing to pay.
+        - wordings:
+            - equilibrium is legislated
+            - officials decree the equilibrium
+            - equilibrium is compulsory
+          correction: The equilibrium emerges from the choices of buyers and sellers.
+        - wordings:
+            - equilibrium is permanent
+            - equilibrium lasts forever
+            - the price is frozen forever
+          correction: The equilibrium moves whenever supply or demand shifts.
     searchPhrases: [how are prices set, market equilibrium, demand curve, why do shortages happen, law of supply, why do prices go up and down, surge pricing]
 
   - id: t269
@@ -192,6 +213,16 @@ topics:
             - any big company is a monopoly
             - being the only seller is always a crime
           correction: Size alone is not monopoly, and the law targets abuse of dominance; patents even create legal monopolies.
+        - wordings:
+            - competition hurts consumers
+            - shoppers are worse off with more rivals
+            - monopolies always give shoppers the best deal
+          correction: Competition usually brings consumers lower prices and more choice.
+        - wordings:
+            - monopolies are always efficient
+            - monopolies are harmless
+            - monopolies never overcharge
+          correction: Without rivals or regulation, a monopoly can raise prices and let quality slip.
     searchPhrases: [why are monopolies bad, antitrust, market power, breaking up big tech, barriers to entry, market structures, natural monopoly]
 
   - id: t270
@@ -264,6 +295,16 @@ topics:
             - greedy landlords are the only cause
             - building more makes no difference to prices
           correction: Those factors matter in places, but the evidence points mainly to too few homes, and more building eases prices.
+        - wordings:
+            - house prices can never fall
+            - property always goes up
+            - housing is a guaranteed investment
+          correction: House prices can fall sharply, as they did after 2007.
+        - wordings:
+            - rent control solves the shortage
+            - capping rents creates more homes
+            - a rent freeze increases supply
+          correction: Rent controls help sitting tenants but add no homes, and can reduce the number for rent.
     searchPhrases: [housing crisis, why is rent so high, why can't I afford a house, house prices, zoning and nimbys, housing shortage, property market]
 
   - id: t271
@@ -330,6 +371,7 @@ topics:
             - Sweden and Denmark are fully socialist economies
             - any government programme is socialism
             - Nordic countries abolished capitalism
+            - Scandinavia has a socialist economy
           correction: The Nordic countries are market economies with private firms and large welfare states.
         - wordings:
             - socialism means everyone is paid exactly the same
@@ -341,6 +383,11 @@ topics:
             - America is a pure free market
             - capitalist countries have no regulation
           correction: Every capitalist economy relies on the state for law, regulation and public services.
+        - wordings:
+            - capitalism is the same as democracy
+            - capitalism guarantees democracy
+            - capitalism means elections
+          correction: Capitalism is an economic system, and has existed under dictatorships as well as democracies.
     searchPhrases: [capitalism versus socialism, what is communism, Karl Marx and Adam Smith, economic systems, mixed economy, free market versus planned economy, Nordic model]
 
   - id: t272
@@ -400,12 +447,23 @@ topics:
             - externalities are always negative
             - an externality only means pollution
             - there are no good externalities
+            - an externality is harmful by definition
           correction: Externalities can be positive too, as with vaccination and research.
         - wordings:
             - an externality is an outside event that hits a business
             - it is any cost the company pays to suppliers
             - externalities are already included in the price
           correction: An externality is an unpriced effect that an activity has on other people.
+        - wordings:
+            - externalities are imports and exports
+            - an externality is foreign trade
+            - externality means outsourcing
+          correction: An externality is an unpriced effect on people outside a transaction.
+        - wordings:
+            - markets always fix externalities by themselves
+            - polluters automatically pay for the damage
+            - the invisible hand takes care of pollution
+          correction: Unless rules, taxes or bargaining put a price on the harm, polluters have little reason to count it.
     searchPhrases: [market failure, why tax carbon, economics of pollution, spillover effects, Pigouvian tax, who pays for environmental damage, social cost]
 
   - id: t273
@@ -471,4 +529,14 @@ topics:
             - keeping quiet is the dominant strategy
             - silence always gives you the shortest sentence
           correction: In a single round, betraying gives you a shorter sentence whatever your partner does.
+        - wordings:
+            - game theory is about video games
+            - it is the study of designing board games
+            - game theory only applies to gambling
+          correction: Game theory studies any decision whose result depends on what others choose.
+        - wordings:
+            - the prisoners confer
+            - they negotiate beforehand
+            - they sign a contract
+          correction: Each chooses without knowing the other's choice and cannot enforce a promise.
     searchPhrases: [Nash equilibrium, tit for tat, why is cooperation hard, strategic thinking, John Nash, arms race logic, what is game theory]

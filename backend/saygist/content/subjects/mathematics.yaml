@@ -75,6 +75,11 @@ topics:
             - a number next to a letter means you add them
             - 3x is x plus three
           correction: A number written next to a letter means multiplication.
+        - wordings:
+            - algebra is useless
+            - algebra is pointless
+            - algebra is worthless
+          correction: Spreadsheets, prices, science and engineering all rely on algebra.
     searchPhrases: [solving for x, why are there letters in maths, how to solve equations, basic algebra, linear equations, what is a variable in maths]
   - id: t149
     title: Prime numbers
@@ -140,6 +145,7 @@ topics:
             - one is the first prime number
             - the primes start with one
             - one counts as a prime
+            - the smallest prime is one
           correction: One is not prime, because a prime has exactly two different divisors.
         - wordings:
             - all odd numbers are prime
@@ -151,6 +157,11 @@ topics:
             - there is a last and biggest prime
             - the list of primes is finite
           correction: Euclid proved that there are infinitely many primes.
+        - wordings:
+            - primes are evenly spaced
+            - primes are equally spaced
+            - primes are periodic
+          correction: The gaps between primes are irregular, and on average they widen.
     searchPhrases: [what is a prime, is one a prime number, prime factorisation, number theory, why are primes important, sieve of Eratosthenes]
   - id: t150
     title: Functions and graphs
@@ -226,6 +237,11 @@ topics:
             - the y axis runs along the bottom
             - y is the horizontal axis
           correction: By convention x runs horizontally and y runs vertically.
+        - wordings:
+            - a graph is a photograph
+            - the graph shows the terrain
+            - the graph is a road map
+          correction: A graph shows how two quantities relate, not what the scene looks like.
     searchPhrases: [what is f of x, how to read a graph, y equals mx plus c, slope of a line, plotting coordinates, linear and quadratic functions]
   - id: t151
     title: Right triangles and trigonometry
@@ -302,6 +318,11 @@ topics:
             - the ratios grow when you enlarge the triangle
             - sine is a length
           correction: These are ratios that depend on the angle, not on the triangle's size.
+        - wordings:
+            - the hypotenuse is the shortest side
+            - the hypotenuse is the smallest of the three
+            - a triangle has two hypotenuses
+          correction: The hypotenuse is the single longest side, facing the right angle.
     searchPhrases: [trig, sin cos tan, SOHCAHTOA, Pythagorean theorem, geometry of triangles, how to find a missing side]
   - id: t152
     title: Exponential growth and logarithms
@@ -378,6 +399,11 @@ topics:
             - taking a log just means dividing
             - the log of a thousand is a hundred
           correction: A logarithm finds the exponent, so the base ten log of a thousand is three.
+        - wordings:
+            - a logarithm is the same as an algorithm
+            - logarithm means a set of computer steps
+            - logs are a kind of algorithm
+          correction: A logarithm is an exponent, and has nothing to do with an algorithm.
     searchPhrases: [what is a log, doubling time, exponents and powers, log scale, rice on a chessboard, what does exponential mean]
   - id: t153
     title: What a derivative is
@@ -460,6 +486,11 @@ topics:
             - the derivative is the height of the graph
             - a high value means a big derivative
           correction: The derivative measures steepness, so a curve can be high and flat at once.
+        - wordings:
+            - the derivative of a constant is one
+            - a constant differentiates to itself
+            - a horizontal line has infinite slope
+          correction: A constant does not change, so its derivative is zero.
     searchPhrases: [differentiation, differential calculus, dy dx, rate of change, slope of a curve, calculus for beginners]
   - id: t154
     title: What an integral is
@@ -536,4 +567,9 @@ topics:
             - the integral of distance is speed
             - the area under a speed graph is acceleration
           correction: Integrating speed gives distance, and differentiating it gives acceleration.
+        - wordings:
+            - integrals cannot be negative
+            - an integral is never negative
+            - negative integrals are impossible
+          correction: Area below the axis counts as negative, so an integral can be negative or zero.
     searchPhrases: [integration, area under a curve, integral calculus, antiderivatives, fundamental theorem of calculus, Riemann sums]

@@ -67,12 +67,23 @@ topics:
             - Gutenberg was the first person ever to print
             - printing was first invented in Europe
             - nobody had movable type before Gutenberg
+            - nobody anywhere had printed before him
           correction: China and Korea had printing and movable type well before Gutenberg.
         - wordings:
             - everyone could read straight away
             - it made everybody literate overnight
             - all peasants immediately owned books
           correction: Literacy rose gradually over several centuries.
+        - wordings:
+            - Gutenberg invented papermaking
+            - he invented the alphabet
+            - he invented the typewriter
+          correction: Gutenberg's contribution was a system for printing with cast metal type.
+        - wordings:
+            - Gutenberg was English
+            - the press was invented in London
+            - Gutenberg was an Italian monk
+          correction: Gutenberg was a German craftsman from Mainz.
     searchPhrases: [Gutenberg, invention of printing, movable type, Gutenberg Bible, history of books, how printing changed the world]
   - id: t198
     title: The Renaissance
@@ -158,6 +169,11 @@ topics:
             - nothing was invented before the Renaissance
             - medieval people were totally ignorant
           correction: The Renaissance built on medieval universities, inventions and scholarship.
+        - wordings:
+            - Renaissance means revolution
+            - the word means enlightenment
+            - Renaissance means reformation
+          correction: Renaissance is French for rebirth.
     searchPhrases: [Italian Renaissance, Leonardo da Vinci, the Medici, humanism, Florence history, what was the Renaissance]
   - id: t199
     title: The Reformation
@@ -235,6 +251,11 @@ topics:
             - Martin Luther King wrote the theses
             - it was led by Doctor King
           correction: Martin Luther was a sixteenth-century German monk, not the American civil rights leader.
+        - wordings:
+            - Luther was burned at the stake
+            - the pope had Luther executed
+            - Luther died a martyr
+          correction: Luther was excommunicated and outlawed, but died naturally in 1546.
     searchPhrases: [Martin Luther, Protestants and Catholics, 95 theses, Protestant Reformation, why the church split, indulgences]
   - id: t200
     title: The Enlightenment
@@ -313,6 +334,11 @@ topics:
             - it's the same thing as the Renaissance
             - it happened in the Middle Ages
           correction: It came after the Renaissance and peaked in the eighteenth century.
+        - wordings:
+            - the Enlightenment was a Buddhist awakening
+            - it was about meditation and nirvana
+            - it was a mystical spiritual revival
+          correction: The European Enlightenment was a movement for reason, science and reform.
     searchPhrases: [Age of Reason, Voltaire and Rousseau, John Locke, natural rights, social contract, where liberal ideas came from]
   - id: t201
     title: The French Revolution
@@ -384,12 +410,18 @@ topics:
             - only aristocrats were guillotined
             - most victims of the Terror were nobles
             - the Terror just killed the rich
+            - it was mainly aristocrats who lost their heads
           correction: Most victims of the Terror were commoners.
         - wordings:
             - Napoleon started the revolution
             - Napoleon overthrew King Louis
             - Napoleon led the storming of the Bastille
           correction: Napoleon was an obscure officer in 1789 and took power ten years later.
+        - wordings:
+            - the Bastille was a cathedral
+            - the Bastille was a church
+            - the Bastille was a bakery
+          correction: The Bastille was a fortress prison, and held only seven prisoners when it fell.
     searchPhrases: [storming of the Bastille, Reign of Terror, Marie Antoinette, Robespierre, 1789, why France killed its king, the guillotine]
   - id: t202
     title: Napoleon's rise and fall
@@ -456,6 +488,7 @@ topics:
             - Napoleon was extremely short
             - he was a tiny man
             - he conquered to make up for his height
+            - he was famously tiny
           correction: He was of about average height for his time.
         - wordings:
             - he died at Waterloo
@@ -467,6 +500,11 @@ topics:
             - he successfully invaded England
             - he won the war in Russia
           correction: He never invaded Britain, and his Russian campaign destroyed his army.
+        - wordings:
+            - he inherited the throne
+            - Napoleon was a prince
+            - he was a Bourbon
+          correction: He was born into minor Corsican nobility and seized power in a coup.
     searchPhrases: [Napoleon Bonaparte, Napoleonic Wars, Battle of Waterloo, invasion of Russia 1812, Napoleonic Code, who was Napoleon]
   - id: t203
     title: The Industrial Revolution
@@ -533,6 +571,7 @@ topics:
             - James Watt invented the first steam engine
             - there were no steam engines before Watt
             - Watt came up with steam power
+            - Watt was the inventor of the steam engine
           correction: Newcomen's engine came in 1712, and Watt made it much more efficient.
         - wordings:
             - workers' lives improved immediately
@@ -544,4 +583,9 @@ topics:
             - it started with Henry Ford
             - the first factories ran on electricity
           correction: It began in eighteenth-century Britain, with water and steam power.
+        - wordings:
+            - child labour was invented by the factories
+            - children never worked before industry
+            - farm life before was easy and idyllic
+          correction: Children had long worked on farms and at home, though factories brought new dangers.
     searchPhrases: [industrialisation, steam engine, Victorian factories, why Britain industrialised first, child labour in mills, the machine age]

@@ -66,6 +66,7 @@ topics:
             - the empire ended peacefully everywhere
             - Britain freely gave all its colonies back without any violence
             - decolonisation was bloodless
+            - Britain let its colonies go without bloodshed
           correction: Some handovers were peaceful, but Kenya, Malaya, Ireland and the partition of India saw great violence.
         - wordings:
             - Britain still rules the Commonwealth countries
@@ -77,6 +78,11 @@ topics:
             - the empire covered most of the planet's land
             - three quarters of the world was British
           correction: At its peak it held a little under a quarter of the world's land.
+        - wordings:
+            - Britain colonised Brazil
+            - Mexico was British
+            - Britain colonised Japan
+          correction: Brazil, Mexico and Japan were never British colonies.
     searchPhrases: [British colonialism, the sun never sets, East India Company, why does everyone speak English, Victorian empire, what is the Commonwealth, how did Britain rule the world]
 
   - id: t226
@@ -154,6 +160,11 @@ topics:
             - they colonised Africa to start the Atlantic slave trade
             - Europeans divided it up to ship slaves overseas
           correction: The Atlantic slave trade had ended by then; the scramble was for land, resources and status.
+        - wordings:
+            - China colonised it
+            - Japan took part
+            - the Soviets had colonies
+          correction: The colonising powers were western European, chiefly Britain and France.
     searchPhrases: [colonisation of Africa, Berlin Conference, why are African borders straight, King Leopold and the Congo, new imperialism, African colonial history, partition of Africa]
 
   - id: t227
@@ -232,6 +243,11 @@ topics:
             - every Muslim moved to Pakistan
             - no Muslims stayed in India
           correction: Tens of millions stayed, and India has one of the world's largest Muslim populations.
+        - wordings:
+            - partition was peaceful
+            - the split was calm and orderly
+            - hardly anyone died in partition
+          correction: Partition uprooted about fifteen million people and killed perhaps a million.
     searchPhrases: [Gandhi, why India and Pakistan split, British Raj, Kashmir conflict, Indian freedom struggle, Jinnah and Nehru, history of modern India]
 
   - id: t228
@@ -255,7 +271,7 @@ topics:
       - {term: export, weight: 3, aliases: [factory, manufacturing, trade]}
       - {term: Tiananmen, weight: 1, aliases: [Tiananmen Square, crackdown, censorship]}
     referenceSummary: >-
-      Modern China began in 1949, when Mao's Communist Party won the civil war and put the economy under state control. His Great Leap Forward forced peasants into communes and caused a famine that killed tens of millions. Then, from 1966, the Cultural Revolution turned young Red Guards against teachers and officials, bringing a decade of chaos. After Mao died, Deng Xiaoping changed course in 1978. He allowed markets, private business and foreign investment, so coastal cities like Shenzhen filled with factories making exports. Hundreds of millions escaped poverty, and by 2010 China had the world's second largest economy. Yet political freedom never followed. The army crushed the Tiananmen protests in 1989, and under Xi Jinping the party has tightened its grip.
+      Communist China began in 1949, when Mao's Communist Party won the civil war and put the economy under state control. His Great Leap Forward forced peasants into communes and caused a famine that killed tens of millions. Then, from 1966, the Cultural Revolution turned young Red Guards against teachers and officials, bringing a decade of chaos. After Mao died, Deng Xiaoping changed course in 1978. He allowed markets, private business and foreign investment, so coastal cities like Shenzhen filled with factories making exports. Hundreds of millions escaped poverty, and by 2010 China had the world's second largest economy. Yet political freedom never followed. The army crushed the Tiananmen protests in 1989, and under Xi Jinping the party has tightened its grip.
     rubric:
       keyPoints:
         - label: Mao's Communists took power in 1949
@@ -304,6 +320,16 @@ topics:
             - the Communist Party gave up power
             - the reforms brought free elections
           correction: The reforms were economic, and China remains a one-party state.
+        - wordings:
+            - the Cultural Revolution was a festival
+            - it was an artistic flowering
+            - it was a cultural renaissance
+          correction: The Cultural Revolution was a violent purge that destroyed much of China's heritage.
+        - wordings:
+            - Mao was an emperor
+            - Mao was crowned
+            - Mao founded a dynasty
+          correction: Mao ruled as chairman of the Communist Party, and China's last emperor abdicated in 1912.
     searchPhrases: [rise of China, Mao Zedong, Cultural Revolution, how did China get so rich, Deng Xiaoping reforms, Chinese Communist Party, modern Chinese history]
 
   - id: t229
@@ -370,6 +396,16 @@ topics:
             - one secret map alone caused every conflict in the region
             - Britain and France created Iran and Saudi Arabia
           correction: Sykes-Picot only sketched zones; later treaties, wars and local rulers set the borders, and Iran was never part of it.
+        - wordings:
+            - America drew the borders
+            - the United States ran the mandates
+            - Sykes-Picot was an American plan
+          correction: Britain and France made the deal and held the mandates.
+        - wordings:
+            - the borders were chosen by referendum
+            - the locals voted on them
+            - the borders were democratic
+          correction: The victors imposed the borders without a vote.
     searchPhrases: [Sykes-Picot agreement, fall of the Ottoman Empire, why is the Middle East unstable, Lawrence of Arabia, how Iraq and Syria were created, Middle East history, why the Kurds have no state]
 
   - id: t230
@@ -437,6 +473,7 @@ topics:
             - they have been fighting for thousands of years
             - it is purely an ancient religious war
             - Jews and Muslims have always been at war
+            - this feud has raged since biblical times
           correction: Religion matters, but this is a modern dispute over land and nationhood that began in the late 1800s.
         - wordings:
             - the land was empty before the Zionists came
@@ -448,6 +485,11 @@ topics:
             - no Jews lived there before 1948
             - Jewish people first arrived after the Holocaust
           correction: Jewish ties go back about three thousand years, and Jewish communities lived there long before 1948.
+        - wordings:
+            - all Palestinians are Muslim
+            - every Israeli is Jewish
+            - there are no Arab citizens of Israel
+          correction: Some Palestinians are Christian, and about a fifth of Israel's citizens are Arab.
     searchPhrases: [Israel and Palestine explained, Gaza war background, what is Zionism, two state solution, the Nakba, West Bank settlements, Arab-Israeli conflict]
 
   - id: t231
@@ -472,7 +514,7 @@ topics:
       - {term: Putin, weight: 3, aliases: [Vladimir, Russian president]}
       - {term: NATO, weight: 2, aliases: [western alliance, military alliance]}
     referenceSummary: >-
-      The war grew from a struggle over whether Ukraine may choose its own path. Long ruled from Russia, it voted overwhelmingly for independence when the Soviet Union collapsed in 1991, and later gave up nuclear weapons in return for assurances about its borders. Many Ukrainians wanted closer ties with the European Union, so when their president dropped an agreement with it, the Maidan protests drove him out in 2014. Russia responded by annexing Crimea and backing armed separatists in the Donbas. Ceasefires failed, and in February 2022 Vladimir Putin launched a full invasion. He blames NATO expansion and claims that Russians and Ukrainians are one people. Ukraine and most United Nations members reject those justifications and call it illegal aggression against a sovereign country.
+      The war grew from a struggle over whether Ukraine may choose its own path. Long ruled mostly from Russia, it voted overwhelmingly for independence when the Soviet Union collapsed in 1991, and later gave up nuclear weapons in return for assurances about its borders. Many Ukrainians wanted closer ties with the European Union, so when their president dropped an agreement with it, the Maidan protests drove him out in 2014. Russia responded by annexing Crimea and backing armed separatists in the Donbas. Ceasefires failed, and in February 2022 Vladimir Putin launched a full invasion. He blames NATO expansion and claims that Russians and Ukrainians are one people. Ukraine and most United Nations members reject those justifications and call it illegal aggression against a sovereign country.
     rubric:
       keyPoints:
         - label: Ukraine became independent in 1991
@@ -526,4 +568,9 @@ topics:
             - everyone in the east supported the invasion
             - speaking Russian means they are loyal to Moscow
           correction: Most Russian-speaking Ukrainians identify as Ukrainian and opposed the invasion.
+        - wordings:
+            - Crimea left legally
+            - the annexation was lawful
+            - the Crimean referendum was fair
+          correction: The vote was held under Russian occupation, and the UN General Assembly declared it invalid.
     searchPhrases: [why did Russia invade Ukraine, Putin and NATO, annexation of Crimea, Maidan revolution, Russia Ukraine war explained, Donbas conflict, Ukrainian history]

@@ -55,12 +55,14 @@ topics:
             - fat is the long-term reserve for later
           followUpQuestion: Why can't you do without fat?
       misconceptions:
-        - wordings: [all fat is bad for you, you should cut out fat completely, the body has no need for fat]
+        - wordings: [all fat is bad for you, you should cut out fat completely, the body has no need for fat, every kind of fat is unhealthy]
           correction: Some fats are essential for cells, hormones and absorbing vitamins.
         - wordings: [all carbs are unhealthy, carbs automatically make you fat, carbohydrates are just junk]
           correction: Whole grains, beans and fruit are healthy carbohydrates, and weight gain depends on total energy.
         - wordings: [protein only comes from meat, plants have no protein, vegetarians cannot get enough protein]
           correction: Beans, lentils, soya, nuts and grains can together supply all the amino acids you need.
+        - wordings: [caffeine is a macronutrient, salt is a macronutrient, calcium is a macro]
+          correction: The macronutrients are carbohydrate, fat and protein.
     searchPhrases: [what are macros, macronutrients, are carbs bad, why do I need protein, food groups, what makes a balanced meal, counting macros]
   - id: t009
     title: Vitamins and minerals
@@ -113,7 +115,7 @@ topics:
             - excess fat-soluble vitamins accumulate and can be toxic
             - most people who eat a varied diet do not need supplements
             - taking too much can harm you or you just pee it out
-            - pills only help if you are short or pregnant
+            - pills only help if you are deficient or pregnant
           followUpQuestion: Should everyone take high-dose tablets?
       misconceptions:
         - wordings: [more vitamins are always better, you can never take too many vitamins, big doses are completely harmless]
@@ -122,6 +124,8 @@ topics:
           correction: Vitamins and minerals contain no usable energy, although some help release it from food.
         - wordings: [vitamin C cures colds, vitamin C stops you catching a cold, orange juice gets rid of flu]
           correction: Vitamin C does not prevent colds in most people and at best shortens them slightly.
+        - wordings: [multivitamins replace food, pills cancel out junk, supplements replace meals]
+          correction: Food supplies fibre and many other substances that pills lack.
     searchPhrases: [do I need supplements, vitamin D, iron deficiency, micronutrients, are multivitamins worth it, what is scurvy, why eat fruit and vegetables]
   - id: t010
     title: How digestion works
@@ -183,12 +187,14 @@ topics:
             - bacteria work on the leftovers before you get rid of the waste
           followUpQuestion: What becomes of the part you cannot digest?
       misconceptions:
-        - wordings: [most nutrients are absorbed in the stomach, the stomach does all the digestion, food goes from the stomach straight into the blood]
+        - wordings: [most nutrients are absorbed in the stomach, the stomach does all the digestion, food goes from the stomach straight into the blood, the stomach soaks up the nutrients]
           correction: Most digestion and nearly all absorption of nutrients happen in the small intestine.
         - wordings: [digestion starts in the stomach, nothing is digested until the stomach, the stomach is the first step]
           correction: Digestion starts in the mouth, with chewing and an enzyme in saliva.
         - wordings: [food falls down by gravity, gravity pulls food through the gut, food just drops into the stomach]
           correction: Waves of muscle contraction push food along, even when you are upside down.
+        - wordings: [swallowed gum stays inside for seven years, chewing gum sticks in your stomach for years, meat rots in your gut for weeks]
+          correction: Food, and even gum, normally passes through within a few days.
     searchPhrases: [digestive system, what happens to food after you eat it, what does the stomach do, intestines, digestive enzymes, how nutrients are absorbed]
   - id: t011
     title: Why we gain and lose weight
@@ -245,10 +251,12 @@ topics:
       misconceptions:
         - wordings: [fat turns into muscle when you exercise, muscle turns into fat if you stop, training converts fat to muscle]
           correction: Fat and muscle are different tissues, and neither turns into the other.
-        - wordings: [sit ups burn belly fat, you can target fat in one area, exercising a body part slims that spot]
+        - wordings: [sit ups burn belly fat, you can target fat in one area, exercising a body part slims that spot, crunches get rid of tummy fat]
           correction: The body draws fat from all over, whichever muscles you work.
         - wordings: [weight is only about willpower, overweight people are just lazy, it is purely a lack of discipline]
           correction: Genes, hormones, sleep, medicines and surroundings strongly affect appetite and energy use.
+        - wordings: [you sweat the fat out, lost fat leaves as sweat, saunas melt fat away]
+          correction: Most of the mass of lost fat is breathed out as carbon dioxide.
     searchPhrases: [how to lose weight, calorie deficit, why diets fail, what causes obesity, slow metabolism, burn fat, calories in calories out]
   - id: t012
     title: How the body controls blood sugar
@@ -309,6 +317,8 @@ topics:
           correction: Insulin is made by the pancreas.
         - wordings: [type 1 diabetes comes from eating too much sugar, sweets cause type 1, type 1 is caused by a bad lifestyle]
           correction: Type 1 diabetes is an autoimmune disease and is not caused by eating sugar.
+        - wordings: [insulin is a type of sugar, insulin is an enzyme that digests sugar, insulin is a vitamin]
+          correction: Insulin is a hormone that signals cells to take in glucose.
     searchPhrases: [what is diabetes, how insulin works, glucose spikes, insulin resistance, type 1 and type 2, what does the pancreas do, prediabetes]
   - id: t013
     title: The gut microbiome
@@ -370,6 +380,8 @@ topics:
           correction: The stomach is too acidic for most microbes, and the great majority live in the large intestine.
         - wordings: [everyone needs probiotic pills, probiotics permanently fix your gut, probiotics are proven to cure depression]
           correction: Probiotics help in a few specific conditions, and most strains pass through without settling.
+        - wordings: [everyone has an identical microbiome, your gut bacteria are fixed for life, nothing can alter your microbiome]
+          correction: The mix differs between people and shifts with diet, medicines and age.
     searchPhrases: [gut health, good bacteria, do probiotics work, gut brain connection, why fibre matters, gut flora, prebiotics]
   - id: t014
     title: Cholesterol and dietary fat
@@ -431,4 +443,6 @@ topics:
           correction: Your liver makes most of it, and saturated fat usually raises it more than cholesterol in food does.
         - wordings: [thin people cannot have high cholesterol, only overweight people get it, you can feel when your cholesterol is high]
           correction: High cholesterol can affect anyone and usually has no symptoms, so it takes a blood test to find.
+        - wordings: [the body has no use for cholesterol, cholesterol is purely a poison, your cholesterol should be zero]
+          correction: The body needs cholesterol for cell membranes and some hormones.
     searchPhrases: [good and bad cholesterol, LDL and HDL, is saturated fat bad, are eggs healthy, how to lower cholesterol, statins, healthy fats]

@@ -65,6 +65,16 @@ topics:
             - start from your gross pay
             - use your full pre tax income
           correction: Budget from take-home pay, since that is what you can actually spend.
+        - wordings:
+            - budgets are only for poor people
+            - high earners do not need a budget
+            - you only budget when you are broke
+          correction: Spending can outrun any income, so a plan helps at every level.
+        - wordings:
+            - overdrafts are savings
+            - an overdraft is income
+            - your credit limit is income
+          correction: Credit is debt that must be repaid, whereas savings and income are your own money.
     searchPhrases: [budgeting, 50 30 20 rule, how to stop overspending, how to save money each month, emergency fund, track my expenses, living paycheck to paycheck]
 
   - id: t282
@@ -96,6 +106,7 @@ topics:
             - each payment gets added so the next is worked out on a bigger balance
             - a hundred becomes a hundred and ten and then a hundred and twenty one
             - your gains start making gains of their own
+            - with simple interest you earn the same amount every year in a straight line
           followUpQuestion: What is the second year's interest calculated on?
         - label: Growth speeds up
           wordings:
@@ -129,6 +140,16 @@ topics:
             - debts do not compound
             - it only works if you start with a lot of money
           correction: Compounding works on any amount, and on debts as well as savings.
+        - wordings:
+            - the rule of 72 is exact
+            - the rule of 72 is precise
+            - the rule of 72 is a guarantee
+          correction: Dividing 72 by the yearly rate gives only an estimate of the doubling time.
+        - wordings:
+            - it makes no difference when you start
+            - starting late works out just the same
+            - a small rate is pointless however long you wait
+          correction: Time multiplies the effect, so an early start matters even at a modest rate.
     searchPhrases: [interest on interest, rule of 72, how savings grow, why start saving early, simple versus compound interest, power of compounding]
 
   - id: t283
@@ -198,6 +219,11 @@ topics:
             - the minimum payment means no charges
             - there is no interest as long as you pay something
           correction: The minimum avoids late fees, but interest is still charged on the rest.
+        - wordings:
+            - there is a credit blacklist
+            - bad credit is permanent
+            - a default stays forever
+          correction: There is no blacklist, and missed payments drop off your record after six or seven years.
     searchPhrases: [how to improve my credit score, what is APR, credit card debt, minimum payment trap, building credit, credit rating, how do credit cards work]
 
   - id: t284
@@ -262,6 +288,16 @@ topics:
             - a big refund is bonus money
             - a deduction gives you the whole cost back
           correction: A refund usually returns tax that you overpaid, and a deduction saves only the tax on that amount.
+        - wordings:
+            - income tax is voluntary
+            - paying it is optional
+            - you can opt out
+          correction: Income tax is compulsory on taxable income.
+        - wordings:
+            - overtime is not worth it because tax takes it all
+            - you should refuse a raise to save tax
+            - extra earnings all go to the taxman
+          correction: Income tax takes only a share of each extra pound, so you keep the rest.
     searchPhrases: [tax brackets explained, marginal tax rate, understanding my payslip, will a raise cost me money, progressive tax, personal allowance, how taxes work]
 
   - id: t285
@@ -331,6 +367,11 @@ topics:
             - a bigger excess makes the policy dearer
             - a low excess is the cheapest policy
           correction: A higher excess lowers the premium because you carry more of the risk.
+        - wordings:
+            - insurance covers absolutely everything
+            - a policy pays for any loss whatsoever
+            - there are no exclusions once you are insured
+          correction: A policy pays only for the risks that it lists, up to its limits.
     searchPhrases: [premiums and deductibles, what insurance do I need, how do insurers make money, car insurance explained, health insurance basics, risk pooling]
 
   - id: t286
@@ -401,6 +442,11 @@ topics:
             - the loan shrinks when the home loses value
             - your debt follows the value of the house
           correction: The debt stays the same when prices fall, which can leave you in negative equity.
+        - wordings:
+            - the deposit is a fee
+            - the deposit is refundable
+            - the deposit gets refunded
+          correction: The deposit is your own share of the price and becomes your first equity.
     searchPhrases: [buying my first home, fixed versus variable rate, home loans explained, down payment, amortisation, what is home equity, getting a mortgage]
 
   - id: t287
@@ -471,4 +517,9 @@ topics:
             - a pension pot can never lose value
             - the money just sits in cash
           correction: A defined contribution pot is invested, so its value can fall as well as rise.
+        - wordings:
+            - pensions are a scam
+            - contributions are wasted
+            - a pension is just another tax
+          correction: Contributions build your retirement income, and opting out forfeits your employer's share.
     searchPhrases: [retirement planning, what is a 401k, workplace pension, how much do I need to retire, employer match, defined benefit versus defined contribution, state pension]

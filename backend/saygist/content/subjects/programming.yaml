@@ -73,6 +73,7 @@ topics:
             - the computer understands what you mean
             - it works out your intention and fixes mistakes itself
             - programs use common sense
+            - the computer guesses what you intended
           correction: A computer follows the instructions exactly as written, whatever you intended.
         - wordings:
             - the processor reads Python directly
@@ -84,6 +85,11 @@ topics:
             - programs are hardware
             - software is the chips and wires inside
           correction: A program is software, a set of stored instructions that the hardware carries out.
+        - wordings:
+            - a bug is a computer virus
+            - bugs are infections from hackers
+            - every bug is malware
+          correction: A bug is an unintended mistake in a program, whereas a virus is written to do harm.
     searchPhrases: [what is coding, what is software, programming languages, how does code run, what is a compiler, what is a bug, source code]
 
   - id: t310
@@ -161,6 +167,11 @@ topics:
             - the computer knows when a loop has done enough
             - a loop can never run forever
           correction: A loop whose condition never becomes false keeps running.
+        - wordings:
+            - an if statement is a loop
+            - if statements repeat the code
+            - an if loop runs over and over
+          correction: An if statement chooses once whether to run some code, while a loop repeats it.
     searchPhrases: [coding basics, what is a variable, for loop and while loop, what is a function in code, Python fundamentals, building blocks of code, parameters and return values]
 
   - id: t311
@@ -237,6 +248,11 @@ topics:
             - the order of the list does not matter for binary search
             - you can halve a shuffled list to find an item
           correction: Binary search needs sorted data, or it cannot tell which half to discard.
+        - wordings:
+            - all algorithms are equally fast
+            - the choice of algorithm is irrelevant
+            - efficiency is irrelevant
+          correction: One problem can have many algorithms, whose speeds differ enormously.
     searchPhrases: [algorithms explained, binary search, big O notation, sorting and searching, computational thinking, time complexity, how to solve coding problems]
 
   - id: t312
@@ -321,6 +337,11 @@ topics:
             - dictionaries scan the whole list to find a key
             - hash tables keep their keys sorted
           correction: A hash table calculates where a key belongs and goes straight there, without scanning or sorting.
+        - wordings:
+            - data structures are hardware
+            - they are physical chips
+            - an array is a microchip
+          correction: A data structure is a way of arranging data in memory.
     searchPhrases: [arrays and lists, hash maps, stacks and queues, trees and graphs in code, coding interview preparation, how programs store data, which data structure to use]
 
   - id: t313
@@ -404,6 +425,11 @@ topics:
             - SQL is where the data is stored
             - every database uses SQL and tables
           correction: SQL is a query language for relational databases, and other kinds store documents or graphs instead.
+        - wordings:
+            - indexes are free
+            - an index has no downside
+            - you should index everything
+          correction: Each index takes space and must be updated on every change, which slows writing.
     searchPhrases: [learn SQL, relational databases, how apps store data, tables and keys, database index, PostgreSQL and MySQL, database versus spreadsheet]
 
   - id: t314
@@ -489,6 +515,11 @@ topics:
             - APIs only exist on the internet
             - every API is a website
           correction: An API is any defined interface between software, including libraries and operating systems on one device.
+        - wordings:
+            - the A stands for artificial
+            - the A stands for automated
+            - the I stands for internet
+          correction: API stands for application programming interface.
     searchPhrases: [application programming interface, REST API, how apps talk to each other, API keys, JSON and endpoints, web services, software integrations]
 
   - id: t315
@@ -573,4 +604,9 @@ topics:
             - each new call overwrites the previous one
             - the function restarts and forgets the earlier call
           correction: Every call has its own local variables, and earlier calls wait until later ones return.
+        - wordings:
+            - the base case is optional
+            - you can skip the base case
+            - the base case is the hardest version of the problem
+          correction: The base case is the simplest version, and without it the calls never stop.
     searchPhrases: [recursive functions, function that calls itself, base case, stack overflow error, recursion versus iteration, factorial and Fibonacci, divide and conquer]

@@ -54,12 +54,14 @@ topics:
             - swap the bad routine for a better one
           followUpQuestion: How would you break a snacking habit?
       misconceptions:
-        - wordings: [it takes exactly 21 days, any habit forms in three weeks, 21 days is all you need]
+        - wordings: [it takes exactly 21 days, any habit forms in three weeks, 21 days is all you need, a habit takes twenty one days to form]
           correction: One well-known study found a typical time of about 66 days, with a very wide range.
         - wordings: [missing one day ruins it, skip once and you start from zero, you must never break the streak]
           correction: An occasional missed day makes little difference.
         - wordings: [it is all about willpower, you just need more discipline, motivation alone keeps habits going]
           correction: Lasting habits depend more on cues and surroundings than on willpower.
+        - wordings: [habits are genetic, habits are unchangeable, habits are inborn]
+          correction: Habits are learned, and can be changed at any age.
     searchPhrases: [build good habits, break a bad habit, habit loop, stick to a routine, atomic habits, stop checking my phone, behaviour change]
   - id: t065
     title: Why we procrastinate
@@ -114,12 +116,14 @@ topics:
             - forgive yourself and set a specific time to begin
           followUpQuestion: What would you tell a friend who cannot get started?
       misconceptions:
-        - wordings: [procrastinators are just lazy, it is only bad time management, they simply do not care]
+        - wordings: [procrastinators are just lazy, it is only bad time management, they simply do not care, it comes down to pure laziness]
           correction: It is mainly a way of escaping unpleasant feelings, often about things we care about a lot.
         - wordings: [people do their best work at the last minute, leaving it late improves the result, I work better under pressure]
           correction: On average, procrastinators do worse work and suffer more stress.
         - wordings: [you should wait until you feel motivated, being harsh on yourself fixes it, you need to be in the mood first]
           correction: Motivation tends to follow starting, and self-forgiveness helps more than self-criticism.
+        - wordings: [procrastination is genetic so nothing helps, procrastinators can never change, it is an incurable personality flaw]
+          correction: Procrastination responds to small steps, fewer distractions and therapy.
     searchPhrases: [stop procrastinating, why do I put things off, can't get started, lack of motivation, get things done, leaving it to the last minute, am I lazy]
   - id: t066
     title: How to study so that it sticks
@@ -174,12 +178,14 @@ topics:
             - mix up different types of problem
           followUpQuestion: How do you get beyond memorising?
       misconceptions:
-        - wordings: [match your learning style, visual learners should only use pictures, everyone learns best in their own style]
+        - wordings: [match your learning style, visual learners should only use pictures, everyone learns best in their own style, find out if you are a visual or auditory learner]
           correction: Experiments find no reliable benefit from matching teaching to a preferred learning style.
         - wordings: [rereading is the best way to learn, highlighting makes it stick, if it feels easy you have learned it]
           correction: Ease reflects familiarity, and effortful recall produces more lasting learning.
         - wordings: [cramming works just as well, one long session is best, an all-nighter makes it last]
           correction: Cramming can get you through tomorrow, but spaced study lasts far longer.
+        - wordings: [multitasking helps, multitasking is efficient, television improves memory]
+          correction: Divided attention weakens learning.
     searchPhrases: [how to learn faster, study techniques, spaced repetition, active recall, revise for exams, remember what I read, learning how to learn, Feynman technique]
   - id: t067
     title: Cognitive biases
@@ -234,12 +240,14 @@ topics:
             - look at the actual numbers instead of trusting your gut
           followUpQuestion: How can you guard against them?
       misconceptions:
-        - wordings: [smart people are not biased, only stupid people have biases, experts are immune to bias]
+        - wordings: [smart people are not biased, only stupid people have biases, experts are immune to bias, clever people do not fall for them]
           correction: Biases affect everyone, including experts.
         - wordings: [knowing about a bias makes it go away, awareness is enough to remove them, you can get rid of them completely]
           correction: Awareness alone does little, so checks and outside views are needed.
         - wordings: [cognitive bias just means prejudice, biases are deliberate, mental shortcuts are always bad]
           correction: Cognitive biases are unintended side effects of shortcuts that usually serve us well.
+        - wordings: [cognitive biases are a mental illness, a bias is a brain disorder, biases are rare and abnormal]
+          correction: Cognitive biases are a normal feature of everyone's thinking.
     searchPhrases: [confirmation bias, thinking fast and slow, why people are irrational, make better decisions, anchoring effect, heuristics, behavioural economics, Kahneman]
   - id: t068
     title: Classical and operant conditioning
@@ -271,6 +279,7 @@ topics:
             - Pavlov's dogs drooled at the bell because it meant food
             - you learn that one thing predicts another
             - two things come together so often that you react to the first
+            - Pavlov discovered classical conditioning
           followUpQuestion: What did Pavlov's dogs learn?
         - label: Operant conditioning is learning from consequences
           wordings:
@@ -300,6 +309,8 @@ topics:
           correction: Pavlov studied classical conditioning of reflexes, and Skinner studied operant learning from consequences.
         - wordings: [conditioning only works on animals, humans cannot be conditioned, once conditioned it lasts forever]
           correction: Conditioning shapes people too, and learned responses fade when the pairing or reward stops.
+        - wordings: [Freud discovered conditioning, Freud did the dog experiments, conditioning was Freud's theory]
+          correction: Pavlov and Skinner were the leading researchers of conditioning.
     searchPhrases: [Pavlov's dogs, Skinner box, positive and negative reinforcement, behaviourism, rewards and punishment, how dog training works, learning theory]
   - id: t069
     title: Conformity and persuasion
@@ -360,6 +371,8 @@ topics:
           correction: About a third of answers conformed, and a quarter of participants never did.
         - wordings: [conformity is always bad, all persuasion is manipulation, following others is never sensible]
           correction: Following others is often sensible, and persuasion can rest on honest reasons.
+        - wordings: [Freud ran the experiment, Pavlov ran the experiment, Skinner tested conformity]
+          correction: The line experiments on conformity were run by Solomon Asch.
     searchPhrases: [peer pressure, social psychology, how to influence people, Asch experiment, herd mentality, Cialdini, why we follow the crowd, sales tactics]
   - id: t070
     title: Attachment theory
@@ -415,12 +428,14 @@ topics:
             - therapy or a good relationship can make you more secure
           followUpQuestion: Are you stuck with your style?
       misconceptions:
-        - wordings: [your attachment style is fixed for life, you can never change your style, infancy decides all your relationships]
+        - wordings: [your attachment style is fixed for life, you can never change your style, infancy decides all your relationships, your style is set in stone as a baby]
           correction: Early attachment predicts adult patterns only modestly, and they can change.
         - wordings: [only the mother matters, babies can attach to just one person, it is all the mother's fault]
           correction: Children attach to several caregivers, and temperament and circumstances matter too.
         - wordings: [parents have to be perfect, comforting a baby spoils it, secure children never get upset]
           correction: Good enough, responsive care builds security, and secure children do get upset but are readily comforted.
+        - wordings: [Freud created attachment theory, attachment theory comes from Piaget, Skinner ran the strange situation]
+          correction: John Bowlby developed the theory, and Mary Ainsworth devised the strange situation.
     searchPhrases: [attachment styles, anxious and avoidant, why am I clingy, Bowlby and Ainsworth, how childhood affects relationships, child development, secure attachment]
   - id: t365
     title: How to speak well in public
@@ -497,4 +512,9 @@ topics:
             - write out a full script and read it exactly
             - put all your text on the slides and read it out
           correction: Reciting or reading tends to sound flat, so most speakers do better by rehearsing from an outline.
+        - wordings:
+            - picture the audience naked
+            - imagine everyone in their underwear
+            - have a drink of alcohol to calm your nerves
+          correction: Such tricks distract you, while rehearsal and slow breathing help.
     searchPhrases: [public speaking, give a presentation, stage fright, give a good speech, presentation skills, fear of speaking in front of people, wedding toast]

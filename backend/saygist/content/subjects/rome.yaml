@@ -71,12 +71,18 @@ topics:
             - gladiators always fought to the death
             - every fight ended with a killing
             - the loser always died
+            - gladiator fights went on until one was dead
           correction: Gladiators were expensive to train, and most losers survived.
         - wordings:
             - Romans threw up in a vomitorium
             - they had special rooms for vomiting
             - they vomited at dinner to keep eating
           correction: A vomitorium was an exit passage in an arena or theatre.
+        - wordings:
+            - Romans ate tomatoes
+            - they ate potatoes
+            - they drank coffee
+          correction: Tomatoes, potatoes and coffee reached Europe over a thousand years later.
     searchPhrases: [how did Romans live, gladiators, Roman baths, what did Romans eat, Roman society, slavery in Rome, the Colosseum]
   - id: t184
     title: The Roman Republic
@@ -153,6 +159,11 @@ topics:
             - there were regular Senate elections
             - senators served short terms
           correction: Senators were mostly former officials, enrolled by censors and usually serving for life.
+        - wordings:
+            - Nero founded it
+            - Constantine founded it
+            - Caligula was the first consul
+          correction: The Republic began, by tradition, in 509 BC, centuries before any emperor.
     searchPhrases: [Roman Senate, how was Rome governed, patricians and plebeians, Roman consuls, SPQR, Rome before the emperors]
   - id: t185
     title: How the Roman army conquered
@@ -229,6 +240,11 @@ topics:
             - only Italians ever served
             - foreigners weren't allowed in the army
           correction: Allies and recruits from the provinces made up a huge part of the army.
+        - wordings:
+            - the legions relied on chariots
+            - Romans won with war chariots
+            - the Roman army used gunpowder
+          correction: The army's strength was heavy infantry with javelins, shields and swords.
     searchPhrases: [Roman legions, Roman soldiers, why was the Roman army so successful, centurions, Roman military tactics, Roman roads]
   - id: t186
     title: Julius Caesar and the end of the Republic
@@ -293,12 +309,23 @@ topics:
             - Caesar was the first emperor
             - he crowned himself emperor
             - Julius Caesar ruled as emperor of Rome
+            - Caesar made himself emperor
           correction: Caesar was dictator, and the first emperor was his heir Augustus.
         - wordings:
             - killing Caesar restored the Republic
             - the assassins saved the Republic
             - the Senate ruled peacefully after his death
           correction: His murder brought more civil wars and then permanent one-man rule.
+        - wordings:
+            - Caesar was poisoned
+            - Caesar was beheaded
+            - Caesar committed suicide
+          correction: A group of senators stabbed Caesar at a meeting of the Senate.
+        - wordings:
+            - Caesar was killed in the Colosseum
+            - Caesar built the Colosseum
+            - Caesar was murdered by gladiators
+          correction: Senators killed him in Pompey's theatre complex, over a century before the Colosseum was built.
     searchPhrases: [who was Julius Caesar, Ides of March, crossing the Rubicon, why was Caesar killed, fall of the Roman Republic, Brutus]
   - id: t187
     title: Augustus and the Roman peace
@@ -376,6 +403,11 @@ topics:
             - Augustus and Julius Caesar were the same man
             - Julius Caesar fathered him
           correction: He was Caesar's great-nephew, adopted in his will.
+        - wordings:
+            - Augustus was beheaded
+            - Augustus committed suicide
+            - Augustus was overthrown
+          correction: Augustus died in old age in AD 14, after ruling for over forty years.
     searchPhrases: [Pax Romana, first Roman emperor, Octavian, how the Roman Empire began, Antony and Cleopatra, golden age of Rome]
   - id: t188
     title: Why Rome fell
@@ -442,6 +474,7 @@ topics:
             - Rome collapsed overnight
             - one battle destroyed the empire
             - it fell suddenly in a single invasion
+            - it was all over in a single day
           correction: The western empire broke down over generations, for several reasons.
         - wordings:
             - the entire empire ended in 476
@@ -453,6 +486,11 @@ topics:
             - Rome fell because of orgies and decadence
             - lead poisoning drove the Romans mad
           correction: Historians give little weight to lead or loose morals, and stress war, politics and money.
+        - wordings:
+            - the Vikings sacked it
+            - the Mongols invaded
+            - Napoleon conquered it
+          correction: The western empire fell to Germanic peoples in the fifth century.
     searchPhrases: [fall of the Roman Empire, decline of Rome, barbarian invasions, sack of Rome, what happened in 476, why empires collapse]
   - id: t189
     title: The Byzantine Empire
@@ -532,4 +570,14 @@ topics:
             - it was the same as the Ottoman Empire
             - they were Catholics led by the pope
           correction: It was an Orthodox Christian state, conquered by the Muslim Ottomans.
+        - wordings:
+            - its capital was Athens
+            - the Byzantine capital was Jerusalem
+            - they ruled from Alexandria
+          correction: Its capital was Constantinople, today's Istanbul.
+        - wordings:
+            - the Mongols captured Constantinople
+            - the Vikings ended the Byzantine Empire
+            - Attila conquered Constantinople
+          correction: The Ottoman Turks took Constantinople in 1453.
     searchPhrases: [Byzantium, Eastern Roman Empire, fall of Constantinople, Justinian, Hagia Sophia, what happened in 1453]

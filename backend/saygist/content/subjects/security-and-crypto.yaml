@@ -76,6 +76,11 @@ topics:
             - with two factor your account is completely safe
             - two factor just means having two passwords
           correction: It adds a different kind of proof, which greatly lowers the risk, but codes can still be phished.
+        - wordings:
+            - change passwords monthly
+            - rotate passwords weekly
+            - passwords should expire
+          correction: Forced changes encourage weak patterns, so change a password when it may have been exposed.
     searchPhrases: [strong passwords, two factor authentication, what is 2FA, password managers, keep my accounts safe, authenticator apps, how passwords get hacked]
 
   - id: t331
@@ -142,6 +147,7 @@ topics:
             - scam emails always have bad spelling
             - phishing is always easy to spot
             - only stupid people fall for it
+            - you can always tell by the typos
           correction: Many scams are polished and personalised, and experts are fooled too.
         - wordings:
             - Macs and phones cannot get malware
@@ -153,6 +159,11 @@ topics:
             - the sender's name cannot be faked
             - an official logo proves it is genuine
           correction: Names, logos and caller IDs are easy to forge, and real accounts can be hijacked.
+        - wordings:
+            - nobody would target me
+            - ordinary people are never targets
+            - only celebrities get hacked
+          correction: Most attacks are sent automatically to millions of ordinary people.
     searchPhrases: [scam emails, how to spot a scam, computer viruses, ransomware, how people get hacked, social engineering, fake text messages]
 
   - id: t332
@@ -219,6 +230,7 @@ topics:
             - incognito mode makes you anonymous
             - private browsing hides you from websites and your provider
             - nobody can track you in a private window
+            - incognito keeps you completely hidden
           correction: Private mode clears local history and cookies, but sites and networks can still see you.
         - wordings:
             - a VPN stops all tracking
@@ -230,6 +242,11 @@ topics:
             - cookies are programs that read your files
             - cookies infect your computer
           correction: A cookie is a small piece of text that cannot run or read anything.
+        - wordings:
+            - free apps collect nothing about you
+            - you are only tracked when logged in
+            - logging out stops all tracking
+          correction: Cookies, fingerprints and app identifiers work whether or not you are signed in.
     searchPhrases: [what are cookies, why do ads follow me, online privacy, does incognito work, data brokers, targeted advertising, do I need a VPN, browser fingerprinting]
 
   - id: t333
@@ -307,6 +324,11 @@ topics:
             - a supercomputer can try every key in a few hours
             - a fast computer breaks modern encryption quickly
           correction: Trying every modern key is far beyond any computer, so attackers steal keys or exploit mistakes.
+        - wordings:
+            - encryption is the same as compression
+            - encrypting just zips the file
+            - encryption is only for criminals
+          correction: Encryption hides meaning with a key, and protects everyday banking and messages.
     searchPhrases: [end to end encryption, ciphers and codes, how WhatsApp keeps messages private, cryptography basics, Caesar cipher, what does encrypted mean, AES]
 
   - id: t334
@@ -347,6 +369,7 @@ topics:
             - strangers can talk securely without meeting to agree a password
             - you cannot safely send a secret key when someone is listening
             - with ordinary encryption both people need the same key beforehand
+            - in symmetric encryption the same key locks and unlocks it
           followUpQuestion: What problem does ordinary encryption leave unsolved?
         - label: The public key locks and only the private key unlocks
           wordings:
@@ -372,7 +395,7 @@ topics:
       misconceptions:
         - wordings:
             - the public key can decrypt the message too
-            - the same key locks and unlocks it
+            - the public key unlocks what it locked
             - anyone with the public key can read the message
           correction: What the public key encrypts can be decrypted only with the matching private key.
         - wordings:
@@ -385,6 +408,11 @@ topics:
             - you sign with the public key
             - the sender's private key keeps the message secret
           correction: You encrypt with the recipient's public key and sign with your own private key.
+        - wordings:
+            - a digital signature is a scan of your handwriting
+            - the signature is a picture of your autograph
+            - you sign by drawing your name
+          correction: A digital signature is a number calculated from the message and a private key.
     searchPhrases: [public and private keys, RSA, asymmetric encryption, digital signatures, how HTTPS is secure, SSL certificates, key exchange]
 
   - id: t335
@@ -469,6 +497,11 @@ topics:
             - blockchain transactions are secret
             - the ledger is hidden on one secure server
           correction: On most public blockchains anyone can read every transaction and keep a copy.
+        - wordings:
+            - hashes are reversible
+            - you decrypt the hash
+            - hashing is reversible
+          correction: A hash is a one-way fingerprint, and cannot be turned back into the data.
     searchPhrases: [blockchain explained, distributed ledger, what is a hash, proof of stake, Ethereum technology, web3 basics, decentralised networks]
 
   - id: t336
@@ -544,6 +577,7 @@ topics:
             - Bitcoin is completely anonymous
             - the payments are untraceable
             - nobody can see your transactions
+            - nobody can trace a bitcoin payment
           correction: Every transaction is public, and addresses can often be linked to people.
         - wordings:
             - the coins are files stored inside your wallet
@@ -555,4 +589,9 @@ topics:
             - Bitcoin is backed by gold or a government
             - its value is guaranteed to go up
           correction: Nobody backs or guarantees Bitcoin, and its price is whatever buyers will pay.
+        - wordings:
+            - the supply is unlimited
+            - the supply is infinite
+            - bitcoins are limitless
+          correction: The supply is capped at 21 million coins.
     searchPhrases: [what is cryptocurrency, bitcoin mining, crypto wallets, Satoshi Nakamoto, should I buy bitcoin, bitcoin halving, digital money]

@@ -76,6 +76,11 @@ topics:
             - the big gear spins faster than the small one
             - high gear gives more torque and more speed
           correction: Gears raise speed or turning force, always at the expense of the other.
+        - wordings:
+            - simple machines need an engine
+            - a machine has to have a motor
+            - a ramp is not a machine
+          correction: Ramps, levers and pulleys are machines because they change a force, with no motor needed.
     searchPhrases: [how do gears work, mechanical advantage, how pulleys work, leverage, bike gears, six simple machines]
   - id: t163
     title: How car engines work
@@ -153,6 +158,11 @@ topics:
             - petrol engines are very efficient
             - hardly any energy is wasted
           correction: About two thirds of the fuel's energy is lost as heat.
+        - wordings:
+            - the exhaust propels it
+            - steam drives the pistons
+            - magnets move the pistons
+          correction: Hot gas from burning fuel pushes the pistons, which turn the wheels.
     searchPhrases: [internal combustion engine, four-stroke engine, what do pistons do, under the bonnet, petrol and diesel engines, car mechanics basics]
   - id: t164
     title: How electric cars work
@@ -225,6 +235,16 @@ topics:
             - the car charges itself so you never plug in
             - the wheels generate all the power it needs
           correction: Braking recovers only part of the energy already spent.
+        - wordings:
+            - the battery needs replacing yearly
+            - the batteries are disposable
+            - you replace the pack annually
+          correction: Car batteries lose capacity slowly and usually last well over a decade.
+        - wordings:
+            - they constantly catch fire
+            - they explode all the time
+            - electric cars are dirtier
+          correction: Fire records and lifetime emissions studies generally favour electric cars.
     searchPhrases: [EVs, how does a Tesla work, regenerative braking, electric vehicles, electric versus petrol cars, are electric cars greener]
   - id: t165
     title: How planes fly
@@ -296,6 +316,16 @@ topics:
             - planes drop straight down if the engines fail
             - the engines hold the plane up
           correction: Wings provide the lift, so a plane glides without engines, and a stall is a loss of smooth airflow.
+        - wordings:
+            - planes float because they are lighter than air
+            - a plane is buoyant like a balloon
+            - helium keeps the plane up
+          correction: A plane is far denser than air, and stays up only while its wings make lift.
+        - wordings:
+            - planes fly by antigravity
+            - planes cancel gravity
+            - they levitate magnetically
+          correction: Gravity still pulls on a plane, and lift from its wings balances it.
     searchPhrases: [how do wings work, why do aeroplanes stay up, aerodynamics, lift and drag, physics of flight, airplanes]
   - id: t166
     title: How jet engines work
@@ -380,6 +410,11 @@ topics:
             - all of an airliner's thrust comes from hot exhaust
             - the fan is only for cooling
           correction: Most air bypasses the core, and the fan gives most of an airliner's thrust.
+        - wordings:
+            - pistons compress the air in a jet
+            - a jet engine has cylinders and pistons
+            - jets run on ordinary car petrol
+          correction: A jet engine compresses air with spinning blades and burns kerosene continuously.
     searchPhrases: [turbofan, gas turbine, aircraft engines, jet propulsion, suck squeeze bang blow, what is inside a plane engine]
   - id: t167
     title: How rockets work
@@ -444,12 +479,23 @@ topics:
             - rockets push against the ground
             - the exhaust pushes off the air
             - a rocket needs something to push against
+            - the flames shove against the launch pad
           correction: A rocket pushes on its own exhaust, so it works even better in a vacuum.
         - wordings:
             - there is no gravity once you reach space
             - rockets go straight up until gravity stops
             - it escapes gravity and just floats
           correction: Gravity is still strong in low orbit, and sideways speed keeps a craft from coming down.
+        - wordings:
+            - rotors lift it
+            - wings lift the rocket
+            - it uses antigravity
+          correction: A rocket is lifted by the thrust of its exhaust.
+        - wordings:
+            - orbit needs constant thrust
+            - the engines fire nonstop
+            - coasting is impossible
+          correction: With almost no drag in orbit, a craft coasts with its engines off.
     searchPhrases: [rocket science, how do we get to space, SpaceX launches, rocket propulsion, why rockets have stages, spaceflight]
   - id: t168
     title: How GPS works
@@ -526,4 +572,9 @@ topics:
             - a single satellite tells you your position
             - the nearest satellite sends your coordinates
           correction: A receiver needs signals from at least four satellites.
+        - wordings:
+            - GPS satellites photograph you
+            - cameras in space spot your position
+            - GPS uses sound waves
+          correction: GPS works by timing radio signals, and uses no cameras or sound.
     searchPhrases: [sat nav, how does my phone know where I am, satellite navigation, global positioning system, trilateration, blue dot on the map]

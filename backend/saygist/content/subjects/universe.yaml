@@ -66,6 +66,16 @@ topics:
             - the solar system and the galaxy are the same thing
             - our solar system contains billions of stars
           correction: The solar system has one star, about halfway out from the centre of the Milky Way.
+        - wordings:
+            - the Milky Way is the biggest
+            - the Milky Way is the largest
+            - ours is the only galaxy
+          correction: The Milky Way is one of hundreds of billions of galaxies, and many are larger.
+        - wordings:
+            - constellations are galaxies
+            - Orion is a galaxy
+            - a galaxy is a constellation
+          correction: A constellation is a pattern of stars within our own galaxy.
     searchPhrases: [how big is the universe, Milky Way, what is a light year, Andromeda, how many galaxies are there, our place in space]
   - id: t114
     title: The life of a star
@@ -130,6 +140,16 @@ topics:
             - all stars explode as supernovas
             - our Sun will go supernova
           correction: Only massive stars collapse that way, and most, including the Sun, end as white dwarfs.
+        - wordings:
+            - stars are on fire like a bonfire
+            - stars need oxygen to burn
+            - stars shine by fission
+          correction: Stars shine by nuclear fusion, which is not a chemical fire.
+        - wordings:
+            - shooting stars are dying stars
+            - a falling star is a star burning out
+            - meteors are dead stars
+          correction: A shooting star is a speck of rock burning up in our atmosphere.
     searchPhrases: [how are stars born, how do stars die, supernova, stellar evolution, red giants and white dwarfs, are we made of stardust, neutron stars]
   - id: t115
     title: The Big Bang
@@ -194,6 +214,16 @@ topics:
             - the planets were thrown out by the blast
             - all the elements were made in the Big Bang
           correction: It left mostly hydrogen and helium, and the Earth formed about nine billion years later.
+        - wordings:
+            - the Big Bang is just a guess
+            - there is no evidence for the Big Bang
+            - it is pure speculation
+          correction: Redshifts, the microwave background and the abundance of helium all support it.
+        - wordings:
+            - the Big Bang was a few million years ago
+            - the universe is six thousand years old
+            - it happened four and a half billion years ago
+          correction: The universe is about 13.8 billion years old.
     searchPhrases: [how did the universe begin, expanding universe, age of the universe, cosmic microwave background, what came before the Big Bang, Hubble's law]
   - id: t116
     title: Black holes
@@ -252,12 +282,23 @@ topics:
             - they suck in everything like a vacuum cleaner
             - they will eventually swallow the whole galaxy
             - nothing can safely orbit one
+            - they hoover up everything around them
           correction: From a distance, a black hole pulls like any object of the same mass and can be orbited safely.
         - wordings:
             - they are empty holes with no mass
             - they are portals to another universe
             - it is a tunnel you can travel through
           correction: A black hole is an extreme concentration of mass, and there is no evidence that it leads anywhere.
+        - wordings:
+            - black holes are flat
+            - they are funnels
+            - a black hole is a drain
+          correction: A black hole's horizon is roughly a sphere, and the funnel is only a diagram.
+        - wordings:
+            - black holes are purely hypothetical
+            - there is no evidence they exist
+            - nobody has ever detected one
+          correction: Orbiting stars, gravitational waves and telescope images all show that black holes exist.
     searchPhrases: [what happens if you fall into a black hole, event horizon, Stephen Hawking, singularity, supermassive black holes, how do black holes form]
   - id: t117
     title: Special relativity
@@ -327,6 +368,11 @@ topics:
             - your speed adds on to the speed of light
             - light from a moving train goes faster
           correction: Light has the same speed for every observer, and nothing with mass can reach it.
+        - wordings:
+            - relativity is just opinion
+            - truth is subjective
+            - morality is relative
+          correction: Einstein's theory gives exact, testable rules for relating different observers' measurements.
     searchPhrases: [E equals mc squared, time dilation, twin paradox, why can't we go faster than light, Einstein's theory, is time travel possible]
   - id: t118
     title: General relativity
@@ -391,6 +437,16 @@ topics:
             - clocks speed up near a black hole
             - you age quicker close to a massive object
           correction: Clocks near a massive body run slower than distant ones.
+        - wordings:
+            - general relativity has never been tested
+            - it is just unproven speculation
+            - there is no evidence that spacetime curves
+          correction: Bent starlight, atomic clocks and gravitational waves have all confirmed it.
+        - wordings:
+            - Hawking invented it
+            - Galileo came up with it
+            - it is Hawking's theory
+          correction: Albert Einstein completed general relativity in 1915.
     searchPhrases: [curved spacetime, Einstein's theory of gravity, gravitational waves, why does time slow near a black hole, physics of Interstellar, gravitational lensing]
   - id: t119
     title: Dark matter and dark energy
@@ -455,4 +511,14 @@ topics:
             - it is just black dust that blocks light
             - it is ordinary gas too dim to see
           correction: Dark matter is transparent, and evidence shows that it is neither ordinary matter nor antimatter.
+        - wordings:
+            - dark matter has been captured in a lab
+            - scientists know exactly what dark matter is
+            - we have photographed dark matter particles
+          correction: Dark matter is known only through its gravity, and no particle of it has been identified.
+        - wordings:
+            - dark energy comes from the Sun
+            - we can harness dark energy as fuel
+            - dark energy is a power source
+          correction: Dark energy is the name for whatever speeds up cosmic expansion, and nobody can use it.
     searchPhrases: [what is the universe made of, missing mass, why is the expansion accelerating, Vera Rubin, fate of the universe, cosmological constant]

@@ -78,6 +78,11 @@ topics:
             - the United States joined in 1914
             - America declared war straight away
           correction: The United States entered the war in 1917.
+        - wordings:
+            - the Titanic triggered it
+            - Pearl Harbor started it
+            - it began with Pearl Harbor
+          correction: The trigger was the assassination of Franz Ferdinand in June 1914.
     searchPhrases: [causes of WW1, Franz Ferdinand, why did World War One start, July Crisis, 1914, origins of the Great War]
   - id: t205
     title: Life and death in the trenches
@@ -149,12 +154,18 @@ topics:
             - gas was the biggest killer
             - most soldiers died from gas
             - bayonets caused most deaths
+            - gas killed more men than anything else
           correction: Artillery caused the most battle deaths, and gas only a small share.
         - wordings:
             - nearly every soldier died
             - almost nobody came back
             - most men in the trenches were killed
           correction: Losses were terrible, but most survived, including nearly nine in ten British soldiers.
+        - wordings:
+            - they fought the Nazis
+            - Hitler commanded them
+            - they faced Nazi troops
+          correction: The trenches belong to the First World War, before the Nazi party existed.
     searchPhrases: [trench warfare, Western Front, Battle of the Somme, what was WW1 like for soldiers, shell shock, no man's land]
   - id: t206
     title: The Treaty of Versailles
@@ -239,6 +250,11 @@ topics:
             - the United States led the League
             - the Senate approved the treaty
           correction: The US Senate rejected the treaty, and America never joined the League.
+        - wordings:
+            - Hitler signed the treaty
+            - Hitler negotiated at Versailles
+            - Stalin helped write the treaty
+          correction: Ministers of Germany's new republic signed it, and neither Hitler nor Stalin took part.
     searchPhrases: [how WW1 ended, German reparations, Paris Peace Conference, war guilt clause, League of Nations, 1919 peace treaty]
   - id: t207
     title: How Hitler came to power
@@ -306,6 +322,7 @@ topics:
             - a majority of Germans elected Hitler
             - he won the election by a landslide
             - he was voted in as president
+            - most Germans voted for him
           correction: The Nazis peaked at 37 per cent in free national elections, and he was appointed chancellor.
         - wordings:
             - he took power in a military coup
@@ -317,6 +334,11 @@ topics:
             - money was worthless when he took over
             - hyperinflation hit in the 1930s
           correction: Hyperinflation was in 1923, and the Nazi surge came with mass unemployment after 1929.
+        - wordings:
+            - Hitler was a Marxist
+            - the Nazis were Marxists
+            - the Nazis were left wing
+          correction: The Nazis were far-right nationalists who persecuted communists and socialists.
     searchPhrases: [rise of the Nazis, Weimar Republic, why did Germans vote for Hitler, Nazi Germany, Reichstag fire, how democracies die, rise of fascism]
   - id: t208
     title: Why the Second World War began
@@ -360,7 +382,7 @@ topics:
         - label: Appeasement failed to stop him
           wordings:
             - Britain and France appeased him at Munich in 1938
-            - they let him take Austria and Czechoslovakia
+            - they let him take Austria and part of Czechoslovakia
             - everyone kept giving in to avoid a war
             - Chamberlain believed his promises
           followUpQuestion: Why did nobody stop him earlier?
@@ -394,6 +416,11 @@ topics:
             - Stalin defended Poland in 1939
             - Russia was always on the Allied side
           correction: The Soviet Union invaded Poland too, and fought Germany only after being attacked in 1941.
+        - wordings:
+            - Hitler was defending himself
+            - Germany acted in self defence
+            - Poland was the aggressor
+          correction: Germany invaded Poland, using a staged border attack as its excuse.
     searchPhrases: [causes of WW2, appeasement, invasion of Poland, why did World War Two start, Munich Agreement, Nazi-Soviet pact]
   - id: t209
     title: The Holocaust
@@ -481,6 +508,11 @@ topics:
             - no ordinary people knew anything
             - a handful of men did it all
           correction: It relied on hundreds of thousands of participants, and many more knew about it.
+        - wordings:
+            - Jews never resisted
+            - nobody fought back
+            - the victims all went passively
+          correction: Jews resisted in many ways, including the Warsaw Ghetto uprising and revolts at Treblinka and Sobibor.
     searchPhrases: [the Shoah, Auschwitz, concentration camps, Final Solution, Nazi persecution of Jews, how did the Holocaust happen]
   - id: t210
     title: How the Allies won the Second World War
@@ -547,6 +579,7 @@ topics:
             - America won the war single-handedly
             - D-Day alone defeated Germany
             - the western Allies did most of the fighting against Germany
+            - the Americans won it on their own
           correction: It was a joint victory, and most German military losses came against the Soviet Union.
         - wordings:
             - atomic bombs were dropped on Germany
@@ -558,4 +591,9 @@ topics:
             - the cold alone stopped Hitler
             - the Soviets just got lucky with the weather
           correction: Winter hurt, but Soviet resistance, production and German supply failures were decisive.
+        - wordings:
+            - Hitler was captured and executed
+            - the Allies hanged Hitler
+            - Hitler escaped to Argentina
+          correction: Hitler killed himself in Berlin in April 1945.
     searchPhrases: [how WW2 ended, D-Day, Battle of Stalingrad, why Germany lost, Hiroshima, turning points of World War Two, Enigma]
