@@ -195,7 +195,7 @@
   books:
     - title: The Ghost Map
       author: Steven Johnson
-      note: How a London cholera outbreak gave rise to epidemiology.
+      note: How a London cholera outbreak helped to found epidemiology.
     - title: Gordis Epidemiology
       author: David D. Celentano and Moyses Szklo
       note: The usual first textbook on studying disease in populations.

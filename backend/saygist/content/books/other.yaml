@@ -338,7 +338,7 @@
   searchTerms: [geography, urbanisation, migration, demographic transition, population density, megacity, urban planning, gentrification, capital city]
   books:
     - title: Factfulness
-      author: Hans Rosling
+      author: Hans Rosling, Ola Rosling and Anna Rosling Rönnlund
       note: Corrects common beliefs about how the world lives.
     - title: The Death and Life of Great American Cities
       author: Jane Jacobs

@@ -84,7 +84,7 @@
       note: A visit to the cables and buildings that are the internet.
     - title: Where Wizards Stay Up Late
       author: Katie Hafner and Matthew Lyon
-      note: How the first computer network was built.
+      note: How ARPANET, the forerunner of the internet, was built.
     - title: Understanding the Digital World
       author: Brian W. Kernighan
       note: What everyone should know about computers and networks.
@@ -274,7 +274,7 @@
   category: technology
   searchTerms: [Excel, spreadsheet, VLOOKUP, XLOOKUP, pivot table, cell reference, conditional formatting, SUMIF, Google Sheets]
   books:
-    - title: Excel Bible
+    - title: Microsoft Excel 365 Bible
       author: Michael Alexander and Dick Kusleika
       note: A full reference from formulas to macros.
     - title: Data Smart
