@@ -18,9 +18,11 @@ from saygist.analysis.imports.notes.reading_list import complete_books, extract_
 from saygist.analysis.imports.notes.sections import Division, Section, divide_notes
 from saygist.analysis.imports.notes.sentences import Sentence
 from saygist.analysis.imports.notes.titles import clean_heading, find_title_index
-from saygist.analysis.imports.notes.topics import build_topic
-from saygist.content.models import Category, TopicContent
+from saygist.analysis.imports.notes.topics import SAMPLE_LENGTH, build_topic
+from saygist.content.models import TopicContent
 
+_MIN_STEP_SAMPLE_LENGTH = 5000
+_CONTEXT_DEPENDENT_TITLES = ("introduction", "overview", "background", "conclusion", "summary")
 _CATEGORY_SAMPLE_LENGTH = 6000
 
 
@@ -39,7 +41,7 @@ class BuiltInAnalyzer:
         if len(sections) > 3 and sections[0].title == title and title_index is not None:
             is_sibling = sum(block.level == outline[title_index].level for block in outline) > 2
             sections = sections if is_sibling else sections[1:]
-        match classification or classify_notes(title, pairs, sections, division):
+        match classification or classify_notes(title, blocks, pairs, sections, division):
             case Classification.TEST:
                 return _propose_test(title, pairs, text)
             case Classification.PROGRAM:
@@ -68,7 +70,7 @@ def _name_test(pairs: PairSet) -> str:
 
 
 def _propose_topic(title: str | None, blocks: list[Block]) -> ImportProposal:
-    topic = build_topic(title, blocks, Category.OTHER)
+    topic = build_topic(title, blocks)
     if topic is None:
         raise create_failure("no_topic")
     topic.category = infer_category(_describe_subject(topic.title, [topic]))
@@ -83,7 +85,10 @@ def _propose_topic(title: str | None, blocks: list[Block]) -> ImportProposal:
 def _propose_program(
     title: str | None, blocks: list[Block], sections: list[Section], division: Division
 ) -> ImportProposal:
-    topics = [topic for section in sections if (topic := _build_step(section))]
+    sample_length = max(SAMPLE_LENGTH // max(len(sections), 1), _MIN_STEP_SAMPLE_LENGTH)
+    topics = [
+        topic for section in sections if (topic := _build_step(section, title, sample_length))
+    ]
     if len(topics) < 2:
         raise create_failure("no_steps")
     _number_repeated_titles(topics)
@@ -101,10 +106,14 @@ def _propose_program(
     )
 
 
-def _build_step(section: Section) -> TopicContent | None:
-    return build_topic(section.title, section.blocks, Category.OTHER) or build_topic(
-        section.title, [Block(section.title or "")], Category.OTHER
-    )
+def _build_step(
+    section: Section, program_title: str | None, sample_length: int
+) -> TopicContent | None:
+    title = section.title
+    if title and program_title and title.lower() in _CONTEXT_DEPENDENT_TITLES:
+        title = f"{program_title}: {title.lower()}"
+    topic = build_topic(title, section.blocks, sample_length)
+    return topic or build_topic(title, [Block(title or "")])
 
 
 def _number_repeated_titles(topics: list[TopicContent]) -> None:

@@ -6,7 +6,7 @@ from saygist.analysis.imports.contracts import MAX_FILE_BYTES, MAX_PDF_PAGE_COUN
 MIN_CHARACTER_COUNT = 100
 MAX_CHARACTER_COUNT = 500_000
 MAX_LINE_COUNT = 15_000
-MAX_PIXEL_COUNT = 64_000_000
+MAX_PIXEL_COUNT = 51_000_000
 
 _MESSAGES = {
     "no_files": "Add a PDF or at least one photo.",

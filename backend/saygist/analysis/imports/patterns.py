@@ -44,7 +44,7 @@ def share_separator(first: str, second: str) -> bool:
     """Whether both lines have a separator that running text seldom has twice in a row."""
     patterns = (SEPARATORS[name] for name in ("leader", "arrow", "equals"))
     return any(pattern.search(first) and pattern.search(second) for pattern in patterns) or any(
-        first.count(dash) == second.count(dash) == 1 for dash in (" - ", " – ", " — ")
+        first.count(dash) == second.count(dash) == 1 for dash in (" - ", " – ", " — ", " / ")
     )
 
 

@@ -22,7 +22,12 @@ from saygist.analysis.imports.failures import (
     create_unreadable_failure,
 )
 from saygist.analysis.imports.layout.document import render_document
-from saygist.analysis.imports.reading.files import check_photo, decode_photo, is_pdf
+from saygist.analysis.imports.reading.files import (
+    check_photo,
+    decode_photo,
+    is_costly_to_decode,
+    is_pdf,
+)
 from saygist.analysis.imports.reading.page_reading import (
     PageReading,
     count_characters,
@@ -71,7 +76,9 @@ class FileNotesReader:
             )
             for index, file in enumerate(files)
         )
-        readings = _run_tasks(tasks, len(files), on_progress, deadline)
+        is_costly = any(is_costly_to_decode(file.path) for file in files)
+        thread_count = max(_THREAD_COUNT // 2, 1) if is_costly else _THREAD_COUNT
+        readings = _run_tasks(tasks, len(files), on_progress, deadline, thread_count)
         if unreadable := [n for n, reading in enumerate(readings, start=1) if not reading.content]:
             raise create_unreadable_failure(unreadable)
         return readings, []
@@ -82,7 +89,7 @@ class FileNotesReader:
         """Unreadable pages fail a scan, but not a typed document, where they are pictures."""
         with open_pdf(files[0].path, deadline) as (page_count, pages):
             tasks = (partial(self._read_pdf_page, page) for page in pages)
-            readings = _run_tasks(tasks, page_count, on_progress, deadline)
+            readings = _run_tasks(tasks, page_count, on_progress, deadline, _THREAD_COUNT)
         unreadable = [
             number
             for number, reading in enumerate(readings, start=1)
@@ -124,7 +131,11 @@ def _check_files(files: list[ImportFile]) -> None:
 
 
 def _run_tasks(
-    tasks: Iterable[_PageTask], page_count: int, on_progress: ProgressCallback, deadline: float
+    tasks: Iterable[_PageTask],
+    page_count: int,
+    on_progress: ProgressCallback,
+    deadline: float,
+    thread_count: int,
 ) -> list[PageReading]:
     """Runs the tasks in parallel, taking the next one only when a thread is about to be free."""
     readings: list[PageReading] = []
@@ -138,11 +149,11 @@ def _run_tasks(
         on_progress(len(readings), page_count)
 
     on_progress(0, page_count)
-    executor = ThreadPoolExecutor(_THREAD_COUNT)
+    executor = ThreadPoolExecutor(thread_count)
     try:
         for task in tasks:
             pending.append(executor.submit(task))
-            while pending and (pending[0].done() or len(pending) > _THREAD_COUNT + 1):
+            while pending and (pending[0].done() or len(pending) > thread_count):
                 collect_reading()
         while pending:
             collect_reading()

@@ -47,6 +47,8 @@ def extract_pairs(text):
         "{} ........ {}",
         "{} ({})",
         "{},{}",
+        "{} / {}",
+        '"{}"\t"{}"',
         "{}\t{}",
         "{}      {}",
         "{n}\t{}\t{}",
@@ -61,7 +63,8 @@ def test_reads_a_vocabulary_list(template):
 
 
 @pytest.mark.parametrize(
-    "template", ["• {} - {}", "## {}\n{}", "{}\n{}", "{}:\n{}", "Term: {}\nDefinition: {}"]
+    "template",
+    ["• {} - {}", "## {}\n{}", "{}\n{}", "{}:\n{}", "Term: {}\nDefinition: {}", "## A\n{}—{}"],
 )
 def test_reads_a_glossary(template):
     assert extract_pairs(f"# Genetics\n{format_lines(template, GLOSSARY)}") == GLOSSARY
@@ -147,7 +150,7 @@ def test_does_not_reverse_questions():
     marker=st.sampled_from(["", "{n}. ", "{n}) ", "- ", "• ", "  "]),
     separator=st.sampled_from([": ", " : ", " – ", "\u00a0-\u00a0", "=", "\t"]),
     line_end=st.sampled_from(["\n", "\r\n", "\r", " \n\n"]),
-    prefix=st.sampled_from(["", "\ufeff", "My words\n", "Name: ______\n"]),
+    prefix=st.sampled_from(["", "\ufeff", "My words\n", "Name: ______\n", "Spanish - English\n"]),
 )
 def test_reads_a_list_however_it_was_typed(rows, marker, separator, line_end, prefix):
     text = format_lines(f"{marker}{{}}{separator}{{}}", rows).replace("\n", line_end)

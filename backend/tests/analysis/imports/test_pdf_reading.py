@@ -2,7 +2,8 @@ import pypdfium2
 import pytest
 from reportlab.pdfbase.cidfonts import UnicodeCIDFont
 from reportlab.pdfbase.pdfmetrics import registerFont
-from reportlab.platypus import FrameBreak, Table
+from reportlab.pdfgen.canvas import Canvas
+from reportlab.platypus import FrameBreak, Image, Table
 
 from tests.analysis.imports.documents import (
     GLOSSARY,
@@ -11,6 +12,7 @@ from tests.analysis.imports.documents import (
     create_pages,
     create_paragraph,
     create_table,
+    draw_scribbles,
     write_pdf,
 )
 
@@ -65,6 +67,32 @@ def test_separates_a_bold_term_from_its_definition(read_lines):
     lines = read_lines(map_paragraphs(f"<b>{term}</b> {text}" for term, text in GLOSSARY))
 
     assert lines == [f"{term}: {text}" for term, text in GLOSSARY]
+
+
+def test_keeps_entries_with_dot_leaders_on_their_own_lines(read_lines):
+    entries = [f"{term} {'.' * 60} {meaning}" for term, meaning in VOCABULARY]
+
+    assert read_lines(map_paragraphs(entries)) == entries
+
+
+def test_restores_bullets_that_are_drawn_as_shapes(tmp_path, read_files):
+    canvas = Canvas(str(tmp_path / "list.pdf"))
+    for index, (_, definition) in enumerate(GLOSSARY):
+        canvas.circle(62, 704 - 20 * index, 2, fill=1)
+        canvas.drawString(72, 700 - 20 * index, definition)
+    canvas.save()
+
+    lines = read_files(tmp_path / "list.pdf").text.splitlines()
+
+    assert lines == [f"• {definition}" for _, definition in GLOSSARY]
+
+
+def test_reports_an_unreadable_picture_in_a_typed_document(tmp_path, save_image, read_files):
+    picture = Image(save_image(draw_scribbles()), width=460, height=400)
+
+    notes = read_files(write_pdf(tmp_path / "a.pdf", [*create_pages(1), picture]))
+
+    assert (notes.text, notes.unreadable_page_numbers) == (PROSE, [2])
 
 
 def test_removes_running_headers_and_page_numbers(read_lines):

@@ -1,3 +1,4 @@
+import numpy as np
 import pytest
 from PIL import ExifTags, Image, ImageOps
 
@@ -67,6 +68,14 @@ def test_reads_text_on_a_transparent_background(page, save_image, read_files):
     image = Image.merge("LA", (Image.new("L", page.size), ImageOps.invert(page)))
 
     assert measure_word_recall(PROSE, read_files(save_image(image, "a.png")).text) >= 0.97
+
+
+def test_reads_a_page_on_a_textured_desk(page, save_image, read_files):
+    grain = np.random.default_rng(0).integers(40, 200, (250, 400), np.uint8)
+    desk = Image.fromarray(grain).resize((2000, 1250), Image.Resampling.BICUBIC)
+    desk.paste(page, (250, 300))
+
+    assert measure_word_recall(PROSE, read_files(save_image(desk)).text) >= 0.97
 
 
 def test_keeps_the_cells_of_a_photographed_table(render_flowables, save_image, read_files):

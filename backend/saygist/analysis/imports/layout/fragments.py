@@ -137,7 +137,8 @@ def _attach_list_markers(row: Row) -> Row:
             marker
             and LIST_MARKER.fullmatch(marker.text)
             and fragment.left - marker.right < _MAX_MARKER_GAP * fragment.size
-            and (len(result) == 1 or marker.text not in ("-", "–", "—", "v."))
+            and marker.text != "v."  # A part of speech in a table more often than a numeral.
+            and (len(result) == 1 or marker.text not in "-–—")
         ):
             result.pop()
             fragment.words = marker.words + fragment.words

@@ -4,7 +4,7 @@ from bisect import bisect_left
 from collections import Counter
 from dataclasses import dataclass
 from itertools import chain, groupby, pairwise
-from statistics import mean, median
+from statistics import fmean, median
 
 from saygist.analysis.imports.layout.fragments import create_line, group_rows
 from saygist.analysis.imports.layout.geometry import Fragment, Line, PageLayout, Row
@@ -67,7 +67,7 @@ def _mark_column(lines: list[Line]) -> None:
     # The quantile ignores an overfull line, such as a long URL.
     column_right = sorted(line.right for line in unmarked)[int(0.93 * len(unmarked))]
     width = column_right - min(line.left for line in unmarked)
-    full_share = mean(line.right > column_right - 0.15 * width for line in unmarked)
+    full_share = fmean(line.right > column_right - 0.15 * width for line in unmarked)
     if width < 26 * median(line.size for line in unmarked) and full_share < 0.3:
         column_right += width  # The longest line of a list of short lines did not wrap.
     unmarked[0].starts_column = True
@@ -143,7 +143,7 @@ def _are_parallel_lists(left: list[Fragment], right: list[Fragment]) -> bool:
 
 def _measure_alignment(left: list[Fragment], right: list[Fragment]) -> float:
     baselines = sorted(fragment.baseline for fragment in right)
-    return mean(
+    return fmean(
         bisect_left(baselines, f.baseline - f.size / 4)
         < bisect_left(baselines, f.baseline + f.size / 4)
         for f in left
@@ -152,8 +152,8 @@ def _measure_alignment(left: list[Fragment], right: list[Fragment]) -> float:
 
 def _is_entry_list(side: list[Fragment]) -> bool:
     texts = [row[0].text for row in group_rows(side)]
-    marker_share = mean(LIST_MARKER.match(text) is not None for text in texts)
-    entry_share = mean(starts_entry(text) and text[-1] not in ":=-–" for text in texts)
+    marker_share = fmean(LIST_MARKER.match(text) is not None for text in texts)
+    entry_share = fmean(starts_entry(text) and text[-1] not in ":=-–" for text in texts)
     return marker_share >= 0.25 or entry_share >= (0.25 if _is_prose(side) else 0.6)
 
 

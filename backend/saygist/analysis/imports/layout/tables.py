@@ -3,7 +3,7 @@
 from bisect import bisect_right
 from functools import reduce
 from itertools import pairwise
-from statistics import mean
+from statistics import fmean
 
 from saygist.analysis.imports.layout.fragments import create_line
 from saygist.analysis.imports.layout.geometry import Line, PageLayout, Row
@@ -98,7 +98,7 @@ def _find_unruled_breaks(
     ]
     first_cells = [cells[0] for cells in grid if cells[0]] or [""]
     has_padding = sum(is_padded) >= 0.3 * len(first_cells)
-    is_capitalized = mean(not cell[:1].islower() for cell in first_cells) >= 0.6
+    is_capitalized = fmean(not cell[:1].islower() for cell in first_cells) >= 0.6
     breaks = []
     for (upper, lower), is_padded_row in zip(pairwise(grid), is_padded, strict=True):
         is_complete = sum(map(bool, lower)) > 1

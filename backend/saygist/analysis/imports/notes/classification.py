@@ -4,6 +4,7 @@ import re
 from statistics import median
 
 from saygist.analysis.imports.contracts import Classification
+from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.pair import PairKind
 from saygist.analysis.imports.notes.pairs import PairSet
 from saygist.analysis.imports.notes.sections import Division, Section
@@ -16,15 +17,20 @@ _MIN_STEP_WORD_COUNT = 90
 _CURRICULUM_TITLE = re.compile(
     r"^learn\b|\b(?:course|curriculum|syllabus|roadmap|(?:study|learning) (?:plan|path))\b", re.I
 )
+_ABSTRACT = re.compile(r"abstract(?:$|\s?[.:—–-])", re.I)
 _PAPER_HEADING = re.compile(
-    r"abstract|introduction|(?:materials and )?method\w*|results\b.*|discussion|conclusions?"
-    r"|related work|experiments?",
+    r"introduction|(?:materials and )?method\w*|results\b.*|discussion|conclusions?"
+    r"|related work|experiment\w*(?: \w+)?",
     re.I,
 )
 
 
 def classify_notes(
-    title: str | None, pairs: PairSet, sections: list[Section], division: Division
+    title: str | None,
+    blocks: list[Block],
+    pairs: PairSet,
+    sections: list[Section],
+    division: Division,
 ) -> Classification:
     is_test = (
         len(pairs.items) >= _MIN_PAIR_COUNT
@@ -39,7 +45,8 @@ def classify_notes(
     if is_test:
         return Classification.TEST
     is_curriculum = len(sections) >= 4 and _CURRICULUM_TITLE.search(title or "") is not None
-    is_program = division is Division.HEADINGS and (is_curriculum or _has_chapters(sections))
+    has_chapters = _has_chapters(sections) and not _is_paper(blocks, sections)
+    is_program = division is Division.HEADINGS and (is_curriculum or has_chapters)
     return Classification.PROGRAM if is_program else Classification.TOPIC
 
 
@@ -63,12 +70,15 @@ def describe_program(step_count: int, division: Division) -> str:
     }[division]
 
 
+def _is_paper(blocks: list[Block], sections: list[Section]) -> bool:
+    has_abstract = any(_ABSTRACT.match(block.text) for block in blocks[:20])
+    return has_abstract + sum(bool(_PAPER_HEADING.fullmatch(str(s.title))) for s in sections) >= 3
+
+
 def _has_chapters(sections: list[Section]) -> bool:
     sizes = [section.word_count for section in sections]
-    is_paper = sum(bool(_PAPER_HEADING.fullmatch(str(s.title))) for s in sections) >= 3
     return (
         (len(sections) >= 4 or (len(sections) == 3 and sum(sizes) >= 2 * _MIN_PROGRAM_WORD_COUNT))
-        and not is_paper
         and sum(sizes) >= _MIN_PROGRAM_WORD_COUNT
         and median(sizes) >= _MIN_STEP_WORD_COUNT
     )

@@ -35,6 +35,7 @@ _SEPARATORS = {
     ),
     "acronym": re.compile(r"(?<=[A-Z0-9][A-Z]) (?=[A-Z][a-z])"),
     "parenthesis": re.compile(r"\s\((?=[^()]+\)$)"),
+    "slash": re.compile(r"\s/\s"),
     "hyphen": re.compile(r"(?<=[^\W\d]{2})-(?=[^\W\d]{2})"),
     "comma": re.compile(r"\s?[;,]\s?"),
 }
@@ -144,7 +145,7 @@ def _split_entry(text: str) -> dict[str, tuple[str, str]]:
         if name == "parenthesis":
             meaning = meaning[:-1]
         is_short_line = count_words(text) <= 7 and not SENTENCE_END.search(text)
-        if name in ("parenthesis", "hyphen", "comma") and not is_short_line:
+        if name in ("parenthesis", "slash", "hyphen", "comma") and not is_short_line:
             continue
         if meaning and _can_be_term(term, masked[: match.start()]):
             splits[name] = (term, meaning)

@@ -42,6 +42,8 @@ def create_pair(
     """Returns None when either side is empty, or the answer leads to something not in the text."""
     question = _FOOTNOTE_MARK.sub("", " ".join(question.split())).rstrip(" :=–—")
     question = _TRAILING_PART_OF_SPEECH.sub("", question)
+    if quoted := _QUOTED.fullmatch(question):
+        question = quoted[1]
     answer = _clean_answer(" ".join(answer.split()))
     if not (question and any(map(str.isalnum, answer.replace("ー", "")))) or answer.endswith(":"):
         return None

@@ -57,8 +57,15 @@ def collect_pairs(blocks: list[Block]) -> PairSet:
         pairs = [pair for pair in pairs if pair.kind is kind]  # The rest are parts of answers.
     pairs.sort(key=lambda pair: pair.block_indexes[0])
     pairs = list(dropwhile(lambda pair: pair.question.lower() in _FORM_FIELDS, pairs))
+    if pairs and pairs[0].kind is PairKind.ENTRY and _is_language_header(pairs[0]):
+        pairs = pairs[1:]
     answer_lengths = [count_words(pair.answer) for pair in pairs] or [0]
     return PairSet(_merge_duplicates(pairs), kind, coverage, median(answer_lengths))
+
+
+def _is_language_header(pair: Pair) -> bool:
+    labels = [pair.question, pair.answer]
+    return all(count_words(label) == 1 for label in labels) and is_header_row(labels)
 
 
 def _resolve_field_labels(blocks: list[Block]) -> list[Block]:

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from enum import Enum, auto
 from itertools import pairwise
-from statistics import mean, median
+from statistics import fmean, median
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.sentences import split_sentences
@@ -154,7 +154,7 @@ def _split_at_level(blocks: list[Block], level: int) -> list[Section]:
         return []
     # Short notes have short sections, so the minimum is relative too.
     minimum = min(_MIN_SECTION_WORD_COUNT, median(s.word_count for s in sections) / 2)
-    minimum = max(minimum, mean(s.word_count for s in sections) / 12, 3)
+    minimum = max(minimum, fmean(s.word_count for s in sections) / 12, 3)
     return [section for section in sections if section.word_count >= minimum]
 
 

@@ -11,6 +11,7 @@ from saygist.analysis.imports.patterns import SENTENCE_END, count_words
 _MAX_SENTENCE_WORD_COUNT = 70
 _MIN_PROSE_WORD_COUNT = 70
 _ASSIGNMENT = re.compile(r"(?:read(?:ings?)?|due|homework|hw|assignments?|name|date):", re.I)
+_FORMULA_CONTINUATION = re.compile(r"(?:where|with|or|and|for|then|which|such that) ")
 _YEAR = re.compile(r"\d{4}")
 _OVERVIEW_HEADING = re.compile(r"\b(?:abstract|summary|overview|key points|takeaways|recap)$", re.I)
 _BOUNDARY = re.compile(
@@ -79,6 +80,8 @@ def extract_sentences(blocks: list[Block]) -> list[Sentence]:
 def _read_block(block: Block, emphasis: float) -> Iterator[Sentence]:
     text = _CITATION.sub("", _render_row(block) if block.is_row else block.text)
     term = ""
+    if not block.marker and _FORMULA_CONTINUATION.match(text):
+        emphasis *= 0.2
     if not block.level and (definition := _DEFINITION.match(text)):
         if _LABEL.fullmatch(definition[1]):
             text = text[definition.end() :]

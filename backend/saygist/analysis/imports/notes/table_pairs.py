@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 from itertools import groupby, pairwise
-from statistics import mean
+from statistics import fmean
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.languages import (
@@ -88,12 +88,12 @@ def _group_tables(blocks: list[Block]) -> list[tuple[list[str], list[_Row]]]:
 
 
 def _choose_columns(header: list[str], columns: list[list[str]]) -> list[tuple[int, int]]:
-    indexes = [index for index, column in enumerate(columns) if mean(map(bool, column)) >= 0.5]
+    indexes = [index for index, column in enumerate(columns) if fmean(map(bool, column)) >= 0.5]
     if len(indexes) > 2:
         indexes = [index for index in indexes if not _is_row_number(columns[index])]
     if len(indexes) < 2 or _is_data_sheet([columns[index] for index in indexes]):
         return []
-    if all(mean(map(starts_entry, columns[index])) > 0.6 for index in indexes):
+    if all(fmean(map(starts_entry, columns[index])) > 0.6 for index in indexes):
         return []  # Each cell is a whole entry.
     for width in (2, 3):
         groups = [indexes[start : start + width] for start in range(0, len(indexes), width)]
@@ -114,11 +114,11 @@ def _is_data_sheet(columns: list[list[str]]) -> bool:
 
 
 def _measure_share(pattern: re.Pattern[str], column: list[str]) -> float:
-    return mean(pattern.fullmatch(cell) is not None for cell in column)
+    return fmean(pattern.fullmatch(cell) is not None for cell in column)
 
 
 def _measure_length(column: list[str]) -> float:
-    return mean(len(cell) for cell in column if cell)
+    return fmean(len(cell) for cell in column if cell)
 
 
 def _repeats(
@@ -149,7 +149,7 @@ def _choose_pair(
     def rank_answer(index: int) -> tuple[bool, bool, float]:
         column = columns[index]
         is_translation = prompt_script != LATIN and detect_script(" ".join(column)) == LATIN
-        is_pronunciation = mean(bool(_PRONUNCIATION.search(cell)) for cell in column) > 0.4
+        is_pronunciation = fmean(bool(_PRONUNCIATION.search(cell)) for cell in column) > 0.4
         is_example = _measure_length(column) > 25 and index != candidates[0]
         is_ambiguous = len(candidates) > 1 and not any(header) and not is_example
         return (

@@ -3,7 +3,12 @@
 import re
 
 from saygist.analysis.imports.notes.blocks import Block
-from saygist.analysis.imports.patterns import SENTENCE_END, count_words, starts_entry
+from saygist.analysis.imports.patterns import (
+    QUESTION_LABEL,
+    SENTENCE_END,
+    count_words,
+    starts_entry,
+)
 
 MAX_TITLE_LENGTH = 90
 UNIT_LABEL = re.compile(
@@ -35,6 +40,7 @@ _ADMINISTRATIVE = re.compile(
     r"|schedule|calendar|outline|agenda|information|logistics|prerequisites|requirements|grading"
     r"|grades|assessments?|assignments?|homework|attendance|participation|instructors?|contact"
     r"|office hours|acknowledge?ments?|thank you|thanks|questions|exercises|appendix|licen[cs]e"
+    r"|copying|copyright|contributors|revision history|about (?:me|us)"
     r"|preface|about the authors?|wrap(?:ping)?[ -]up|evaluation|exams?|quizzes|projects?)\W*"
     r"|(?:grading|late|attendance|course|class|university|make-?up|collaboration|honou?r) "
     r"(?:polic\w+|work|scale|code).*|academic (?:integrity|honesty).*|.*\baccommodations?\b.*"
@@ -72,7 +78,7 @@ def find_title_index(blocks: list[Block]) -> int | None:
     candidates = []
     for index, block in enumerate(blocks[:8]):
         is_body = block.marker or block.is_row or count_words(block.text) > 16
-        if is_body and not block.level:
+        if (is_body and not block.level) or QUESTION_LABEL.match(block.text):
             break
         is_label = _DOCUMENT_LABEL.fullmatch(block.text) or is_administrative(block.text)
         is_plain_title = (

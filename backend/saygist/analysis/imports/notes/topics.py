@@ -2,7 +2,7 @@
 
 import math
 import re
-from statistics import mean
+from statistics import fmean
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.guide_questions import choose_subjects, write_guide_questions
@@ -18,20 +18,26 @@ from saygist.analysis.imports.notes.titles import clean_heading, is_administrati
 from saygist.analysis.imports.patterns import count_words
 from saygist.content.models import Category, Keyword, TopicContent
 
+SAMPLE_LENGTH = 60_000
 _SUMMARY_WORD_COUNT = 140
 _MAX_KEYWORD_COUNT = 8
 _MIN_KEYWORD_COUNT = 3
 _CENTRAL_PHRASE_COUNT = 40
-_MAX_SENTENCE_COUNT = 500
 _DEPENDENT_OPENING = re.compile(
     r"(?:It|They|This|These|That|There|He|She|But|And|Even|Meanwhile|However|Also|Then|So|We)\b"
 )
 _NOTATION = re.compile(r"[^\w\s,.:;'’“”\"%)-]|\b[b-zα-ω]\b(?<!['’].)")
 
 
-def build_topic(title: str | None, blocks: list[Block], category: Category) -> TopicContent | None:
-    """Returns None when `blocks` have no keyword. A missing title is composed from them."""
-    sentences = extract_sentences(_sample_blocks(_remove_administrative_sections(blocks)))
+def build_topic(
+    title: str | None, blocks: list[Block], sample_length: int = SAMPLE_LENGTH
+) -> TopicContent | None:
+    """Returns None when `blocks` have no keyword. The caller sets the category.
+
+    Only about `sample_length` characters are read. A missing title is composed from them.
+    """
+    blocks = _sample_blocks(_remove_administrative_sections(blocks), sample_length)
+    sentences = extract_sentences(blocks)
     phrases = rank_key_phrases(sentences)[: _CENTRAL_PHRASE_COUNT * 3]
     if not phrases:
         return None
@@ -49,7 +55,7 @@ def build_topic(title: str | None, blocks: list[Block], category: Category) -> T
         return None
     return TopicContent(
         title=title,
-        category=category,
+        category=Category.OTHER,
         difficulty=_estimate_difficulty(blocks),
         guide_questions=questions,
         keywords=keywords,
@@ -78,10 +84,10 @@ def _remove_administrative_sections(blocks: list[Block]) -> list[Block]:
     return kept if any(not block.level for block in kept) else blocks
 
 
-def _sample_blocks(blocks: list[Block]) -> list[Block]:
-    """Bounds the work on long notes, keeping their opening and an even sample of the rest."""
-    stride = math.ceil(sum(len(block.text) for block in blocks) / (100 * _MAX_SENTENCE_COUNT))
-    return blocks[:5] + blocks[5 :: max(stride, 1)]
+def _sample_blocks(blocks: list[Block], sample_length: int) -> list[Block]:
+    """Keeps the opening, the headings and an even sample of the rest."""
+    stride = max(math.ceil(sum(len(block.text) for block in blocks) / sample_length), 1)
+    return [block for i, block in enumerate(blocks) if i < 3 or block.level or i % stride == 0]
 
 
 def _summarize(sentences: list[Sentence], phrases: list[KeyPhrase], title_stems: Stems) -> str:
@@ -153,8 +159,8 @@ def _overlap(first: Stems, second: Stems) -> bool:
 
 def _estimate_difficulty(blocks: list[Block]) -> int:
     """Long words and mathematical notation make notes harder."""
-    words = " ".join(block.text for block in _sample_blocks(blocks)).split()
-    long_share = mean(len(word) >= 10 and word[:10].isalpha() for word in words)
-    notation_share = mean(not set(word).isdisjoint("=∑∫√≤≥∈→^αβθλσμ") for word in words)
+    words = " ".join(block.text for block in blocks).split()
+    long_share = fmean(len(word) >= 10 and word[:10].isalpha() for word in words)
+    notation_share = fmean(not set(word).isdisjoint("=∑∫√≤≥∈→^αβθλσμ") for word in words)
     score = long_share + 2 * notation_share
     return 1 if score < 0.06 else 2 if score < 0.16 else 3

@@ -14,7 +14,8 @@ GrayImage = NDArray[np.uint8]
 _PHOTO_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP", "TIFF", "BMP", "GIF")
 _PHOTO_SIGNATURES = (b"\xff\xd8\xff", b"\x89PNG", b"ftyphei", b"ftypmif", b"WEBPVP8")
 _HEADER_BYTE_COUNT = 1024
-_MAX_LONG_SIDE = 3300
+_COSTLY_PIXEL_COUNT = 16_000_000
+_MAX_LONG_SIDE = 3000
 
 register_heif_opener(thumbnails=False)
 
@@ -29,6 +30,13 @@ def check_photo(path: Path, subject: str) -> None:
     _open_photo(path, subject).close()
 
 
+def is_costly_to_decode(path: Path) -> bool:
+    """Only JPEG decodes at a reduced size. `path` must have passed `check_photo`."""
+    with Image.open(path, formats=_PHOTO_FORMATS) as photo:
+        is_jpeg = photo.format in ("JPEG", "MPO")
+        return not is_jpeg and photo.width * photo.height > _COSTLY_PIXEL_COUNT
+
+
 def decode_photo(path: Path, subject: str) -> GrayImage:
     """Returns the pixels in EXIF orientation, with transparency composited onto white."""
     with _open_photo(path, subject) as photo:
@@ -36,20 +44,19 @@ def decode_photo(path: Path, subject: str) -> GrayImage:
         size = (max(round(photo.width * scale), 1), max(round(photo.height * scale), 1))
         try:
             photo.draft("L", size)
-            gray = _convert_to_gray(photo)
-            gray.thumbnail(size, Image.Resampling.BILINEAR)
-            return np.asarray(ImageOps.exif_transpose(gray))
+            return np.asarray(ImageOps.exif_transpose(_reduce_to_gray(photo, size)))
         except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
             raise create_failure("corrupt_file", subject) from error
 
 
-def _convert_to_gray(photo: Image.Image) -> Image.Image:
+def _reduce_to_gray(photo: Image.Image, size: tuple[int, int]) -> Image.Image:
+    """Reduces one channel at a time, so that only one full-size copy of a channel exists."""
     if photo.mode.startswith("I;16"):
-        return Image.fromarray((np.asarray(photo) >> 8).astype(np.uint8))
-    gray = photo.convert("L")
+        photo = photo.point(lambda value: value / 256)
+    gray = photo.convert("L").resize(size, Image.Resampling.BILINEAR)
     if photo.has_transparency_data:
         with_alpha = photo if "A" in photo.getbands() else photo.convert("LA")
-        gray.paste(255, mask=ImageOps.invert(with_alpha.getchannel("A")))
+        gray.paste(255, mask=ImageOps.invert(with_alpha.getchannel("A").resize(size)))
     return gray
 
 

@@ -1,7 +1,7 @@
 """Tells written language from the noise that a recognizer emits for scribbles and textures."""
 
 import re
-from statistics import mean
+from statistics import fmean
 
 _EDGE_PUNCTUATION = ".,;:!?()[]\"'“”‘’«»¿¡*"
 _INNER_PUNCTUATION = re.compile(r"[-–—/'’.,:;=+^()]")
@@ -23,13 +23,13 @@ def is_plausible_text(text: str) -> bool:
     ]
     if not tokens:
         return False
-    symbol_share = mean(character in "~|\\{}<>@#^&`¬§¦" for character in "".join(text.split()))
+    symbol_share = fmean(character in "~|\\{}<>@#^&`¬§¦" for character in "".join(text.split()))
     long_words = [token for token in tokens if len(token) >= 4 or not token.isascii()]
     non_numbers = [token for token in tokens if not token.isdecimal()]
     return (
         symbol_share < _MAX_SYMBOL_SHARE
         and len(long_words) >= max(_MIN_LONG_WORD_SHARE * len(non_numbers), 1)
-        and mean(map(_is_word, long_words)) >= _MIN_WORD_SHARE
+        and fmean(map(_is_word, long_words)) >= _MIN_WORD_SHARE
         and len(set(tokens)) >= min(len(tokens) / 10, 8)
     )
 

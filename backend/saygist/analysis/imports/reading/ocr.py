@@ -50,7 +50,7 @@ def recognize_page(photo: GrayImage) -> Recognition | None:
     if page is None:
         return None
     uprightness = estimate_uprightness(page)
-    orientations = [page, np.ascontiguousarray(page[::-1, ::-1])]
+    orientations = [page, page[::-1, ::-1]]
     if uprightness < -_CERTAIN_UPRIGHTNESS / 2:
         orientations.reverse()
     extra_languages = list_extra_languages()

@@ -13,7 +13,8 @@ from saygist.analysis.imports.reading.files import GrayImage
 
 _ANALYSIS_LONG_SIDE = 1600
 TARGET_GLYPH_HEIGHT = 24
-_MAX_OUTPUT_SIDE = 3600
+_MAX_OUTPUT_SIDE = 3200
+_BAND_HEIGHT = 256
 _MIN_GLYPH_COUNT = 8
 _MIN_DESK_ROUGHNESS = 3
 _MAX_INK_SHARE = 0.3
@@ -67,8 +68,8 @@ def remove_rules(page: GrayImage) -> tuple[GrayImage, list[Rule], list[Rule]]:
         shape = (1, length + 1) if is_horizontal else (length + 1, 1)
         # Thickening lets a thin rule drift by a pixel and still count as straight.
         thick = cv2.dilate(ink, np.ones((3, 1) if is_horizontal else (1, 3), np.uint8))
-        mask = cv2.morphologyEx(thick, cv2.MORPH_OPEN, np.ones(shape, np.uint8)) * ink
-        mask = cv2.dilate(mask, np.ones((3, 3), np.uint8))
+        line_pixels = cv2.morphologyEx(thick, cv2.MORPH_OPEN, np.ones(shape, np.uint8)) * ink
+        mask = cv2.dilate(line_pixels, np.ones((3, 3), np.uint8))
         cleaned[mask > 0] = 255
         contours, _ = cv2.findContours(mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
         rules.append(
@@ -189,6 +190,15 @@ def _remap(
     width = np.hypot(np.diff(map_x[rows // 2]), np.diff(map_y[rows // 2])).sum()
     height = np.hypot(np.diff(map_x[:, columns // 2]), np.diff(map_y[:, columns // 2])).sum()
     size = tuple(int(np.clip(side * zoom, 16, _MAX_OUTPUT_SIDE)) for side in (width, height))
-    full_x, full_y = (cv2.resize(grid * source_scale, size) for grid in (map_x, map_y))
-    page = cv2.remap(source, full_x, full_y, cv2.INTER_CUBIC, borderValue=(255,))
-    return cast(GrayImage, page)
+    # Enlarging the maps one band at a time keeps them out of the job's peak memory.
+    tall_x, tall_y = (
+        cv2.resize(grid * source_scale, (columns, size[1])) for grid in (map_x, map_y)
+    )
+    bands = []
+    for top in range(0, size[1], _BAND_HEIGHT):
+        band_x, band_y = (
+            cv2.resize(band, (size[0], len(band)))
+            for band in (tall_x[top : top + _BAND_HEIGHT], tall_y[top : top + _BAND_HEIGHT])
+        )
+        bands.append(cv2.remap(source, band_x, band_y, cv2.INTER_CUBIC, borderValue=(255,)))
+    return cast(GrayImage, np.concatenate(bands))

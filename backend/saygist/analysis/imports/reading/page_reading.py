@@ -54,7 +54,9 @@ def read_page_image(
     layout = None
     if recognition and confidence >= MIN_CONFIDENCE:
         is_plausible = is_plausible_text(" ".join(word.text for word in recognition.layout.words))
-        layout = recognition.layout if is_plausible else None
+        # A table of symbols or short words is not shaped like prose, yet reads with confidence.
+        is_certain = confidence >= HIGH_CONFIDENCE and count_characters(recognition.layout) >= 60
+        layout = recognition.layout if is_plausible or is_certain else None
 
     # Confident OCR wins a near tie, because only it keeps columns and table cells.
     is_complete = count_characters(layout) >= 0.85 * count_characters(device_reading)
