@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { stubAppState } from '../test/appState';
 import { launchApp, pressButton } from '../test/renderApp';
 import { createTestDevice } from '../test/testDevice';
 
@@ -13,4 +14,16 @@ test('offers recovery when the stored state cannot be loaded', async () => {
   await pressButton('Back to SayGist');
 
   expect(screen.getByRole('button', { name: 'Continue with e-mail' })).toBeOnTheScreen();
+});
+
+test('requests the server configuration again on return to the app', async () => {
+  const emitAppState = stubAppState();
+  const device = createTestDevice();
+  device.server.isReachable = false;
+  await launchApp(device);
+  device.server.isReachable = true;
+
+  await emitAppState('active');
+
+  expect(device.server.requests.map(({ route }) => route)).toContain('GET /config');
 });

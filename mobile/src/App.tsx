@@ -8,28 +8,31 @@ import { ConfirmProvider } from './components/ui/ConfirmProvider';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { AppContext } from './hooks/useApp';
+import { useForeground } from './hooks/useForeground';
 import { RootNavigator } from './navigation/RootNavigator';
+import { logWarning } from './services/logging';
 import type { Services } from './services/types';
-import { loadAppStore, refreshServerConfig, type AppStore } from './store/appStore';
+import { getAppStore, refreshServerConfig, type AppStore } from './store/appStore';
 import { layout } from './styles/layout';
 import { darkTheme, lightTheme, ThemeContext } from './styles/theme';
-import { logWarning } from './services/logging';
 
 function LoadedApp({ app }: { app: AppStore }) {
   const systemScheme = useColorScheme();
   const themePreference = useStore(app.device, (state) => state.theme);
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  const isOnline = useStore(app.runtime, (state) => state.isOnline);
 
   useEffect(
-    () =>
-      app.services.network.subscribe((isOnline) => {
-        app.runtime.setState({ isOnline });
-        if (!isOnline) return;
-        refreshServerConfig(app).catch((error: unknown) => {
-          logWarning('The server configuration was not refreshed.', error);
-        });
-      }),
+    () => app.services.network.subscribe((isOnline) => app.runtime.setState({ isOnline })),
     [app],
+  );
+  useForeground(
+    () => {
+      refreshServerConfig(app).catch((error: unknown) => {
+        logWarning('The server configuration was not refreshed.', error);
+      });
+    },
+    { isEnabled: isOnline },
   );
 
   return (
@@ -51,7 +54,7 @@ function AppLoader({ services }: { services: Services }) {
   const [result, setResult] = useState<LoadResult | null>(null);
 
   useEffect(() => {
-    loadAppStore(services)
+    getAppStore(services)
       .then(
         (app) => setResult({ app }),
         (error: unknown) => setResult({ error }),

@@ -25,7 +25,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 
 /** Launches the whole app on `device`, with whatever its storage holds. */
 export async function launchApp(device: TestDevice): Promise<void> {
-  render(<App services={device.services} />);
+  // A new process builds a new services object.
+  render(<App services={{ ...device.services }} />);
   await advanceTime();
   await advanceTime();
 }

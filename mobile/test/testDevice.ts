@@ -53,7 +53,11 @@ export function createTestDevice({
     network: createMemoryNetwork(),
     keyValueStorage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
-    fileSharer: { shareText: jest.fn(async () => {}), shareDownload: jest.fn(async () => {}) },
+    fileSharer: {
+      shareText: jest.fn(async () => {}),
+      shareDownload: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
     topics: createTopicRepository(topics),
     recorder: createFakeSpeechRecorder({ clock, files, createId }),
     answerRecognizer: createFakeAnswerRecognizer(),

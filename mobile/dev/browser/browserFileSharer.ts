@@ -19,4 +19,6 @@ export const browserFileSharer: FileSharer = {
     }
     downloadBlob(fileName, new Blob([await response.blob()], { type: mimeType }));
   },
+  // A browser download leaves no temporary file.
+  deleteSharedFiles: () => Promise.resolve(),
 };

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { getErrorMessage } from '../services/api/apiError';
+import { logWarning } from '../services/logging';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Does nothing while an earlier call is running. */
@@ -24,7 +25,10 @@ export function useAsyncAction<Arguments extends unknown[]>(
     setIsRunning(true);
     setError(null);
     action(...args)
-      .catch((cause: unknown) => setError(describeError(cause)))
+      .catch((cause: unknown) => {
+        logWarning('An action failed.', cause);
+        setError(describeError(cause));
+      })
       .finally(() => {
         isRunningRef.current = false;
         setIsRunning(false);

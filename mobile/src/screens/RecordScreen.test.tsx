@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { stubAppState } from '../../test/appState';
 import { arrangeRecordingState } from '../../test/practiceSteps';
 import { advanceTime, pressButton, renderApp, skipTime } from '../../test/renderApp';
 import type { TestDevice } from '../../test/testDevice';
@@ -104,4 +105,17 @@ test('says so before the user speaks when nothing can transcribe', async () => {
   await openRecord({ support: 'none' }, false);
 
   expect(screen.getByText('Speech can’t be recognised right now')).toBeOnTheScreen();
+});
+
+test('does not ask for the microphone again when the permission dialog closes', async () => {
+  const emitAppState = stubAppState();
+  const device = await openRecord({
+    permission: 'undetermined',
+    permissionAfterRequest: 'undetermined',
+  });
+  const requestPermission = jest.spyOn(device.services.recorder, 'requestPermission');
+
+  await emitAppState('active');
+
+  expect(requestPermission).not.toHaveBeenCalled();
 });

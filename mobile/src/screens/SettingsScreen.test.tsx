@@ -199,6 +199,7 @@ describe('deletion', () => {
 
     expect(JSON.stringify([...services.keyValueStorage.values])).not.toContain(user.id);
     expect(services.files.bytesByName.size).toBe(0);
+    expect(services.fileSharer.deleteSharedFiles).toHaveBeenCalled();
     expect(await services.tokenStorage.getToken()).toBeNull();
   });
 });

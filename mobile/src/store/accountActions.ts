@@ -62,7 +62,10 @@ export async function deleteAccount(app: AppStore, account: Account): Promise<vo
   for (const file of listLocalRecordings(account)) discardFile(account.services.files, file);
   clearImportDraft(account);
   try {
-    await account.partition.destroy();
+    await Promise.all([
+      account.partition.destroy(),
+      account.services.fileSharer.deleteSharedFiles(),
+    ]);
   } finally {
     await signOut(app);
   }

@@ -1,8 +1,8 @@
-import { buildUser } from '../../test/factories';
+import { buildTopic, buildUser } from '../../test/factories';
 import { submitExplanation } from '../../test/practiceSteps';
 import { createTestDevice } from '../../test/testDevice';
-import { loadAppStore } from './appStore';
-import { completeSignIn, signOut } from './authActions';
+import { getAppStore, loadAppStore } from './appStore';
+import { completeSignIn, renewToken, signOut } from './authActions';
 import { countUnsentItems } from './sync/outbox';
 
 async function arrangeUnsentSession() {
@@ -28,6 +28,27 @@ test('unsent work is still queued after signing out and in again', async () => {
   await signOut(app);
 
   expect(countUnsentItems((await device.openAccount()).outbox)).toBe(1);
+});
+
+test('a renewal in flight does not store its token after signing out', async () => {
+  const { app, account, device } = await arrangeUnsentSession();
+  const { tokenStorage } = device.services;
+  const deleteToken = tokenStorage.deleteToken;
+  const renewal = renewToken(account);
+  jest.spyOn(tokenStorage, 'deleteToken').mockImplementation(async () => {
+    await deleteToken();
+    await renewal;
+  });
+
+  await signOut(app);
+
+  expect(await tokenStorage.getToken()).toBeNull();
+});
+
+test('a recreated Android activity gets the stores that are already loaded', async () => {
+  const { services } = createTestDevice();
+
+  expect(await getAppStore(services)).toBe(await getAppStore(services));
 });
 
 test('stores every value with its format version', async () => {
@@ -75,6 +96,17 @@ describe('with a corrupt queue', () => {
     const { runtime } = await relaunchWithCorruptQueue();
 
     expect(runtime.account?.outbox.records.getState().entries).toHaveLength(1);
+  });
+
+  test('queues a session that awaits its transcript again', async () => {
+    const device = createTestDevice();
+    const id = await submitExplanation(await device.openAccount(), device, null);
+    const key = `saygist/users/${device.user.id}/queues/transcriptions`;
+    device.services.keyValueStorage.values.set(key, '{');
+
+    const { outbox } = await device.openAccount();
+
+    expect(outbox.transcriptions.findEntry(id)?.task).toEqual({ keywords: buildTopic().keywords });
   });
 
   test('keeps the unreadable text', async () => {

@@ -6,6 +6,7 @@ import { openPartition, type Partition } from '../services/storage/partition';
 import type { Services } from '../services/types';
 import { createAccount, type Account } from './account';
 import { createPersistedStore } from './persistedStore';
+import { resumeTranscription } from './sessionActions';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
@@ -47,10 +48,12 @@ async function openMonitoredPartition(
 }
 
 /** The cache has a copy of every unsent session, and sending a session twice is harmless. */
-function requeueCachedSessions({ outbox, sessionCache }: Account): void {
+function requeueCachedSessions(account: Account): void {
+  const { outbox, sessionCache } = account;
   for (const { session, audio } of sessionCache.getState().entries) {
     outbox.records.enqueue(session.id, { kind: 'saveSession', session });
-    if (audio) outbox.recordings.enqueue(session.id, audio);
+    if (audio && !session.hasRecording) outbox.recordings.enqueue(session.id, audio);
+    if (audio || session.hasRecording) resumeTranscription(account, session);
   }
 }
 
@@ -86,6 +89,23 @@ export async function loadAppStore(services: Services): Promise<AppStore> {
   const { signedInUser } = device.getState();
   if (signedInUser) runtime.setState({ account: await openAccount(app, signedInUser, token) });
   return app;
+}
+
+const appStoreByServices = new WeakMap<Services, Promise<AppStore>>();
+
+/**
+ * Loads the state once a process. Android can recreate the activity while requests are in flight,
+ * and two copies of the stores would overwrite each other's stored values.
+ */
+export function getAppStore(services: Services): Promise<AppStore> {
+  const appStore =
+    appStoreByServices.get(services) ??
+    loadAppStore(services).catch((error: unknown) => {
+      appStoreByServices.delete(services);
+      throw error;
+    });
+  appStoreByServices.set(services, appStore);
+  return appStore;
 }
 
 export async function refreshServerConfig({ publicApi, device }: AppStore): Promise<void> {

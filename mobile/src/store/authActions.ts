@@ -6,10 +6,11 @@ import { applyServerUser } from './profileActions';
 /** Closes the account on this phone. Its partition stays, with any unsent work, for next time. */
 export async function signOut(app: AppStore): Promise<void> {
   const { account } = app.runtime.getState();
+  // This comes first, so that a renewal in flight cannot store its token after the deletion.
+  account?.credentials.setState({ token: null });
   await app.services.tokenStorage.deleteToken();
   app.device.setState({ signedInUser: null });
   app.runtime.setState({ account: null });
-  account?.credentials.setState({ token: null });
   await Promise.all([app.partition.flush(), account?.partition.close()]);
 }
 

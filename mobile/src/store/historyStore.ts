@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { compareSessions, isStaleSummary } from '../domain/progress/sessionSummary';
+import { isStaleSummary, sortSessions } from '../domain/progress/sessionSummary';
 import { getMonth } from '../domain/time/calendar';
 import type { PracticeSessionSummary } from '../domain/types';
 import type { Partition } from '../services/storage/partition';
@@ -23,7 +23,7 @@ export function createHistoryStore(partition: Partition): HistoryStore {
     .sort()
     .flatMap((key) => partition.initialValues.get(key) as PracticeSessionSummary[]);
   const store = createStore<HistoryState>(() => ({
-    sessions: storedSessions.sort(compareSessions),
+    sessions: sortSessions(storedSessions),
   }));
 
   function saveSessions(
@@ -49,7 +49,7 @@ export function createHistoryStore(partition: Partition): HistoryStore {
         (summary) => !isStaleSummary(summary, sessionById.get(summary.id)),
       );
       for (const summary of changed) sessionById.set(summary.id, summary);
-      saveSessions([...sessionById.values()].sort(compareSessions), changed);
+      saveSessions(sortSessions([...sessionById.values()]), changed);
     },
     removeSessions(ids) {
       const { sessions } = store.getState();

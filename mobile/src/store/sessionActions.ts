@@ -1,16 +1,16 @@
 import { applyTranscript } from '../domain/practice/submission';
 import { summarizeSession } from '../domain/progress/sessionSummary';
 import type { Keyword, PracticeSession } from '../domain/types';
-import { getErrorStatus, isConnectionError } from '../services/api/apiError';
+import { isConnectionError, isUnauthorizedError } from '../services/api/apiError';
 import { LONG_REQUEST_TIMEOUT_MS } from '../services/api/createApi';
 import { downloadRecording, requestTranscript } from '../services/api/recordings';
+import { logWarning } from '../services/logging';
 import type { Account } from './account';
 import { hasPro } from './profileActions';
 import type { CachedSession } from './sessionCacheStore';
-import { logWarning } from '../services/logging';
+import { discardRejectedTasks } from './sync/outbox';
 
 export const IN_DEPTH_TIMEOUT_MS = 20_000;
-const STATUS_UNAUTHORIZED = 401;
 
 function storeSession(
   account: Account,
@@ -52,9 +52,34 @@ export function saveSession(
   if (session.state === 'scored' && hasPro(account)) void requestInDepthScore(account, session);
 }
 
+/** Queues a submitted session for transcription when its task was lost or is on another phone. */
+export function resumeTranscription(account: Account, session: PracticeSession): void {
+  const { outbox, plan, services } = account;
+  if (session.state !== 'submitted' || outbox.transcriptions.findEntry(session.id)) return;
+  const topic = services.topics.findTopic(session.topicId, plan.getState().topics);
+  outbox.transcriptions.enqueue(session.id, { keywords: topic?.keywords ?? [] });
+}
+
+/** A session that loses its transcription task fails, so that the user can record it again. */
+export function discardRejectedWork(account: Account): void {
+  const { outbox, sessionCache } = account;
+  const awaitedIds = outbox.transcriptions.getState().entries.map(({ id }) => id);
+  const unsavedIds = awaitedIds.filter((id) => outbox.records.findEntry(id));
+  discardRejectedTasks(outbox);
+  for (const id of awaitedIds) {
+    const session = sessionCache.findEntry(id)?.session;
+    if (!session || outbox.transcriptions.findEntry(id)) continue;
+    const failedSession = { ...session, state: 'failed' } as const;
+    if (unsavedIds.includes(id)) storeSession(account, failedSession);
+    else saveSession(account, failedSession);
+  }
+}
+
 export async function fetchSession(account: Account, sessionId: string): Promise<PracticeSession> {
   const { data: session } = await account.api.getSession({ path: { sessionId } });
   updateSession(account, session);
+  const storedSession = account.sessionCache.findEntry(sessionId)?.session;
+  if (storedSession?.hasRecording) resumeTranscription(account, storedSession);
   return session;
 }
 
@@ -76,7 +101,7 @@ export async function scoreSession(account: Account, sessionId: string): Promise
     });
     updateSession(account, session);
   } catch (error) {
-    if (isConnectionError(error) || getErrorStatus(error) === STATUS_UNAUTHORIZED) throw error;
+    if (isConnectionError(error) || isUnauthorizedError(error)) throw error;
     logWarning(`The in-depth score of session ${sessionId} was refused.`, error);
   }
 }
@@ -104,6 +129,7 @@ export async function loadRecordingUri(
   const localUri = localAudio && (await files.getUri(localAudio.name));
   if (localUri) return localUri;
   const { bytes, ...audio } = await downloadRecording(account.api, session.id);
+  if (!isInHistory(account, session.id)) return null;
   await files.writeBytes(audio.name, bytes);
   account.sessionCache.saveEntry(session, { audio });
   return files.getUri(audio.name);

@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatDuration } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { getErrorMessage } from '../../services/api/apiError';
 import { showToast } from '../../services/feedback/toast';
+import { logWarning } from '../../services/logging';
 import { useStyles } from '../../styles/practice/PlaybackButton.styles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -22,11 +24,24 @@ export function PlaybackButton({ durationSec, loadUri }: PlaybackButtonProps) {
   const player = useAudioPlayer();
   const status = useAudioPlayerStatus(player);
   const isLoadedRef = useRef(false);
+  const isFocused = useIsFocused();
+  const canPlayRef = useRef(false);
+
+  // Unmounting releases the player, which stops it. Pausing it then would deactivate the iOS audio
+  // session 100 ms later, during the capture of a retry.
+  useEffect(() => {
+    if (!isFocused && status.playing) player.pause();
+    canPlayRef.current = isFocused;
+    return () => {
+      canPlayRef.current = false;
+    };
+  }, [isFocused, player, status.playing]);
 
   const playing = useAsyncAction(async () => {
     try {
       if (!isLoadedRef.current) {
         const uri = await loadUri();
+        if (!canPlayRef.current) return;
         if (uri === null) return showToast(t('practice.playback.missing'));
         player.replace({ uri });
         isLoadedRef.current = true;
@@ -35,6 +50,7 @@ export function PlaybackButton({ durationSec, loadUri }: PlaybackButtonProps) {
       }
       player.play();
     } catch (error) {
+      logWarning('Playing the recording failed.', error);
       showToast(getErrorMessage(error));
     }
   });

@@ -5,16 +5,12 @@ import { useIsOnline } from '../../hooks/useApp';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useOutbox } from '../../hooks/useOutbox';
 import { t } from '../../locales/i18n';
-import {
-  countUnsentItems,
-  discardRejectedTasks,
-  findRejection,
-  listQueues,
-} from '../../store/sync/outbox';
+import { discardRejectedWork } from '../../store/sessionActions';
+import { countUnsentItems, findRejection, listQueues } from '../../store/sync/outbox';
 import { Notice } from '../ui/Notice';
 
 function RejectionNotice({ reason }: { reason: string }) {
-  const { outbox } = useAccount();
+  const account = useAccount();
   const confirm = useConfirm();
 
   async function discardAfterConfirmation(): Promise<void> {
@@ -24,7 +20,7 @@ function RejectionNotice({ reason }: { reason: string }) {
       confirmLabel: t('sync.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) discardRejectedTasks(outbox);
+    if (isConfirmed) discardRejectedWork(account);
   }
 
   return (
@@ -34,7 +30,7 @@ function RejectionNotice({ reason }: { reason: string }) {
       actions={[
         {
           label: t('common.retry'),
-          onPress: () => listQueues(outbox).forEach((queue) => queue.clearRejections()),
+          onPress: () => listQueues(account.outbox).forEach((queue) => queue.clearRejections()),
         },
         { label: t('sync.discard'), onPress: () => void discardAfterConfirmation() },
       ]}

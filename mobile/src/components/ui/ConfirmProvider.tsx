@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ConfirmContext, type Confirm, type ConfirmOptions } from '../../hooks/useConfirm';
 import { t } from '../../locales/i18n';
@@ -14,8 +14,15 @@ interface ConfirmRequest extends ConfirmOptions {
 /** iOS presents one modal at a time, so close any other sheet before asking for confirmation. */
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const latestResolveRef = useRef<ConfirmRequest['resolve']>(null);
   const confirm = useCallback<Confirm>(
-    (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
+    (options) =>
+      new Promise((resolve) => {
+        // A request that replaces an open one cancels it, so that its caller does not wait forever.
+        latestResolveRef.current?.(false);
+        latestResolveRef.current = resolve;
+        setRequest({ ...options, resolve });
+      }),
     [],
   );
 

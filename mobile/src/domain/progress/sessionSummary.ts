@@ -44,9 +44,20 @@ export function isStaleSummary(
   return current !== undefined && getStage(incoming) < getStage(current);
 }
 
-/** Orders sessions by submission time, identically on every device. */
-export function compareSessions(a: PracticeSessionSummary, b: PracticeSessionSummary): number {
-  return Date.parse(a.submittedAt) - Date.parse(b.submittedAt) || (a.id < b.id ? -1 : 1);
+/** Every timestamp has the format of `toISOString`, so it sorts chronologically as text. */
+function compareSessions(a: PracticeSessionSummary, b: PracticeSessionSummary): number {
+  const isEarlier = a.submittedAt === b.submittedAt ? a.id < b.id : a.submittedAt < b.submittedAt;
+  return isEarlier ? -1 : 1;
+}
+
+/** Sorts in place by submission time, identically on every device. */
+export function sortSessions(sessions: PracticeSessionSummary[]): PracticeSessionSummary[] {
+  // The input is usually sorted already, and the sort of Hermes is no faster for that.
+  const isSorted = sessions.every((session, index) => {
+    const next = sessions[index + 1];
+    return !next || compareSessions(session, next) < 0;
+  });
+  return isSorted ? sessions : sessions.sort(compareSessions);
 }
 
 /** Returns the scored session on the same topic that precedes `sessionId` in sorted `sessions`. */

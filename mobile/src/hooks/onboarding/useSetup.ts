@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { t } from '../../locales/i18n';
 import { showToast } from '../../services/feedback/toast';
+import { logWarning } from '../../services/logging';
 import { updateUser } from '../../store/profileActions';
 import { useAccount, useUser } from '../useAccount';
 import { useAsyncAction } from '../useAsyncAction';
@@ -25,7 +26,10 @@ export function useSetup() {
   });
 
   function downloadLanguageModel(): void {
-    recorder.downloadLanguageModel().catch(() => showToast(t('onboarding.languageModel.failed')));
+    recorder.downloadLanguageModel().catch((error: unknown) => {
+      logWarning('Downloading the speech model failed.', error);
+      showToast(t('onboarding.languageModel.failed'));
+    });
     setStep('reminder');
   }
 

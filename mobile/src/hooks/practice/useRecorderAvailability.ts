@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { logWarning } from '../../services/logging';
 import type { PermissionStatus, TranscriptionSupport } from '../../services/speech/speechRecorder';
 import { useIsOnline, useServerConfig, useServices } from '../useApp';
 import { useForeground } from '../useForeground';
-import { logWarning } from '../../services/logging';
 
 export type RecorderBlocker = 'denied' | 'offline' | 'unsupported';
 
@@ -17,11 +17,14 @@ export function useRecorderAvailability() {
   const isOnline = useIsOnline();
   const canServerTranscribe = useServerConfig()?.isTranscriptionAvailable ?? false;
   const [status, setStatus] = useState<RecorderStatus | null>(null);
+  // Android returns to the foreground when its dialog closes, which must not open another.
+  const hasRequestedRef = useRef(false);
 
   async function refreshStatus(): Promise<void> {
     const currentPermission = await recorder.getPermission();
-    const permission =
-      currentPermission === 'undetermined' ? await recorder.requestPermission() : currentPermission;
+    const shouldRequest = currentPermission === 'undetermined' && !hasRequestedRef.current;
+    hasRequestedRef.current ||= shouldRequest;
+    const permission = shouldRequest ? await recorder.requestPermission() : currentPermission;
     setStatus({ permission, support: await recorder.getTranscriptionSupport() });
   }
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { InterstitialAd } from '../../services/ads/ads';
+import { logWarning } from '../../services/logging';
 import { useServices } from '../useApp';
 
 const LOAD_TIMEOUT_MS = 1500;
@@ -17,7 +18,10 @@ export function useInterstitial(isDue: boolean) {
     const settle = (outcome: InterstitialState) =>
       setState((current) => (current === 'loading' ? outcome : current));
     const timeout = setTimeout(() => settle('finished'), LOAD_TIMEOUT_MS);
-    ads.loadInterstitial().then(settle, () => settle('finished'));
+    ads.loadInterstitial().then(settle, (error: unknown) => {
+      logWarning('Loading the ad failed.', error);
+      settle('finished');
+    });
     return () => clearTimeout(timeout);
   }, [ads, isLoading]);
 

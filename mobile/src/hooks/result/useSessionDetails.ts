@@ -30,5 +30,14 @@ export function useSessionDetails(sessionId: string | undefined) {
     if (needsFetch) load();
   }, [isOnline, needsFetch, sessionId]);
 
+  // Another phone may have uploaded the recording since the session was cached.
+  const checkForRecording = useEffectEvent(() => {
+    if (!entry || entry.audio || entry.session.hasRecording) return;
+    if (!account.outbox.records.findEntry(entry.session.id)) loading.run();
+  });
+  useEffect(() => {
+    if (isOnline) checkForRecording();
+  }, [isOnline, sessionId]);
+
   return { entry, summary, error: loading.error, reload: loading.run };
 }

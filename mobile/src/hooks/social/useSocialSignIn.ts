@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 import { t } from '../../locales/i18n';
 import { getErrorCode } from '../../services/api/apiError';
 import type { IdentityProvider } from '../../services/api/generated';
-import { logWarning } from '../../services/logging';
 import { requestIdToken } from '../../services/social/openIdConnect';
 import { describeSignInError } from '../onboarding/useEmailCodeForm';
 import { useFinishSignIn } from '../onboarding/useFinishSignIn';
@@ -14,7 +13,6 @@ import { useAsyncAction } from '../useAsyncAction';
 
 function describeError(error: unknown): string {
   if (isAxiosError(error)) return describeSignInError(error);
-  logWarning('Social sign-in failed.', error);
   return t('onboarding.social.failed');
 }
 

@@ -22,6 +22,12 @@ it('deletes the previously shared file', async () => {
   expect(firstFile.exists).toBe(false);
 });
 
+it('deletes the latest shared file on request', async () => {
+  await deviceFileSharer.shareText('cards.csv', 'text/csv', 'a');
+  await deviceFileSharer.deleteSharedFiles();
+  expect(getSharedFile().exists).toBe(false);
+});
+
 it('downloads with the token in a header and shares the result', async () => {
   const download = jest.spyOn(File, 'downloadFileAsync');
   await deviceFileSharer.shareDownload('data.zip', 'application/zip', EXPORT_URL, 'secret');

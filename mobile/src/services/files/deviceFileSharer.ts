@@ -2,13 +2,20 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileSharer } from './fileSharer';
 
+const DIRECTORY_NAME = 'shared';
+
+function deleteSharedDirectory(): void {
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 /**
  * Each share deletes the previous one's file. It cannot be deleted sooner, because on Android
  * the receiving app may read it after `shareAsync` has resolved.
  */
 function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  deleteSharedDirectory();
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
   directory.create();
   return new File(directory, fileName);
 }
@@ -25,4 +32,5 @@ export const deviceFileSharer: FileSharer = {
     });
     await shareAsync(file.uri, { mimeType });
   },
+  deleteSharedFiles: async () => deleteSharedDirectory(),
 };

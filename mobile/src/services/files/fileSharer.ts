@@ -3,4 +3,6 @@ export interface FileSharer {
   shareText(fileName: string, mimeType: string, text: string): Promise<void>;
   /** Streams `url` into a temporary file and opens the share sheet with it. */
   shareDownload(fileName: string, mimeType: string, url: string, token: string): Promise<void>;
+  /** Deletes the temporary file of the latest share. */
+  deleteSharedFiles(): Promise<void>;
 }

@@ -1,10 +1,15 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { getErrorMessage, getErrorStatus, isConnectionError } from '../../services/api/apiError';
+import {
+  getErrorMessage,
+  getErrorStatus,
+  isConnectionError,
+  isUnauthorizedError,
+} from '../../services/api/apiError';
 import { createSingleFlight } from '../../services/async/singleFlight';
+import { logWarning } from '../../services/logging';
 import type { Partition } from '../../services/storage/partition';
 import { createPersistedStore } from '../persistedStore';
 
-const STATUS_UNAUTHORIZED = 401;
 const STATUS_GONE = 410;
 /** The server will refuse the same request again, so retrying it automatically is pointless. */
 const REJECTION_STATUSES = new Set([400, 403, 404, 409, 413, 415, 422]);
@@ -62,7 +67,8 @@ export function createQueue<Task>(
       removeEntries((other) => other === entry);
     } catch (error) {
       const status = getErrorStatus(error);
-      if (isConnectionError(error) || status === STATUS_UNAUTHORIZED) throw error;
+      if (isConnectionError(error) || isUnauthorizedError(error)) throw error;
+      logWarning(`Task ${entry.id} of queue "${name}" failed.`, error);
       if (status === STATUS_GONE) removeEntries((other) => other === entry);
       else if (!status || REJECTION_STATUSES.has(status))
         rejectEntry(entry, getErrorMessage(error));

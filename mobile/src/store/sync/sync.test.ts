@@ -1,8 +1,10 @@
-import { buildSummary } from '../../../test/factories';
+import { buildSession, buildSummary } from '../../../test/factories';
 import { PASSING_TRANSCRIPT, submitExplanation } from '../../../test/practiceSteps';
 import { buildErrorReply } from '../../../test/stubServer';
 import { createTestDevice, type TestDevice } from '../../../test/testDevice';
+import { summarizeSession } from '../../domain/progress/sessionSummary';
 import { updateUser } from '../profileActions';
+import { discardRejectedWork, fetchSession } from '../sessionActions';
 import { applyChanges } from './applyChanges';
 import { countUnsentItems, findRejection } from './outbox';
 
@@ -107,6 +109,43 @@ test('scores a session from the transcript of the server', async () => {
   expect(account.history.getState().sessions).toMatchObject([
     { state: 'scored', keywordScore: 60 },
   ]);
+});
+
+test('scores a session that another phone left without a transcript', async () => {
+  const { server, account } = await arrangeAccount();
+  const session = buildSession({ state: 'submitted', keywordScore: null, hasRecording: true });
+  account.history.mergeSessions([summarizeSession(session)]);
+  server.handle('GET /sessions/*', () => ({ body: session }));
+  server.handle('POST /sessions/*/transcription', () => ({
+    body: { transcript: PASSING_TRANSCRIPT },
+  }));
+
+  await fetchSession(account, session.id);
+  await account.sync.run();
+
+  expect(account.history.getState().sessions).toMatchObject([{ keywordScore: 60 }]);
+});
+
+test('fails a session without a transcript when its rejected recording is discarded', async () => {
+  const { device, server, account } = await arrangeAccount();
+  server.handle('PUT /sessions/*/recording', () => buildErrorReply(422, 'recording_unreadable'));
+  await submitExplanation(account, device, null);
+  await account.sync.run();
+
+  discardRejectedWork(account);
+
+  expect(account.history.getState().sessions).toMatchObject([{ state: 'failed' }]);
+});
+
+test('orders the history by submission time, whatever the order of arrival', async () => {
+  const { account } = await arrangeAccount();
+  const sessions = ['2027-01-03', '2026-12-31', '2027-01-02'].map((localDate) =>
+    buildSummary({ localDate }),
+  );
+
+  account.history.mergeSessions(sessions);
+
+  expect(account.history.getState().sessions).toEqual([sessions[1], sessions[2], sessions[0]]);
 });
 
 test('does not replace a scored session with its earlier version', async () => {

@@ -1,12 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getErrorStatus } from '../../services/api/apiError';
+import { isUnauthorizedError } from '../../services/api/apiError';
 import { createSingleFlight } from '../../services/async/singleFlight';
+import { logWarning } from '../../services/logging';
 import type { Account } from '../account';
 import { createPersistedStore } from '../persistedStore';
 import { applyChanges } from './applyChanges';
 import { countUnsentItems } from './outbox';
-
-const STATUS_UNAUTHORIZED = 401;
 
 interface SyncState {
   /** Whether the latest attempt reached the server. Null before the first one ends. */
@@ -70,7 +69,8 @@ export function createSync(data: SyncedData): Sync {
       await exchange();
       store.setState({ isServerReachable: true });
     } catch (error) {
-      const isUnauthorized = getErrorStatus(error) === STATUS_UNAUTHORIZED;
+      logWarning('Synchronization failed.', error);
+      const isUnauthorized = isUnauthorizedError(error);
       if (isUnauthorized && credentials.getState().token === token) {
         credentials.setState({ token: null });
       }
