@@ -33,10 +33,12 @@ class _Occurrence(NamedTuple):
 
 def find_contradictions(profile: TopicProfile, speech: Passage) -> Iterator[Finding]:
     spoken_concepts = {term.concept for term in speech.terms}
+    compared_concepts = spoken_concepts | {OPPOSITES.get(concept) for concept in spoken_concepts}
     occurrences: defaultdict[str, list[_Occurrence]] = defaultdict(list)
     for statement in profile.statements:
         for term_index, term in enumerate(statement.passage.terms):
-            occurrences[term.concept].append(_Occurrence(term, term_index, statement))
+            if term.concept in compared_concepts or term.concept[:1].isdigit():
+                occurrences[term.concept].append(_Occurrence(term, term_index, statement))
     omitted_numbers = [
         occurrence
         for concept, group in occurrences.items()

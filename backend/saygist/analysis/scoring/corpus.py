@@ -57,6 +57,7 @@ def load_corpus() -> Corpus:
 def _collect_concepts(topic: LibraryTopic) -> set[str]:
     texts = [
         topic.title,
+        *topic.guide_questions,
         *split_sentences(topic.reference_summary),
         *(text for keyword in topic.keywords for text in (keyword.term, *keyword.aliases)),
         *(text for point in topic.rubric.key_points for text in (point.label, *point.wordings)),

@@ -23,7 +23,7 @@ BOUNDARY_COST = 0.05
 
 @dataclass(frozen=True)
 class KeyPointMatch:
-    """`credit` runs from 0 to 1. The indexes are of the first and last matched tokens."""
+    """`credit` runs from 0 to 1. The indexes bound the tokens that convey the point, if any do."""
 
     key_point: KeyPointProfile
     credit: float
@@ -55,11 +55,11 @@ def match_key_point(
         strength = _measure_strength(key_point, wording_weights, concepts)
         if strength > best_strength:
             best_strength, best_window = strength, hits[start:end]
-    if not best_window:
-        return KeyPointMatch(key_point, 0, 0, 0)
     if key_point.is_derived:
         best_strength *= DERIVED_STRENGTH_FACTOR
     credit = scale_between(best_strength, NO_CREDIT_STRENGTH, FULL_CREDIT_STRENGTH)
+    if credit < CONVEYED_CREDIT:
+        return KeyPointMatch(key_point, credit, 0, 0)
     return KeyPointMatch(key_point, credit, *_find_densest_span(key_point, quotes, best_window))
 
 
@@ -76,13 +76,15 @@ def _find_densest_span(
     )
     best_value, best_span = 0.0, (first_index, first_index)
     for start, first in enumerate(window):
-        weights = {}
+        concepts, weight = set(), 0.0
         for last in window[start:]:
             if last.token_index - first.token_index >= MAX_QUOTED_SPAN_TOKEN_COUNT:
                 break
-            weights[last.concept] = key_point.weights[last.concept]
+            if last.concept not in concepts:
+                concepts.add(last.concept)
+                weight += key_point.weights[last.concept]
             cost = costs[last.token_index - first_index] - costs[first.token_index - first_index]
-            if (value := sum(weights.values()) - cost) > best_value:
+            if (value := weight - cost) > best_value:
                 best_value, best_span = value, (first.token_index, last.token_index)
     return best_span
 

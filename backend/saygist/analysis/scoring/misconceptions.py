@@ -4,6 +4,7 @@ A misconception shares most of its words with the truth, so each span that resem
 wordings is weighed on what only the misconception says, against the closest true statement.
 """
 
+from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from itertools import pairwise
 from operator import mul
@@ -23,6 +24,7 @@ PAIR_DISTANCE = 3
 TRUE_TERM_FACTOR = 0.5
 CORRECTION_WEIGHT_SMOOTHING = 0.5
 
+_CONJUNCTIONS = parse_words("and but while whereas so")
 _ABSOLUTE_WORDS = parse_words(
     """
     all every always everything everyone everybody whole entire completely totally only just simply
@@ -49,30 +51,32 @@ class Evidence(NamedTuple):
     true_statement_lead: float
     # The share of the correction's own terms that the transcript has anywhere.
     correction_recall: float
+    # In a correct contrast, "A is X and B is Y", the span from A to Y crosses a conjunction.
+    crosses_conjunction: float
     has_absolute_word: float
     has_opposite_term: float
 
 
 class _FalseClaim(NamedTuple):
-    wordings: Sequence[Passage]
     concepts: set[str]
     term_pairs: set[Pair]
     correction_recall: float
 
 
-# Fitted by logistic regression on model-labelled explanations, then rounded.
+# Rounded from logistic regressions on model-labelled explanations and sentences.
 EVIDENCE_WEIGHTS = Evidence(
     recall=2.8,
-    is_complete=1.4,
-    false_word_pairs=1.1,
-    false_term_pairs=0.6,
-    other_wording_weight=0.8,
+    is_complete=1.3,
+    false_word_pairs=0.6,
+    false_term_pairs=0.7,
+    other_wording_weight=0.5,
     true_statement_lead=-1.2,
-    correction_recall=-2.8,
-    has_absolute_word=0.7,
-    has_opposite_term=-1.1,
+    correction_recall=-2.7,
+    crosses_conjunction=-0.7,
+    has_absolute_word=0.9,
+    has_opposite_term=-1.3,
 )
-MIN_EVIDENCE = 4.5
+MIN_EVIDENCE = 3.65
 
 
 def find_misconceptions(profile: TopicProfile, speech: Passage) -> list[Finding]:
@@ -89,7 +93,11 @@ class MisconceptionMatcher:
         self._profile = profile
         self._speech = speech
         statements = [statement.passage for statement in profile.statements]
-        self._statement_claims = [_collect_claims(passage.terms) for passage in statements]
+        self._statement_indexes: defaultdict[tuple[str, bool], list[int]] = defaultdict(list)
+        spoken_claims = _collect_claims(speech.terms)
+        for index, passage in enumerate(statements):
+            for claim in _collect_claims(passage.terms) & spoken_claims:
+                self._statement_indexes[claim].append(index)
         self._true_term_pairs = set[Pair]().union(
             *(_collect_term_pairs(item.terms) for item in statements)
         )
@@ -104,10 +112,11 @@ class MisconceptionMatcher:
 
     def list_candidates(self) -> Iterator[tuple[Evidence, Finding]]:
         for misconception in self._profile.misconceptions:
-            claim = self._compile_claim(misconception)
-            for wording in claim.wordings:
+            claim = None
+            for wording in map(parse_topic_text, misconception.wordings):
                 weights = self._weigh_terms(wording)
                 for span in find_asserted_spans(self._speech, wording, weights):
+                    claim = claim or self._compile_claim(misconception)
                     yield (
                         self._measure_evidence(claim, wording, weights, span),
                         Finding(
@@ -125,12 +134,19 @@ class MisconceptionMatcher:
         correction_recall = self._sum_weights(spoken_concepts) / (
             self._sum_weights(correction_concepts) + CORRECTION_WEIGHT_SMOOTHING
         )
-        return _FalseClaim(
-            wordings, concepts, term_pairs - self._true_term_pairs, correction_recall
-        )
+        return _FalseClaim(concepts, term_pairs - self._true_term_pairs, correction_recall)
 
     def _sum_weights(self, concepts: Iterable[str]) -> float:
         return sum(map(self._profile.get_weight, concepts))
+
+    def _match_closest_statement(self, terms: Sequence[Term]) -> float:
+        """Returns the largest weight that `terms` shares with one true statement."""
+        shared_weights: defaultdict[int, float] = defaultdict(float)
+        for claim in _collect_claims(terms):
+            weight = self._profile.get_weight(claim[0])
+            for index in self._statement_indexes[claim]:
+                shared_weights[index] += weight
+        return max(shared_weights.values(), default=0)
 
     def _weigh_terms(self, wording: Passage) -> dict[str, float]:
         return {
@@ -153,20 +169,18 @@ class MisconceptionMatcher:
         matched_concepts = [term.concept for term in span]
         other_concepts = {term.concept for term in terms}.difference(matched_concepts)
         word_pairs = _collect_word_pairs(tokens) & _collect_word_pairs(wording.tokens)
-        spoken_claims = _collect_claims(terms)
-        overlaps = filter(None, (spoken_claims & claims for claims in self._statement_claims))
-        true_weight = max(
-            (self._sum_weights(concept for concept, _ in overlap) for overlap in overlaps),
-            default=0,
-        )
+        span_words = self._speech.join_words(span[0].token_index, span[-1].token_index).split()
+        added_words = set(span_words).difference(token.word for token in wording.tokens)
         return Evidence(
             recall=sum(weights[concept] for concept in matched_concepts) / sum(weights.values()),
             is_complete=matched_concepts == list(weights),
             false_word_pairs=len(word_pairs - self._true_word_pairs) ** 0.5,
             false_term_pairs=len(_collect_term_pairs(terms) & claim.term_pairs) ** 0.5,
             other_wording_weight=self._sum_weights(other_concepts & claim.concepts),
-            true_statement_lead=true_weight - self._sum_weights(matched_concepts),
+            true_statement_lead=self._match_closest_statement(terms)
+            - self._sum_weights(matched_concepts),
             correction_recall=claim.correction_recall,
+            crosses_conjunction=not _CONJUNCTIONS.isdisjoint(added_words),
             has_absolute_word=any(token.word in _ABSOLUTE_WORDS for token in tokens),
             has_opposite_term=any(
                 OPPOSITES.get(concept) in weights for concept in other_concepts - weights.keys()

@@ -40,11 +40,12 @@ class QuoteExtractor:
         speech = self._speech
         if speech.is_sentence_start(index):
             return SENTENCE_RATING
-        if speech.has_punctuation_before(index):
-            return PUNCTUATION_RATING
         rating = self._word_order.rate_boundary(speech.tokens, index)
-        if not HESITATIONS.isdisjoint(speech.get_gap_before(index).split()):
-            rating += HESITATION_RATING_BONUS
+        if gap_parts := speech.get_gap_before(index).split():
+            if speech.has_punctuation_before(index):
+                return PUNCTUATION_RATING
+            if not HESITATIONS.isdisjoint(gap_parts):
+                rating += HESITATION_RATING_BONUS
         return min(PUNCTUATION_RATING, rating)
 
     def _choose_boundary(self, indexes: range, quoted_token_count: int) -> int:
