@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path, Request
 from fastapi.responses import FileResponse
 
 from saygist.routes.binary_content import build_file_response, declare_binary_content
-from saygist.routes.dependencies import AppContext, CurrentUser, TokenUserId
+from saygist.routes.dependencies import AppContext, CurrentUser, TokenUserId, get_context
 from saygist.routes.error_responses import declare_errors
 from saygist.schemas.sessions import PracticeSession, PracticeSessionInput, Transcription
 from saygist.services import recordings, session_jobs, sessions
@@ -18,10 +18,11 @@ SessionId = Annotated[UUID, Path(alias="sessionId")]
 
 @router.put("/{sessionId}", status_code=204)
 async def save_session(
-    context: AppContext, user_id: TokenUserId, session_id: SessionId, body: PracticeSessionInput
+    request: Request, user_id: TokenUserId, session_id: SessionId, body: PracticeSessionInput
 ) -> None:
     """Idempotent. A stored session changes only from `submitted` to `scored` or `failed`."""
-    await sessions.save_session(context, user_id, session_id, body)
+    # This is the most frequent write, and FastAPI resolves a dependency slower than a call.
+    await sessions.save_session(await get_context(request), user_id, session_id, body)
 
 
 @router.get("/{sessionId}")

@@ -4,6 +4,8 @@ The window ends at or before a revision that was already committed when the requ
 that changes later gets a revision beyond the window, so a later page returns it.
 """
 
+from typing import TypeVar
+
 import sqlalchemy as sa
 
 from saygist.database.accounts import DeletionRow, UserRow
@@ -19,13 +21,35 @@ from saygist.services.context import Context
 
 REVISIONS_PER_PAGE = 500
 
+RowT = TypeVar("RowT", SyncedRow, TopicRow, DeletionRow)
+FeedModel = type[SyncedRow | DeletionRow]
+FEED_MODELS: tuple[FeedModel, ...] = (
+    PracticeSessionRow,
+    TopicRow,
+    ProgramRow,
+    MemorizationTestRow,
+    AttemptRow,
+    DeletionRow,
+)
+
+
+def _is_in_page(model: FeedModel) -> sa.ColumnElement[bool]:
+    return sa.and_(
+        model.user_id == sa.bindparam("user_id"),
+        model.revision > sa.bindparam("start"),
+        model.revision <= sa.bindparam("end"),
+    )
+
+
+# Most pages hold only sessions, so this one query replaces five empty ones.
+SELECT_TABLES_IN_PAGE = sa.select(*(sa.exists().where(_is_in_page(model)) for model in FEED_MODELS))
 SELECT_SESSION_SUMMARIES = sa.select(
     *(PracticeSessionRow.__table__.c[name] for name in PracticeSessionBase.model_fields),
     PracticeSessionRow.id,
     PracticeSessionRow.is_passed,
     PracticeSessionRow.keyword_score,
     PracticeSessionRow.in_depth_summary.label("in_depth"),
-)
+).where(_is_in_page(PracticeSessionRow))
 
 
 def _build_summary(row: sa.RowMapping) -> PracticeSessionSummary:
@@ -41,18 +65,20 @@ async def get_changes(context: Context, user: UserRow, cursor: int) -> Changes:
     if start == end:
         return changes
 
-    def is_in_page(model: type[SyncedRow | DeletionRow]) -> sa.ColumnElement[bool]:
-        return sa.and_(model.user_id == user.id, model.revision > start, model.revision <= end)
-
+    page = {"user_id": user.id, "start": start, "end": end}
     async with context.database.autocommit() as db:
+        flags = (await db.execute(SELECT_TABLES_IN_PAGE, page)).one()
+        has_rows = dict(zip(FEED_MODELS, flags, strict=True))
 
-        async def load_rows(model: type[SyncedRow | DeletionRow]) -> list[object]:
-            return list(await db.scalars(sa.select(model).where(is_in_page(model))))
+        async def load_rows(model: type[RowT]) -> list[RowT]:
+            if not has_rows[model]:
+                return []
+            return list(await db.scalars(sa.select(model).where(_is_in_page(model)), page))
 
-        summaries = await db.execute(SELECT_SESSION_SUMMARIES.where(is_in_page(PracticeSessionRow)))
-        topics = await db.scalars(sa.select(TopicRow).where(is_in_page(TopicRow)))
-        changes.sessions = [_build_summary(row) for row in summaries.mappings()]
-        changes.topics = [row.to_schema() for row in topics]
+        if has_rows[PracticeSessionRow]:
+            summaries = await db.execute(SELECT_SESSION_SUMMARIES, page)
+            changes.sessions = [_build_summary(row) for row in summaries.mappings()]
+        changes.topics = [row.to_schema() for row in await load_rows(TopicRow)]
         changes.programs = [Program.model_validate(row) for row in await load_rows(ProgramRow)]
         changes.tests = [
             MemorizationTest.model_validate(row) for row in await load_rows(MemorizationTestRow)

@@ -59,7 +59,7 @@ def _build_upsert_statement(kind: JobKind, column_names: tuple[str, ...]) -> sa.
         set_={name: statement.excluded[name] for name in column_names},
         where=(model.job_status == JobStatus.FAILED)
         & (model.user_id == statement.excluded.user_id),
-    ).returning(model.id)
+    ).execution_options(preserve_rowcount=True)
 
 
 async def start_job(
@@ -74,10 +74,13 @@ async def start_job(
     statement = _build_upsert_statement(kind, tuple(values))
     try:
         async with context.database.engine.connect() as connection:
-            if not await connection.scalar(statement, values | {"id": job_id, "user_id": user_id}):
-                return False
+            result = await connection.execute(
+                statement, values | {"id": job_id, "user_id": user_id}
+            )
     except sa.exc.IntegrityError as error:  # The session or the user was deleted after it was read.
         raise DeletedError from error
+    if result.rowcount == 0:
+        return False
     await asyncio.to_thread(context.job_queue.send_job, kind, job_id)
     return True
 

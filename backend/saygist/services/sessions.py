@@ -55,7 +55,7 @@ def _build_insert_statement() -> sa.Executable:
         insert(PracticeSessionRow)
         .from_select([*parameters, "revision"], sa.select(*parameters.values(), owner.c.revision))
         .on_conflict_do_nothing()
-        .returning(PracticeSessionRow.id)
+        .execution_options(preserve_rowcount=True)
     )
 
 
@@ -66,10 +66,10 @@ async def save_session(
     context: Context, user_id: UUID, session_id: UUID, session: PracticeSessionInput
 ) -> None:
     is_passed = session.keyword_score is not None and session.keyword_score.score >= PASSING_SCORE
-    values = {**dict(session), "id": session_id, "user_id": user_id, "is_passed": is_passed}
+    values = {**vars(session), "id": session_id, "user_id": user_id, "is_passed": is_passed}
     async with context.database.engine.connect() as connection:
         parameters = {f"new_{name}": value for name, value in values.items()}
-        if await connection.scalar(INSERT_STATEMENT, parameters):
+        if (await connection.execute(INSERT_STATEMENT, parameters)).rowcount:
             return
 
     async with context.database.begin() as db:
