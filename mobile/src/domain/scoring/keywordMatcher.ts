@@ -67,18 +67,34 @@ function matchPattern(
   return index;
 }
 
+/** Maps each lemma to the indexes of the tokens at which a span with that lemma starts. */
+function indexByLemma(spansByIndex: readonly TokenSpan[][]): Map<string, number[]> {
+  const indexesByLemma = new Map<string, number[]>();
+  spansByIndex.forEach((spans, index) => {
+    for (const { lemmas } of spans) {
+      for (const lemma of lemmas) {
+        indexesByLemma.set(lemma, [...(indexesByLemma.get(lemma) ?? []), index]);
+      }
+    }
+  });
+  return indexesByLemma;
+}
+
 /** Finds every occurrence of each keyword's term or aliases, in any inflection or spelling. */
 export function findKeywordMatches(text: string, keywords: readonly Keyword[]): KeywordMatch[] {
   const tokens = tokenizeText(text);
   const spansByIndex = tokens.map((_, index) => getSpansAt(tokens, index));
+  const indexesByLemma = indexByLemma(spansByIndex);
   const matches: KeywordMatch[] = [];
   for (const { term, aliases } of keywords) {
     for (const pattern of [term, ...aliases].flatMap(getPatterns)) {
-      tokens.forEach((token, index) => {
+      const startIndexes = pattern[0]?.flatMap((lemma) => indexesByLemma.get(lemma) ?? []);
+      for (const index of new Set(startIndexes)) {
+        const token = tokens[index];
         const endIndex = matchPattern(pattern, spansByIndex, index);
         const lastToken = endIndex === null ? undefined : tokens[endIndex - 1];
-        if (lastToken) matches.push({ term, start: token.start, end: lastToken.end });
-      });
+        if (token && lastToken) matches.push({ term, start: token.start, end: lastToken.end });
+      }
     }
   }
   return matches;

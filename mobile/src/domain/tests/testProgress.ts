@@ -1,3 +1,4 @@
+import { calculatePercentage as calculateShare } from '../scoring/keywordScore';
 import type { MemorizationTest, TestAttempt } from '../types';
 
 export const ROUND_SIZE = 20;
@@ -18,10 +19,10 @@ export interface TestProgress {
   lastRoundScore: number | null;
 }
 
-/** Rounds halves up. `results` must not be empty. */
+/** Returns the share of correct results, with halves rounded up. */
 export function calculatePercentage(results: readonly { isCorrect: boolean }[]): number {
   const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
-  return Math.floor((200 * correctCount + results.length) / (2 * results.length));
+  return calculateShare(correctCount, results.length);
 }
 
 /** `attempts` is sorted from oldest to newest. The keys are item indexes. */

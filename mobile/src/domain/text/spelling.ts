@@ -23,8 +23,12 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [/^artefact/, 'artifact'],
 ];
 
+/** One test that rules out nearly every word is far faster on Hermes than each replacement. */
+const ANY_RULE_PATTERN = new RegExp(SPELLING_RULES.map(([pattern]) => pattern.source).join('|'));
+
 /** Maps the British and American spellings of a lowercase word to one form. */
 export function normalizeSpelling(word: string): string {
+  if (!ANY_RULE_PATTERN.test(word)) return word;
   return SPELLING_RULES.reduce(
     (spelling, [pattern, replacement]) => spelling.replace(pattern, replacement),
     word,
