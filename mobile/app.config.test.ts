@@ -52,6 +52,12 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
+  it('raises the limit of async-storage', () => {
+    expect(production.gradleProperties).toContainEqual(
+      expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '100' }),
+    );
+  });
+
   function listPermissions(mergeRule: 'remove' | undefined) {
     const permissions: { $: Record<string, string> }[] = production.manifest['uses-permission'];
     return permissions

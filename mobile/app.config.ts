@@ -98,6 +98,7 @@ export function createConfig({ appDirectory, appId, allowsLocalHttp }: ConfigOpt
           },
         },
       ],
+      `${appDirectory}/plugins/withStorageLimit.ts`,
       'expo-font',
       'expo-web-browser',
       '@react-native-community/datetimepicker',
