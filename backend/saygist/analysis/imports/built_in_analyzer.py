@@ -21,7 +21,7 @@ from saygist.analysis.imports.notes.titles import clean_heading, find_title_inde
 from saygist.analysis.imports.notes.topics import SAMPLE_LENGTH, build_topic
 from saygist.content.models import TopicContent
 
-_MIN_STEP_SAMPLE_LENGTH = 5000
+_MIN_STEP_SAMPLE_LENGTH = 4000
 _CONTEXT_DEPENDENT_TITLES = ("introduction", "overview", "background", "conclusion", "summary")
 _CATEGORY_SAMPLE_LENGTH = 6000
 

@@ -61,7 +61,9 @@ def _are_adjacent(first: Word, second: Word, max_gap: float, vertical_rules: lis
         return False
     if second.left < first.left:
         first, second = second, first
-    return second.left - first.right <= max_gap * size and not any(
+    if second.left - first.right > max_gap * size:
+        return False
+    return not vertical_rules or not any(
         first.right - 1 <= rule.position <= second.left + 1
         and rule.start < second.baseline - size / 3 < rule.end
         for rule in vertical_rules

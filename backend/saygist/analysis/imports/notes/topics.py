@@ -141,11 +141,13 @@ def _choose_keywords(phrases: list[KeyPhrase], summary: str, shown: list[str]) -
     shown_stems = [get_stems(text) for text in shown]
     chosen: list[KeyPhrase] = []
     for phrase in phrases:
+        if not contains_stems(summary_stems, phrase.stems):
+            continue
         is_shown = any(contains_stems(stems, phrase.stems) for stems in shown_stems)
-        overlaps = any(_overlap(phrase.stems, other.stems) for other in chosen)
-        if not (is_shown or overlaps) and contains_stems(summary_stems, phrase.stems):
+        if not (is_shown or any(_overlap(phrase.stems, other.stems) for other in chosen)):
             chosen.append(phrase)
-    chosen = chosen[:_MAX_KEYWORD_COUNT]
+        if len(chosen) == _MAX_KEYWORD_COUNT:
+            break
     return [
         Keyword(term=phrase.text, weight=3 - 3 * rank // len(chosen))
         for rank, phrase in enumerate(chosen)

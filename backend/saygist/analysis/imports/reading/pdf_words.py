@@ -3,6 +3,7 @@
 import ctypes
 import math
 import re
+import sys
 import unicodedata
 from collections import defaultdict
 from functools import cache
@@ -41,10 +42,7 @@ def extract_words(text_page: pypdfium2.PdfTextPage) -> tuple[list[Word], int] | 
     Returns None when PDFium cannot map the page's glyphs to Unicode.
     """
     handle = text_page.raw
-    get_code = pdfium.FPDFText_GetUnicode
-    text = "".join(
-        [chr(min(get_code(handle, i), 0x10FFFF)) for i in range(text_page.count_chars())]
-    )
+    text = _read_characters(text_page)
     unmapped_count = sum(
         pdfium.FPDFText_HasUnicodeMapError(handle, match.start()) == 1
         for match in _SUSPECT_CHARACTER.finditer(text)
@@ -86,6 +84,17 @@ def extract_words(text_page: pypdfium2.PdfTextPage) -> tuple[list[Word], int] | 
         )
     turns = max(words_by_direction, key=lambda key: len(words_by_direction[key]), default=0)
     return words_by_direction[turns], turns
+
+
+def _read_characters(text_page: pypdfium2.PdfTextPage) -> str:
+    """Returns one character for each of PDFium's character indexes."""
+    count = text_page.count_chars()
+    text: str = text_page.get_text_range()
+    if len(text) == count:
+        return text.replace("\ufffe", "\x02")
+    # The bulk call omits control characters and merges surrogates, which shifts the indexes.
+    codes = (pdfium.FPDFText_GetUnicode(text_page.raw, index) for index in range(count))
+    return "".join(chr(min(code, sys.maxunicode)) for code in codes)
 
 
 def extract_words_with_pdfplumber(path: Path, page_index: int) -> list[Word]:
