@@ -64,6 +64,8 @@ class Cluster:
             "TRANSCRIPTION_URL": enter_context(serve_json(self.transcription.get_reply)),
             "HOURLY_CODES_PER_EMAIL": "2",
             "JOB_STALE_SECONDS": "3",
+            # A request must still be waiting when a slowly starting worker takes its job.
+            "SESSION_JOB_WAIT_SECONDS": str(TIMEOUT_SECONDS - 10),
         }
         redis_options = ["--bind", "127.0.0.1", "--port", str(self._redis_port), "--save", ""]
         self.redis = deployment.start_process(
