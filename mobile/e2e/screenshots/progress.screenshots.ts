@@ -1,4 +1,12 @@
-import { BUNDLED_TOPICS, expect, seedSessions, test, type SessionSeed } from '../support';
+import {
+  buildHistory,
+  BUNDLED_TOPICS,
+  expect,
+  seedSessions,
+  seedStreak,
+  test,
+  type SessionSeed,
+} from '../support';
 
 const PASS_COUNT_BY_CELL = {
   science1: 25,
@@ -57,6 +65,8 @@ test('first use', async ({ phone, createUser, takeScreenshot }) => {
   await phone.pressButton('Back');
   await phone.openTab('Medals');
   await takeScreenshot('medals-empty');
+  await phone.pressButton(/^Science · Easy/);
+  await takeScreenshot('medals-cell-empty');
 });
 
 test('Library', async ({ page, phone, createUser, takeScreenshot }) => {
@@ -84,6 +94,25 @@ test('Reports and Library for Pro', async ({ page, phone, createUser, takeScreen
 
   await phone.pressButton('Back');
   await phone.pressButton('Library');
+  await phone.pressButton('History');
+  await takeScreenshot('library-pro');
+  await phone.pressButton('Any category');
   await page.getByRole('searchbox').fill('wrok');
   await takeScreenshot('library-pro-search');
+});
+
+test('Reports for a year', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser({ proDays: 30 });
+  await phone.open({ user, history: buildHistory(user, 365) });
+  await phone.pressButton('Reports');
+  await phone.pressButton('Year');
+  await takeScreenshot('reports-year');
+});
+
+test('Reports without in-depth scores', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser({ proDays: 30 });
+  await seedStreak(user, 3);
+  await phone.open({ user });
+  await phone.pressButton('Reports');
+  await takeScreenshot('reports-no-scores');
 });

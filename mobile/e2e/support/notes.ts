@@ -1,6 +1,6 @@
 import { expect, type Browser } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import type { EditedItem, MemorizationTest } from '../../src/services/api/generated';
+import type { EditedItem, ImportEdits } from '../../src/services/api/generated';
 import type { Phone } from './phone';
 import type { TestUser } from './users';
 
@@ -108,23 +108,26 @@ export async function reopenFromPlan(phone: Phone, rowName: RegExp): Promise<voi
   await phone.pressButton(rowName);
 }
 
-/** Imports a vocabulary PDF through the API and accepts it with `title` and `items`. */
-export async function seedTest(
+/** Imports `html` as a PDF through the API, and resolves to the id once the import is ready. */
+export async function seedImport(browser: Browser, { api }: TestUser, html: string): Promise<string> {
+  const { buffer } = await createNotesFile(browser, 'seed.pdf', html);
+  const importId = randomUUID();
+  await api.createImport({ body: { id: importId, files: [new Blob([new Uint8Array(buffer)])] } });
+  await expect
+    .poll(async () => (await api.getImport({ path: { importId } })).data.status, ANALYSIS_TIMEOUT)
+    .toBe('ready');
+  return importId;
+}
+
+/** Imports `html`, which defaults to a vocabulary test, and accepts it with `edits`. */
+export async function seedAcceptedImport(
   browser: Browser,
   user: TestUser,
-  body: { title: string; items: EditedItem[] },
-): Promise<MemorizationTest> {
-  const { buffer } = await createNotesFile(browser, 'seed.pdf', VOCABULARY_HTML);
-  const path = { importId: randomUUID() };
-  await user.api.createImport({
-    body: { id: path.importId, files: [new Blob([new Uint8Array(buffer)])] },
-  });
-  await expect
-    .poll(async () => (await user.api.getImport({ path })).data.status, ANALYSIS_TIMEOUT)
-    .toBe('ready');
-  const { test } = (await user.api.acceptImport({ path, body })).data;
-  if (!test) throw new Error('The vocabulary PDF was not classified as a test.');
-  return test;
+  edits: ImportEdits,
+  html = VOCABULARY_HTML,
+): Promise<void> {
+  const importId = await seedImport(browser, user, html);
+  await user.api.acceptImport({ path: { importId }, body: edits });
 }
 
 export async function typeAnswer(phone: Phone, text: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from './config';
+import { auditLayout } from './layoutAudit';
 
 const MAX_PAGE_HEIGHT = 4000;
 const SETTLE_MS = 400;
@@ -32,6 +33,7 @@ async function capturePage(page: Page, filePath: string): Promise<void> {
 export async function captureScreen(page: Page, variant: string, name: string): Promise<void> {
   const basePath = path.join(ROOT_DIRECTORY, 'screenshots', variant, name);
   await capturePage(page, `${basePath}.png`);
+  await auditLayout(page, name);
 
   const viewport = page.viewportSize();
   if (!viewport) throw new Error('The page has no fixed viewport.');
