@@ -7,6 +7,7 @@ import {
   GEOLOGY_COURSE_HTML,
   openImport,
   reopenFromPlan,
+  seedImport,
   submitPdf,
   typeAnswer,
   VOCABULARY,
@@ -112,7 +113,7 @@ test('the type can be changed, and an edited program is saved', async ({
   await page.getByRole('radio', { name: 'Program' }).click();
   await phone.pressButton(/^Edit step 1,/);
   await page.getByRole('textbox', { name: 'Step title' }).fill('What minerals are');
-  await phone.pressButton('Save');
+  await phone.pressButton('Done');
   await phone.pressButton('Add to Plan');
 
   await expect(phone.getText('Step 1 of 4')).toBeVisible();
@@ -134,4 +135,23 @@ test('a failed import names its cause, and discarding it deletes its files', asy
   await phone.pressButton('Discard import');
 
   await expect.poll(() => countServerFiles(user)).toBe(0);
+});
+
+test('an import from another phone can be finished from Settings', async ({
+  browser,
+  phone,
+  createUser,
+}) => {
+  const user = await createUser();
+  await seedImport(browser, user, VOCABULARY_HTML);
+  await phone.open({ user });
+
+  await phone.pressButton('Settings');
+  await phone.pressButton(/^Imports and programs/);
+  await phone.pressButton(/^Spanish food, Ready/);
+  await expect(phone.getText('This looks like a test')).toBeVisible();
+  await reopenFromPlan(phone, /^Spanish food, Ready/);
+  await phone.pressButton('Add to Plan');
+
+  await expect(phone.getButton(/^Spanish food, 18 items/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { countServerFiles, expect, seedStreak, test, VACCINES_TOPIC, type Phone } from './support';
-import { seedAcceptedImport, VOCABULARY_HTML } from './support/acceptedImports';
+import { seedAcceptedImport } from './support/notes';
 
 function listReminderTimes({ page }: Phone): Promise<string[]> {
   return page.evaluate(async () =>
@@ -11,12 +11,12 @@ function listReminderTimes({ page }: Phone): Promise<string[]> {
 }
 
 test('check 12: deleting an import removes its files and its test', async ({
-  page,
+  browser,
   phone,
   createUser,
 }) => {
   const user = await createUser();
-  await seedAcceptedImport(page, user, 'Food words', VOCABULARY_HTML);
+  await seedAcceptedImport(browser, user, { title: 'Food words' });
   await phone.open({ user });
   await phone.openTab('Plan');
   await expect(phone.getText('Food words')).toBeVisible();

@@ -1,6 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support';
-import { findShownItem, reopenFromPlan, seedTest, typeAnswer, VOCABULARY } from './support/notes';
+import {
+  findShownItem,
+  reopenFromPlan,
+  seedAcceptedImport,
+  typeAnswer,
+  VOCABULARY,
+} from './support/notes';
 
 const FOOD_TEST = { title: 'Food', items: VOCABULARY.slice(0, 2) };
 
@@ -12,7 +18,7 @@ test('a round resumes offline after each restart, and its score reaches another 
   createUser,
 }) => {
   const user = await createUser();
-  await seedTest(browser, user, FOOD_TEST);
+  await seedAcceptedImport(browser, user, FOOD_TEST);
   await phone.open({ user });
   await phone.goOffline();
   await phone.openTab('Plan');
@@ -42,7 +48,7 @@ test('a round resumes offline after each restart, and its score reaches another 
 
 test('a test is shared as a tab-separated file', async ({ browser, page, phone, createUser }) => {
   const user = await createUser();
-  await seedTest(browser, user, FOOD_TEST);
+  await seedAcceptedImport(browser, user, FOOD_TEST);
   await phone.open({ user });
   await phone.openTab('Plan');
   await phone.pressButton(/^Food/);

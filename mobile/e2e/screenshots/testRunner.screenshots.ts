@@ -1,9 +1,9 @@
 import { expect, test } from '../support';
-import { findShownItem, seedTest, typeAnswer, VOCABULARY } from '../support/notes';
+import { findShownItem, seedAcceptedImport, typeAnswer, VOCABULARY } from '../support/notes';
 
 test('vocabulary', async ({ browser, phone, createUser, takeScreenshot }) => {
   const user = await createUser();
-  await seedTest(browser, user, { title: 'Spanish food', items: VOCABULARY });
+  await seedAcceptedImport(browser, user, { title: 'Spanish food', items: VOCABULARY });
   await phone.open({ user, scripts: { answerRecognizer: { transcript: null } } });
   await phone.openTab('Plan');
   await phone.pressButton(/^Spanish food/);
@@ -43,7 +43,7 @@ test('long content', async ({ browser, phone, createUser, takeScreenshot }) => {
       'the Earth and the far side is never seen from the ground.',
   };
   const title = 'Astronomy revision questions for the end-of-year examination';
-  await seedTest(browser, user, { title, items: [item] });
+  await seedAcceptedImport(browser, user, { title, items: [item] });
   await phone.open({ user });
   await phone.openTab('Plan');
   await phone.pressButton(/^Astronomy/);

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ProgramAction } from '../components/plan/ProgramAction';
 import { ProgramDetails } from '../components/plan/ProgramDetails';
-import { RenameSheet } from '../components/plan/RenameSheet';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
+import { RenameSheet } from '../components/ui/RenameSheet';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import type { Program } from '../domain/types';

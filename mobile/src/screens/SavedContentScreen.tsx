@@ -9,11 +9,13 @@ import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Section } from '../components/ui/Section';
 import { Skeleton } from '../components/ui/Skeleton';
+import { useResumeImport } from '../hooks/imports/useResumeImport';
 import type { useImportList } from '../hooks/settings/useImportList';
 import { useSavedContent } from '../hooks/settings/useSavedContent';
 import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
+import { spacing } from '../styles/theme';
 
 const ROW_HEIGHT = 56;
 
@@ -38,6 +40,7 @@ function ImportListStatus({ importList }: { importList: ReturnType<typeof useImp
 
 export function SavedContentScreen({ navigation }: ScreenProps<'SavedContent'>) {
   const { importList, importToDelete, sections, ...content } = useSavedContent();
+  const resumeImport = useResumeImport();
   const isLoaded = !importList.isLoading && importList.error === null;
   const isEmpty = isLoaded && sections.length === 0;
   return (
@@ -58,10 +61,15 @@ export function SavedContentScreen({ navigation }: ScreenProps<'SavedContent'>) 
           sections={sections}
           keyExtractor={({ record }) => record.id}
           renderItem={({ item }) => (
-            <SavedItemRow item={item} onDelete={() => content.requestDeletion(item)} />
+            <SavedItemRow
+              item={item}
+              onResumeImport={resumeImport}
+              onDelete={() => content.requestDeletion(item)}
+            />
           )}
           renderSectionHeader={({ section }) => <Section title={section.title} />}
           ListHeaderComponent={isLoaded ? null : <ImportListStatus importList={importList} />}
+          ListHeaderComponentStyle={{ marginBottom: spacing.md }}
           ItemSeparatorComponent={Divider}
           stickySectionHeadersEnabled={false}
           contentContainerStyle={[layout.screenContent, layout.tightStack]}

@@ -8,20 +8,8 @@ import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { listMoves } from '../ui/MoveButtons';
 import { Touchable } from '../ui/Touchable';
-
-/** Returns both moves of the step at `index`. One that would leave the program is not possible. */
-export function listMoves(index: number, stepCount: number) {
-  const moves = [
-    { name: 'moveUp', icon: 'arrow-up', toIndex: index - 1 },
-    { name: 'moveDown', icon: 'arrow-down', toIndex: index + 1 },
-  ] as const;
-  return moves.map((move) => ({
-    ...move,
-    label: t(`goal.preview.${move.name}`),
-    isPossible: move.toIndex >= 0 && move.toIndex < stepCount,
-  }));
-}
 
 interface EditableStepRowProps {
   step: ProgramStep;

@@ -1,24 +1,13 @@
 import { useGoalForm } from '../../hooks/goal/useGoalForm';
-import { useIsOnline, useServerConfig } from '../../hooks/useApp';
+import { useIsOnline } from '../../hooks/useApp';
 import { t } from '../../locales/i18n';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { LanguageModelNote } from '../ui/LanguageModelNote';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { TextField } from '../ui/TextField';
 import { ExampleGoals, GoalOutline, NotCoveredCard } from './GoalSuggestions';
-
-/** Shown unless the server is known to use no language model. */
-function LanguageModelNote() {
-  const config = useServerConfig();
-  if (config && !config.usesLanguageModel) return null;
-  return (
-    <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
-      {t(config ? 'goal.languageModel' : 'goal.languageModelUnknown')}
-    </AppText>
-  );
-}
 
 export function GoalForm() {
   const form = useGoalForm();
@@ -34,7 +23,7 @@ export function GoalForm() {
       header={<ScreenHeader leaveAction="close" title={t('goal.title')} />}
       footer={
         <>
-          <LanguageModelNote />
+          <LanguageModelNote content="goal" />
           <Button
             label={t(isRetry ? 'common.retry' : 'goal.submit')}
             isLoading={form.isSending}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
 import { View } from 'react-native';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
@@ -7,8 +6,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { CategoryIcon } from '../ui/CategoryIcon';
-import { Divider } from '../ui/Divider';
 import { IconTile } from '../ui/IconTile';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { Section } from '../ui/Section';
@@ -24,18 +23,16 @@ const EXAMPLES = [
 export function ExampleGoals({ onChoose }: { onChoose: (text: string) => void }) {
   return (
     <Section title={t('goal.examplesTitle')}>
-      <Card variant="list">
-        {EXAMPLES.map(({ key, category }, index) => (
-          <Fragment key={key}>
-            {index > 0 && <Divider />}
-            <ListRow
-              leading={<CategoryIcon category={category} size={32} />}
-              title={t(`goal.examples.${key}`)}
-              onPress={() => onChoose(t(`goal.examples.${key}`))}
-            />
-          </Fragment>
+      <ListCard>
+        {EXAMPLES.map(({ key, category }) => (
+          <ListRow
+            key={key}
+            leading={<CategoryIcon category={category} size={32} />}
+            title={t(`goal.examples.${key}`)}
+            onPress={() => onChoose(t(`goal.examples.${key}`))}
+          />
         ))}
-      </Card>
+      </ListCard>
     </Section>
   );
 }
@@ -80,7 +77,7 @@ export function NotCoveredCard({ nearestSubjects, onChoose }: NotCoveredCardProp
         </AppText>
       </View>
       {hasSubjects && (
-        <View style={layout.wrap}>
+        <View style={[layout.wrap, { rowGap: 0 }]}>
           {nearestSubjects.map((subject) => (
             <Pill key={subject} label={subject} onPress={() => onChoose(subject)} />
           ))}

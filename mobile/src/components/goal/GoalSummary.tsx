@@ -5,10 +5,10 @@ import { t } from '../../locales/i18n';
 import type { ProgramDraft } from '../../services/api/generated';
 import { editGoalProgram } from '../../store/goalActions';
 import { layout } from '../../styles/layout';
-import { RenameSheet } from '../plan/RenameSheet';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { RenameSheet } from '../ui/RenameSheet';
 
 export function GoalSummary({
   program,

@@ -7,11 +7,10 @@ import type { StepEditing } from '../../hooks/goal/useStepEditing';
 import { t } from '../../locales/i18n';
 import type { ProgramStep } from '../../services/api/generated';
 import { playHaptic } from '../../services/feedback/haptics';
-import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/theme';
-import { RenameSheet } from '../plan/RenameSheet';
-import { Button } from '../ui/Button';
-import { EditableStepRow, listMoves } from './EditableStepRow';
+import { MoveButtons } from '../ui/MoveButtons';
+import { RenameSheet } from '../ui/RenameSheet';
+import { EditableStepRow } from './EditableStepRow';
 
 const DRAGGED_ROW_SCALE = 1.03;
 
@@ -61,22 +60,11 @@ export function StepEditor({ steps, passedTopicIds, editing, scrollRef }: StepEd
           onRename={(title) => editing.renameStep(editedStep.topicId, title)}
           onClose={() => setEditedTopicId(null)}
         >
-          <View style={layout.wrap}>
-            {listMoves(editedIndex, steps.length).map(
-              ({ name, icon, label, toIndex, isPossible }) => (
-                <View key={name} style={layout.grow}>
-                  <Button
-                    label={label}
-                    icon={icon}
-                    variant="outline"
-                    isCompact
-                    isDisabled={!isPossible}
-                    onPress={() => editing.moveStep(editedIndex, toIndex)}
-                  />
-                </View>
-              ),
-            )}
-          </View>
+          <MoveButtons
+            index={editedIndex}
+            count={steps.length}
+            onMove={(toIndex) => editing.moveStep(editedIndex, toIndex)}
+          />
         </RenameSheet>
       )}
     </View>

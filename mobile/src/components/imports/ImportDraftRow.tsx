@@ -21,10 +21,10 @@ const COLOR_BY_STAGE: Record<ImportStage, ColorName> = {
 export function ImportDraftRow() {
   const navigation = useNavigation();
   const hasDraft = useHasImportDraft();
-  const { source, stage } = useImportDraft();
+  const { source, job, stage } = useImportDraft();
   useImportUpdates();
   if (!hasDraft) return null;
-  const { title, icon } = describeSource(source);
+  const { title, icon } = describeSource(source, job);
   return (
     <Card variant="list">
       <ListRow

@@ -59,7 +59,7 @@ export function ImportFailure({ job }: { job: Import }) {
       {job.extractedText !== null && (
         <>
           <TypePicker
-            selectedType={null}
+            selectedValue={null}
             isDisabled={!isOnline || isBusy}
             onSelect={(classification) => rebuild.run({ classification })}
           />

@@ -3,8 +3,10 @@ import { MAX_TITLE_LENGTH } from '../../domain/imports/importDraft';
 import { useDiscardImport, useRebuild } from '../../hooks/imports/useImportCommands';
 import { useProposal } from '../../hooks/imports/useProposal';
 import { useIsOnline } from '../../hooks/useApp';
+import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import type { Import, ImportProposal } from '../../services/api/generated';
+import { useStyles } from '../../styles/imports/Preview.styles';
 import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -44,6 +46,8 @@ function ReadingSummary({ job }: { job: Import }) {
 }
 
 export function ImportPreview({ job, proposal }: { job: Import; proposal: ImportProposal }) {
+  const styles = useStyles();
+  const isShort = useIsShort();
   const isOnline = useIsOnline();
   const edited = useProposal(proposal);
   const rebuild = useRebuild();
@@ -65,7 +69,7 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
         </AppText>
       </View>
       <TypePicker
-        selectedType={type}
+        selectedValue={type}
         isDisabled={!isOnline || rebuild.isRunning || accept.isRunning}
         onSelect={(classification) => {
           if (classification !== type || job.error) rebuild.run({ classification });
@@ -78,6 +82,7 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
         maxLength={MAX_TITLE_LENGTH}
         error={hasTitle ? null : t('imports.preview.titleRequired')}
         multiline={proposal.title.length > MAX_SINGLE_LINE_LENGTH}
+        style={styles.titleInput}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         onChangeText={edited.setTitle}
@@ -86,20 +91,22 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
   );
   const correctionRow = <CorrectionRow extractedText={job.extractedText ?? ''} />;
   const footer = (
-    <>
-      <Button
-        label={t('imports.preview.accept')}
-        isDisabled={!isOnline || !hasTitle || rebuild.isRunning}
-        isLoading={accept.isRunning}
-        onPress={accept.run}
-      />
+    <View style={isShort ? styles.footerRow : layout.tightStack}>
+      <View style={layout.grow}>
+        <Button
+          label={t('imports.preview.accept')}
+          isDisabled={!isOnline || !hasTitle || rebuild.isRunning}
+          isLoading={accept.isRunning}
+          onPress={accept.run}
+        />
+      </View>
       <Button
         label={t('imports.preview.discard')}
         variant="plain"
         isDisabled={accept.isRunning}
         onPress={discardImport}
       />
-    </>
+    </View>
   );
 
   function renderContent() {

@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { MAX_ITEM_LENGTH } from '../../domain/imports/importDraft';
 import { t } from '../../locales/i18n';
 import type { EditedItem } from '../../services/api/generated';
-import { layout } from '../../styles/layout';
 import { sizes } from '../../styles/theme';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -62,12 +60,16 @@ export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
         error={isSubmitted && a === '' ? t('imports.item.answerRequired') : null}
         onChangeText={setAnswer}
       />
-      <View style={layout.tightStack}>
-        <Button label={t('common.save')} onPress={saveItem} />
-        {onRemove && (
-          <Button label={t('imports.item.remove')} variant="plain" onPress={removeItem} />
-        )}
-      </View>
+      {onRemove && (
+        <Button
+          label={t('imports.item.remove')}
+          icon="trash-outline"
+          variant="danger"
+          isCompact
+          onPress={removeItem}
+        />
+      )}
+      <Button label={t('common.save')} onPress={saveItem} />
     </BottomSheet>
   );
 }

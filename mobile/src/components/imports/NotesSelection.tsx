@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import {
   MAX_PHOTO_COUNT,
   type ImportSource,
@@ -10,8 +9,8 @@ import { useIsOnline } from '../../hooks/useApp';
 import { t } from '../../locales/i18n';
 import { removeSourceFile } from '../../store/importSourceActions';
 import { submitImport } from '../../store/importUpload';
-import { layout } from '../../styles/layout';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { IconButton } from '../ui/IconButton';
 import { LanguageModelNote } from '../ui/LanguageModelNote';
 import { Notice } from '../ui/Notice';
@@ -59,20 +58,13 @@ function AddPhotoButtons({ isDisabled, onPick }: { isDisabled: boolean; onPick: 
     { origin: 'library', icon: 'images-outline', label: t('imports.selection.addLibrary') },
   ] as const;
   return (
-    <View style={layout.tightRow}>
-      {buttons.map(({ origin, icon, label }) => (
-        <View key={origin} style={layout.fill}>
-          <Button
-            label={label}
-            icon={icon}
-            variant="outline"
-            isCompact
-            isDisabled={isDisabled}
-            onPress={() => onPick(origin)}
-          />
-        </View>
-      ))}
-    </View>
+    <ButtonRow
+      buttons={buttons.map(({ origin, ...button }) => ({
+        ...button,
+        isDisabled,
+        onPress: () => onPick(origin),
+      }))}
+    />
   );
 }
 

@@ -13,9 +13,9 @@ import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { MoveButtons } from '../ui/MoveButtons';
 import { Section } from '../ui/Section';
 import { Touchable } from '../ui/Touchable';
-import { MoveButtons } from './MoveButtons';
 import { PhotoImage } from './PhotoImage';
 
 const COLUMN_COUNT = 3;
@@ -96,6 +96,7 @@ export function PhotoGrid({ photos }: { photos: StoredFile[] }) {
             style={{ height: height * ENLARGED_HEIGHT_SHARE }}
           />
           <MoveButtons
+            layout="grid"
             index={openIndex}
             count={photos.length}
             onMove={(toIndex) => movePhoto(openIndex, toIndex)}

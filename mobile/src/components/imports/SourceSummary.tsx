@@ -8,7 +8,8 @@ import { Icon } from '../ui/Icon';
 import { describeSource } from './describeSource';
 
 export function SourceSummary({ detail, trailing }: { detail?: string; trailing?: ReactNode }) {
-  const { title, icon } = describeSource(useImportDraft().source);
+  const { source, job } = useImportDraft();
+  const { title, icon } = describeSource(source, job);
   return (
     <Card variant="inset" style={layout.row}>
       <Icon name={icon} size={24} />

@@ -9,13 +9,13 @@ import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/plan/ProgramCard.styles';
 import { AppText } from '../ui/AppText';
+import { BookList, BookSummaryRow } from '../ui/Books';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Touchable } from '../ui/Touchable';
-import { BookList, BookSummaryRow } from './Books';
 import { StepIcon } from './StepIcon';
 import { StepRow } from './StepRow';
 

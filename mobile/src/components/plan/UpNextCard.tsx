@@ -6,8 +6,7 @@ import { useReviewQueue } from '../../hooks/review/useReviewQueue';
 import { useActiveSession, useSessions } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { ReviewRow } from '../review/ReviewCard';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { StepIcon } from './StepIcon';
 
@@ -23,9 +22,8 @@ export function UpNextCard() {
   if (!isStepShown && !review) return null;
 
   return (
-    <Card variant="list">
+    <ListCard>
       {review && <ReviewRow review={review} isCompact />}
-      {review && isStepShown && <Divider />}
       {isStepShown && (
         <ListRow
           leading={<StepIcon topicId={found.step.topicId} />}
@@ -37,6 +35,6 @@ export function UpNextCard() {
           onPress={() => startStep(found.step)}
         />
       )}
-    </Card>
+    </ListCard>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
@@ -11,17 +12,21 @@ const BENEFITS = [
   { key: 'ads', icon: 'flash-outline' },
 ] as const;
 
+/** Where room is short, it shows the titles only, so that the plans stay in view. */
 export function ProBenefits() {
+  const isShort = useIsShort();
   return (
-    <View style={layout.stack}>
+    <View style={isShort ? layout.tightStack : layout.stack}>
       {BENEFITS.map(({ key, icon }) => (
         <View key={key} style={layout.row}>
-          <IconTile icon={icon} color="accent" />
+          <IconTile icon={icon} color="accent" size={isShort ? 28 : 40} />
           <View style={layout.fill}>
             <AppText variant="bodyStrong">{t(`pro.benefits.${key}.title`)}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {t(`pro.benefits.${key}.detail`)}
-            </AppText>
+            {!isShort && (
+              <AppText variant="caption" color="textSecondary">
+                {t(`pro.benefits.${key}.detail`)}
+              </AppText>
+            )}
           </View>
         </View>
       ))}

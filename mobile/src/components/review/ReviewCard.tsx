@@ -1,11 +1,9 @@
-import { Fragment } from 'react';
 import type { DueReview, ReviewQueue } from '../../domain/review/reviewQueue';
 import { useStartTopic } from '../../hooks/useStartTopic';
 import { t } from '../../locales/i18n';
-import { Card } from '../ui/Card';
 import { CategoryIcon } from '../ui/CategoryIcon';
-import { Divider } from '../ui/Divider';
 import { IconTile } from '../ui/IconTile';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 
 interface ReviewRowProps {
@@ -32,12 +30,9 @@ export function ReviewRow({ review, isCompact = false }: ReviewRowProps) {
 
 export function ReviewCard({ queue: { due, upcoming } }: { queue: ReviewQueue }) {
   return (
-    <Card variant="list">
-      {due.map((review, index) => (
-        <Fragment key={review.topic.id}>
-          {index > 0 && <Divider />}
-          <ReviewRow review={review} />
-        </Fragment>
+    <ListCard>
+      {due.map((review) => (
+        <ReviewRow key={review.topic.id} review={review} />
       ))}
       {upcoming && (
         <ListRow
@@ -49,6 +44,6 @@ export function ReviewCard({ queue: { due, upcoming } }: { queue: ReviewQueue })
           })}
         />
       )}
-    </Card>
+    </ListCard>
   );
 }

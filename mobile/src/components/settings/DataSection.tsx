@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDataExport } from '../../hooks/settings/useAccountActions';
 import { t } from '../../locales/i18n';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { ActionRow } from './ActionRow';
@@ -13,33 +12,30 @@ export function DataSection() {
   const exporting = useDataExport();
   return (
     <Section title={t('settings.data.title')}>
-      <Card variant="list">
+      <ListCard>
         <ListRow
           title={t('settings.data.saved')}
           subtitle={t('settings.data.savedDetail')}
           leading={<RowIcon icon="albums-outline" />}
           onPress={() => navigation.navigate('SavedContent')}
         />
-        <Divider />
         <ActionRow
           icon="download-outline"
           title={t('settings.data.export')}
           subtitle={t(`settings.data.${exporting.isRunning ? 'exporting' : 'exportDetail'}`)}
           action={exporting}
         />
-        <Divider />
         <ListRow
           title={t('legal.privacy.title')}
           leading={<RowIcon icon="lock-closed-outline" />}
           onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
         />
-        <Divider />
         <ListRow
           title={t('legal.terms.title')}
           leading={<RowIcon icon="document-text-outline" />}
           onPress={() => navigation.navigate('Legal', { document: 'terms' })}
         />
-      </Card>
+      </ListCard>
     </Section>
   );
 }

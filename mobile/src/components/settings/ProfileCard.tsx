@@ -13,8 +13,25 @@ import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 
-/** A zero-width space, so that a long address wraps before its domain. */
-const LINE_BREAK_OPPORTUNITY = '\u200B';
+/** A long address wraps before its domain, and a part that is still too long is truncated. */
+function EmailAddress({ email }: { email: string }) {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={email} style={styles.email}>
+      {email.split(/(?=@)/).map((part) => (
+        <AppText
+          key={part}
+          variant="bodyStrong"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={layout.shrink}
+        >
+          {part}
+        </AppText>
+      ))}
+    </View>
+  );
+}
 
 function Avatar({ email }: { email: string }) {
   const styles = useStyles();
@@ -38,7 +55,7 @@ export function ProfileCard() {
       <View style={layout.row}>
         <Avatar email={email} />
         <View style={layout.fill}>
-          <AppText variant="bodyStrong">{email.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}</AppText>
+          <EmailAddress email={email} />
           <AppText variant="caption" color="textSecondary">
             {t('settings.memberSince', { month })}
           </AppText>

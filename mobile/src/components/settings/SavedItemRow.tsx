@@ -1,16 +1,17 @@
+import { View } from 'react-native';
 import { getLocalDate } from '../../domain/time/localDate';
 import { getSavedItemTitle, type SavedItem } from '../../hooks/settings/useSavedContent';
 import { useUser } from '../../hooks/useAccount';
 import { formatDifficulty, formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import type { ImportSummary } from '../../services/api/generated';
+import { layout } from '../../styles/layout';
 import { CategoryIcon } from '../ui/CategoryIcon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
-/** Its no-break spaces keep the date on one line. */
-const DATE_PATTERN = 'd\u00A0MMM\u00A0yyyy';
+const DATE_PATTERN = 'd MMM yyyy';
 
 function listImportDetails(record: ImportSummary, timeZone: string): (string | null)[] {
   const { classification, fileCount, pageCount, status } = record;
@@ -38,28 +39,43 @@ function listDetails({ kind, record }: SavedItem, timeZone: string): (string | n
   }
 }
 
+/** No-break spaces keep each detail on one line. */
+function joinDetails(details: (string | null)[]): string {
+  return details.flatMap((detail) => detail?.replaceAll(' ', '\u00A0') ?? []).join(' · ');
+}
+
 function SavedItemIcon({ item: { kind, record } }: { item: SavedItem }) {
   if (kind === 'topic') return <CategoryIcon category={record.category} />;
   if (kind === 'program') return <IconTile icon="map-outline" color="accent" />;
   return <IconTile icon={record.kind === 'pdf' ? 'document-text-outline' : 'images-outline'} />;
 }
 
-export function SavedItemRow({ item, onDelete }: { item: SavedItem; onDelete: () => void }) {
+interface SavedItemRowProps {
+  item: SavedItem;
+  onResumeImport: (importId: string) => void;
+  onDelete: () => void;
+}
+
+export function SavedItemRow({ item, onResumeImport, onDelete }: SavedItemRowProps) {
   const { timezone } = useUser();
   const title = getSavedItemTitle(item);
+  const isUnfinishedImport = item.kind === 'import' && item.record.status !== 'accepted';
   return (
-    <ListRow
-      title={title}
-      subtitle={listDetails(item, timezone).filter(Boolean).join(' · ')}
-      leading={<SavedItemIcon item={item} />}
-      trailing={
-        <IconButton
-          icon="trash-outline"
-          variant="plain"
-          label={t('settings.saved.delete', { title })}
-          onPress={onDelete}
+    <View style={layout.tightRow}>
+      <View style={layout.fill}>
+        <ListRow
+          title={title}
+          subtitle={joinDetails(listDetails(item, timezone))}
+          leading={<SavedItemIcon item={item} />}
+          onPress={isUnfinishedImport ? () => onResumeImport(item.record.id) : undefined}
         />
-      }
-    />
+      </View>
+      <IconButton
+        icon="trash-outline"
+        variant="plain"
+        label={t('settings.saved.delete', { title })}
+        onPress={onDelete}
+      />
+    </View>
   );
 }

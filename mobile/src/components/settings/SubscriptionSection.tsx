@@ -1,8 +1,7 @@
 import { useSubscription } from '../../hooks/pro/useSubscription';
 import { useIsStoreAvailable } from '../../hooks/useIsStoreAvailable';
 import { t } from '../../locales/i18n';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
+import { ListCard } from '../ui/ListCard';
 import { Section } from '../ui/Section';
 import { ActionRow } from './ActionRow';
 
@@ -11,15 +10,12 @@ export function SubscriptionSection() {
   const isStoreAvailable = useIsStoreAvailable();
   return (
     <Section title={t('settings.subscription')}>
-      <Card variant="list">
+      <ListCard>
         {isPro && isStoreAvailable && (
-          <>
-            <ActionRow icon="card-outline" title={t('pro.manage')} action={managing} />
-            <Divider />
-          </>
+          <ActionRow icon="card-outline" title={t('pro.manage')} action={managing} />
         )}
         <ActionRow icon="refresh-outline" title={t('pro.restore.action')} action={restoring} />
-      </Card>
+      </ListCard>
     </Section>
   );
 }

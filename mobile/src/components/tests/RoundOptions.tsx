@@ -5,10 +5,9 @@ import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { endRound } from '../../store/testRunActions';
 import { BottomSheet } from '../ui/BottomSheet';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { LanguagePicker } from './LanguagePicker';
 
@@ -37,21 +36,20 @@ export function RoundOptions({ test, isReversed }: RoundOptionsProps) {
           {page === 'language' ? (
             <LanguagePicker test={test} isReversed={isReversed} onPicked={() => setPage(null)} />
           ) : (
-            <Card variant="list">
+            <ListCard>
               <ListRow
                 title={t('tests.language.title')}
                 subtitle={t(`tests.language.names.${language}`)}
                 leading={<IconTile icon="mic-outline" />}
                 onPress={() => setPage('language')}
               />
-              <Divider />
               <ListRow
                 title={t('tests.question.end')}
                 subtitle={t('tests.question.endDetail')}
                 leading={<IconTile icon="flag-outline" />}
                 onPress={() => endRound(account, test.id)}
               />
-            </Card>
+            </ListCard>
           )}
         </BottomSheet>
       )}

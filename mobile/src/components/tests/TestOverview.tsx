@@ -11,9 +11,8 @@ import { startRound } from '../../store/testRunActions';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { IconTile } from '../ui/IconTile';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
@@ -70,21 +69,20 @@ export function TestOverview({ test }: { test: MemorizationTest }) {
       {test.isReversible && (
         <DirectionPicker test={test} isReversed={isReversed} onChange={setIsReversed} />
       )}
-      <Card variant="list">
+      <ListCard>
         <ListRow
           title={t('tests.language.title')}
           subtitle={t(`tests.language.names.${language}`)}
           leading={<IconTile icon="mic-outline" />}
           onPress={() => setIsPickingLanguage(true)}
         />
-        <Divider />
         <ListRow
           title={t('tests.overview.share')}
           subtitle={t('tests.overview.shareDetail')}
           leading={<IconTile icon="share-outline" />}
           onPress={share.run}
         />
-      </Card>
+      </ListCard>
       {share.error && <Notice tone="danger" message={share.error} />}
       <BottomSheet
         isVisible={isPickingLanguage}

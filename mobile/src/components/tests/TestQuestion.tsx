@@ -1,39 +1,28 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getFlashcard, type TestRun } from '../../domain/tests/testRun';
 import type { MemorizationTest } from '../../domain/types';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import { advanceRun, overrideVerdict, submitAnswer } from '../../store/testRunActions';
 import { layout } from '../../styles/layout';
-import { useStyles } from '../../styles/tests/TestRunner.styles';
-import { AppText, type TextVariant } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { AnswerFeedback } from './AnswerFeedback';
 import { AnswerForm } from './AnswerForm';
+import { QuestionCard } from './QuestionCard';
 import { RoundOptions } from './RoundOptions';
 import { RoundProgress } from './RoundProgress';
 
-const MAX_TITLE_LENGTH = 40;
-const MAX_HEADING_LENGTH = 140;
-/** In a shorter window the keyboard leaves room for the question only. */
-const MIN_FULL_WINDOW_HEIGHT = 700;
-
-function getQuestionVariant(question: string, isShortWindow: boolean): TextVariant {
-  if (question.length <= MAX_TITLE_LENGTH) return 'title';
-  return question.length <= MAX_HEADING_LENGTH && !isShortWindow ? 'heading' : 'bodyStrong';
-}
-
 export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestRun }) {
-  const styles = useStyles();
   const account = useAccount();
   const [input, setInput] = useState<'keyboard' | 'voice'>('voice');
   const { question, answer } = getFlashcard(test, run.itemIndexes[run.position], run.isReversed);
   const given = run.answers[run.position];
-  const isShortWindow = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
+  const isShortWindow = useIsShort();
+  // In a short window the keyboard leaves room for the question only.
   const isQuestionOnly = isShortWindow && input === 'keyboard' && !given;
   const total = run.itemIndexes.length;
 
@@ -74,20 +63,14 @@ export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestR
   return (
     <Screen key={run.position} header={header} footer={footer}>
       {!isQuestionOnly && <RoundProgress run={run} />}
-      <Card variant="hero" style={styles.questionCard}>
-        {!isQuestionOnly && (
-          <AppText variant="overline" color="accent" align="center" numberOfLines={1}>
-            {test.title}
-          </AppText>
-        )}
-        <AppText
-          role="heading"
-          variant={getQuestionVariant(question, isShortWindow)}
-          align="center"
-        >
-          {question}
-        </AppText>
-      </Card>
+      <QuestionCard
+        testTitle={test.title}
+        question={question}
+        remainingCount={total - run.position - 1}
+        isAnswered={given !== undefined}
+        isShortWindow={isShortWindow}
+        isCompact={isQuestionOnly}
+      />
       {given && <AnswerFeedback given={given} expectedText={answer} />}
     </Screen>
   );

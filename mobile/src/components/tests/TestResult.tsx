@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useEffect } from 'react';
+import { useEffect } from 'react';
 import { calculatePercentage, getRoundSize } from '../../domain/tests/testProgress';
-import { getFlashcard, listMistakes, listResults, type TestRun } from '../../domain/tests/testRun';
+import { listMistakes, listResults, type TestRun } from '../../domain/tests/testRun';
 import type { MemorizationTest } from '../../domain/types';
 import { useTestProgress } from '../../hooks/tests/useTestProgress';
 import { useAccount } from '../../hooks/useAccount';
@@ -11,11 +11,9 @@ import { useStyles } from '../../styles/tests/TestRunner.styles';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
-import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { Section } from '../ui/Section';
+import { AnsweredItems } from './AnsweredItems';
 import { TestScoreRing } from './TestScoreRing';
 
 export function TestResult({ test, run }: { test: MemorizationTest; run: TestRun }) {
@@ -24,6 +22,9 @@ export function TestResult({ test, run }: { test: MemorizationTest; run: TestRun
   const navigation = useNavigation();
   const progress = useTestProgress(test);
   const missedIndexes = listMistakes(run).map(({ itemIndex }) => itemIndex);
+  const knownIndexes = listResults(run).flatMap(({ itemIndex, isCorrect }) =>
+    isCorrect ? [itemIndex] : [],
+  );
   const total = run.answers.length;
   const itemCount = test.items.length;
   const hasNextRound = progress.unseenCount > 0 || getRoundSize(itemCount) < itemCount;
@@ -58,11 +59,11 @@ export function TestResult({ test, run }: { test: MemorizationTest; run: TestRun
 
   return (
     <Screen header={<ScreenHeader title={test.title} leaveAction="close" />} footer={footer}>
-      <Card variant="hero" style={[styles.summaryCard, !hasMistakes && styles.questionCard]}>
+      <Card variant="hero" style={styles.summaryCard}>
         <TestScoreRing score={calculatePercentage(listResults(run))} size="large" />
         <AppText role="heading" variant="heading" align="center">
           {hasMistakes
-            ? t('tests.result.partial', { correct: total - missedIndexes.length, total })
+            ? t('tests.result.partial', { correct: knownIndexes.length, total })
             : t('tests.result.perfect')}
         </AppText>
         {total < itemCount && (
@@ -71,21 +72,18 @@ export function TestResult({ test, run }: { test: MemorizationTest; run: TestRun
           </AppText>
         )}
       </Card>
-      {hasMistakes && (
-        <Section title={t('tests.result.missed')} detail={String(missedIndexes.length)}>
-          <Card variant="list">
-            {missedIndexes.map((itemIndex, position) => {
-              const { question, answer } = getFlashcard(test, itemIndex, run.isReversed);
-              return (
-                <Fragment key={itemIndex}>
-                  {position > 0 && <Divider />}
-                  <ListRow title={question} subtitle={answer} />
-                </Fragment>
-              );
-            })}
-          </Card>
-        </Section>
-      )}
+      <AnsweredItems
+        kind="missed"
+        test={test}
+        itemIndexes={missedIndexes}
+        isReversed={run.isReversed}
+      />
+      <AnsweredItems
+        kind="known"
+        test={test}
+        itemIndexes={knownIndexes}
+        isReversed={run.isReversed}
+      />
     </Screen>
   );
 }

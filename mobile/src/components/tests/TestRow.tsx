@@ -15,9 +15,12 @@ function describeStatus(progress: TestProgress, run: TestRun | undefined): strin
     return t('tests.row.paused', { number: run.position + 1, total: run.itemIndexes.length });
   }
   if (progress.score === null) return t('tests.row.notStarted');
-  if (progress.missedCount > 0) return t('tests.row.missed', { count: progress.missedCount });
-  if (progress.unseenCount > 0) return t('tests.row.unseen', { count: progress.unseenCount });
-  return t('tests.row.allKnown');
+  const { missedCount, unseenCount } = progress;
+  const remaining = [
+    missedCount > 0 && t('tests.row.missed', { count: missedCount }),
+    unseenCount > 0 && t('tests.row.unseen', { count: unseenCount }),
+  ].filter(Boolean);
+  return remaining.length > 0 ? remaining.join(' · ') : t('tests.row.allKnown');
 }
 
 export function TestRow({ test }: { test: MemorizationTest }) {

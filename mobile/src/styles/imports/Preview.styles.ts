@@ -1,17 +1,13 @@
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, radii, sizes, spacing } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  typeTile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.md,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+  titleInput: { minHeight: sizes.touchTarget },
+  footerRow: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
   },
-  selectedTypeTile: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
   // A virtualized list cannot sit inside a card, so each row draws its own segment of one.
   list: { gap: 0 },
   listHeader: { gap: spacing.lg, paddingBottom: spacing.md },

@@ -1,7 +1,6 @@
 import { createStyles, radii, sizes, spacing } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  questionCard: { flexGrow: 1, justifyContent: 'center' },
   segments: { flexDirection: 'row', gap: 3 },
   segment: { flex: 1, height: 6, borderRadius: radii.full, backgroundColor: colors.track },
   currentSegment: { backgroundColor: colors.action },

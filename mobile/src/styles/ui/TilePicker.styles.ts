@@ -1,8 +1,8 @@
 import { createStyles, radii, spacing } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  options: { flexDirection: 'row', gap: spacing.sm },
-  option: {
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
     flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
@@ -12,5 +12,5 @@ export const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  selected: { backgroundColor: colors.action, borderColor: colors.action },
+  selectedTile: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
 }));

@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { MAX_TITLE_LENGTH } from '../../domain/imports/importDraft';
 import { t } from '../../locales/i18n';
-import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
-
-/** The API's limit for the title of a program or a step. */
-const MAX_TITLE_LENGTH = 500;
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { TextField } from './TextField';
 
 interface RenameSheetProps {
   heading: string;

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import type { RecommendedBook } from '../../domain/types';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
-import { useStyles } from '../../styles/plan/Book.styles';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
-import { ListRow } from '../ui/ListRow';
-import { Section } from '../ui/Section';
+import { useStyles } from '../../styles/ui/Books.styles';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { ListRow } from './ListRow';
+import { Section } from './Section';
 
 /** A catalogue book on the program's own subject needs no qualifier. */
 function describeBookSource({ source }: RecommendedBook): string | undefined {

@@ -1,0 +1,18 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with a divider between each two. */
+export function ListCard({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children).filter((child) => isValidElement(child));
+  return (
+    <Card variant="list">
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
