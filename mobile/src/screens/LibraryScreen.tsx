@@ -1,7 +1,10 @@
-import { FlatList } from 'react-native';
+import { useMemo } from 'react';
+import { SectionList } from 'react-native';
 import { LibraryFilters } from '../components/library/LibraryFilters';
 import { SearchBar } from '../components/library/SearchBar';
+import { SubjectHeading } from '../components/library/SubjectHeading';
 import { TopicRow } from '../components/library/TopicRow';
+import { groupBySubject } from '../components/library/topicSections';
 import { Button } from '../components/ui/Button';
 import { Divider } from '../components/ui/Divider';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -19,6 +22,15 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const startTopic = useStartTopic();
   const { filter, topics, totalCount, bestScoreByTopicId, changeFilter, resetFilter } =
     useLibrary();
+  // Search results keep their order of relevance.
+  const isSearching = filter.query.trim() !== '';
+  const sections = useMemo(
+    () =>
+      isSearching && topics.length > 0
+        ? [{ key: 'results', title: '', data: topics }]
+        : groupBySubject(topics),
+    [isSearching, topics],
+  );
 
   return (
     <Screen header={<ScreenHeader title={t('library.title')} />} isScrollable={false}>
@@ -27,8 +39,12 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         query={filter.query}
         onChange={(query) => changeFilter({ query })}
       />
-      <FlatList
-        data={topics}
+      <SectionList
+        sections={sections}
+        renderSectionHeader={({ section }) =>
+          isSearching ? null : <SubjectHeading title={section.title} />
+        }
+        stickySectionHeadersEnabled
         keyExtractor={({ id }) => id}
         renderItem={({ item: topic }) => (
           <TopicRow

@@ -10,12 +10,14 @@ import { Skeleton } from '../components/ui/Skeleton';
 import { useInterstitial } from '../hooks/result/useInterstitial';
 import { useSessionDetails } from '../hooks/result/useSessionDetails';
 import { useIsPro } from '../hooks/useAccount';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ResultScreen({ route }: ScreenProps<'Result'>) {
   const { sessionId, isNew = false } = route.params;
   const isPro = useIsPro();
+  const isLargeText = useIsLargeText();
   const { entry, summary, error, reload } = useSessionDetails(sessionId);
   const keywordScore = entry?.session.keywordScore;
   const interstitial = useInterstitial(isNew && !isPro && !!keywordScore);
@@ -56,9 +58,11 @@ export function ResultScreen({ route }: ScreenProps<'Result'>) {
       </Screen>
     );
   }
+  const nextTopicCard = <NextTopicCard session={entry.session} />;
   return (
-    <Screen header={header} footer={<NextTopicCard session={entry.session} />}>
+    <Screen header={header} footer={!isLargeText && nextTopicCard}>
       <ScoredResult entry={entry} keywordScore={keywordScore} isNew={isNew} />
+      {isLargeText && nextTopicCard}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ export const sizes = { touchTarget: 44, control: 54, contentMaxWidth: 560 };
 export const motion = { durationMs: 250, revealDurationMs: 700 };
 export const cardShadow = '0 2px 10px rgba(0, 0, 0, 0.05)';
 
-const tabularDigits: TextStyle = { fontVariant: ['tabular-nums'] };
+export const tabularDigits: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
   timer: { fontSize: 52, lineHeight: 60, fontWeight: '700', letterSpacing: -2, ...tabularDigits },

@@ -44,7 +44,7 @@ export function LibraryFilters({ filter, resultCount, onChange }: LibraryFilters
           {t('library.count', { count: resultCount })}
         </AppText>
       </View>
-      {!isPro && (
+      {!isPro && resultCount > 0 && (
         <Notice
           icon="lock-closed-outline"
           message={t('library.readOnly')}

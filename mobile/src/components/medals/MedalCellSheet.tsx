@@ -7,12 +7,12 @@ import {
 } from '../../domain/progress/medals';
 import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
+import { formatCellName, formatMedalName } from '../../locales/medalText';
 import { useStyles } from '../../styles/medals/MedalCellSheet.styles';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { MedalImage } from './MedalImage';
-import { formatCellName, formatMedalName } from './medalText';
+import { MedalImage } from '../ui/MedalImage';
 import { SessionListSheet } from './SessionListSheet';
 
 function TierList({ cell }: { cell: MedalCell }) {

@@ -10,6 +10,7 @@ import { DIFFICULTIES } from '../../domain/types';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDifficulty } from '../../locales/format';
 import { t } from '../../locales/i18n';
+import { formatCellName, formatMedalName } from '../../locales/medalText';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/medals/MedalGrid.styles';
 import { AppText } from '../ui/AppText';
@@ -17,8 +18,7 @@ import { Card } from '../ui/Card';
 import { CategoryIcon } from '../ui/CategoryIcon';
 import { Ring } from '../ui/Ring';
 import { Touchable } from '../ui/Touchable';
-import { MedalImage } from './MedalImage';
-import { formatCellName, formatMedalName } from './medalText';
+import { MedalImage } from '../ui/MedalImage';
 
 function MedalButton({ cell, onPress }: { cell: MedalCell; onPress: () => void }) {
   const styles = useStyles();

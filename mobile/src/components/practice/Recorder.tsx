@@ -75,9 +75,11 @@ export function Recorder({ session }: { session: ActiveSession }) {
           <CaptureNotice state={state} needsServer={availability.needsServerTranscription} />
           <View style={styles.stage}>
             <View style={layout.tightStack}>
-              <AppText variant="overline" color="textSecondary" align="center">
-                {t('practice.record.overline')}
-              </AppText>
+              {!(isShort && recording) && (
+                <AppText variant="overline" color="textSecondary" align="center">
+                  {t('practice.record.overline')}
+                </AppText>
+              )}
               <AppText role="heading" variant={isShort ? 'heading' : 'title'} align="center">
                 {session.topic.title}
               </AppText>

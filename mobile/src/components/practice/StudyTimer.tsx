@@ -8,7 +8,7 @@ import { formatDuration } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { TimerRing } from './TimerRing';
 
-export function StudyTimer({ session }: { session: ActiveSession }) {
+export function StudyTimer({ session, size }: { session: ActiveSession; size?: number }) {
   const remainingSeconds = useClockValue(
     (nowMs) => STUDY_SECONDS - getStudiedSeconds(session, nowMs),
     250,
@@ -20,6 +20,7 @@ export function StudyTimer({ session }: { session: ActiveSession }) {
       caption={t(remainingSeconds > 0 ? 'practice.study.left' : 'practice.study.timeUp')}
       label={t('practice.study.timerLabel', { count: Math.ceil(remainingSeconds / 60) })}
       color="action"
+      size={size}
     />
   );
 }

@@ -1,17 +1,16 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { SCORE_DIMENSIONS, type InDepthScore } from '../../domain/types';
 import { PASSING_SCORE } from '../../domain/scoring/keywordScore';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { heroPalette } from '../../styles/palettes';
-import { useStyles } from '../../styles/result/ScoreCard.styles';
+import { MIN_TEXT_WIDTH, useStyles } from '../../styles/result/ScoreCard.styles';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Ring } from '../ui/Ring';
-import { ScoreRing } from './ScoreRing';
+import { ScoreRing, useScoreRingLayout } from './ScoreRing';
 
-const RING_SIZE = 112;
 const MAX_SUB_SCORE = 10;
 
 function DimensionRow({ name, score }: { name: string; score: number | undefined }) {
@@ -37,22 +36,23 @@ function DimensionRow({ name, score }: { name: string; score: number | undefined
 /** With a null `score`, shows the same card while the score is on its way. */
 export function InDepthScoreCard({ score }: { score: InDepthScore | null }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { isCompact, size, strokeWidth } = useScoreRingLayout();
   return (
-    <Card variant="hero" style={styles.card}>
+    <Card variant="hero" style={[styles.card, isCompact && styles.compact]}>
       {score ? (
         <ScoreRing
           score={score.overall}
-          size={RING_SIZE}
           caption={t(
             score.overall >= PASSING_SCORE ? 'result.inDepth.passed' : 'result.inDepth.notPassed',
           )}
         />
       ) : (
-        <Ring progress={0} size={RING_SIZE} strokeWidth={8} label={t('common.loading')}>
+        <Ring progress={0} size={size} strokeWidth={strokeWidth} label={t('common.loading')}>
           <ActivityIndicator color={heroPalette.accent} />
         </Ring>
       )}
-      <View style={styles.dimensions}>
+      <View style={[styles.dimensions, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         {SCORE_DIMENSIONS.map((dimension) => (
           <DimensionRow
             key={dimension}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   MIN_WORD_COUNT,
   PASSING_SCORE,
@@ -6,9 +6,8 @@ import {
 } from '../../domain/scoring/keywordScore';
 import { countWords } from '../../domain/text/tokenize';
 import type { KeywordScore } from '../../domain/types';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { t } from '../../locales/i18n';
-import { useStyles } from '../../styles/result/ScoreCard.styles';
+import { MIN_TEXT_WIDTH, useStyles } from '../../styles/result/ScoreCard.styles';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -27,7 +26,7 @@ function getVerdict(score: number): string {
 
 export function KeywordScoreCard({ keywordScore, transcript, isFallback }: KeywordScoreCardProps) {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
   const { score, covered, missed } = keywordScore;
   const termCount = t('result.termCount', {
     covered: covered.length,
@@ -36,8 +35,8 @@ export function KeywordScoreCard({ keywordScore, transcript, isFallback }: Keywo
   return (
     <>
       <Card style={styles.card}>
-        <ScoreRing score={score} size={isNarrow ? 88 : 104} />
-        <View style={styles.verdict}>
+        <ScoreRing score={score} />
+        <View style={[styles.verdict, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="overline" color="textSecondary">
             {t(isFallback ? 'result.fallbackScore' : 'result.keywordScore')}
           </AppText>
@@ -45,8 +44,13 @@ export function KeywordScoreCard({ keywordScore, transcript, isFallback }: Keywo
             {getVerdict(score)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {score >= PASSING_SCORE ? termCount : `${termCount} · ${t('result.passMark')}`}
+            {termCount}
           </AppText>
+          {score < PASSING_SCORE && (
+            <AppText variant="caption" color="textSecondary">
+              {t('result.passMark')}
+            </AppText>
+          )}
         </View>
       </Card>
       {countWords(transcript) < MIN_WORD_COUNT && <Notice message={t('result.capped')} />}

@@ -1,14 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { PASSING_SCORE } from '../../domain/scoring/keywordScore';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { t } from '../../locales/i18n';
-import { motion } from '../../styles/theme';
+import { motion, tabularDigits } from '../../styles/theme';
 import { AppText } from '../ui/AppText';
 import { Ring } from '../ui/Ring';
 
 const COUNT_STEP_COUNT = 20;
 
-function CountingScore({ score }: { score: number }) {
+function CountingScore({ score, isCompact }: { score: number; isCompact: boolean }) {
   const [step, setStep] = useState(useReducedMotion() ? COUNT_STEP_COUNT : 0);
   useEffect(() => {
     if (step === COUNT_STEP_COUNT) return;
@@ -16,28 +17,37 @@ function CountingScore({ score }: { score: number }) {
     return () => clearTimeout(timeout);
   }, [step]);
   const easedProgress = 1 - (1 - step / COUNT_STEP_COUNT) ** 3;
-  return <AppText variant="score">{Math.round(score * easedProgress)}</AppText>;
+  return (
+    <AppText
+      variant={isCompact ? 'title' : 'score'}
+      maxFontSizeMultiplier={1.1}
+      style={tabularDigits}
+    >
+      {Math.round(score * easedProgress)}
+    </AppText>
+  );
 }
 
-interface ScoreRingProps {
-  score: number;
-  size: number;
-  caption?: string;
+/** The ring shrinks on a narrow screen, so that the text beside it keeps its width. */
+export function useScoreRingLayout() {
+  const isCompact = useIsNarrow();
+  return { isCompact, size: isCompact ? 88 : 112, strokeWidth: isCompact ? 6 : 8 };
 }
 
-export function ScoreRing({ score, size, caption }: ScoreRingProps) {
+export function ScoreRing({ score, caption }: { score: number; caption?: string }) {
+  const { isCompact, size, strokeWidth } = useScoreRingLayout();
   return (
     <Ring
       progress={score / 100}
       size={size}
-      strokeWidth={8}
+      strokeWidth={strokeWidth}
       color={score >= PASSING_SCORE ? 'success' : 'accent'}
       label={[t('result.scoreLabel', { score }), caption].filter(Boolean).join('. ')}
       isRevealed
     >
-      <CountingScore score={score} />
+      <CountingScore score={score} isCompact={isCompact} />
       {caption ? (
-        <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1.2}>
+        <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1}>
           {caption}
         </AppText>
       ) : null}

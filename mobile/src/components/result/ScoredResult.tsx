@@ -19,6 +19,7 @@ import { InDepthFeedback } from './InDepthFeedback';
 import { InDepthScoreCard } from './InDepthScoreCard';
 import { KeywordLists } from './KeywordLists';
 import { KeywordScoreCard } from './KeywordScoreCard';
+import { PriorityFeedback } from './PriorityFeedback';
 import { ProUpsell } from './ProUpsell';
 
 interface ScoredResultProps {
@@ -70,11 +71,15 @@ export function ScoredResult({ entry, keywordScore, isNew }: ScoredResultProps) 
       {session.isPassed && !isScorePassing && (
         <Notice message={t('result.inDepth.passedOnKeywords', { score: keywordScore.score })} />
       )}
+      {inDepthScore && <PriorityFeedback score={inDepthScore} />}
       <ProgramsFinishedBy sessionId={session.id} />
       <Achievement session={session} isNew={isNew} />
       <SessionComparison session={session} />
       {inDepthScore && <InDepthFeedback score={inDepthScore} />}
       <KeywordLists keywordScore={keywordScore} />
+      {isNew && topic && !session.isPassed && (
+        <Notice icon="refresh-outline" message={t('result.reviewHint')} />
+      )}
       <ExplanationReview entry={entry} topic={topic} />
       {!isPro && <ProUpsell />}
     </>

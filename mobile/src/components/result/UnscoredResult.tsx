@@ -39,25 +39,23 @@ export function TranscribingResult() {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const isUnreachable = useStore(useAccount().sync, (state) => state.isServerReachable === false);
-
-  if (isOnline && !isUnreachable) {
-    return (
-      <EmptyState
-        icon="ear-outline"
-        title={t('result.transcribing.title')}
-        message={t('result.transcribing.message')}
-      >
-        <ActivityIndicator color={colors.text} />
-      </EmptyState>
-    );
-  }
   return (
     <>
-      <EmptyState
-        icon="cloud-upload-outline"
-        title={t('result.transcribing.offlineTitle')}
-        message={t('result.transcribing.offlineMessage')}
-      />
+      {isOnline && !isUnreachable ? (
+        <EmptyState
+          icon="ear-outline"
+          title={t('result.transcribing.title')}
+          message={t('result.transcribing.message')}
+        >
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.text} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('result.transcribing.offlineTitle')}
+          message={t('result.transcribing.offlineMessage')}
+        />
+      )}
       <SyncNotice />
     </>
   );

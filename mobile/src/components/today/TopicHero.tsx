@@ -26,7 +26,7 @@ export function TopicHero({ topic, overline, details, children }: TopicHeroProps
   const isNarrow = useIsNarrow();
   return (
     <Card variant="hero">
-      <View style={styles.ripples}>
+      <View style={[styles.ripples, isNarrow && styles.cornerRipples]}>
         <Ripples size={230}>
           {!isNarrow && <Icon name={ICON_BY_CATEGORY[topic.category]} size={34} color="accent" />}
         </Ripples>

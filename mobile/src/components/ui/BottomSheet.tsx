@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/ui/BottomSheet.styles';
-import { AppText } from './AppText';
+import { ContentScrollView } from './ContentScrollView';
+import { SheetPanel } from './SheetPanel';
 
 interface BottomSheetProps {
   isVisible: boolean;
@@ -33,30 +35,20 @@ export function BottomSheet({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          role="button"
-          aria-label={t('common.dismiss')}
-          onPress={onClose}
-          style={[styles.dismissArea, { marginTop: insets.top }]}
-        />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <View style={styles.handle} />
-          <AppText role="heading" variant="heading" style={styles.title}>
-            {title}
-          </AppText>
-          {isScrollable ? (
-            <ScrollView
-              contentContainerStyle={layout.screenContent}
-              keyboardShouldPersistTaps="handled"
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-        </View>
-      </KeyboardAvoidingView>
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={layout.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            onPress={onClose}
+            style={[styles.dismissArea, { marginTop: insets.top }]}
+          />
+          <SheetPanel title={title} onClose={onClose}>
+            {isScrollable ? <ContentScrollView>{children}</ContentScrollView> : children}
+          </SheetPanel>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

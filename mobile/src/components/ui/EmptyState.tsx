@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../styles/ui/EmptyState.styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -14,11 +15,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={34} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={34} />
+        </View>
+      )}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { heroTheme, ThemeContext, useTheme } from '../../styles/theme';
 import { useStyles } from '../../styles/ui/Screen.styles';
+import { ContentScrollView } from './ContentScrollView';
 import { FooterFade } from './FooterFade';
 
 interface ScreenProps {
@@ -31,12 +32,7 @@ function ScreenFrame({ variant, header, footer, isScrollable = true, children }:
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {header}
         {isScrollable ? (
-          <ScrollView
-            contentContainerStyle={layout.screenContent}
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
+          <ContentScrollView>{children}</ContentScrollView>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}

@@ -11,7 +11,7 @@ interface Stat {
 /** Up to three figures, side by side. */
 export function StatRow({ stats }: { stats: Stat[] }) {
   return (
-    <Card variant="inset" style={layout.tightRow}>
+    <Card variant="inset" style={layout.topRow}>
       {stats.map(({ value, label }) => (
         <View key={label} accessible aria-label={`${value} ${label}`} style={layout.fill}>
           <AppText variant="heading" align="center">

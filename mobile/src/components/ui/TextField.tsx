@@ -1,9 +1,10 @@
-import { useState, type Ref } from 'react';
+import { useContext, useEffect, useRef, useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { layout } from '../../styles/layout';
 import { useTheme } from '../../styles/theme';
 import { useStyles } from '../../styles/ui/TextField.styles';
 import { AppText } from './AppText';
+import { FocusedFieldContext } from './ContentScrollView';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -24,8 +25,17 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    setFocusedField?.(fieldRef.current);
+    return () => setFocusedField?.(null);
+  }, [isFocused, setFocusedField]);
+
   return (
-    <View style={layout.tightStack}>
+    <View ref={fieldRef} collapsable={false} style={layout.tightStack}>
       <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
         <AppText aria-hidden variant="label" color="textSecondary" style={styles.label}>
           {label}

@@ -1,5 +1,8 @@
 import { createStyles, spacing } from '../theme';
 
+/** At the default text size. With less room than this, the text wraps below the ring. */
+export const MIN_TEXT_WIDTH = 124;
+
 export const useStyles = createStyles(() => ({
   card: {
     flexDirection: 'row',
@@ -8,6 +11,7 @@ export const useStyles = createStyles(() => ({
     justifyContent: 'center',
     gap: spacing.lg,
   },
-  verdict: { flexGrow: 1, flexBasis: 110, gap: spacing.xs },
-  dimensions: { flexGrow: 1, flexBasis: 150, gap: spacing.md },
+  compact: { gap: spacing.md, padding: 14 },
+  verdict: { flexGrow: 1, gap: spacing.xs },
+  dimensions: { flexGrow: 1, gap: spacing.md },
 }));

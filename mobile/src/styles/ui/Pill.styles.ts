@@ -1,7 +1,7 @@
 import { createStyles, spacing } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: spacing.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

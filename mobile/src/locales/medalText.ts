@@ -1,6 +1,6 @@
-import type { MedalCell, MedalTier } from '../../domain/progress/medals';
-import { formatDifficulty } from '../../locales/format';
-import { t } from '../../locales/i18n';
+import type { MedalCell, MedalTier } from '../domain/progress/medals';
+import { formatDifficulty } from './format';
+import { t } from './i18n';
 
 export function formatCellName({ category, difficulty }: Omit<MedalCell, 'passes'>): string {
   return t('medals.cell', {

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import type { ActiveSession } from '../../domain/practice/activeSession';
+import { useIsShort } from '../../hooks/useIsShort';
+import { t } from '../../locales/i18n';
+import { layout } from '../../styles/layout';
+import { useStyles } from '../../styles/practice/StudyOverview.styles';
+import { AppText } from '../ui/AppText';
+import { StudyTimer } from './StudyTimer';
+
+const COMPACT_TIMER_SIZE = 112;
+
+/** On a short screen the timer sits beside the title, so that the questions start in view. */
+export function StudyOverview({ session }: { session: ActiveSession }) {
+  const styles = useStyles();
+  const isShort = useIsShort();
+  const align = isShort ? undefined : 'center';
+  return (
+    <View style={layout.tightStack}>
+      <View style={[styles.overview, isShort && styles.compact]}>
+        <StudyTimer session={session} size={isShort ? COMPACT_TIMER_SIZE : undefined} />
+        <AppText
+          selectable
+          role="heading"
+          variant={isShort ? 'section' : 'heading'}
+          align={align}
+          maxFontSizeMultiplier={1.4}
+          style={isShort && layout.fill}
+        >
+          {session.topic.title}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textSecondary" align={align}>
+        {t(session.isReview ? 'practice.study.reviewHint' : 'practice.study.hint')}
+      </AppText>
+    </View>
+  );
+}
