@@ -56,6 +56,11 @@ test('test preview', async ({ browser, phone, createUser, takeScreenshot }) => {
   await phone.pressButton('Save');
   await phone.pressButton(/^Correct the text/);
   await takeScreenshot('import-correction');
+  await phone.pressButton('Back');
+  await phone.goOffline();
+  await takeScreenshot('import-test-offline');
+  await phone.pressButton('Close');
+  await takeScreenshot('plan-import-draft');
 });
 
 test('program preview', async ({ browser, page, phone, createUser, takeScreenshot }) => {
@@ -66,6 +71,10 @@ test('program preview', async ({ browser, page, phone, createUser, takeScreensho
   await takeScreenshot('import-program');
   await phone.pressButton(/^Edit step 2,/);
   await takeScreenshot('import-step');
+  await phone.pressButton('Done');
+  await page.route('**/rebuild', () => {});
+  await page.getByRole('radio', { name: 'Topic' }).click();
+  await takeScreenshot('import-rebuilding');
 });
 
 test('failure', async ({ browser, phone, createUser, takeScreenshot }) => {

@@ -29,6 +29,7 @@ test('vocabulary', async ({ browser, phone, createUser, takeScreenshot }) => {
   await phone.pressButton(/^End this round/);
   await takeScreenshot('test-result');
   await phone.pressButton('Done');
+  await takeScreenshot('plan-test');
   await phone.pressButton(/^Spanish food/);
   await takeScreenshot('test-overview');
 });

@@ -1,7 +1,7 @@
-import { GuideQuestions } from '../components/practice/GuideQuestions';
 import { PracticeHeader } from '../components/practice/PracticeHeader';
 import { ReadyButton } from '../components/practice/ReadyButton';
 import { StudyOverview } from '../components/practice/StudyOverview';
+import { GuideQuestions } from '../components/ui/GuideQuestions';
 import { Screen } from '../components/ui/Screen';
 import { useShownSession } from '../hooks/practice/useShownSession';
 import { useAccount } from '../hooks/useAccount';

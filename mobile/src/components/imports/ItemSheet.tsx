@@ -3,8 +3,8 @@ import { MAX_ITEM_LENGTH } from '../../domain/imports/importDraft';
 import { t } from '../../locales/i18n';
 import type { EditedItem } from '../../services/api/generated';
 import { sizes } from '../../styles/theme';
-import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
 import { TextField } from '../ui/TextField';
 
 interface ItemSheetProps {
@@ -41,8 +41,8 @@ export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
   }
 
   return (
-    <BottomSheet
-      isVisible
+    <FormSheet
+      submitButton={<Button label={t('common.save')} onPress={saveItem} />}
       title={t(item ? 'imports.item.editTitle' : 'imports.item.add')}
       onClose={q === '' && a === '' ? onClose : saveItem}
     >
@@ -69,7 +69,6 @@ export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
           onPress={removeItem}
         />
       )}
-      <Button label={t('common.save')} onPress={saveItem} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -3,9 +3,9 @@ import { formatDifficulty } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import type { TopicContent } from '../../services/api/generated';
 import { layout } from '../../styles/layout';
-import { GuideQuestions } from '../practice/GuideQuestions';
 import { Badge } from '../ui/Badge';
 import { ICON_BY_CATEGORY } from '../ui/CategoryIcon';
+import { GuideQuestions } from '../ui/GuideQuestions';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 

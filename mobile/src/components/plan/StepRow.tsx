@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { StepProgress } from '../../domain/plan/programProgress';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../locales/i18n';
 import { useStyles } from '../../styles/plan/StepRow.styles';
 import { AppText } from '../ui/AppText';
@@ -42,6 +43,7 @@ export function StepRow({
   onPress,
 }: StepRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = t('plan.step.label', { number: step.number, title: step.title });
   return (
     <Touchable
@@ -55,7 +57,7 @@ export function StepRow({
         <View style={[styles.connector, !isLast && styles.drawnConnector]} />
       </View>
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, isLargeText && styles.fullWidthText]}>
           <AppText variant={isCurrent ? 'bodyStrong' : 'body'}>{step.title}</AppText>
           {subtitle ? (
             <AppText variant="caption" color="textSecondary">

@@ -35,7 +35,7 @@ function PurchaseControls({ plan, purchase }: PurchaseControlsProps) {
         isLoading={purchase.isRunning}
         onPress={() => purchase.run(plan.id)}
       />
-      <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
         {t('pro.plans.renewal')}
       </AppText>
     </>

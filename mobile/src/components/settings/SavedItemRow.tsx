@@ -41,7 +41,7 @@ function listDetails({ kind, record }: SavedItem, timeZone: string): (string | n
 
 /** No-break spaces keep each detail on one line. */
 function joinDetails(details: (string | null)[]): string {
-  return details.flatMap((detail) => detail?.replaceAll(' ', '\u00A0') ?? []).join(' · ');
+  return details.flatMap((detail) => detail?.replaceAll(' ', '\u00A0') ?? []).join('\u00A0· ');
 }
 
 function SavedItemIcon({ item: { kind, record } }: { item: SavedItem }) {

@@ -40,9 +40,11 @@ export function QuestionCard({
   return (
     <View style={layout.grow}>
       <Card variant="hero" style={[layout.grow, isCompact && styles.compactCard]}>
-        <View style={styles.ripples}>
-          <Ripples size={340}>{null}</Ripples>
-        </View>
+        {!isCompact && (
+          <View style={styles.ripples}>
+            <Ripples size={340}>{null}</Ripples>
+          </View>
+        )}
         {!isCompact && (
           <View style={layout.tightRow}>
             <Icon name="albums-outline" size={16} color="accent" />

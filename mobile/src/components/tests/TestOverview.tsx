@@ -46,7 +46,7 @@ export function TestOverview({ test }: { test: MemorizationTest }) {
   const footer = (
     <>
       {progress.missedCount > 0 && (
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
           {t('tests.overview.missedFirst')}
         </AppText>
       )}

@@ -22,7 +22,9 @@ export function TestScoreRing({ score, size }: TestScoreRingProps) {
     </Ring>
   ) : (
     <Ring {...ring} size={148} strokeWidth={11} isRevealed label={t('tests.score', { score })}>
-      <AppText variant="score">{t('tests.percentage', { score })}</AppText>
+      <AppText variant="score" allowFontScaling={false}>
+        {t('tests.percentage', { score })}
+      </AppText>
     </Ring>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { MAX_TITLE_LENGTH } from '../../domain/imports/importDraft';
 import { t } from '../../locales/i18n';
-import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
 interface RenameSheetProps {
@@ -35,7 +35,13 @@ export function RenameSheet({
   }
 
   return (
-    <BottomSheet isVisible title={heading} onClose={saveAndClose}>
+    <FormSheet
+      submitButton={
+        <Button label={t('common.done')} isDisabled={title === ''} onPress={saveAndClose} />
+      }
+      title={heading}
+      onClose={saveAndClose}
+    >
       <TextField
         label={label}
         hint={hint}
@@ -48,7 +54,6 @@ export function RenameSheet({
         returnKeyType="done"
       />
       {children}
-      <Button label={t('common.done')} isDisabled={title === ''} onPress={saveAndClose} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

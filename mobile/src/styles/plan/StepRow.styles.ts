@@ -33,6 +33,7 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  fullWidthText: { flexBasis: '100%' },
   action: {
     minHeight: sizes.touchTarget - spacing.xs,
     justifyContent: 'center',

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
-import { useStyles } from '../../styles/practice/GuideQuestions.styles';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { useStyles } from '../../styles/ui/GuideQuestions.styles';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 export function GuideQuestions({ questions }: { questions: readonly string[] }) {
   const styles = useStyles();
