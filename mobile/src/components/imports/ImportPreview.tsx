@@ -112,7 +112,13 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
   function renderContent() {
     if (rebuild.isRunning) {
       return (
-        <View accessible role="progressbar" aria-label={t('imports.preview.rebuilding')}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('imports.preview.rebuilding')}
+          style={layout.stack}
+        >
+          <AppText variant="section">{t('imports.preview.rebuilding')}</AppText>
           <Skeleton height={SKELETON_HEIGHT} />
         </View>
       );

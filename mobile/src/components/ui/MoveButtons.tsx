@@ -1,7 +1,10 @@
 import { t } from '../../locales/i18n';
 import { ButtonRow } from './ButtonRow';
 
-const MOVE_NAMES_BY_LAYOUT = { list: ['up', 'down'], grid: ['earlier', 'later'] } as const;
+const MOVE_NAMES_BY_LAYOUT = {
+  list: ['moveUp', 'moveDown'],
+  grid: ['moveEarlier', 'moveLater'],
+} as const;
 
 type Layout = keyof typeof MOVE_NAMES_BY_LAYOUT;
 
@@ -11,7 +14,7 @@ export function listMoves(index: number, count: number, layout: Layout = 'list')
   return [
     { name: backward, toIndex: index - 1, isPossible: index > 0 },
     { name: forward, toIndex: index + 1, isPossible: index < count - 1 },
-  ].map((move) => ({ ...move, label: t(`plan.move.${move.name}`) }));
+  ].map((move) => ({ ...move, label: t(`plan.order.${move.name}`) }));
 }
 
 interface MoveButtonsProps {

@@ -11,6 +11,6 @@ export const useStyles = createStyles(({ isDark }) => ({
     borderBottomRightRadius: radii.lg,
     backgroundColor: heroPalette.background,
   },
-  secondEdge: { marginHorizontal: spacing.xl, opacity: isDark ? 0.7 : 0.35 },
-  thirdEdge: { marginHorizontal: spacing.xxxl, opacity: isDark ? 0.4 : 0.15 },
+  secondEdge: { marginHorizontal: spacing.xl, opacity: isDark ? 0.8 : 0.35 },
+  thirdEdge: { marginHorizontal: spacing.xxxl, opacity: isDark ? 0.55 : 0.15 },
 }));
