@@ -2,7 +2,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '../src/App';
 
-// `require` evaluates only the chosen module: the phone's native modules throw in a browser.
+/* eslint-disable @typescript-eslint/no-require-imports -- `require` evaluates only the chosen
+   module, and the phone's native modules throw in a browser. */
 const services =
   process.env.EXPO_OS === 'web'
     ? (
