@@ -13,6 +13,7 @@ import { VACCINES_TRANSCRIPT } from './topics';
 import type { TestUser } from './users';
 
 const LOAD_TIMEOUT_MS = 60_000;
+const METERING_DURATION_MS = 1000;
 const AD_DURATION_SECONDS = 5;
 
 export interface OpenOptions extends AccountOptions {
@@ -149,6 +150,8 @@ export class Phone {
   async recordExplanation(transcript: string | null = VACCINES_TRANSCRIPT): Promise<void> {
     await this.setScripts({ recorder: { transcript } });
     await this.startRecording();
+    // Without a transcript, a capture with too few level samples is rejected as silent.
+    if (transcript === null) await this.page.waitForTimeout(METERING_DURATION_MS);
     await this.advanceClock(35);
     await this.pressButton('Stop recording');
   }

@@ -98,6 +98,18 @@ describe('for a free user', () => {
     expect(screen.getByRole('heading', { name: 'Herd immunity' })).toBeOnTheScreen();
   });
 
+  test('counts the passes to the next medal', async () => {
+    await closeAd(await submitRecording());
+
+    expect(screen.getByText(/: 2 more passes to Bronze$/)).toBeOnTheScreen();
+  });
+
+  test('says that a topic which did not pass will return', async () => {
+    await closeAd(await submitRecording({ transcript: 'Something about germs.' }));
+
+    expect(screen.getByText(/This topic will be back on Today/)).toBeOnTheScreen();
+  });
+
   test('shows the bronze medal on the third pass', async () => {
     const passes = [buildSummary({ topicId: 'a' }), buildSummary({ topicId: 'b' })];
 
@@ -145,6 +157,18 @@ describe('for a Pro user', () => {
 
     expect(screen.getByText('“it kills the virus”')).toBeOnTheScreen();
     expect(screen.getByText('Your body does.')).toBeOnTheScreen();
+  });
+
+  test('shows the first correction before the streak', async () => {
+    const score = buildInDepthScore({
+      misconceptions: [{ quote: 'it kills', correction: 'Your body does.', certainty: 'error' }],
+    });
+
+    await submitRecording({ isPro: true, arrange: (device) => replyWithScore(device, score) });
+
+    expect(screen.getAllByText(/^(Fix this first|1-day streak)$/)[0]).toHaveTextContent(
+      'Fix this first',
+    );
   });
 
   test('shows a link in a tip as plain text', async () => {

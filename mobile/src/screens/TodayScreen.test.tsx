@@ -20,7 +20,7 @@ test('disables rerolling after three rerolls, also after a restart', async () =>
   await relaunchApp(device);
 
   expect(screen.getByText('Fourth')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'More new topics tomorrow' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'More topics tomorrow' })).toBeDisabled();
 });
 
 test('shows the result once the topic of the day is done', async () => {

@@ -4,6 +4,7 @@ import type { EmailCodeForm } from '../../hooks/onboarding/useEmailCodeForm';
 import { t } from '../../locales/i18n';
 import { useStyles } from '../../styles/onboarding/EmailCodeSteps.styles';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { TextField } from '../ui/TextField';
@@ -17,16 +18,24 @@ interface EmailCodeStepsProps {
   children?: ReactNode;
 }
 
+/** It sits in the footer, where the keyboard cannot hide it. */
+function RequestErrorNotice({ form }: { form: EmailCodeForm }) {
+  return form.requestError ? <Notice tone="warning" message={form.requestError} /> : null;
+}
+
 function EmailStep({ form, emailMessage, children }: EmailCodeStepsProps) {
   return (
     <Screen
       header={<ScreenHeader />}
       footer={
-        <Button
-          label={t('onboarding.email.send')}
-          onPress={form.sendCode}
-          isLoading={form.isSending}
-        />
+        <>
+          <RequestErrorNotice form={form} />
+          <Button
+            label={t('onboarding.email.send')}
+            onPress={form.sendCode}
+            isLoading={form.isSending}
+          />
+        </>
       }
     >
       <StepIntro title={t('onboarding.email.title')} message={emailMessage} />
@@ -34,7 +43,7 @@ function EmailStep({ form, emailMessage, children }: EmailCodeStepsProps) {
         label={t('onboarding.email.label')}
         placeholder={t('onboarding.email.placeholder')}
         value={form.email}
-        error={form.error}
+        error={form.fieldError}
         onChangeText={form.changeEmail}
         onSubmitEditing={form.sendCode}
         inputMode="email"
@@ -56,12 +65,15 @@ function CodeStep({ form }: { form: EmailCodeForm }) {
     <Screen
       header={<ScreenHeader onLeave={form.editEmail} />}
       footer={
-        <Button
-          label={t('onboarding.code.verify')}
-          onPress={form.verifyCode}
-          isDisabled={form.code.length < SIGN_IN_CODE_LENGTH}
-          isLoading={form.isVerifying}
-        />
+        <>
+          <RequestErrorNotice form={form} />
+          <Button
+            label={t('onboarding.code.verify')}
+            onPress={form.verifyCode}
+            isDisabled={form.code.length < SIGN_IN_CODE_LENGTH}
+            isLoading={form.isVerifying}
+          />
+        </>
       }
     >
       <StepIntro
@@ -71,7 +83,7 @@ function CodeStep({ form }: { form: EmailCodeForm }) {
       <TextField
         label={t('onboarding.code.label')}
         value={form.code}
-        error={form.error}
+        error={form.fieldError}
         onChangeText={form.changeCode}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -2,7 +2,7 @@ import { MAX_RECORDING_SECONDS, type Recording } from '../../domain/practice/act
 import { useServices } from '../../hooks/useApp';
 import { formatDuration } from '../../locales/format';
 import { t } from '../../locales/i18n';
-import { PlaybackButton } from './PlaybackButton';
+import { PlaybackButton } from '../ui/PlaybackButton';
 import { TimerRing } from './TimerRing';
 
 export function RecordingPreview({ recording: { audio, durationSec } }: { recording: Recording }) {

@@ -56,7 +56,7 @@ export function TranscribingResult() {
           message={t('result.transcribing.offlineMessage')}
         />
       )}
-      <SyncNotice />
+      <SyncNotice isBlockingOnly={!isOnline || !isUnreachable} />
     </>
   );
 }

@@ -38,8 +38,13 @@ function RejectionNotice({ reason }: { reason: string }) {
   );
 }
 
+interface SyncNoticeProps {
+  /** Shows only what the user has to resolve, on a screen that explains the wait itself. */
+  isBlockingOnly?: boolean;
+}
+
 /** Shows the most important reason, if any, why work has not reached the server. */
-export function SyncNotice() {
+export function SyncNotice({ isBlockingOnly = false }: SyncNoticeProps) {
   const { credentials, sync } = useAccount();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -53,6 +58,7 @@ export function SyncNotice() {
     return <Notice tone="warning" message={t('sync.expired')} actions={[signIn]} />;
   }
   if (rejection) return <RejectionNotice reason={rejection} />;
+  if (isBlockingOnly) return null;
   if (unsentCount > 0 && (isDelayed || !isOnline)) {
     return (
       <Notice

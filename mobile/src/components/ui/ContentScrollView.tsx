@@ -12,11 +12,8 @@ export function ContentScrollView({ children }: { children: ReactNode }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const fieldRef = useRef<View>(null);
   const offsetRef = useRef(0);
-  const setFocusedField = useCallback((field: View | null) => {
-    fieldRef.current = field;
-  }, []);
 
-  function revealFocusedField(): void {
+  const revealFocusedField = useCallback(() => {
     fieldRef.current?.measureInWindow((_fieldX, fieldY, _fieldWidth, fieldHeight) => {
       viewportRef.current?.measureInWindow((_x, y, _width, height) => {
         const hiddenHeight = fieldY + fieldHeight + spacing.lg - (y + height);
@@ -25,7 +22,15 @@ export function ContentScrollView({ children }: { children: ReactNode }) {
         if (distance > 0) scrollViewRef.current?.scrollTo({ y: offsetRef.current + distance });
       });
     });
-  }
+  }, []);
+
+  const setFocusedField = useCallback(
+    (field: View | null) => {
+      fieldRef.current = field;
+      revealFocusedField();
+    },
+    [revealFocusedField],
+  );
 
   return (
     <View ref={viewportRef} onLayout={revealFocusedField} style={[layout.grow, layout.shrink]}>

@@ -38,7 +38,7 @@ export function ScreenHeader({
         role={title ? 'heading' : undefined}
         variant="bodyStrong"
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.4}
         style={layout.fill}
       >

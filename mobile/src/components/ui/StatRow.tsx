@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { useStyles } from '../../styles/ui/StatRow.styles';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
@@ -10,8 +11,9 @@ interface Stat {
 
 /** Up to three figures, side by side. */
 export function StatRow({ stats }: { stats: Stat[] }) {
+  const styles = useStyles();
   return (
-    <Card variant="inset" style={layout.topRow}>
+    <Card variant="inset" style={styles.row}>
       {stats.map(({ value, label }) => (
         <View key={label} accessible aria-label={`${value} ${label}`} style={layout.fill}>
           <AppText variant="heading" align="center">

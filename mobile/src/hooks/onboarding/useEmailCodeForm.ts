@@ -5,7 +5,7 @@ import {
   SIGN_IN_CODE_LENGTH,
 } from '../../domain/account/signInInput';
 import { t } from '../../locales/i18n';
-import { getErrorMessage } from '../../services/api/apiError';
+import { getErrorCode, getErrorMessage } from '../../services/api/apiError';
 import { showToast } from '../../services/feedback/toast';
 import { useApp } from '../useApp';
 import { useAsyncAction } from '../useAsyncAction';
@@ -24,7 +24,7 @@ export function useEmailCodeForm(
 ) {
   const { publicApi, services } = useApp();
   const [email, setEmail] = useState(initialEmail);
-  const [isEmailInvalid, setIsEmailInvalid] = useState(false);
+  const [fieldError, setFieldError] = useState<string | null>(null);
   const [code, setCode] = useState('');
   const [codeSentAtMs, setCodeSentAtMs] = useState<number | null>(null);
   const resendInSeconds = useClockValue(
@@ -38,10 +38,21 @@ export function useEmailCodeForm(
     setCode('');
     setCodeSentAtMs(services.clock.now());
   }, describeSignInError);
-  const verifying = useAsyncAction(
-    (enteredCode: string) => submitCode(email.trim(), enteredCode),
-    describeSignInError,
-  );
+  const verifying = useAsyncAction(async (enteredCode: string) => {
+    setFieldError(null);
+    try {
+      await submitCode(email.trim(), enteredCode);
+    } catch (error) {
+      if (getErrorCode(error) !== 'invalid_code') throw error;
+      setFieldError(getErrorMessage(error));
+    }
+  }, describeSignInError);
+
+  function clearErrors(): void {
+    setFieldError(null);
+    sending.clearError();
+    verifying.clearError();
+  }
 
   return {
     email,
@@ -50,30 +61,30 @@ export function useEmailCodeForm(
     isCodeSent: codeSentAtMs !== null,
     isSending: sending.isRunning,
     isVerifying: verifying.isRunning,
-    error: isEmailInvalid ? t('onboarding.email.invalid') : (sending.error ?? verifying.error),
+    /** What is wrong with the address or code as typed. */
+    fieldError,
+    /** A failure that correcting the field would not fix, such as a lost connection. */
+    requestError: sending.error ?? verifying.error,
     changeEmail: (text: string) => {
       setEmail(text);
-      setIsEmailInvalid(false);
-      sending.clearError();
+      clearErrors();
     },
     changeCode: (text: string) => {
       const enteredCode = extractSignInCode(text);
       setCode(enteredCode);
-      sending.clearError();
-      verifying.clearError();
+      clearErrors();
       const isNewlyComplete = enteredCode.length === SIGN_IN_CODE_LENGTH && enteredCode !== code;
       if (isNewlyComplete) verifying.run(enteredCode);
     },
     sendCode: () => {
-      verifying.clearError();
+      clearErrors();
       if (isPlausibleEmail(email)) sending.run();
-      else setIsEmailInvalid(true);
+      else setFieldError(t('onboarding.email.invalid'));
     },
     verifyCode: () => verifying.run(code),
     editEmail: () => {
       setCodeSentAtMs(null);
-      sending.clearError();
-      verifying.clearError();
+      clearErrors();
     },
   };
 }

@@ -8,10 +8,10 @@ import { t } from '../../locales/i18n';
 import { getErrorMessage } from '../../services/api/apiError';
 import { showToast } from '../../services/feedback/toast';
 import { logWarning } from '../../services/logging';
-import { useStyles } from '../../styles/practice/PlaybackButton.styles';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { useStyles } from '../../styles/ui/PlaybackButton.styles';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 interface PlaybackButtonProps {
   durationSec: number;

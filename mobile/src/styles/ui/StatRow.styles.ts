@@ -1,0 +1,5 @@
+import { createStyles, spacing } from '../theme';
+
+export const useStyles = createStyles(() => ({
+  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.sm },
+}));
