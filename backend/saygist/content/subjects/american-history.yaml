@@ -70,6 +70,7 @@ topics:
             - sailors feared falling off the edge
             - he wanted to show the world wasn't flat
             - people back then believed in a flat Earth
+            - he sailed to prove that the Earth is round
           correction: Educated Europeans knew that the Earth was round, and the dispute was about its size.
         - wordings:
             - Columbus was the first person to find America
@@ -82,6 +83,7 @@ topics:
             - he came ashore at Plymouth
             - he explored the North American mainland first
             - he landed in Florida
+            - he landed in what is now the United States
           correction: He landed in the Bahamas and never reached the mainland United States.
         - wordings:
             - Columbus set out to discover a new continent
@@ -157,11 +159,13 @@ topics:
             - the majority went to North America
             - it was mainly a US trade
             - nearly all of them ended up in the southern states
+            - the vast majority were shipped to the United States
           correction: Under five per cent went directly to North America, and most went to Brazil and the Caribbean.
         - wordings:
             - slavery ended in 1807
             - banning the trade freed all the slaves
             - everyone was freed when the ships stopped
+            - Britain abolished slavery itself in 1807
           correction: Slavery continued until the 1830s in British colonies, 1865 in the United States and 1888 in Brazil.
         - wordings:
             - enslaved people never resisted
@@ -243,6 +247,7 @@ topics:
             - they won on the fourth of July
             - the Declaration started the fighting
             - the fourth of July is the day Britain surrendered
+            - the Declaration of Independence ended the war
           correction: Fighting began in 1775, and Britain recognised independence only in 1783.
         - wordings:
             - every colonist wanted independence
@@ -254,6 +259,7 @@ topics:
             - the militia beat Britain alone
             - France fought for the British
             - the Americans beat the British all by themselves
+            - they won entirely on their own with no allies
           correction: French money, troops and ships were crucial to the American victory.
         - wordings:
             - the Tea Party was about a huge tax rise on tea
@@ -327,6 +333,7 @@ topics:
             - it's the same as the Declaration of Independence
             - Jefferson wrote the Constitution
             - the Constitution declared independence from Britain
+            - it was signed on the fourth of July 1776
           correction: The Declaration dates from 1776, and the Constitution was drafted in 1787 while Jefferson was in France.
         - wordings:
             - the president can change the Constitution
@@ -338,6 +345,7 @@ topics:
             - it gave everyone the vote from the start
             - the original banned slavery
             - it originally gave women equal rights
+            - it guaranteed everybody the right to vote
           correction: The original left voting rules to the states and protected slavery.
         - wordings:
             - the president makes the laws
@@ -421,11 +429,13 @@ topics:
             - the South left because of tariffs
             - slavery was just a side issue
             - it was mainly about taxes
+            - the real cause was states' rights and tariffs
           correction: The seceding states' own declarations named protecting slavery as their central reason.
         - wordings:
             - the Emancipation Proclamation freed every slave
             - Lincoln ended all slavery at once in 1863
             - the proclamation covered the whole country
+            - the proclamation instantly freed all the slaves everywhere
           correction: It applied only to areas in rebellion, and the Thirteenth Amendment ended slavery nationwide.
         - wordings:
             - the Confederacy was the North
@@ -505,12 +515,14 @@ topics:
             - the crash alone caused the Depression
             - the stock market was the only cause
             - everyone was ruined because everyone owned shares
+            - the Wall Street crash was the sole cause
           correction: Few people owned shares, and bank failures and policy mistakes turned the crash into a depression.
         - wordings:
             - the New Deal ended it straight away
             - Roosevelt fixed it within a year
             - the New Deal restored full employment
             - the New Deal quickly got everyone back to work
+            - the New Deal completely ended the Depression
           correction: The New Deal aided recovery, but unemployment stayed high until the war.
         - wordings:
             - prices soared during the Depression
@@ -591,6 +603,7 @@ topics:
             - she was a random old lady with sore feet
             - she had never been an activist
             - she only stayed seated because her feet hurt
+            - she was just a tired seamstress who acted on a whim
           correction: Parks was an experienced activist who refused deliberately.
         - wordings:
             - King did it all by himself
@@ -607,5 +620,6 @@ topics:
             - the Civil Rights Act ended racism
             - after 1964 everyone was treated equally
             - discrimination disappeared once the laws passed
+            - the laws put an end to racial discrimination
           correction: The laws banned segregation, but racism and deep inequalities persisted.
     searchPhrases: [Martin Luther King, Rosa Parks, segregation in America, I have a dream, Jim Crow, Black history, Civil Rights Act]

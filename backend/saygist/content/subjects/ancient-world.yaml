@@ -75,12 +75,14 @@ topics:
             - farming was invented only once
             - all agriculture spread from a single place
             - one person discovered farming overnight
+            - it was invented in one place and spread everywhere from there
           correction: Farming arose gradually and independently in several regions.
         - wordings:
             - farming immediately made people healthier
             - early farmers had an easier life
             - the first farmers ate better than hunters
             - farming meant less work and better health
+            - farmers were taller and healthier than hunter gatherers
           correction: Skeletons show that early farmers were often shorter and less healthy than foragers.
         - wordings:
             - farming began in Europe
@@ -159,11 +161,13 @@ topics:
             - Mesopotamia was in Egypt
             - they wrote hieroglyphs on papyrus
             - the cities grew up along the Nile
+            - it lay along the river Nile
           correction: Mesopotamia lay on the Tigris and Euphrates, and its scribes wrote cuneiform on clay.
         - wordings:
             - writing was invented to tell stories
             - the first writing was poetry
             - writing began for literature
+            - they invented writing to record poems and myths
           correction: The earliest tablets are mostly accounts of goods and workers.
         - wordings:
             - Mesopotamia was always one united country
@@ -242,6 +246,7 @@ topics:
             - Hebrew slaves were whipped into building them
             - they were made by slave labour
             - thousands of slaves dragged the stones
+            - the work was done by thousands of Hebrew slaves
           correction: Excavated villages and records show that the builders were Egyptian work crews who received rations.
         - wordings:
             - aliens built the pyramids
@@ -257,6 +262,7 @@ topics:
             - the pyramids were palaces
             - pharaohs lived inside the pyramids
             - the pyramids stored grain
+            - the pyramids were homes for the pharaohs
           correction: The pyramids were royal tombs.
     searchPhrases: [who built the pyramids, pharaohs, mummies, Great Pyramid of Giza, Egyptian civilisation, the Nile, Egyptology]
   - id: t179
@@ -332,11 +338,13 @@ topics:
             - Athenian women voted too
             - all adults had an equal say
             - every person in the city got a vote
+            - everybody including women and slaves could vote
           correction: Only adult male citizens could vote, a minority of the population.
         - wordings:
             - Athenians elected a parliament to make laws
             - they voted for representatives like we do
             - Athens had an elected president
+            - citizens elected representatives to decide for them
           correction: Athenian citizens voted on laws in person.
         - wordings:
             - Athens won the Peloponnesian War
@@ -420,11 +428,13 @@ topics:
             - he died fighting in India
             - he died of old age
             - he lived to be an old man
+            - he fell in battle
           correction: He died after a fever in Babylon, aged thirty-two.
         - wordings:
             - his empire stayed united for centuries
             - his son inherited and held the whole empire
             - his family kept the empire together
+            - after his death the empire passed intact to his son
           correction: His generals soon divided it into rival kingdoms.
         - wordings:
             - Alexander conquered China
@@ -498,6 +508,7 @@ topics:
             - today's stone wall dates from the Qin
             - the whole wall was built at once
             - he built the wall that tourists visit now
+            - he built the Great Wall exactly as it stands today
           correction: Qin walls were mostly packed earth, and the famous sections are from the much later Ming dynasty.
         - wordings:
             - the Qin dynasty lasted for centuries
@@ -508,6 +519,7 @@ topics:
             - the first emperor followed Confucius
             - the Qin ruled by Confucian kindness
             - Confucius was the first emperor
+            - he based his rule on Confucianism
           correction: The Qin governed by Legalism, and it was the Han who promoted Confucianism.
         - wordings:
             - the Han were the first to unify China
@@ -589,6 +601,7 @@ topics:
             - the Maya completely vanished
             - the Mayans all died out
             - there are no Maya people left
+            - the Maya mysteriously disappeared altogether
           correction: Many cities were abandoned, but millions of Maya people live in the region today.
         - wordings:
             - the Incas lived in Mexico
@@ -596,6 +609,7 @@ topics:
             - they were all one empire
             - the Aztecs lived in Peru
             - the Maya lived in the Andes
+            - all three lived at the same time in the same place
           correction: The Aztecs and Maya lived in and near Mexico, while the Incas ruled the distant Andes.
         - wordings:
             - a few hundred Spaniards won all by themselves

@@ -66,11 +66,13 @@ topics:
             - complementary colours are next to each other on the wheel
             - complementary means similar matching colours
             - blue and green are complementary
+            - complementary colours sit side by side
           correction: Complementary colours lie opposite each other, as blue and orange do.
         - wordings:
             - mixing all the paints makes white
             - paint mixes the same way as light
             - the more paints you mix the brighter it gets
+            - mix every colour of paint and you get white
           correction: Pigments absorb light, so mixing many makes a dark, muddy colour.
         - wordings:
             - each colour means the same thing in every culture
@@ -149,6 +151,7 @@ topics:
             - the horizon line is wherever the hills meet the sky
             - the horizon has nothing to do with where you stand
             - the horizon must go halfway up the paper
+            - the horizon always goes in the centre
           correction: The horizon line is the viewer's eye level and can sit anywhere in the picture.
         - wordings:
             - there can only ever be one vanishing point
@@ -159,12 +162,13 @@ topics:
             - distant things should be darker and sharper
             - far away objects have more detail
             - the background gets the strongest colours
+            - things further away look darker and more detailed
           correction: Air makes distant things paler, bluer and less distinct.
         - wordings:
-            - Leonardo invented it
-            - Picasso invented it
-            - it was Leonardo's invention
-          correction: Brunelleschi demonstrated linear perspective decades before Leonardo was born.
+            - Leonardo invented linear perspective
+            - parallel lines stay parallel as they recede
+            - medieval painters used accurate perspective
+          correction: Receding parallel lines converge, as Brunelleschi demonstrated in the early 1400s.
     searchPhrases: [vanishing point, one point perspective, how to draw depth, make drawings look 3D, drawing buildings, linear perspective, learn to draw]
 
   - id: t346
@@ -234,11 +238,13 @@ topics:
             - they stopped painting religious subjects
             - the art was against the church
             - they turned their backs on Christianity
+            - artists abandoned religious themes
           correction: Most works were religious, and the Church was a leading patron.
         - wordings:
             - Leonardo painted the Sistine Chapel
             - Michelangelo painted the Mona Lisa
             - da Vinci carved the statue of David
+            - the Sistine ceiling was painted by da Vinci
           correction: Leonardo painted the Mona Lisa, and Michelangelo made David and the Sistine ceiling.
         - wordings:
             - the Renaissance started in France
@@ -324,6 +330,7 @@ topics:
             - they were built by the Goths
             - Gothic tribes invented the style
             - it is named after the people who built it
+            - the style was created by the Goths
           correction: Gothic was a later insult from Renaissance writers, and the Goths had nothing to do with it.
         - wordings:
             - they were designed to be dark and gloomy
@@ -335,6 +342,7 @@ topics:
             - the buttresses are only there for looks
             - thick walls hold up all the weight
             - the buttresses are purely ornamental
+            - the buttresses were added purely for decoration
           correction: Buttresses carry the vault's outward thrust, which is why the walls can be thin.
         - wordings:
             - the cathedrals were built by slaves
@@ -408,6 +416,7 @@ topics:
             - everyone loved the paintings straight away
             - it was the official approved style
             - it was an instant hit with the critics
+            - the critics loved it immediately
           correction: Many critics ridiculed the pictures, and the group had to hold its own exhibitions.
         - wordings:
             - they painted blurry because they lacked skill
@@ -418,6 +427,7 @@ topics:
             - Picasso was a leading Impressionist
             - Van Gogh founded Impressionism
             - Impressionists painted dreams and abstract shapes
+            - Van Gogh and Picasso led the movement
           correction: The Impressionists painted what they saw; Van Gogh and Picasso belong to later movements.
         - wordings:
             - Impressionism began in Italy
@@ -491,12 +501,14 @@ topics:
             - Cubism means painting only cubes
             - Cubist pictures have no subject at all
             - Cubism and abstract art are the same thing
+            - everything is painted as little cubes
           correction: Cubism fragments real subjects, whereas fully abstract art has no recognisable subject.
         - wordings:
             - Picasso could not draw properly
             - they painted like that because they had no skill
             - abstract art is just random mess with no thought
             - they had no talent for proper drawing
+            - Picasso was unable to paint realistically
           correction: Most of these artists were highly trained and chose their methods deliberately.
         - wordings:
             - every abstract painting hides a real object to find
@@ -504,10 +516,10 @@ topics:
             - you have to work out what it is a picture of
           correction: Many abstract works depict nothing and act through colour and form themselves.
         - wordings:
-            - Dali invented it
-            - Warhol started it
-            - Rembrandt was a Cubist
-          correction: Picasso and Braque developed Cubism from about 1907.
+            - Cubism shows things from a single viewpoint
+            - Picasso invented it all alone
+            - Dali founded Cubism
+          correction: Picasso and Braque developed Cubism together, showing several viewpoints at once.
     searchPhrases: [Picasso, understand modern art, what is the point of abstract art, Kandinsky and Mondrian, twentieth century painting, why is modern art weird, Guernica]
 
   - id: t350
@@ -576,6 +588,7 @@ topics:
             - Bauhaus was a person
             - it was named after an architect called Bauhaus
             - the Bauhaus was a furniture company
+            - it was named after its founder
           correction: It was a school, whose name roughly means house of building.
         - wordings:
             - Bauhaus was the Nazis' favourite style
@@ -586,6 +599,7 @@ topics:
             - it was about rich decoration and luxury
             - the Bauhaus was against machines
             - it only dealt with buildings
+            - they loved ornament and elaborate decoration
           correction: It embraced industry and plain forms across furniture, textiles, type and architecture.
         - wordings:
             - the Bauhaus was founded in Switzerland

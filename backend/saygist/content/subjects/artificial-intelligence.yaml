@@ -68,6 +68,7 @@ topics:
             - it thinks exactly like a human
             - today's AI is alive and self aware
             - the machine really feels emotions
+            - it understands and thinks just like a person
           correction: Fluent behaviour comes from learned patterns and is not good evidence of feelings or awareness.
         - wordings:
             - AI means robots
@@ -78,12 +79,13 @@ topics:
             - AI is always right
             - computers cannot make mistakes so AI is reliable
             - AI knows everything
+            - AI is objective and never wrong
           correction: AI makes predictions from imperfect data and can be confidently wrong.
         - wordings:
-            - AI is magic
-            - it runs on sorcery
-            - AI is supernatural
-          correction: AI is ordinary software that applies rules or learned patterns.
+            - today's AI has general intelligence
+            - one AI can already do anything a human can
+            - every response is programmed in by hand
+          correction: Today's AI learns patterns from data, and still falls short of a person's general ability.
     searchPhrases: [what is AI, AI explained simply, can machines think, narrow versus general AI, what is AGI, examples of AI, introduction to AI]
 
   - id: t324
@@ -150,6 +152,7 @@ topics:
             - programmers write a rule for every case
             - someone tells it exactly which features make a cat
             - all the answers are coded by hand
+            - the programmers code in all the rules by hand
           correction: People supply the data and the method, and the model finds the rules itself.
         - wordings:
             - it stores every example and looks up the answer
@@ -162,10 +165,10 @@ topics:
             - any data will do if there is enough
           correction: Wrong or unrepresentative data teaches the wrong patterns however much there is.
         - wordings:
-            - overfitting is desirable
-            - overfitting is the goal
-            - overfitting is ideal
-          correction: An overfitted model follows its training examples too closely and does badly on new ones.
+            - you test it on the same data it trained on
+            - overfitting means the model is really good
+            - high accuracy on the training set is all you need
+          correction: A model must be tested on data that it has not seen, since it can overfit its training set.
     searchPhrases: [machine learning basics, how is AI trained, supervised learning, training data, overfitting, what is a model in AI, how computers recognise cats]
 
   - id: t325
@@ -233,11 +236,13 @@ topics:
             - it is made of real brain cells
             - a neural network is a digital copy of the brain
             - it is a perfect replica of the brain
+            - the artificial neurons work just like real ones
           correction: It is arithmetic that was only loosely inspired by biological neurons.
         - wordings:
             - programmers set each weight by hand
             - engineers tell every neuron what to look for
             - each node is given its job by a person
+            - engineers choose the weights manually
           correction: The weights start random and are learned automatically from data.
         - wordings:
             - it learns by growing new neurons
@@ -316,6 +321,7 @@ topics:
             - it looks up answers in a big database
             - it copies and pastes from websites
             - it always searches the internet for the answer
+            - it retrieves the answer from a stored database of facts
           correction: The model generates text from learned patterns, and searches only when it is given a search tool.
         - wordings:
             - if it sounds confident it must be right
@@ -326,12 +332,13 @@ topics:
             - it retrains itself instantly as you chat
             - every message permanently updates the model
             - it rewires its brain during the conversation
+            - it learns from every conversation in real time
           correction: Its weights stay fixed during a chat; it only uses the conversation as context.
         - wordings:
-            - staff script its replies
-            - its answers are prewritten
-            - an operator is typing
-          correction: The model generates each reply itself, one token at a time.
+            - it understands the meaning just like a human
+            - it thinks and has its own opinions
+            - it knows when it is wrong
+          correction: It predicts likely text from patterns, and it can be wrong without any sign.
     searchPhrases: [how ChatGPT works, what is an LLM, large language models, why AI hallucinates, next word prediction, AI assistants, how does AI write]
 
   - id: t327
@@ -412,11 +419,13 @@ topics:
             - bias only happens when programmers put it in on purpose
             - the AI deliberately hates certain people
             - biased AI means the developers are racist
+            - bias only comes from prejudiced programmers
           correction: Most bias is unintended and comes from data or poorly chosen goals.
         - wordings:
             - deleting race and gender from the data removes all bias
             - if it cannot see gender it cannot discriminate
             - just hide the sensitive fields and it is fair
+            - remove race and gender and the bias disappears
           correction: Other details, such as postcodes or hobbies, can stand in for the removed ones.
         - wordings:
             - the only risk is killer robots
@@ -498,11 +507,13 @@ topics:
             - it makes a collage from stored photos
             - it searches the internet for a matching image
             - it stitches together pieces of other people's photos
+            - it finds existing images and pastes them together
           correction: It generates pixels from learned patterns, though it can occasionally reproduce a training picture closely.
         - wordings:
             - it draws stroke by stroke like a person
             - it starts with a blank white canvas
             - it sketches outlines with a virtual pen and colours them in
+            - it paints the picture one line at a time
           correction: A diffusion model starts from random noise and refines the whole image at once.
         - wordings:
             - the same prompt always gives the same picture
@@ -510,10 +521,10 @@ topics:
             - nothing random is involved
           correction: Each run normally starts from different random noise, so the results vary.
         - wordings:
-            - copyright is settled
-            - the artists all consented
-            - artists get royalties
-          correction: Much training material was used without permission, and the law is still disputed.
+            - it sees and imagines like a human artist
+            - it starts from a clear image and adds noise to make the picture
+            - it keeps a copy of every training image
+          correction: It generates by removing noise step by step, using learned patterns and no store of pictures.
     searchPhrases: [AI art, diffusion models, Midjourney and DALL-E, Stable Diffusion, text to image, how AI makes pictures, image generators]
 
   - id: t329
@@ -581,6 +592,7 @@ topics:
             - transformers read the input strictly one word at a time
             - it forgets everything but the latest word
             - it can only see neighbouring words
+            - it processes the words one by one in sequence
           correction: Attention links tokens across the whole context in parallel, although replies are generated token by token.
         - wordings:
             - attention means the model is consciously concentrating
@@ -591,10 +603,11 @@ topics:
             - engineers write grammar rules for which words to attend to
             - the attention scores are set by hand
             - each word has one fixed meaning whatever the sentence
+            - programmers hand code which words matter
           correction: The model learns how to score attention, and a word's representation changes with its context.
         - wordings:
-            - Microsoft invented it
-            - Facebook invented it
-            - Apple invented it
-          correction: Researchers at Google introduced the transformer in 2017, for translation.
+            - each word only attends to the word before it
+            - every word gets equal attention
+            - transformers are a kind of recurrent network
+          correction: Attention weighs all the words in the context by relevance, with no recurrence.
     searchPhrases: [attention is all you need, transformer architecture, self attention, what does GPT stand for, tokens and embeddings, inside a language model, context window]

@@ -62,12 +62,14 @@ topics:
             - Socrates wrote the Republic
             - we have his own writings
             - he wrote his ideas down in his books
+            - he wrote lots of dialogues himself
           correction: Socrates left no writings; the dialogues are by Plato and others.
         - wordings:
             - Socrates was Plato's student
             - Aristotle taught Socrates
             - Plato was the teacher of Socrates
             - he studied under Plato
+            - he was a pupil of Plato
           correction: Socrates taught Plato, who taught Aristotle.
         - wordings:
             - Socrates taught by giving lectures
@@ -143,6 +145,7 @@ topics:
             - everyone happily leaves the cave
             - the others believe him straight away
             - they treat him as a hero
+            - the prisoners are grateful and follow him outside
           correction: They mock him and would kill anyone who tried to free them.
         - wordings:
             - Plato says truth is whatever you perceive
@@ -153,6 +156,7 @@ topics:
             - the prisoners know the shadows are fake
             - they realise they are being tricked all along
             - the shadows stand for true knowledge
+            - the shadows represent the true reality
           correction: The prisoners take the shadows for reality, and the shadows stand for mere appearance.
         - wordings:
             - Aristotle wrote the allegory of the cave
@@ -221,11 +225,13 @@ topics:
             - he decided we can never know anything
             - he really believed a demon controlled him
             - he ended up believing life is all a dream
+            - he concluded that nothing can be known
           correction: The doubt was a method, and he believed that he had overcome it.
         - wordings:
             - the cogito proves that his body exists
             - I think therefore I am means your thoughts create reality
             - it means you become whatever you think
+            - thinking proves that his body and the world exist
           correction: It shows only that he exists as a thinking thing while he is thinking.
         - wordings:
             - Descartes said the senses give certain knowledge
@@ -299,6 +305,7 @@ topics:
             - it is the same as nihilism
             - existentialists think life is not worth living
             - existentialists think there is no point in doing anything
+            - the message is that nothing matters
           correction: Existentialists deny a given meaning but insist that we can create one.
         - wordings:
             - you can do whatever you like with no responsibility
@@ -309,6 +316,7 @@ topics:
             - Sartre said we are born with a fixed purpose
             - your destiny is already set at birth
             - our meaning is handed to us by nature
+            - essence comes before existence
           correction: Sartre held that we exist first and then define ourselves by choosing.
         - wordings:
             - every existentialist is an atheist
@@ -375,6 +383,7 @@ topics:
             - Nietzsche celebrated nihilism as the final answer
             - Nietzsche founded nihilism
             - his message was that life is pointless
+            - he was a nihilist who thought nothing matters
           correction: He diagnosed nihilism as a crisis and sought to overcome it.
         - wordings:
             - Nietzsche was a Nazi
@@ -385,6 +394,7 @@ topics:
             - Nietzsche meant that God literally died
             - he thought God once lived and then passed away
             - God is dead was a happy boast
+            - he was celebrating the death of God
           correction: He meant that belief in God had lost its hold, and he saw that as a crisis.
         - wordings:
             - the Übermensch is a physically stronger human
@@ -452,6 +462,7 @@ topics:
             - brain scans settled the debate
             - the Libet experiment disproved free will
             - scientists have proven that we have no choice
+            - experiments have proven free will is an illusion
           correction: Those experiments concern trivial movements, and their interpretation is disputed.
         - wordings:
             - quantum randomness proves we have free will
@@ -468,6 +479,7 @@ topics:
             - compatibilists deny free will
             - compatibilism says free will is an illusion
             - compatibilists say our choices are uncaused
+            - compatibilists think determinism is false
           correction: Compatibilists hold that we can be free even if every choice is caused.
     searchPhrases: [do we have free will, determinism, compatibilism, is everything predetermined, are we responsible for our actions, is choice an illusion]
 
@@ -530,6 +542,8 @@ topics:
             - brain scans have solved the hard problem
             - it is just about locating consciousness in the brain
             - scientists have already figured consciousness out
+            - the hard problem is working out which neurons are involved
+            - neuroscience has basically solved it
           correction: Finding which activity goes with experience leaves open why it is felt at all.
         - wordings:
             - the hard problem proves we have a soul

@@ -58,9 +58,9 @@ topics:
             - parts deep in the middle handle feelings
           followUpQuestion: What do the amygdala and hippocampus do?
       misconceptions:
-        - wordings: [we only use ten percent of the brain, most of the brain is unused, ninety percent of it sits idle, we use just a tiny fraction of our brains]
+        - wordings: [we only use ten percent of the brain, most of the brain is unused, ninety percent of it sits idle, we use just a tiny fraction of our brains, ninety percent of the brain is never used]
           correction: Scans show that we use virtually all of the brain.
-        - wordings: [people are either left-brained or right-brained, creative people use the right brain, logical people use only the left side, the right side is creative and the left side is logical]
+        - wordings: [people are either left-brained or right-brained, creative people use the right brain, logical people use only the left side, the right side is creative and the left side is logical, your personality depends on which hemisphere is dominant]
           correction: Some tasks lean on one hemisphere, but everyone uses both and personality does not follow a side.
         - wordings: [the cerebellum does the thinking and decisions, the cerebellum is the biggest part, the cerebellum controls breathing and heartbeat]
           correction: The cerebellum is the smaller part at the back, best known for balance and coordination.
@@ -120,11 +120,11 @@ topics:
             - years of short nights are linked to heart problems and weight gain
           followUpQuestion: What happens if you keep cutting sleep short?
       misconceptions:
-        - wordings: [the brain shuts off during sleep, your brain does nothing at night, everything just switches off, your brain powers down like a computer]
+        - wordings: [the brain shuts off during sleep, your brain does nothing at night, everything just switches off, your brain powers down like a computer, the brain shuts down completely and just rests]
           correction: The brain stays highly active during sleep.
         - wordings: [you can train yourself to need four hours, five hours is plenty for most people, your body adapts to less sleep, you can get used to hardly sleeping]
           correction: People get used to feeling tired, but almost everyone's performance keeps suffering.
-        - wordings: [a weekend lie in fully makes up for it, you can catch up all lost sleep in one night, you can bank a week of sleep on Sunday]
+        - wordings: [a weekend lie in fully makes up for it, you can catch up all lost sleep in one night, you can bank a week of sleep on Sunday, you can repay all your sleep debt at the weekend]
           correction: Catching up helps a little but does not undo the effects of regular short sleep.
         - wordings: [cramming all night beats sleeping, sleep wipes out what you learned, sleep has nothing to do with memory]
           correction: Sleep strengthens memories, so sleeping after study helps you learn.
@@ -183,9 +183,9 @@ topics:
             - some messages say go and others say stop
           followUpQuestion: What decides whether the next neuron fires?
       misconceptions:
-        - wordings: [a spark jumps across the gap, neurons are all joined like wires, the electricity leaps over the synapse, neurons touch each other directly]
+        - wordings: [a spark jumps across the gap, neurons are all joined like wires, the electricity leaps over the synapse, neurons touch each other directly, the electrical signal jumps straight across the synapse]
           correction: At most synapses the cells do not touch, and a chemical carries the message across.
-        - wordings: [a stronger stimulus makes a bigger spike, neurons fire harder for more pain, the pulse gets larger with a stronger signal]
+        - wordings: [a stronger stimulus makes a bigger spike, neurons fire harder for more pain, the pulse gets larger with a stronger signal, a stronger stimulus gives a larger action potential]
           correction: Spikes are all or nothing, so strength is signalled by how often and how many neurons fire.
         - wordings: [nerve signals travel at the speed of light, electrons flow down the axon like in a wire, the signal is instant]
           correction: The pulse is made by moving ions and travels at up to about 120 metres a second.
@@ -244,7 +244,7 @@ topics:
             - working nights messes up your sleep and health
           followUpQuestion: What is jet lag?
       misconceptions:
-        - wordings: [light makes you produce melatonin, melatonin wakes you up, melatonin peaks in the daytime, sunlight boosts your melatonin, blue light makes you sleepy]
+        - wordings: [light makes you produce melatonin, melatonin wakes you up, melatonin peaks in the daytime, sunlight boosts your melatonin, blue light makes you sleepy, melatonin keeps you awake and alert]
           correction: Melatonin rises in darkness, and light suppresses it.
         - wordings: [the body clock is just a habit, without sunlight the rhythm disappears, night owls are simply lazy]
           correction: The clock is built into our cells, runs without daylight and varies with genes and age.
@@ -306,9 +306,9 @@ topics:
             - they might be a side effect of sorting the day's memories
           followUpQuestion: What are the main ideas about why we dream?
       misconceptions:
-        - wordings: [REM is the deepest sleep, deep sleep and REM are the same, the brain is quietest in REM, REM is when you are in your deepest sleep]
+        - wordings: [REM is the deepest sleep, deep sleep and REM are the same, the brain is quietest in REM, REM is when you are in your deepest sleep, REM is the deep stage when the brain is least active]
           correction: Deep sleep is a non-REM stage, and the brain is very active in REM.
-        - wordings: [we only ever dream in REM, most people never dream at all, dreams last just a second]
+        - wordings: [we only ever dream in REM, most people never dream at all, dreams last just a second, dreams happen only during REM]
           correction: Almost everyone dreams for minutes at a time, in other stages as well as REM, and forgets most of it.
         - wordings: [you go through the stages once a night, sleep gets steadily deeper until morning, you stay in one stage all night]
           correction: The stages repeat several times, and deep sleep comes mostly early in the night.
@@ -368,11 +368,11 @@ topics:
             - recalling it fires the same pattern again and strengthens it
           followUpQuestion: Why can a vivid memory be wrong?
       misconceptions:
-        - wordings: [memory works like a video camera, memories are exact recordings, once stored a memory never changes, remembering is like replaying a tape]
+        - wordings: [memory works like a video camera, memories are exact recordings, once stored a memory never changes, remembering is like replaying a tape, the brain records everything like a video and plays it back exactly]
           correction: Memories are rebuilt at each recall and can be distorted.
         - wordings: [each memory is kept in a single cell, all memories stay in one spot, the hippocampus stores everything forever]
           correction: A memory is spread across networks of neurons in many regions.
-        - wordings: [the brain saves everything you ever experience, nothing is really forgotten, every moment is in there somewhere]
+        - wordings: [the brain saves everything you ever experience, nothing is really forgotten, every moment is in there somewhere, every memory is stored perfectly forever]
           correction: Most experience is never stored, and much of what is stored fades.
         - wordings: [short term memory lasts for weeks, short term memory holds unlimited information, short term memory lasts several days]
           correction: Short-term memory holds only a few items for seconds.
@@ -430,9 +430,9 @@ topics:
             - it has limits and can lock in bad habits too
           followUpQuestion: Does it stop when you grow up?
       misconceptions:
-        - wordings: [the brain is fixed after childhood, adults cannot rewire their brains, it stops completely at 25, only children's brains can change, once you are an adult it is set in stone]
+        - wordings: [the brain is fixed after childhood, adults cannot rewire their brains, it stops completely at 25, only children's brains can change, once you are an adult it is set in stone, after twenty five the brain is fixed and stops changing]
           correction: Plasticity declines with age but continues throughout life.
-        - wordings: [learning grows a new brain cell for each fact, it is mainly about growing new neurons, dead neurons simply grow back]
+        - wordings: [learning grows a new brain cell for each fact, it is mainly about growing new neurons, dead neurons simply grow back, every time you learn something you grow new neurons]
           correction: Plasticity mostly changes the connections between existing neurons.
         - wordings: [the brain can recover from any damage, you can rewire anything overnight, plasticity is always good for you]
           correction: Change is gradual and limited, and it also underlies addiction and chronic pain.
@@ -504,12 +504,14 @@ topics:
             - everyone gets it when they are old enough
             - it is just natural old age forgetfulness
             - it is just what happens when you get old
+            - it is an inevitable part of getting older
           correction: Dementia is caused by disease, and most older people do not have it.
         - wordings:
             - dementia and Alzheimer's are the same thing
             - they are two names for the same illness
             - dementia is a mild type of Alzheimer's
             - Alzheimer's is just another word for dementia
+            - Alzheimer's and dementia mean the same
           correction: Dementia is the set of symptoms, and Alzheimer's is one of several diseases that cause it.
         - wordings:
             - if your parent had it you will definitely get it

@@ -67,6 +67,7 @@ topics:
             - revenue and profit are the same thing
             - big sales always mean big profit
             - whatever goes in the till is profit
+            - profit is the total money you take from sales
           correction: Revenue is what comes in; profit is only what remains after every cost.
         - wordings:
             - raising prices always increases profit
@@ -77,6 +78,7 @@ topics:
             - rent is a variable cost
             - fixed costs go up with every sale
             - ingredients are a fixed cost
+            - fixed costs rise the more you sell
           correction: Fixed costs such as rent stay the same as sales change, while variable costs such as ingredients rise with them.
         - wordings:
             - breaking even means you have gone bankrupt
@@ -150,11 +152,13 @@ topics:
             - marketing only means making ads
             - it is the same thing as selling
             - marketing is nothing but adverts
+            - marketing is just another word for advertising
           correction: Advertising is one part; marketing also covers research, the product, its price and its distribution.
         - wordings:
             - good marketing targets absolutely everyone
             - the wider the audience the better
             - your target market should be everybody
+            - you should try to appeal to everyone
           correction: A message for everyone persuades few, so marketers choose a specific group.
         - wordings:
             - a brand is just a logo
@@ -240,12 +244,14 @@ topics:
             - you should perfect the full product before showing anyone
             - build it and they will come
             - finish every feature first and then look for customers
+            - build the complete polished product first
           correction: Building everything first risks months of work on something nobody wants.
         - wordings:
             - if friends and family love it the idea is proven
             - people saying they like it proves demand
             - compliments mean it will sell
             - if your mum loves it you have a winner
+            - asking friends and family is the best test
           correction: Praise is free and often polite; payment or repeated use is the real evidence.
         - wordings:
             - keep your idea secret so nobody steals it
@@ -253,10 +259,10 @@ topics:
             - talking about your idea gets it stolen
           correction: Ideas are rarely stolen, and secrecy costs you the feedback that you need.
         - wordings:
-            - MVP means most valuable
+            - an MVP is the finished product
+            - the MVP must have every feature
             - an MVP must be polished
-            - an MVP must be flawless
-          correction: A minimum viable product is the simplest version that can test your idea.
+          correction: A minimum viable product is the smallest thing that tests your riskiest assumption.
     searchPhrases: [lean startup, minimum viable product, validate my idea, product market fit, will my idea work, customer interviews, market research for a startup]
 
   - id: t305
@@ -325,11 +331,13 @@ topics:
             - negotiation is a battle where the most aggressive person wins
             - be tough and never give an inch
             - you have to crush the other side
+            - whatever you gain they have to lose
           correction: Most deals involve several issues, so cooperation can leave both sides better off.
         - wordings:
             - never make the first offer
             - whoever says a number first always loses
             - going first is always a mistake
+            - always let the other side name a number first
           correction: If you are well informed, going first often helps because it anchors the discussion.
         - wordings:
             - any deal is better than no deal
@@ -337,10 +345,10 @@ topics:
             - walking away means you failed
           correction: A deal worse than your best alternative should be refused.
         - wordings:
+            - you should reveal your bottom line at the start
+            - open by telling them your lowest price
             - always split the difference
-            - the midpoint is automatically best
-            - always settle at the midpoint
-          correction: The midpoint depends on the opening offers, and trading across issues often does better.
+          correction: Keep your walk-away point to yourself, and explore interests before settling for the midpoint.
     searchPhrases: [salary negotiation, ask for a raise, how to haggle, getting to yes, BATNA, bargaining tactics, get a better deal]
 
   - id: t306
@@ -408,11 +416,13 @@ topics:
             - venture capital is a loan you pay back
             - founders must repay investors with interest
             - if it fails the founder owes the investors their money
+            - the startup has to pay the money back with interest
           correction: Equity investors buy ownership and bear the loss if the company fails.
         - wordings:
             - the valuation is cash the company has in the bank
             - raising lots of money means the startup is profitable
             - a high valuation proves the business makes money
+            - the valuation is how much money it has
           correction: A valuation is only the price implied by the latest investment, and many highly valued startups make losses.
         - wordings:
             - every business needs venture capital
@@ -420,10 +430,10 @@ topics:
             - most new businesses are funded by VCs
           correction: Very few businesses take venture capital; most rely on savings, sales and loans.
         - wordings:
-            - most startups succeed
-            - returns are guaranteed
-            - startups are a safe bet
-          correction: Most startups fail, and a few big winners supply most of the returns.
+            - founders keep the same percentage after each round
+            - new investors never dilute the founders
+            - most funded startups succeed
+          correction: Each round dilutes the founders' share, and most startups fail.
     searchPhrases: [venture capital, angel investors, raise money for my startup, seed round and series A, equity and dilution, what is an IPO, pitching to investors]
 
   - id: t307
@@ -491,11 +501,13 @@ topics:
             - profit is the same as cash in the bank
             - a profitable company can never run out of money
             - cash flow and profit are the same thing
+            - if it shows a profit it must have plenty of cash
           correction: Profit counts sales and costs when they arise, so it can differ greatly from cash received.
         - wordings:
             - the balance sheet shows the year's sales and expenses
             - the balance sheet covers a whole year of trading
             - the income statement lists assets and debts
+            - the balance sheet shows profit over the year
           correction: The balance sheet lists assets and liabilities on one date; the income statement covers a period's trading.
         - wordings:
             - equity on the balance sheet is the stock market value
@@ -581,6 +593,7 @@ topics:
             - the first mover always wins
             - having the idea first is enough
             - whoever gets there first is unbeatable
+            - the first company into a market always stays on top
           correction: Pioneers are often overtaken unless they build something that followers cannot copy.
         - wordings:
             - just cutting prices is a competitive advantage
@@ -591,10 +604,11 @@ topics:
             - once you have an advantage it lasts forever
             - a big brand can never be beaten
             - a moat is permanent
+            - once you have a moat nobody can ever catch you
           correction: Technology, tastes and imitation wear advantages down.
         - wordings:
-            - a moat is a weakness
-            - a moat is a handicap
-            - a moat is a liability
-          correction: A moat is a barrier that protects a firm's profits from rivals.
+            - a good product alone is a lasting advantage
+            - any feature that rivals can copy is a moat
+            - working harder is a competitive advantage
+          correction: An advantage lasts only when rivals cannot easily copy it.
     searchPhrases: [business strategy, economic moat, Michael Porter, how to beat competitors, network effects, unique selling point, why some companies dominate]

@@ -63,14 +63,14 @@ topics:
             - nerve and muscle cells are shaped for different jobs
           followUpQuestion: How does a plant cell differ from yours?
       misconceptions:
-        - wordings: [every cell has a nucleus, bacteria have a nucleus, all cells keep DNA in a nucleus]
+        - wordings: [every cell has a nucleus, bacteria have a nucleus, all cells keep DNA in a nucleus, all cells including bacteria have a nucleus]
           correction: Bacteria have no nucleus, and neither do your mature red blood cells.
-        - wordings: [animal cells have a cell wall, human cells are surrounded by a wall, all cells have walls]
+        - wordings: [animal cells have a cell wall, human cells are surrounded by a wall, all cells have walls, every cell has a rigid wall around it]
           correction: Animal cells have a membrane but no cell wall.
         - wordings: [cells are the same as atoms, cells are smaller than molecules, everything including rocks is made of cells]
           correction: Only living things are made of cells, and each cell contains vast numbers of molecules.
-        - wordings: [cells are flat, a cell is hollow, cells are empty]
-          correction: A cell is a three-dimensional structure crowded with molecules.
+        - wordings: [plant cells have no mitochondria, plants have chloroplasts instead of mitochondria, only animal cells contain mitochondria]
+          correction: Plant cells have mitochondria as well as chloroplasts.
     searchPhrases: [parts of a cell, organelles, plant and animal cells, cell structure, what are living things made of, nucleus and mitochondria, cell theory]
   - id: t044
     title: What DNA is
@@ -125,9 +125,9 @@ topics:
             - it gets passed from parents to children
           followUpQuestion: How does each new cell get the same DNA?
       misconceptions:
-        - wordings: [DNA is made of protein, DNA is a chain of amino acids, DNA is a kind of protein]
+        - wordings: [DNA is made of protein, DNA is a chain of amino acids, DNA is a kind of protein, the strands are built from amino acids]
           correction: DNA is made of nucleotides and holds the instructions for making proteins.
-        - wordings: [each type of cell has different DNA, eye cells only contain eye genes, DNA is only found in blood, each organ has its own separate DNA]
+        - wordings: [each type of cell has different DNA, eye cells only contain eye genes, DNA is only found in blood, each organ has its own separate DNA, different cells carry different genes]
           correction: Nearly all your cells hold the same DNA and differ in which genes they use.
         - wordings: [A pairs with G, C pairs with T, any base can pair with any other]
           correction: A pairs with T, and C pairs with G.
@@ -187,11 +187,11 @@ topics:
             - it is rarely just one gene for one trait
           followUpQuestion: Why doesn't height follow the simple rules?
       misconceptions:
-        - wordings: [dominant traits are always more common, dominant genes are better and stronger, recessive genes die out over time, the dominant gene is the one most people have]
+        - wordings: [dominant traits are always more common, dominant genes are better and stronger, recessive genes die out over time, the dominant gene is the one most people have, dominant means it is more common in the population]
           correction: Dominant only means that one copy is enough to show, not that it is common or better.
         - wordings: [every trait is controlled by one gene, there is a single gene for height, eye colour is just one gene]
           correction: Most traits, including eye colour and height, involve many genes.
-        - wordings: [the parents' genes blend like paint, children are an average of their parents, the two genes melt into one]
+        - wordings: [the parents' genes blend like paint, children are an average of their parents, the two genes melt into one, you get a blend halfway between your parents]
           correction: Genes are passed on as separate units, so a hidden one can reappear unchanged.
         - wordings: [skills your parents learned are inherited, muscles built in the gym pass to your children, acquired traits get written into your genes]
           correction: Training and learning do not rewrite the genes in eggs or sperm.
@@ -250,14 +250,14 @@ topics:
             - the genes get shuffled so every sex cell is unique
           followUpQuestion: What is different about making eggs and sperm?
       misconceptions:
-        - wordings: [mitosis makes sperm and eggs, meiosis makes ordinary body cells, meiosis gives two identical cells]
+        - wordings: [mitosis makes sperm and eggs, meiosis makes ordinary body cells, meiosis gives two identical cells, sperm and egg cells are made by mitosis]
           correction: Mitosis makes identical body cells, and meiosis makes varied sex cells.
-        - wordings: [mitosis halves the chromosome number, each body cell ends up with half the DNA, mitosis leaves 23 chromosomes in each]
+        - wordings: [mitosis halves the chromosome number, each body cell ends up with half the DNA, mitosis leaves 23 chromosomes in each, each daughter cell gets half the chromosomes in mitosis]
           correction: DNA is copied beforehand, so both cells from mitosis have a full set.
         - wordings: [we grow only because cells get bigger, adult cells never divide, division stops once you are grown]
           correction: Growth comes mostly from making more cells, and adults replace billions every day.
-        - wordings: [mitosis takes seconds, division is instantaneous, cells split instantly]
-          correction: A typical human cell needs about a day to copy itself and divide.
+        - wordings: [mitosis produces four cells, the daughter cells of mitosis are genetically different, the DNA is copied after the cell splits]
+          correction: The DNA is copied first, and mitosis then gives two identical cells.
     searchPhrases: [mitosis, meiosis, cell cycle, mitosis versus meiosis, how cells reproduce, how wounds grow new cells, cell division stages]
   - id: t047
     title: How cells get energy from food
@@ -319,14 +319,14 @@ topics:
             - with no oxygen you get much less energy
           followUpQuestion: What do muscles do when oxygen runs short?
       misconceptions:
-        - wordings: [respiration just means breathing, cellular respiration happens in the lungs, respiration is only air going in and out]
+        - wordings: [respiration just means breathing, cellular respiration happens in the lungs, respiration is only air going in and out, respiration is the same thing as breathing]
           correction: Breathing moves gases, while cellular respiration is a chemical process in cells throughout the body.
-        - wordings: [plants do not respire, only animals have mitochondria, plants photosynthesise instead of respiring]
+        - wordings: [plants do not respire, only animals have mitochondria, plants photosynthesise instead of respiring, only animals respire]
           correction: Plants have mitochondria and respire day and night.
         - wordings: [mitochondria create energy from nothing, the food's mass turns into pure energy, oxygen itself is the fuel]
           correction: Energy is transferred from a chemical reaction, and the atoms leave as carbon dioxide and water.
-        - wordings: [the Golgi makes ATP, the nucleus makes ATP, ribosomes make ATP]
-          correction: Respiration begins in the cytoplasm and is completed in the mitochondria.
+        - wordings: [respiration uses carbon dioxide and gives off oxygen, oxygen is the waste product of respiration, cells get no energy at all without oxygen]
+          correction: Respiration uses oxygen and releases carbon dioxide, and cells can get a little energy without oxygen.
     searchPhrases: [cellular respiration, what is ATP, what mitochondria do, Krebs cycle, glycolysis, aerobic and anaerobic respiration, powerhouse of the cell]
   - id: t048
     title: How genes make proteins
@@ -381,11 +381,11 @@ topics:
             - one wrong letter can change the shape and break it
           followUpQuestion: What turns a chain into a working protein?
       misconceptions:
-        - wordings: [the DNA leaves the nucleus, DNA travels to the ribosome, ribosomes read the DNA directly]
+        - wordings: [the DNA leaves the nucleus, DNA travels to the ribosome, ribosomes read the DNA directly, the DNA itself moves out to the ribosome]
           correction: The DNA stays in the nucleus, and a messenger RNA copy goes to the ribosome.
         - wordings: [translation comes before transcription, translation makes the RNA copy, transcription happens at the ribosome]
           correction: Transcription makes the RNA first, and translation then builds the protein.
-        - wordings: [each letter codes for one amino acid, the RNA itself turns into the protein, a codon makes a whole protein]
+        - wordings: [each letter codes for one amino acid, the RNA itself turns into the protein, a codon makes a whole protein, every single base stands for one amino acid]
           correction: Three letters specify each amino acid, and the RNA is only read, not converted.
         - wordings: [proteins are chains of sugars, proteins are built from fatty acids, the ribosome strings glucose together]
           correction: Proteins are chains of amino acids.
@@ -443,11 +443,11 @@ topics:
             - people worry about designer babies
           followUpQuestion: What are the hopes and the fears?
       misconceptions:
-        - wordings: [CRISPR is perfectly precise, it never makes mistakes, it always edits only the intended gene, the editing is flawless every time]
+        - wordings: [CRISPR is perfectly precise, it never makes mistakes, it always edits only the intended gene, the editing is flawless every time, it is completely accurate with no off target cuts]
           correction: It can cut similar sequences elsewhere, and repairs can have unintended results.
         - wordings: [we can already design smarter babies, you can pick any trait you like, CRISPR can easily boost intelligence]
           correction: Traits such as intelligence involve thousands of genes and cannot be designed this way.
-        - wordings: [every edit is passed to your children, treating an adult changes their descendants, all CRISPR changes are inherited]
+        - wordings: [every edit is passed to your children, treating an adult changes their descendants, all CRISPR changes are inherited, any edit automatically gets passed to future generations]
           correction: Only edits to embryos, eggs, sperm or the cells that make them are inherited.
         - wordings: [CRISPR is a tiny robot, nanobots do the editing, a laser cuts the gene]
           correction: An enzyme, steered by a guide RNA, makes the cut.

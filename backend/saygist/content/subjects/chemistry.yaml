@@ -64,6 +64,7 @@ topics:
             - an atom is exactly a mini solar system
             - electrons follow fixed circular paths
             - electrons go round like planets round the sun
+            - electrons orbit in fixed circles like little planets
           correction: Electrons occupy spread-out clouds called orbitals and follow no definite path.
         - wordings:
             - neutrons are negatively charged
@@ -81,6 +82,7 @@ topics:
             - the number of neutrons decides the element
             - isotopes have different numbers of protons
             - adding an electron makes a new element
+            - the number of electrons determines which element it is
           correction: Protons alone fix the element, while neutrons set the isotope and electrons the charge.
     searchPhrases: [atomic structure, protons neutrons and electrons, what is an atom, isotopes and ions, what is everything made of, subatomic particles]
   - id: t121
@@ -141,12 +143,14 @@ topics:
             - atoms in a solid never move at all
             - freezing stops the molecules dead
             - in a solid the particles don't move
+            - in a solid the particles are totally motionless
           correction: Particles in a solid keep vibrating about fixed positions.
         - wordings:
             - the molecules themselves expand when heated
             - each particle gets bigger or melts
             - boiling splits water into hydrogen and oxygen
             - the particles swell up when they get hot
+            - heating makes the particles themselves grow bigger
           correction: The molecules stay the same, and only their motion and spacing change.
         - wordings:
             - gases have no mass
@@ -221,11 +225,13 @@ topics:
             - it is in order of discovery
             - today's table is sorted by atomic mass
             - the elements go in alphabetical order
+            - the elements are arranged by how heavy they are
           correction: The modern table is ordered by number of protons.
         - wordings:
             - elements in the same row have similar properties
             - the rows are called groups
             - the columns are called periods
+            - elements in a row all behave alike
           correction: Similar elements share a column, called a group, and the rows are periods.
         - wordings:
             - noble gases are highly reactive
@@ -297,12 +303,14 @@ topics:
             - energy bursts out when a bond snaps
             - forming a bond uses up energy
             - you get energy out by breaking the bond
+            - energy is stored in bonds and released when they break
           correction: Breaking a bond takes energy, and forming one releases it.
         - wordings:
             - ionic bonds share electrons
             - covalent bonds transfer electrons
             - salt is covalent
             - in a covalent bond one atom steals the electron
+            - in an ionic bond the atoms share their electrons
           correction: Ionic bonds follow a transfer of electrons, and covalent bonds share them.
         - wordings:
             - atoms swap protons to bond
@@ -376,11 +384,13 @@ topics:
             - atoms turn into different elements
             - mass is lost when something burns
             - reactions create brand new atoms
+            - some of the matter is destroyed so the mass disappears
           correction: The same atoms remain, though some may leave as invisible gases.
         - wordings:
             - melting ice is a chemical reaction
             - boiling water makes a new substance
             - any change of state is a reaction
+            - ice melting is an example of a chemical change
           correction: Changes of state are physical, because no new substance forms.
         - wordings:
             - the catalyst gets used up
@@ -455,11 +465,13 @@ topics:
             - a low pH is alkaline
             - the bigger the number the stronger the acid
             - fourteen is the most acidic
+            - the higher the pH the more acidic it is
           correction: The lower the pH, the more acidic the solution.
         - wordings:
             - bases are harmless
             - only acids can burn you
             - all acids are dangerous
+            - alkalis are always safe and gentle
           correction: Strong bases burn too, and many weak acids are safe to eat.
         - wordings:
             - seven is the most acidic
@@ -532,11 +544,13 @@ topics:
             - organic compounds only come from living things
             - synthetic chemicals cannot be organic
             - organic means grown without chemicals
+            - organic chemicals can only be made by living things
           correction: In chemistry, organic means carbon-based, which includes plastics and synthetic drugs.
         - wordings:
             - carbon is used because it is the most abundant element
             - carbon is the commonest element on Earth
             - there is simply more carbon than anything else
+            - carbon is the most common element in the universe
           correction: Carbon is fairly scarce in the Earth's crust, and it is its bonding that makes it special.
         - wordings:
             - carbon can only form two bonds

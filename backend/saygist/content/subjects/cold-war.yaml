@@ -68,11 +68,13 @@ topics:
             - the Bolsheviks toppled the tsar in October
             - the tsar was still ruling when Lenin struck
             - the communists kicked the tsar off the throne
+            - Lenin and the Bolsheviks forced the tsar to abdicate
           correction: The tsar fell months earlier, and the Bolsheviks overthrew the Provisional Government.
         - wordings:
             - Stalin led the revolution
             - Karl Marx led the uprising
             - Stalin took charge in 1917
+            - the Bolsheviks were led by Stalin
           correction: Lenin and Trotsky led it, Marx was long dead, and Stalin rose in the 1920s.
         - wordings:
             - the Bolsheviks were elected by a majority
@@ -151,6 +153,7 @@ topics:
             - their armies fought head on
             - it was a direct shooting war between the superpowers
             - America and Russia fought each other on the battlefield
+            - American and Soviet troops fought each other directly
           correction: They never declared war on each other, and competed mainly through allies and proxies.
         - wordings:
             - nobody died in the Cold War
@@ -166,6 +169,7 @@ topics:
             - the Iron Curtain was an actual curtain of metal
             - the Iron Curtain was just the Berlin Wall
             - the Iron Curtain was made of iron
+            - the Iron Curtain was a physical wall across Europe
           correction: The Iron Curtain was a metaphor, popularised by Churchill, for the division of Europe.
     searchPhrases: [origins of the Cold War, Iron Curtain, Truman Doctrine, Marshall Plan, Berlin airlift, why were America and Russia enemies]
   - id: t213
@@ -236,11 +240,13 @@ topics:
             - it was built to keep Westerners out
             - West Germany put it up
             - the Americans put the wall up
+            - it was meant to stop West Germans getting in
           correction: East Germany built it to keep its own people from leaving.
         - wordings:
             - the wall ran across the whole of Germany
             - Berlin sat on the border between the two countries
             - it cut the entire country in half
+            - the wall ran along the whole border between East and West Germany
           correction: It encircled West Berlin, which lay deep inside East Germany.
         - wordings:
             - it was built in 1945
@@ -321,11 +327,13 @@ topics:
             - Kennedy made no concessions
             - America gave up nothing
             - the Russians just caved with nothing in return
+            - Khrushchev gave in without getting anything back
           correction: America pledged not to invade and secretly agreed to remove its missiles from Turkey.
         - wordings:
             - America invaded Cuba during the crisis
             - Kennedy bombed the missile sites
             - the US destroyed the missiles with air strikes
+            - Kennedy ordered an invasion of Cuba to remove them
           correction: Kennedy chose a blockade, and the Bay of Pigs invasion was the year before.
         - wordings:
             - Cuba built the missiles
@@ -405,6 +413,7 @@ topics:
             - Armstrong was the first man in space
             - America launched the first satellite
             - the Americans got to space first
+            - the United States put the first person in orbit
           correction: The Soviets launched both the first satellite and the first person.
         - wordings:
             - the Moon landing was faked
@@ -420,6 +429,7 @@ topics:
             - Sputnik was American
             - Sputnik carried the first person
             - NASA launched Sputnik
+            - the Americans launched Sputnik
           correction: Sputnik was an uncrewed Soviet satellite.
     searchPhrases: [Moon landing, Apollo 11, Sputnik, Yuri Gagarin, race to the Moon, history of NASA, Neil Armstrong]
   - id: t216
@@ -496,11 +506,13 @@ topics:
             - the US defeated North Vietnam
             - Vietnam is still divided today
             - the Americans beat the communists in the end
+            - it ended in an American victory
           correction: North Vietnam won in 1975 and reunited the country.
         - wordings:
             - America fought on the side of the north
             - the south was the communist side
             - the Viet Cong were American allies
+            - the US backed the North
           correction: America backed the south against the communist north and the Viet Cong.
         - wordings:
             - the war began with the Americans arriving
@@ -581,11 +593,13 @@ topics:
             - he planned to break it up
             - his goal was to end communism
             - Gorbachev set out to get rid of communism
+            - Gorbachev deliberately dismantled the union
           correction: Gorbachev was trying to save the union by reforming it.
         - wordings:
             - it collapsed in 1989
             - the USSR ended the day the Berlin Wall fell
             - the Soviet Union was gone by 1990
+            - it broke up in 1989 when the wall came down
           correction: The Wall fell in 1989, and the Soviet Union lasted until December 1991.
         - wordings:
             - America defeated it in a war

@@ -74,17 +74,19 @@ topics:
             - more RAM gives more room for photos
             - RAM and storage are the same thing
             - RAM keeps your documents forever
+            - your files stay in RAM when you switch off
           correction: RAM holds work temporarily, while storage keeps files when the power is off.
         - wordings:
             - the CPU is the whole box
             - the processor stores all your files
             - the tower under the desk is the CPU
+            - the CPU is where everything is stored
           correction: The CPU is one small chip that carries out instructions.
         - wordings:
-            - the monitor computes
-            - the monitor is the brain
-            - the screen does the thinking
-          correction: The monitor only shows results, and the processor does the work.
+            - a bigger hard drive makes the computer faster
+            - more storage speeds up the processor
+            - the hard drive does the calculations
+          correction: Storage only holds files, and the processor does the calculating.
         - wordings:
             - the motherboard is software
             - RAM is an app
@@ -154,6 +156,7 @@ topics:
             - a bit and a byte are the same
             - a byte is a single one or zero
             - there are eight bytes in a bit
+            - a byte is just another name for a bit
           correction: A bit is one binary digit, and a byte is eight bits.
         - wordings:
             - binary can't represent big numbers
@@ -164,12 +167,13 @@ topics:
             - one zero in binary means ten
             - the binary columns are ones tens and hundreds
             - you just count how many ones there are
+            - each place is worth ten times the one before
           correction: Binary columns double in value, so one followed by zero means two.
         - wordings:
-            - binary is encryption
-            - binary is a cipher
-            - binary is Morse
-          correction: Binary is simply a way of writing numbers, and hides nothing.
+            - a byte is ten bits
+            - a byte has four bits
+            - eight bits can only count up to eight
+          correction: A byte is eight bits, which gives 256 different values.
     searchPhrases: [ones and zeros, bits and bytes, how to count in binary, base two, why do computers use binary, binary code]
   - id: t171
     title: What an operating system does
@@ -236,11 +240,13 @@ topics:
             - the operating system is just the desktop you see
             - it's only the icons and windows
             - all it does is show the menus
+            - it is only the graphical interface
           correction: The interface is a small part, and most of the work is managing hardware out of sight.
         - wordings:
             - the operating system is a piece of hardware
             - it's a chip inside the computer
             - it's the same as the processor
+            - the OS is a physical component
           correction: An operating system is software that the processor runs.
         - wordings:
             - phones don't have an operating system
@@ -248,10 +254,10 @@ topics:
             - mobiles run apps with no operating system
           correction: Android and iOS are full operating systems.
         - wordings:
-            - Photoshop is an OS
-            - PowerPoint is an OS
-            - Excel is an OS
-          correction: These programs are apps that run on an operating system.
+            - apps talk directly to the hardware
+            - each program manages the memory by itself
+            - one core runs all the programs at the same instant
+          correction: Apps go through the operating system, which shares out memory and switches quickly between them.
     searchPhrases: [what is an OS, Windows Mac and Linux, what is a kernel, how multitasking works, what is Android, device drivers]
   - id: t172
     title: Transistors and logic gates
@@ -316,11 +322,13 @@ topics:
             - transistors have tiny moving parts
             - a little lever physically flips
             - they are mechanical switches
+            - each transistor is a tiny mechanical switch that moves
           correction: A transistor switches electrically, with no moving parts.
         - wordings:
             - an AND gate needs only one input on
             - an OR gate needs both inputs on
             - an AND gate fires if either is on
+            - an AND gate outputs one if either input is one
           correction: AND needs every input on, while OR needs at least one.
         - wordings:
             - transistors are made of plastic
@@ -405,17 +413,19 @@ topics:
             - the processor reads Python directly
             - the CPU understands the code as you typed it
             - the chip understands English commands
+            - the CPU runs your source code directly
           correction: A processor runs only machine code, so other languages need a compiler or interpreter.
         - wordings:
             - more gigahertz always means a faster computer
             - clock speed is all that matters
             - twice the cores always doubles the speed
+            - a higher clock speed always means it is faster
           correction: Speed also depends on the design, the memory and whether the work can be divided.
         - wordings:
-            - the clock shows the date
-            - the clock is a calendar
-            - the clock is an alarm
-          correction: The processor's clock is a steady pulse that keeps its steps in time.
+            - the processor runs the whole program at once
+            - one core executes all the instructions simultaneously
+            - instructions are fetched straight from the hard drive
+          correction: A core fetches instructions from memory and works through them in steps.
         - wordings:
             - gigahertz measures storage space
             - more gigahertz means room for more files
@@ -496,6 +506,7 @@ topics:
             - the transistors are soldered on individually
             - tiny parts are assembled by hand
             - workers solder every transistor on
+            - each transistor is placed individually by a tiny robot arm
           correction: Transistors are formed all together by patterning layers of the wafer.
         - wordings:
             - chips are made of silicone rubber
@@ -506,12 +517,13 @@ topics:
             - tiny drills carve the circuits
             - the transistors are cut with miniature blades
             - a needle scratches each wire
+            - lasers physically cut out each transistor one at a time
           correction: Light defines the pattern, and chemicals or plasma etch it.
         - wordings:
-            - purity is irrelevant
-            - dirty silicon will do
-            - the sand is unrefined
-          correction: The silicon must first be refined to extreme purity.
+            - chips are made one at a time
+            - silicon is used because it is a great conductor
+            - silicon is a metal that conducts perfectly
+          correction: Hundreds of chips are made together on a wafer of silicon, which is a semiconductor.
     searchPhrases: [semiconductor manufacturing, from sand to chips, TSMC and ASML, photolithography, chip factories, silicon wafers, why chips are hard to make]
   - id: t175
     title: How data compression works
@@ -577,6 +589,7 @@ topics:
             - all compression loses quality
             - zipping a file damages it
             - compressing always throws information away
+            - every kind of compression loses some data
           correction: Lossless compression restores every bit of the original.
         - wordings:
             - you can keep zipping a file to make it ever smaller
@@ -588,6 +601,7 @@ topics:
             - you can restore the full original from a JPEG
             - converting an MP3 back recovers the quality
             - lossy detail comes back when you open it
+            - decompressing a JPEG gives you the exact original back
           correction: Detail discarded by lossy compression is gone for good.
         - wordings:
             - compression physically squeezes the bits closer

@@ -55,14 +55,14 @@ topics:
             - memory and expectation shape the result
           followUpQuestion: Where is flavour actually created?
       misconceptions:
-        - wordings: [each part of the tongue tastes one thing, sweet is at the tip and bitter at the back, the tongue has a map of taste zones, different zones of the tongue handle different tastes]
+        - wordings: [each part of the tongue tastes one thing, sweet is at the tip and bitter at the back, the tongue has a map of taste zones, different zones of the tongue handle different tastes, you taste sweet on the tip and sour on the sides]
           correction: The tongue map is a myth, and every region with taste buds detects all five tastes.
         - wordings: [spicy is one of the basic tastes, taste buds detect spiciness, hot chilli is a taste]
           correction: Chilli activates heat and pain sensors rather than taste receptors.
-        - wordings: [flavour comes only from the tongue, there are just four tastes, the nose has nothing to do with it]
+        - wordings: [flavour comes only from the tongue, there are just four tastes, the nose has nothing to do with it, your taste buds do all the work]
           correction: The tongue detects at least five tastes, and smell provides most of a flavour's detail.
-        - wordings: [taste buds never regrow, taste buds are irreplaceable, a scalded tongue never heals]
-          correction: The cells in taste buds are replaced every few weeks.
+        - wordings: [the tongue detects hundreds of different flavours, taste buds recognise strawberry and chocolate, smell plays only a tiny part in flavour]
+          correction: The tongue senses only a few basic tastes, and most of a flavour comes from smell.
     searchPhrases: [taste buds, what is umami, five basic tastes, taste and smell, why is chilli hot, how to season food, balancing flavours]
   - id: t072
     title: How heat cooks food
@@ -118,9 +118,9 @@ topics:
       misconceptions:
         - wordings: [microwaves cook from the inside out, a microwave heats the centre first, microwaves make food radioactive, the microwave starts cooking in the middle]
           correction: Microwaves heat the outer few centimetres, leave no radioactivity and rely on conduction for the middle.
-        - wordings: [a harder boil is hotter, turning up the flame makes boiling water hotter, a rolling boil raises the temperature above 100]
+        - wordings: [a harder boil is hotter, turning up the flame makes boiling water hotter, a rolling boil raises the temperature above 100, the harder water boils the hotter it gets]
           correction: In an open pan, boiling water stays at about 100 degrees Celsius however hard it bubbles.
-        - wordings: [searing seals in the juices, a crust locks moisture inside, high heat closes the pores of meat]
+        - wordings: [searing seals in the juices, a crust locks moisture inside, high heat closes the pores of meat, searing the meat locks the juices in]
           correction: Searing adds flavour but does not seal in moisture.
         - wordings: [salt makes water boil much faster, salting the water lowers its boiling point, a pinch of salt speeds up the boil]
           correction: Salt raises the boiling point very slightly, and cooks add it for flavour.
@@ -178,9 +178,9 @@ topics:
             - baking leaves the holes fixed in place
           followUpQuestion: Why doesn't a baked loaf collapse?
       misconceptions:
-        - wordings: [yeast gives off oxygen, the bubbles are oxygen, yeast pumps air into the dough, yeast breathes out oxygen]
+        - wordings: [yeast gives off oxygen, the bubbles are oxygen, yeast pumps air into the dough, yeast breathes out oxygen, the yeast produces oxygen that makes the bubbles]
           correction: The gas that yeast produces is carbon dioxide.
-        - wordings: [yeast is a chemical like baking powder, yeast is a kind of bacteria, the yeast itself swells to fill the dough]
+        - wordings: [yeast is a chemical like baking powder, yeast is a kind of bacteria, the yeast itself swells to fill the dough, yeast is bacteria that eat the sugar]
           correction: Yeast is a living fungus, and it is the gas it makes that inflates the dough.
         - wordings: [gluten produces the gas, boiling water wakes the yeast, bread cannot rise without added sugar]
           correction: Yeast makes the gas from sugars in the flour, and very hot water kills it.
@@ -240,9 +240,9 @@ topics:
             - follow the use-by date rather than sniffing it
           followUpQuestion: Is the sniff test reliable?
       misconceptions:
-        - wordings: [freezing kills all the bacteria, the fridge kills germs, cold sterilises food, the freezer wipes out the germs]
+        - wordings: [freezing kills all the bacteria, the fridge kills germs, cold sterilises food, the freezer wipes out the germs, freezing food kills the microbes off]
           correction: Cold slows or pauses microbes, and many resume growing when food warms up.
-        - wordings: [if it smells fine it is safe, you can always see when food is bad, your nose detects dangerous germs]
+        - wordings: [if it smells fine it is safe, you can always see when food is bad, your nose detects dangerous germs, food that looks and smells okay is always safe to eat]
           correction: Many dangerous germs do not change how food looks, smells or tastes.
         - wordings: [reheating makes any old food safe, cooking destroys every toxin, you can boil spoiled food and eat it]
           correction: Some bacteria leave toxins that survive reheating.
@@ -301,14 +301,14 @@ topics:
             - heated sugar goes golden and nutty
           followUpQuestion: How does caramel differ from a steak's crust?
       misconceptions:
-        - wordings: [browning seals in the juices, searing locks in moisture, the crust keeps the juice inside, the sear traps the juices in]
+        - wordings: [browning seals in the juices, searing locks in moisture, the crust keeps the juice inside, the sear traps the juices in, searing seals the surface so juices cannot escape]
           correction: The crust is not waterproof, and its value is flavour and texture.
-        - wordings: [Maillard and caramelisation are the same, steak browns purely by caramelising, all browning is caramelised sugar]
+        - wordings: [Maillard and caramelisation are the same, steak browns purely by caramelising, all browning is caramelised sugar, the crust on meat is just caramelised sugar]
           correction: The Maillard reaction needs amino acids as well as sugar, whereas caramelisation needs only sugar.
         - wordings: [browning is just slight burning, the brown is simply charred carbon, blacker always means tastier]
           correction: Browning builds new flavour molecules, while burning destroys them.
-        - wordings: [crowding improves browning, dampness helps browning, steaming browns best]
-          correction: Water holds the surface near 100 degrees Celsius, which is too cool for quick browning.
+        - wordings: [wet food browns better, boiling browns meat just as well, moisture speeds up the browning]
+          correction: Water holds the surface near 100 degrees, so food browns well only once it is dry.
     searchPhrases: [Maillard reaction, caramelisation, how to sear a steak, why toast tastes good, getting a good crust, why roast vegetables taste better]
   - id: t076
     title: How fermentation works
@@ -364,9 +364,9 @@ topics:
             - people used it to store food before fridges
           followUpQuestion: Why does sauerkraut outlast cabbage?
       misconceptions:
-        - wordings: [fermentation needs oxygen, the microbes need plenty of air to ferment, oxygen turns the sugar into alcohol]
+        - wordings: [fermentation needs oxygen, the microbes need plenty of air to ferment, oxygen turns the sugar into alcohol, yeast needs lots of oxygen to make alcohol]
           correction: Fermentation releases energy from sugar without using oxygen.
-        - wordings: [all fermented food is alcoholic, fermentation always makes alcohol, yoghurt is made by yeast]
+        - wordings: [all fermented food is alcoholic, fermentation always makes alcohol, yoghurt is made by yeast, every kind of fermentation produces alcohol]
           correction: Many foods, including yoghurt, are fermented by bacteria that mainly make lactic acid.
         - wordings: [all fermented foods contain live probiotics, bread and beer are full of live cultures, every pickle is fermented]
           correction: Baking and pasteurising kill the microbes, and many pickles are simply soaked in vinegar.
@@ -426,7 +426,7 @@ topics:
             - you can rescue a split sauce with a fresh yolk
           followUpQuestion: Why does a sauce split, and can you save it?
       misconceptions:
-        - wordings: [the oil dissolves in the water, they react to form a new substance, the oil and vinegar become a solution, the oil melts into the vinegar]
+        - wordings: [the oil dissolves in the water, they react to form a new substance, the oil and vinegar become a solution, the oil melts into the vinegar, the emulsifier makes the oil dissolve, oil and water chemically bond into one liquid]
           correction: The oil stays oil, divided into droplets too small to see.
         - wordings: [shaking alone keeps it mixed forever, whisking hard enough makes it permanent, you never need an emulsifier]
           correction: Without an emulsifier, the droplets soon merge and separate.

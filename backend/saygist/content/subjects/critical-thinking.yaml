@@ -58,6 +58,7 @@ topics:
             - a valid argument always has a true conclusion
             - valid just means true
             - if the logic works the conclusion must be right whatever the premises
+            - if it is valid the conclusion has to be true
           correction: Validity concerns only the link; false premises can lead validly to a false conclusion.
         - wordings:
             - a good argument is whichever one wins
@@ -74,6 +75,7 @@ topics:
             - valid and sound mean the same thing
             - a sound argument can have false premises
             - sound just means it sounds convincing
+            - sound is just another word for valid
           correction: A sound argument is one that is valid and also has true premises.
     searchPhrases: [valid versus sound, premises and conclusions, how to build an argument, how to win a debate, basics of logic, how to evaluate an argument]
 
@@ -144,6 +146,7 @@ topics:
             - if they use a fallacy their claim must be wrong
             - spotting a fallacy automatically makes you right
             - one fallacy means everything they said is untrue
+            - a fallacy automatically makes the conclusion wrong
           correction: A badly argued claim can still be true; assuming otherwise is itself a fallacy.
         - wordings:
             - a fallacy is any false fact
@@ -154,6 +157,7 @@ topics:
             - a straw man means insulting the person
             - a straw man attacks someone's character
             - ad hominem means twisting their argument
+            - a straw man is when you attack the person
           correction: An ad hominem attacks the person, whereas a straw man distorts their view.
         - wordings:
             - every insult is an ad hominem fallacy
@@ -220,12 +224,14 @@ topics:
             - going viral shows it is reliable
             - many likes mean you can trust it
             - if it is all over social media it must be true
+            - something shared by thousands is probably accurate
           correction: Popularity measures appeal, and false stories often spread faster than true ones.
         - wordings:
             - a professional looking website is trustworthy
             - you can tell fake news just by looking at it
             - a photo or video proves it happened
             - a blue tick means it is reliable
+            - if the site looks professional you can trust it
           correction: Appearance is easy to fake, so check the source and the claim elsewhere.
         - wordings:
             - only stupid people fall for misinformation
@@ -298,12 +304,14 @@ topics:
             - science gives absolute proof
             - once proven it can never change
             - then it is proven true for good
+            - a successful experiment proves it true once and for all
           correction: Evidence can support an idea very strongly, but conclusions remain open to revision.
         - wordings:
             - a scientific theory is just a guess
             - a theory becomes a law once it is proven
             - theories are hunches with no evidence
             - a theory is only an opinion
+            - with enough evidence a theory gets promoted to a law
           correction: A theory is a well-tested explanation, whereas a law describes a pattern; one does not turn into the other.
         - wordings:
             - the goal is to prove your hypothesis right
@@ -376,6 +384,7 @@ topics:
             - enough examples guarantee the rule
             - inductive conclusions must be true
             - see it enough times and it is definitely true
+            - induction guarantees its conclusion
           correction: However many cases agree, an inductive conclusion can still be false.
         - wordings:
             - deduction is always right even with false premises
@@ -386,6 +395,7 @@ topics:
             - deduction generalises from examples
             - deduction is spotting a pattern in observations
             - induction applies a general rule to a case
+            - deduction goes from specific observations to a general rule
           correction: Induction generalises from cases, and deduction works out what must follow from premises.
         - wordings:
             - induction is useless because it is uncertain
@@ -453,11 +463,13 @@ topics:
             - complicated explanations are always false
             - the simple answer must be the true one
             - the easiest answer is always right
+            - the simplest theory is guaranteed to be true
           correction: The razor suggests what to prefer among equally good explanations and proves nothing.
         - wordings:
             - simplest means easiest to understand
             - pick the shortest answer regardless of evidence
             - choose whatever comes to mind first
+            - go with whichever is easiest to understand
           correction: Simplest means needing the fewest assumptions while still explaining all the evidence.
         - wordings:
             - the razor favours the most detailed explanation
@@ -530,11 +542,13 @@ topics:
             - a falsifiable claim has already been disproved
             - falsifiability means faking the data
             - falsifiable means it is fake
+            - a falsifiable theory is one that has been shown to be wrong
           correction: Falsifiable means only that evidence could count against it; our best theories are falsifiable.
         - wordings:
             - an unfalsifiable theory is the strongest kind
             - if nothing could disprove it then it must be true
             - good science is impossible to refute
+            - the best theories can never be proven wrong
           correction: A claim that fits every possible result cannot be tested, which is a weakness.
         - wordings:
             - Popper said science proves theories true

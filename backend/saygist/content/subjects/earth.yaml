@@ -61,11 +61,13 @@ topics:
             - the crust floats on a sea of lava
             - the mantle is molten rock
             - under the crust it is all liquid lava
+            - the mantle is an ocean of molten lava
           correction: The mantle is almost entirely solid rock that creeps very slowly.
         - wordings:
             - the inner core is liquid
             - the centre of the Earth is lava
             - the outer core is solid
+            - the inner core is molten because it is so hot
           correction: The inner core is solid metal, and the outer core is liquid metal.
         - wordings:
             - scientists have drilled down to the core
@@ -137,12 +139,14 @@ topics:
             - the cycle always follows one fixed order
             - every rock must pass through all three stages
             - it only goes in one direction
+            - rocks always go through the stages in the same order
           correction: Any rock type can become any other, by many routes.
         - wordings:
             - metamorphic rock forms by melting
             - marble is rock that melted and cooled
             - sedimentary rock comes from cooled lava
             - igneous rock is made of squashed sand
+            - metamorphic rock is melted and then hardens again
           correction: Rock that melts and cools is igneous, while metamorphic rock changes as a solid.
         - wordings:
             - fossils are mostly found in igneous rock
@@ -214,11 +218,13 @@ topics:
             - they sail on an ocean of molten rock
             - the continents float on water
             - the plates drift on a sea of lava
+            - the plates are floating on molten magma
           correction: Plates ride on solid mantle rock that deforms very slowly.
         - wordings:
             - each continent is exactly one plate
             - plates end at the coastline
             - only the land moves and the sea floor stays still
+            - each plate is just one continent
           correction: Most plates include both continent and ocean floor.
         - wordings:
             - plates move metres every year
@@ -291,11 +297,13 @@ topics:
             - animals reliably warn of earthquakes
             - hot weather causes earthquakes
             - we can tell exactly when one is coming
+            - scientists can now forecast exactly when it will strike
           correction: No method predicts when a quake will strike, and weather is no guide.
         - wordings:
             - magnitude eight is twice as strong as four
             - the scale is linear
             - a seven is only slightly bigger than a six
+            - each step on the scale is just a little stronger
           correction: Each step of magnitude releases about 32 times more energy.
         - wordings:
             - the epicentre is deep underground
@@ -368,11 +376,13 @@ topics:
             - volcanoes are pipes down to the centre of the Earth
             - they tap a global ocean of magma
             - magma comes up from the core
+            - the magma rises all the way from the molten core
           correction: Magma forms in pockets in the upper mantle and crust, far above the core.
         - wordings:
             - all volcanoes explode violently
             - runny lava makes the biggest explosions
             - lava flows are the main killer
+            - every eruption is a huge explosion
           correction: Many eruptions are gentle, and the deadliest involve sticky magma, hot ash flows and mudflows.
         - wordings:
             - it is called lava underground
@@ -445,11 +455,13 @@ topics:
             - everything froze even the tropics
             - the ice age killed the dinosaurs
             - the entire Earth froze over
+            - ice covered the entire globe
           correction: Ice covered about a quarter of the land, tens of millions of years after the dinosaurs died.
         - wordings:
             - there was only one ice age
             - ice ages happen because the Sun burns less brightly
             - the ice arrived suddenly within a few years
+            - there has been just one ice age
           correction: Ice has advanced many times, over millennia, paced by changes in the Earth's orbit.
         - wordings:
             - sea levels rose during the ice age
@@ -522,11 +534,13 @@ topics:
             - they carbon date the rocks
             - carbon 14 measures billions of years
             - we know it from carbon dating
+            - scientists use radiocarbon dating on the oldest rocks
           correction: Carbon dating reaches back only about 50,000 years, so rocks need slower clocks such as uranium.
         - wordings:
             - the Earth is only a few thousand years old
             - the Earth is 4.5 million years old
             - the Earth is as old as the universe
+            - the Earth is about four and a half million years old
           correction: The Earth is about 4.5 billion years old, a third of the age of the universe.
         - wordings:
             - lead decays into uranium

@@ -60,6 +60,8 @@ topics:
             - electrons get consumed by the device
             - less current comes back to the battery
             - the lamp eats up the electrons
+            - the current gets used up as it goes round
+            - there is less current after the bulb
           correction: The same current returns to the battery, and it is energy that the bulb takes.
         - wordings:
             - the battery creates electrons
@@ -72,10 +74,10 @@ topics:
             - voltage is the speed of the electrons
           correction: Current is the flow, and voltage is the push between two points.
         - wordings:
-            - electrons travel at lightspeed
-            - electrons teleport
-            - each electron arrives instantly
-          correction: Electrons drift very slowly, and it is the electric field that spreads quickly.
+            - electrons race round the wire at the speed of light
+            - each electron zooms from the switch to the bulb instantly
+            - more resistance gives more current
+          correction: Electrons drift slowly although the push spreads fast, and more resistance means less current.
     searchPhrases: [volts amps and ohms, Ohm's law, what is electricity, series and parallel, how does a light switch work, voltage versus current]
   - id: t093
     title: How magnets work
@@ -134,11 +136,13 @@ topics:
             - magnets attract all metals
             - any metal sticks to a magnet
             - copper and aluminium are pulled just like iron
+            - magnets stick to every kind of metal
           correction: Only a few metals, chiefly iron, nickel and cobalt, are strongly attracted.
         - wordings:
             - cutting a magnet leaves one pole on each piece
             - you can separate north from south by breaking it
             - half a magnet has only a single pole
+            - cut it in half and you get a separate north and south
           correction: Each piece becomes a complete magnet with both poles.
         - wordings:
             - one end is positively charged and the other negatively charged
@@ -146,10 +150,10 @@ topics:
             - poles are made of static charge
           correction: A magnet has no charged ends, and its poles come from aligned electron spins.
         - wordings:
-            - magnetism is gravity
-            - magnets work by suction
-            - magnets need air
-          correction: Magnetism is a force of its own, and works in a vacuum.
+            - like poles attract each other
+            - two north poles pull together
+            - opposite poles repel
+          correction: Like poles repel and opposite poles attract.
     searchPhrases: [magnetism, magnetic fields, how does a compass work, electromagnets, why is iron magnetic, fridge magnets]
   - id: t094
     title: What sound is
@@ -208,6 +212,7 @@ topics:
             - sound travels fine through a vacuum
             - you could hear explosions in space
             - sound is an electromagnetic wave
+            - sound can travel through empty space
           correction: Sound is a vibration of matter, so it can't cross a vacuum.
         - wordings:
             - the air itself flies from the speaker to your ear
@@ -218,12 +223,13 @@ topics:
             - sound is fastest in air
             - water and solids slow sound down
             - higher notes travel faster than low ones
+            - sound moves faster through air than through water
           correction: Sound is faster in water and most solids than in air, and pitch barely affects its speed.
         - wordings:
-            - loudness increases speed
-            - shouts arrive sooner
-            - whispers travel slower
-          correction: Loudness depends on amplitude, which does not set the speed of sound.
+            - louder sounds travel faster
+            - a bigger amplitude gives a higher pitch
+            - frequency decides how loud it is
+          correction: Amplitude sets loudness and frequency sets pitch, and neither changes the speed.
     searchPhrases: [sound waves, how do we hear, speed of sound, pitch and frequency, why is space silent, acoustics]
   - id: t095
     title: Light and the electromagnetic spectrum
@@ -282,11 +288,13 @@ topics:
             - radio waves are sound waves
             - sound is part of the electromagnetic spectrum
             - radio travels at the speed of sound
+            - radio waves are a kind of sound
           correction: Radio waves are a form of light, while sound is a vibration of matter.
         - wordings:
             - gamma rays travel faster than radio waves
             - higher frequency light moves faster
             - each kind has its own speed in a vacuum
+            - X rays move faster than visible light
           correction: All electromagnetic waves travel at the same speed in a vacuum.
         - wordings:
             - longer wavelengths have more energy
@@ -357,6 +365,7 @@ topics:
             - it is a reflection of the sea
             - water vapour makes it blue
             - the sky mirrors the colour of the sea
+            - it is blue because it reflects the water
           correction: The colour comes from scattering by air molecules, even over dry deserts.
         - wordings:
             - the air absorbs all the other colours
@@ -367,6 +376,7 @@ topics:
             - blue has the longest wavelength
             - red scatters more than blue
             - long waves scatter the most
+            - blue light has a longer wavelength so it scatters
           correction: Blue has a shorter wavelength than red, and short waves scatter most.
         - wordings:
             - ozone makes it blue
@@ -431,12 +441,14 @@ topics:
             - light speeds up in glass
             - light travels faster in water than air
             - denser materials make light go quicker
+            - light accelerates when it enters the glass
           correction: Light travels more slowly in glass and water than in air.
         - wordings:
             - the raindrops add colour to the light
             - a prism creates new colours
             - the glass dyes the light
             - the water paints the light different colours
+            - the prism adds the colours to white light
           correction: The colours are already in white light and are only separated.
         - wordings:
             - red bends the most
@@ -506,11 +518,13 @@ topics:
             - a stationary magnet next to a wire makes current
             - the energy comes out of the magnets
             - the magnet gets used up to make electricity
+            - a magnet just sitting in a coil produces a steady current
           correction: Only a changing field induces current, and the energy comes from whatever does the turning.
         - wordings:
             - a motor can drive a generator to power itself forever
             - generators create free energy from nothing
             - connect the two and you get perpetual motion
+            - the generator creates energy out of nothing
           correction: Both machines only convert energy, and each loses some as heat.
         - wordings:
             - friction in the generator makes the electricity

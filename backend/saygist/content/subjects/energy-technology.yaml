@@ -66,11 +66,13 @@ topics:
             - power stations create energy
             - the generator makes energy from nothing
             - new energy is created in the plant
+            - the plant creates brand new energy
           correction: A power station only converts energy from one form to another.
         - wordings:
             - cooling towers pour out smoke
             - the white clouds from cooling towers are pollution
             - cooling towers release the carbon dioxide
+            - the stuff coming out of the cooling towers is smoke
           correction: Cooling towers release water vapour and droplets, while exhaust gases leave by the chimney.
         - wordings:
             - the smoke turns the turbine
@@ -78,10 +80,10 @@ topics:
             - the steam itself becomes electricity
           correction: Steam only turns the turbine, and a generator makes the electricity.
         - wordings:
-            - power stations are lossless
-            - the conversion is perfect
-            - efficiency is a hundred percent
-          correction: A coal station typically loses about three fifths of its fuel's energy as heat.
+            - nearly all the fuel's energy becomes electricity
+            - power stations waste almost no energy
+            - efficiency is close to a hundred percent
+          correction: A typical fuel-burning station loses about half or more of the energy as heat.
     searchPhrases: [how is electricity generated, coal power plant, gas power station, steam turbines, fossil fuel electricity, how a power plant works]
   - id: t156
     title: How wind turbines work
@@ -148,11 +150,13 @@ topics:
             - friction from the blades makes the electricity
             - the blades rub the air to make static
             - the blades themselves produce the current
+            - the wind rubbing on the blades creates electricity
           correction: The blades only supply rotation, and a generator makes the electricity.
         - wordings:
             - turbines work best in violent storms
             - they keep making more power however strong the wind
             - a hurricane gives the most electricity
+            - the stronger the storm the more power with no limit
           correction: Output levels off in strong wind, and turbines shut down in severe storms.
         - wordings:
             - a turbine takes more energy to build than it produces
@@ -160,10 +164,10 @@ topics:
             - making them pollutes more than they save
           correction: A turbine typically repays the energy used to build it within about a year.
         - wordings:
-            - turbines cause cancer
-            - the noise is carcinogenic
-            - they emit radiation
-          correction: There is no evidence that wind turbines cause cancer.
+            - turbines capture all of the wind's energy
+            - doubling the wind speed doubles the power
+            - they can be a hundred percent efficient
+          correction: Power grows with the cube of the wind speed, and a turbine can capture at most about 59 per cent of it.
     searchPhrases: [wind power, wind farms, windmills for electricity, offshore wind, wind energy, how does wind make electricity]
   - id: t157
     title: How batteries work
@@ -230,6 +234,7 @@ topics:
             - it goes flat when it runs out of electrons
             - charging fills it with new electrons
             - the electrons get used up until it is empty
+            - a battery stores electrons and releases them until none are left
           correction: A flat battery has as many electrons as a full one, but its chemicals have reacted.
         - wordings:
             - electrons flow through the electrolyte
@@ -240,6 +245,7 @@ topics:
             - you should fully drain a phone battery before charging
             - lithium batteries have a memory effect
             - running it to zero keeps it healthy
+            - you should always run it flat before recharging
           correction: Lithium-ion batteries last longer when you avoid draining them completely.
         - wordings:
             - protons flow through the wire
@@ -318,11 +324,13 @@ topics:
             - solar panels run on the sun's heat
             - they work better the hotter it gets
             - the panel turns warmth into electricity
+            - the panels absorb heat and convert it to electricity
           correction: Panels use light rather than heat, and become slightly less efficient when hot.
         - wordings:
             - panels make nothing on cloudy days
             - they only work in direct sunshine
             - solar is useless in winter
+            - they stop working completely when it is cloudy
           correction: Panels still generate from diffuse daylight, though less than in full sun.
         - wordings:
             - the panels store energy for the night
@@ -330,10 +338,10 @@ topics:
             - the cells save sunlight for later
           correction: Panels store nothing, so night-time use needs a battery or the grid.
         - wordings:
-            - panels make steam
-            - panels contain turbines
-            - the panel burns sunlight
-          correction: Photovoltaic cells turn light straight into current, with no steam or moving parts.
+            - panels convert nearly all the sunlight
+            - solar panels are about ninety percent efficient
+            - the panels produce alternating current directly
+          correction: A panel turns about a fifth of the light into direct current, which an inverter then converts.
     searchPhrases: [solar power, photovoltaics, solar energy, how does sunlight become electricity, rooftop solar, solar cells]
   - id: t159
     title: How the power grid works
@@ -399,17 +407,19 @@ topics:
             - the grid stores electricity until you need it
             - spare power waits in the wires
             - the cables hold a reserve of electricity
+            - unused electricity is stored in the grid for later
           correction: The wires store almost nothing, so generation must match use at every moment.
         - wordings:
             - high voltage makes electricity travel faster
             - they raise the voltage to speed it up
             - transformers add extra energy
+            - high voltage is used so the power arrives quicker
           correction: High voltage lowers the current and so the heat loss, without adding speed or energy.
         - wordings:
-            - each house has a dedicated plant
-            - every home has a private generator
-            - green tariffs deliver special electrons
-          correction: All generators feed one shared network, from which every home draws.
+            - high voltage means a higher current in the lines
+            - they lower the voltage for long distances
+            - low voltage loses less energy
+          correction: The voltage is raised for long distances so that the current, and so the loss, is lower.
         - wordings:
             - birds are safe because power lines are all insulated
             - overhead lines are wrapped in rubber
@@ -490,11 +500,13 @@ topics:
             - a meltdown is a nuclear explosion
             - the plant could go off like a nuke
             - it can blow up like Hiroshima
+            - if it overheats it goes off like a nuclear bomb
           correction: Reactor fuel cannot detonate like a bomb, and accidents involve overheating, steam or hydrogen.
         - wordings:
             - reactors fuse atoms together
             - nuclear plants run on fusion
             - they burn uranium like coal
+            - the reactor joins atoms together by fusion
           correction: Today's power reactors split heavy atoms by fission.
         - wordings:
             - the cooling towers give off radioactive smoke
@@ -502,10 +514,10 @@ topics:
             - reactors pump out lots of carbon dioxide
           correction: The clouds from cooling towers are ordinary water.
         - wordings:
-            - nuclear waste is glowing green goo
-            - the waste is a green liquid
-            - spent fuel is barrels of slime
-          correction: Spent fuel is solid ceramic pellets sealed in metal rods.
+            - control rods speed up the reaction
+            - pushing the rods in makes more power
+            - the radiation is turned directly into electricity
+          correction: Control rods absorb neutrons to slow the reaction, and its heat makes steam for a turbine.
     searchPhrases: [nuclear power, is nuclear energy safe, atomic energy, nuclear power plant, nuclear waste, what is a meltdown]
   - id: t161
     title: How fridges and heat pumps work
@@ -572,6 +584,7 @@ topics:
             - it pumps coldness into the box
             - the machine generates cold and adds it to the food
             - the fridge manufactures cold
+            - the fridge makes cold air and blows it inside
           correction: Cold is not a substance, and a fridge works by removing heat.
         - wordings:
             - heat pumps can't work below freezing
@@ -582,6 +595,7 @@ topics:
             - leaving the fridge door open cools the room
             - an open fridge works as air conditioning
             - the fridge destroys the heat
+            - you can cool your kitchen by opening the fridge
           correction: A fridge releases more heat than it removes, so an open one warms the room.
         - wordings:
             - the refrigerant gets used up like fuel

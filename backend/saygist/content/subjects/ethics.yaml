@@ -59,11 +59,13 @@ topics:
             - ethics just means obeying the law
             - anything the law allows is morally fine
             - right and wrong is just whatever the law says
+            - whatever is legal is morally right
           correction: Laws can be unjust, and many wrongs, such as betraying a friend, are legal.
         - wordings:
             - every ethical theory is based on religion
             - ethics is the same as religion
             - atheists cannot have morals
+            - you need religion to have morals
           correction: Religions contain ethical teachings, but the main ethical theories can be argued for without them.
         - wordings:
             - ethics is just following your gut
@@ -136,11 +138,13 @@ topics:
             - you should suppress everything you feel
             - you are supposed to feel nothing
             - it is about hiding your emotions
+            - the goal is to get rid of all emotion
           correction: Stoics examine the judgements behind destructive emotions, and they value joy and affection.
         - wordings:
             - Stoics just give up and do nothing
             - it means being passive about injustice
             - a Stoic does not care about anything
+            - you just passively accept everything and never act
           correction: Stoics must act justly and do their best; what they accept is the outcome.
         - wordings:
             - Marcus Aurelius founded Stoicism
@@ -212,12 +216,14 @@ topics:
             - the trolley problem has one correct answer
             - it proves utilitarianism is right
             - all philosophers agree on the solution
+            - philosophers agree the right answer is to pull the lever
           correction: It is a tool for testing principles, and philosophers still disagree about what it shows.
         - wordings:
             - most people would happily push the man
             - people answer both versions the same way
             - nearly everyone refuses to pull the lever
             - most people say they would shove him off
+            - most people are equally willing to push the man
           correction: In surveys most people would pull the lever, and far fewer would push the man.
         - wordings:
             - a utilitarian would refuse to pull the lever
@@ -290,6 +296,7 @@ topics:
             - it is about maximising your own pleasure
             - it is a selfish theory about personal benefit
             - you do whatever is best for yourself
+            - do whatever gives you personally the most pleasure
           correction: It counts everyone's happiness equally, so it often demands self-sacrifice.
         - wordings:
             - it just means the majority vote wins
@@ -301,6 +308,7 @@ topics:
             - Kant founded utilitarianism
             - it says follow your duty whatever the outcome
             - utilitarians only care about your motives
+            - what counts is your intention
           correction: Intention and duty are central for Kant; utilitarians judge actions by their consequences.
         - wordings:
             - utilitarians say rules can never be broken
@@ -372,12 +380,14 @@ topics:
             - the mean is always exactly halfway
             - the golden mean means being average
             - you should do everything a moderate amount even lying
+            - the mean is the exact midpoint and the same for everyone
           correction: The mean is what fits the situation, and some acts, such as murder, have no right amount.
         - wordings:
             - people are simply born virtuous
             - virtue is inborn and cannot be learned
             - one good deed makes you virtuous
             - you either have virtue from birth or you don't
+            - virtue is something you are born with
           correction: Virtue is a settled trait acquired through long practice.
         - wordings:
             - eudaimonia just means pleasure
@@ -451,6 +461,7 @@ topics:
             - Kant says maximise happiness
             - Kant was a utilitarian
             - for Kant only the outcome matters
+            - an action is right if it has good consequences
           correction: That is closer to utilitarianism; Kant judges the principle on which you act.
         - wordings:
             - the categorical imperative is just the golden rule
@@ -466,6 +477,7 @@ topics:
             - Kant allows white lies
             - Kant says lying is fine if it helps someone
             - Kant would lie to the murderer
+            - a lie is allowed when it leads to a good outcome
           correction: Kant held that lying is wrong even when it would do good.
     searchPhrases: [categorical imperative, deontology, Immanuel Kant, is lying always wrong, means and ends, Kantian ethics, rule based morality]
 
@@ -534,6 +546,7 @@ topics:
             - he bans all inequality
             - the veil leads to total equality of wealth
             - Rawls says everybody must be paid the same
+            - Rawls concludes that wealth must be shared exactly equally
           correction: Rawls permits inequalities that improve the position of the least advantaged.
         - wordings:
             - the veil means people are too ignorant to govern
@@ -549,5 +562,6 @@ topics:
             - Rawls was a utilitarian
             - Rawls says maximise average happiness
             - Rawls would sacrifice the poor for the majority
+            - they would choose the greatest total happiness
           correction: Rawls rejected utilitarianism and gave priority to liberty and the worst off.
     searchPhrases: [John Rawls, A Theory of Justice, what is a fair society, original position, social justice philosophy, political philosophy, is inequality fair]

@@ -55,9 +55,9 @@ topics:
             - eventually nearly all the moths are dark
           followUpQuestion: What is the long-term result?
       misconceptions:
-        - wordings: [animals change because they need to, giraffes stretched their necks and passed it on, creatures try to adapt on purpose, they grow the traits they need, animals decide to evolve]
+        - wordings: [animals change because they need to, giraffes stretched their necks and passed it on, creatures try to adapt on purpose, they grow the traits they need, animals decide to evolve, giraffes got long necks by stretching for leaves]
           correction: Variation arises without regard to need, and selection favours what happens to work.
-        - wordings: [only the strongest survive, fittest means biggest and toughest, the most aggressive always wins, the big strong ones always survive]
+        - wordings: [only the strongest survive, fittest means biggest and toughest, the most aggressive always wins, the big strong ones always survive, fittest means the physically strongest]
           correction: Fitness means leaving more offspring, which may come from camouflage, cooperation or small size.
         - wordings: [an individual evolves during its life, one animal adapts its own genes, each moth turned itself dark]
           correction: Populations evolve across generations, and individuals do not.
@@ -119,11 +119,11 @@ topics:
             - there are big gaps in the story
           followUpQuestion: Why are so many creatures missing?
       misconceptions:
-        - wordings: [dinosaur fossils are carbon dated, carbon dating gives ages in millions of years, we use carbon 14 on all fossils, they use carbon dating to age dinosaur bones]
+        - wordings: [dinosaur fossils are carbon dated, carbon dating gives ages in millions of years, we use carbon 14 on all fossils, they use carbon dating to age dinosaur bones, carbon dating shows the fossils are millions of years old]
           correction: Carbon dating reaches back only about 50,000 years, so older rocks are dated with elements such as uranium.
         - wordings: [most animals become fossils, everything that dies leaves a fossil, the fossil record is complete]
           correction: Only a tiny fraction of living things ever fossilise.
-        - wordings: [fossils are only dinosaur bones, a fossil is always the original bone, only animals make fossils]
+        - wordings: [fossils are only dinosaur bones, a fossil is always the original bone, only animals make fossils, the fossil is the actual bone still preserved]
           correction: Fossils include plants, microbes and footprints, and the original material is often replaced by minerals.
         - wordings: [the deepest fossils are the youngest, the top layers are the oldest, older fossils lie above newer ones]
           correction: In undisturbed rock, deeper layers are older.
@@ -181,11 +181,11 @@ topics:
             - it cleared the way for mammals and eventually us
           followUpQuestion: Who came through, and what happened next?
       misconceptions:
-        - wordings: [humans lived alongside dinosaurs, cavemen hunted dinosaurs, people wiped out the dinosaurs, early humans had to run from dinosaurs]
+        - wordings: [humans lived alongside dinosaurs, cavemen hunted dinosaurs, people wiped out the dinosaurs, early humans had to run from dinosaurs, dinosaurs and early humans were around at the same time]
           correction: More than 60 million years separate the last giant dinosaurs from the first humans.
         - wordings: [the blast killed them all instantly, every dinosaur was crushed by the asteroid, they all died on the same day]
           correction: Most probably died in the cold, darkness and famine that followed.
-        - wordings: [dinosaurs left no descendants, crocodiles descend from dinosaurs, modern lizards are dinosaurs]
+        - wordings: [dinosaurs left no descendants, crocodiles descend from dinosaurs, modern lizards are dinosaurs, every last dinosaur died and none of their relatives survive]
           correction: Birds are the living dinosaurs, while crocodiles and lizards belong to other branches.
         - wordings: [dinosaurs died out thousands of years ago, an ice age killed the dinosaurs, they died out 66 thousand years ago]
           correction: They died out 66 million years ago, after an asteroid impact.
@@ -242,13 +242,13 @@ topics:
             - we see viruses and insects evolving in real time
           followUpQuestion: Has anyone seen evolution take place?
       misconceptions:
-        - wordings: [evolution is just a guess, it is only a theory with no proof, scientists are split on whether it happened, it is just a theory]
+        - wordings: [evolution is just a guess, it is only a theory with no proof, scientists are split on whether it happened, it is just a theory, it is only a theory so it has never been proven]
           correction: In science a theory is a well-tested explanation, and the evidence for evolution is overwhelming.
         - wordings: [there are no transitional fossils, no in-between forms have been found, the missing link disproves it]
           correction: Many transitional fossils are known, including early whales and feathered dinosaurs.
         - wordings: [nobody has ever observed evolution, it is always too slow to see, evolution cannot be tested]
           correction: It has been observed and tested in bacteria, insects, fish and birds.
-        - wordings: [evolution says we came from chimps, monkeys should be gone if we evolved, humans descend from modern apes]
+        - wordings: [evolution says we came from chimps, monkeys should be gone if we evolved, humans descend from modern apes, humans evolved from chimpanzees]
           correction: Humans and living apes are separate branches from shared ancestors.
     searchPhrases: [is evolution true, proof of evolution, how do we know evolution happened, common descent, transitional fossils, vestigial organs, is evolution just a theory]
   - id: t054
@@ -303,13 +303,13 @@ topics:
             - their songs no longer attract each other
           followUpQuestion: At what point are there two species?
       misconceptions:
-        - wordings: [one animal suddenly gives birth to a new species, new species normally appear in one generation, a single mutant starts the species overnight, a new species just gets born one day]
+        - wordings: [one animal suddenly gives birth to a new species, new species normally appear in one generation, a single mutant starts the species overnight, a new species just gets born one day, it happens suddenly in a single generation]
           correction: Species usually diverge gradually as whole populations, over many generations.
         - wordings: [the old species has to disappear, the new species always replaces the original, the ancestor must die out first]
           correction: Lineages branch, so the original form can live on beside the new one.
         - wordings: [looking different makes them different species, dog breeds are separate species, being separated instantly makes a new species]
           correction: Groups become separate species when they stop being able or willing to interbreed, not merely by looks or distance.
-        - wordings: [animals choose to become a new species, species split because they want to, they evolve on purpose to be different]
+        - wordings: [animals choose to become a new species, species split because they want to, they evolve on purpose to be different, they change because they need to suit the new place]
           correction: Populations diverge through mutation, selection and chance, without any intention.
     searchPhrases: [speciation, what is a species, Darwin's finches, why are there so many species, Galapagos, reproductive isolation, tree of life]
   - id: t055
@@ -366,9 +366,9 @@ topics:
             - humans first evolved in Africa and then spread to Europe and Asia
           followUpQuestion: Where did we come from, and who else was around?
       misconceptions:
-        - wordings: [we evolved from chimpanzees, humans descend from today's monkeys, chimps turned into people, we came from chimps, we used to be chimpanzees]
+        - wordings: [we evolved from chimpanzees, humans descend from today's monkeys, chimps turned into people, we came from chimps, we used to be chimpanzees, our ancestors were chimpanzees]
           correction: Humans and chimpanzees both descend from an extinct ancestor that was neither.
-        - wordings: [it was one straight line from ape to man, Neanderthals turned into us, each species simply became the next]
+        - wordings: [it was one straight line from ape to man, Neanderthals turned into us, each species simply became the next, it was a straight ladder with each species replacing the last]
           correction: Many human species branched off and coexisted, and Neanderthals were cousins who interbred with us.
         - wordings: [big brains came before walking upright, we got smart first and then stood up, intelligence evolved first]
           correction: Upright walking came millions of years before large brains.
@@ -435,11 +435,11 @@ topics:
             - these are best guesses and it is still a mystery
           followUpQuestion: How much of this is settled?
       misconceptions:
-        - wordings: [scientists have created life in a lab, Miller and Urey made living cells, the experiment proved exactly how life began, they made life in a test tube]
+        - wordings: [scientists have created life in a lab, Miller and Urey made living cells, the experiment proved exactly how life began, they made life in a test tube, the experiment actually produced living organisms]
           correction: Experiments have made building blocks, but never life from scratch.
         - wordings: [a whole cell appeared by chance at once, lightning zapped a cell into existence, the first life was a complete modern cell]
           correction: The leading ideas involve many small steps, with systems far simpler than any modern cell.
-        - wordings: [the early air was full of oxygen, life needed oxygen to start, the first life breathed oxygen]
+        - wordings: [the early air was full of oxygen, life needed oxygen to start, the first life breathed oxygen, the early atmosphere was rich in oxygen like today]
           correction: The early atmosphere had almost no free oxygen, which came later from photosynthesis.
         - wordings: [life began on dry land with plants, the first life was an animal, life started a few million years ago]
           correction: The first life was microscopic and appeared at least three and a half billion years ago.

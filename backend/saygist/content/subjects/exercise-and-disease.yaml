@@ -55,9 +55,9 @@ topics:
             - doing something is far better than nothing
           followUpQuestion: How much do you need to see a benefit?
       misconceptions:
-        - wordings: [exercise only counts if it hurts, you need intense workouts to get any benefit, walking is useless]
+        - wordings: [exercise only counts if it hurts, you need intense workouts to get any benefit, walking is useless, it does nothing unless you are exhausted and sore]
           correction: Moderate activity such as brisk walking brings large benefits.
-        - wordings: [it is only useful for losing weight, thin people do not need exercise, it is pointless unless the scales move]
+        - wordings: [it is only useful for losing weight, thin people do not need exercise, it is pointless unless the scales move, the only real benefit is burning calories]
           correction: Exercise improves health at any size, with or without weight loss.
         - wordings: [you sweat out toxins, sweating detoxes the body, sweat is fat melting away, a good sweat flushes out poisons]
           correction: Sweat cools you down, while the liver and kidneys deal with toxins.
@@ -116,14 +116,14 @@ topics:
             - make it gradually harder or you plateau
           followUpQuestion: Why does progress stall with the same weights?
       misconceptions:
-        - wordings: [fat turns into muscle, lifting converts your fat to muscle, muscle turns to fat when you stop, your flab gets converted into muscle]
+        - wordings: [fat turns into muscle, lifting converts your fat to muscle, muscle turns to fat when you stop, your flab gets converted into muscle, training turns your fat cells into muscle]
           correction: Muscle and fat are separate tissues that grow and shrink independently.
-        - wordings: [you have to be sore to grow, no pain means no gain, more soreness means more muscle]
+        - wordings: [you have to be sore to grow, no pain means no gain, more soreness means more muscle, if you are not sore the workout did nothing]
           correction: Soreness is a poor guide, and muscles can grow without it.
         - wordings: [protein shakes alone make you big, eating protein builds muscle without training, the more protein the more muscle]
           correction: Protein supports growth only up to a point, and training supplies the signal.
-        - wordings: [lifting makes women bulky overnight, you get huge in a week or two, a few workouts make you massive]
-          correction: Muscle grows slowly, over months of training.
+        - wordings: [muscles grow during the workout itself, rest days are wasted days, lifting creates brand new muscle fibres]
+          correction: Existing fibres thicken while you recover between workouts.
     searchPhrases: [build muscle, strength training, weightlifting, hypertrophy, how to get stronger, progressive overload, protein for the gym, bodybuilding]
   - id: t038
     title: How endurance improves
@@ -178,11 +178,11 @@ topics:
             - you push a bit and then rest so the body adapts
           followUpQuestion: How would you train for a first long race?
       misconceptions:
-        - wordings: [your lungs get much bigger, training grows larger lungs, stamina is mainly lung size, your lungs expand to a bigger size]
+        - wordings: [your lungs get much bigger, training grows larger lungs, stamina is mainly lung size, your lungs expand to a bigger size, your lungs physically grow so they hold more air]
           correction: The lungs change little, and the main gains are in the heart, blood and muscles.
         - wordings: [every workout should be all out, easy runs are a waste of time, you only improve by going flat out]
           correction: Most endurance training is done at an easy pace, with a little hard work added.
-        - wordings: [lactic acid makes you sore the next day, lactate is just a poison, leftover lactic acid causes the aching]
+        - wordings: [lactic acid makes you sore the next day, lactate is just a poison, leftover lactic acid causes the aching, lactic acid builds up and causes soreness for days]
           correction: Lactate is a fuel that clears within about an hour, and later soreness comes from tissue strain.
         - wordings: [training makes your heart shrink, endurance work wears out your limited heartbeats, running weakens the heart]
           correction: Endurance training makes the heart stronger, so that it pumps more with each beat.
@@ -240,14 +240,14 @@ topics:
             - tablets help when lifestyle is not enough
           followUpQuestion: What can you do about a high reading?
       misconceptions:
-        - wordings: [you can always feel high blood pressure, you would know from the headaches, no symptoms means it is fine, you can tell it is high by how you feel]
+        - wordings: [you can always feel high blood pressure, you would know from the headaches, no symptoms means it is fine, you can tell it is high by how you feel, high blood pressure always gives obvious symptoms like headaches]
           correction: High blood pressure usually causes no symptoms.
-        - wordings: [blood pressure is how fast your heart beats, it is the same as your pulse, the bottom number is your heart rate]
+        - wordings: [blood pressure is how fast your heart beats, it is the same as your pulse, the bottom number is your heart rate, the lower number is your pulse]
           correction: Pulse counts beats, whereas both blood pressure numbers measure force on the arteries.
         - wordings: [diastolic is the top number, systolic is when the heart rests, systolic is the bottom number]
           correction: Systolic is the top number, measured as the heart contracts.
-        - wordings: [hypertension means nervousness, hypertension is a personality, hypertension is just anxiety]
-          correction: Hypertension is lasting high pressure in the arteries, and calm people can have it too.
+        - wordings: [only the top number matters, you can stop the tablets once your reading is normal, medication cures high blood pressure for good]
+          correction: Both numbers matter, and the pressure usually climbs again when treatment stops.
     searchPhrases: [high blood pressure, hypertension, systolic and diastolic, what is 120 over 80, how to lower blood pressure, salt and health]
   - id: t040
     title: Heart attacks and strokes
@@ -310,9 +310,9 @@ topics:
             - a bad diet and no exercise make it more likely
           followUpQuestion: How can you cut your risk?
       misconceptions:
-        - wordings: [a heart attack is when the heart stops beating, heart attack and cardiac arrest are the same, your heart just stops in a heart attack]
+        - wordings: [a heart attack is when the heart stops beating, heart attack and cardiac arrest are the same, your heart just stops in a heart attack, a heart attack means the heart suddenly stops]
           correction: A heart attack is a blocked artery, while cardiac arrest is the heart ceasing to pump.
-        - wordings: [a stroke happens in the heart, a stroke is a kind of heart attack, strokes damage the heart muscle]
+        - wordings: [a stroke happens in the heart, a stroke is a kind of heart attack, strokes damage the heart muscle, a stroke is a blockage in the heart]
           correction: A stroke happens in the brain.
         - wordings: [there is always crushing chest pain, only old men have heart attacks, you should wait to see if it passes]
           correction: They can strike women and younger people and may feel mild, so call for help at once.
@@ -373,11 +373,11 @@ topics:
       misconceptions:
         - wordings: [cancer is one single disease, all cancers are the same, one cure would work for every cancer]
           correction: There are hundreds of cancers, with different mutations and treatments.
-        - wordings: [every tumour is cancer, all lumps are malignant, benign tumours spread through the body]
+        - wordings: [every tumour is cancer, all lumps are malignant, benign tumours spread through the body, any tumour you find is cancerous]
           correction: Benign tumours do not invade or spread and are not cancer.
         - wordings: [cancer is contagious, cancer is a germ that invades you, you can catch cancer from someone]
           correction: Cancer arises from your own cells and is not contagious, although some infections raise the risk.
-        - wordings: [cancer is mostly inherited, you only get it if it runs in the family, it always comes from your parents, most cancers are handed down in families]
+        - wordings: [cancer is mostly inherited, you only get it if it runs in the family, it always comes from your parents, most cancers are handed down in families, nearly all cancer is inherited from your parents]
           correction: Only about 5 to 10 per cent of cancers are due to an inherited faulty gene.
     searchPhrases: [how cancer starts, tumours, why is cancer hard to cure, how chemotherapy works, oncology, metastasis, what causes cancer]
   - id: t042
@@ -439,12 +439,12 @@ topics:
             - officials decide whether benefits outweigh the risks
           followUpQuestion: What happens once the trials are over?
       misconceptions:
-        - wordings: [approved drugs have no side effects, approval means completely safe, testing removes all risk]
+        - wordings: [approved drugs have no side effects, approval means completely safe, testing removes all risk, once approved it is guaranteed to be totally safe]
           correction: Approval means that the benefits outweigh the known risks.
         - wordings: [if patients get better the drug must work, a few success stories prove it, working in mice proves it works in people]
           correction: Only a controlled trial in people can separate a drug's effect from natural recovery and chance.
-        - wordings: [patients choose which group they join, doctors pick who gets the real drug, the sickest get the real medicine]
+        - wordings: [patients choose which group they join, doctors pick who gets the real drug, the sickest get the real medicine, the doctors decide which patients get the placebo]
           correction: Groups are assigned at random, because choosing would bias the result.
-        - wordings: [a placebo is diluted, placebos are poisonous, patients are blindfolded]
-          correction: A placebo has no active ingredient, and blinding means not knowing who received it.
+        - wordings: [in a double blind trial the doctors know who gets the drug, only the patients are kept in the dark in a double blind trial, phase one tests whether the drug works]
+          correction: In a double-blind trial neither patients nor doctors know who gets what, and phase one mainly tests safety.
     searchPhrases: [clinical trials, placebo effect, randomised controlled trial, drug development, FDA approval, double blind study, how do we know a drug works]

@@ -58,11 +58,13 @@ topics:
             - you need a constant force to keep something moving
             - things stop because the force runs out
             - objects naturally slow down by themselves
+            - an object only keeps moving while a force keeps pushing it
           correction: Steady motion needs no force, and things slow only because a force such as friction acts.
         - wordings:
             - action and reaction cancel each other out
             - the pair of forces acts on the same object
             - the bigger object pushes back harder
+            - the two forces are equal so they cancel out
           correction: The two forces are equal but act on different objects, so they don't cancel.
         - wordings:
             - force equals mass times speed
@@ -70,10 +72,10 @@ topics:
             - faster objects carry more force
           correction: Force is mass times acceleration, while mass times velocity is momentum.
         - wordings:
-            - Darwin wrote them
-            - they are Edison's laws
-            - Einstein formulated them
-          correction: Isaac Newton published the three laws in 1687.
+            - heavier objects accelerate more from the same force
+            - a still object has no forces acting on it
+            - inertia is a force that keeps things going
+          correction: Forces on a still object balance, inertia is not a force, and more mass means less acceleration.
     searchPhrases: [F equals ma, what is inertia, action and reaction, Isaac Newton, three laws of motion, what is a force, friction]
   - id: t086
     title: How gravity works
@@ -132,11 +134,13 @@ topics:
             - heavier objects always fall faster
             - the hammer lands first even in a vacuum
             - twice the weight falls twice as fast
+            - heavy things fall quicker than light ones
           correction: Without air resistance, all objects fall with the same acceleration.
         - wordings:
             - there is no gravity in space
             - the Moon has no gravity
             - gravity stops outside the atmosphere
+            - astronauts float because space has zero gravity
           correction: Gravity reaches throughout space, and astronauts float because they are in free fall.
         - wordings:
             - gravity is caused by the Earth spinning
@@ -207,11 +211,13 @@ topics:
             - friction destroys energy
             - when it stops the energy is gone for good
             - the energy just vanishes
+            - once energy is used it is destroyed
           correction: Energy never vanishes, but spreads into the surroundings, mostly as heat.
         - wordings:
             - power stations create energy from nothing
             - engines make brand new energy
             - a machine can give out more energy than it takes in
+            - we make new energy when we burn fuel
           correction: Machines only convert energy that already exists.
         - wordings:
             - energy is the same as force
@@ -282,6 +288,8 @@ topics:
             - only the weight decides whether it floats
             - big objects sink because they are big
             - anything heavy is bound to sink
+            - things sink simply because they are heavy
+            - floating depends only on how heavy it is
           correction: Density decides, so a huge ship floats while a tiny nail sinks.
         - wordings:
             - sinking objects feel no buoyancy
@@ -294,10 +302,10 @@ topics:
             - a bigger lake gives more lift
           correction: A ship's support depends on the water that it displaces, not on surface tension or depth.
         - wordings:
-            - water sucks things down
-            - whirlpools cause sinking
-            - suction makes it sink
-          correction: An object sinks when its weight is greater than the upward push of the water.
+            - steel ships float because steel is light
+            - objects float when they are denser than water
+            - salt water makes it harder to float
+          correction: A thing floats when its average density is below the liquid's, so denser salt water helps.
     searchPhrases: [buoyancy, Archimedes' principle, how do ships stay up, sink or float, what is density, why do balloons rise]
   - id: t089
     title: Heat and temperature
@@ -356,12 +364,14 @@ topics:
             - heat and temperature are the same thing
             - temperature is the total amount of heat
             - a hotter object always holds more energy
+            - temperature is just another word for heat
           correction: Temperature reflects average particle energy, while heat is energy transferred.
         - wordings:
             - cold flows out of the ice
             - the cold seeps into warm things
             - coldness is a kind of energy
             - the ice gives its cold to the drink
+            - cold moves from the ice into your hand
           correction: Cold doesn't flow; energy leaves the warmer object.
         - wordings:
             - metal is naturally colder than wood
@@ -369,10 +379,10 @@ topics:
             - blankets produce their own heat
           correction: Metal, wood and blankets make no heat or cold, and differ in how quickly they conduct heat.
         - wordings:
-            - the atoms swell
-            - the molecules inflate
-            - the molecules melt
-          correction: Heated particles move faster and usually spread apart, but do not grow.
+            - heat flows from cold to hot
+            - the temperature keeps rising while ice melts
+            - a cup of tea holds more heat than an iceberg
+          correction: Heat flows from hot to cold, melting holds the temperature steady, and a huge cold object can hold more energy.
     searchPhrases: [heat transfer, conduction convection radiation, thermal energy, why does metal feel cold, what makes things hot, thermal physics]
   - id: t090
     title: Momentum and collisions
@@ -431,11 +441,13 @@ topics:
             - momentum is lost when objects stick together
             - momentum is only conserved in elastic collisions
             - momentum turns into heat
+            - some momentum is destroyed in the crash
           correction: Total momentum is conserved in every isolated collision, and it is kinetic energy that becomes heat.
         - wordings:
             - the lorry hits the car with more force than it receives
             - the heavier object exerts a bigger force
             - the small car pushes back less
+            - the truck exerts a much greater force on the car
           correction: The forces are equal, but the lighter vehicle changes speed more.
         - wordings:
             - momentum is the same as energy
@@ -443,10 +455,10 @@ topics:
             - momentum is mass times acceleration
           correction: Momentum is mass times velocity, a different quantity from force and energy.
         - wordings:
-            - crumpling is a defect
-            - crumple zones are bad engineering
-            - airbags are useless
-          correction: Airbags and crumple zones lengthen the stop, which reduces the force.
+            - kinetic energy is conserved in every collision
+            - airbags reduce your change in momentum
+            - a stiffer car is safer in a crash
+          correction: Kinetic energy is usually lost as heat, and airbags and crumple zones cut the force by making the stop last longer.
     searchPhrases: [conservation of momentum, physics of car crashes, Newton's cradle, elastic and inelastic collisions, impulse, how do airbags work]
   - id: t091
     title: Entropy
@@ -513,11 +525,13 @@ topics:
             - entropy can never decrease anywhere
             - life violates the second law
             - evolution breaks the law of entropy
+            - living things break the second law
           correction: Entropy can fall locally as long as it rises by more elsewhere.
         - wordings:
             - entropy is a force that pushes things to chaos
             - entropy destroys energy
             - entropy is a type of energy
+            - energy gets used up and destroyed over time
           correction: Entropy is a statistical property, and energy is conserved as it spreads out.
         - wordings:
             - entropy is measured in degrees
@@ -525,8 +539,8 @@ topics:
             - entropy is the same as heat
           correction: Entropy measures the number of possible arrangements, and differs from both heat and temperature.
         - wordings:
-            - Newton discovered entropy
-            - entropy is Einstein's idea
-            - Darwin introduced entropy
-          correction: Rudolf Clausius introduced entropy, and Ludwig Boltzmann explained it through probability.
+            - entropy decreases over time in a closed system
+            - things naturally become more ordered
+            - a fridge lowers the total entropy of the universe
+          correction: Total entropy never falls, and any local order is paid for by more disorder elsewhere.
     searchPhrases: [second law of thermodynamics, arrow of time, heat death of the universe, why does disorder increase, why can't time go backwards, Boltzmann]

@@ -67,12 +67,14 @@ topics:
             - whoever wins has unlimited power
             - the majority always gets its way whatever the law says
             - fifty one percent can do whatever they like
+            - the majority gets whatever it wants with no limits
           correction: Modern democracies limit the majority through rights, courts and the rule of law.
         - wordings:
             - any country that holds elections is a democracy
             - voting is all you need for democracy
             - one election makes a country democratic
             - as long as there is a vote it is a democracy
+            - holding elections is all it takes
           correction: Many dictatorships hold elections; they must also be free, fair and competitive.
         - wordings:
             - everyone could vote in ancient Athens
@@ -145,6 +147,7 @@ topics:
             - everyone on the right is a fascist
             - left just means communism and right means fascism
             - being right wing makes you a Nazi
+            - the left are all communists and the right all fascists
           correction: Communism and fascism are extremes; most of the left and the right support democracy.
         - wordings:
             - left and right mean the same in every country
@@ -160,6 +163,7 @@ topics:
             - the labels come from American politics
             - the terms were coined in Britain
             - it is named after being left or right handed
+            - the names come from the US Congress
           correction: The labels come from seating in the French assembly of 1789.
     searchPhrases: [left wing versus right wing, liberal versus conservative, political spectrum, political ideologies, what do conservatives believe, political compass, what is a progressive]
 
@@ -223,11 +227,13 @@ topics:
             - the executive passes the legislation
             - the president can overrule the courts
             - the president writes and passes laws himself
+            - the president writes the laws
           correction: The legislature passes laws, and the executive carries them out subject to the courts.
         - wordings:
             - the branches never interfere with each other
             - each branch has no say over the others
             - the three parts work in total isolation
+            - the branches are totally separate and cannot check each other
           correction: Their powers overlap on purpose so that each can check the others.
         - wordings:
             - the judiciary writes the laws
@@ -307,6 +313,7 @@ topics:
             - first past the post requires fifty percent
             - the winner always has the support of most voters
             - first past the post means first to reach half the votes
+            - the winner must get more than fifty percent
           correction: The winner needs only more votes than any rival, which can be far below half.
         - wordings:
             - ranked voting lets some people vote twice
@@ -317,6 +324,7 @@ topics:
             - first past the post helps small parties
             - first past the post gives proportional results
             - under first past the post every party gets its fair share
+            - seats match each party's share under first past the post
           correction: First past the post tends to favour big parties, so seats can differ greatly from vote shares.
         - wordings:
             - proportional representation is winner takes all
@@ -389,11 +397,13 @@ topics:
             - the president's veto is always final
             - nothing can save a vetoed bill
             - once it is vetoed it is dead for good
+            - a veto is final and Congress can do nothing
           correction: The US Congress can override a veto with two thirds of both houses.
         - wordings:
             - the Supreme Court must approve every bill first
             - judges sign off each new law
             - the courts vote on bills before they pass
+            - the Supreme Court has to approve it before it takes effect
           correction: In Britain and the United States, courts consider a law only when a case is brought after it passes.
         - wordings:
             - most bills become law
@@ -471,6 +481,7 @@ topics:
             - you are guilty until proven innocent
             - the defence must prove who really did it
             - it is up to you to show you didn't do it
+            - the accused must prove they are innocent
           correction: The prosecution carries the burden of proof, and the accused is presumed innocent.
         - wordings:
             - every case has a jury
@@ -482,6 +493,7 @@ topics:
             - not guilty means proven innocent
             - an acquittal proves you did not do it
             - guilt must be proved with absolute certainty
+            - a not guilty verdict means they were shown to be innocent
           correction: The test is proof beyond reasonable doubt, and an acquittal means only that it was not met.
         - wordings:
             - you go to prison if you lose a civil case
@@ -549,6 +561,7 @@ topics:
             - the United Nations has its own standing army
             - the UN makes laws for every country
             - the UN can order any country around
+            - the UN can force countries to obey its laws
           correction: The UN is an association of sovereign states and borrows its peacekeepers from them.
         - wordings:
             - NATO is the army of the EU
@@ -566,6 +579,7 @@ topics:
             - NATO is a trade bloc
             - NATO is part of the United Nations
             - Russia is a member of NATO
+            - NATO is the military arm of the UN
           correction: NATO is an independent military alliance, formed to deter the Soviet Union.
     searchPhrases: [what does the United Nations do, what is NATO, how the European Union works, Article 5, Security Council veto, international organisations, international relations]
   - id: t367
@@ -632,6 +646,7 @@ topics:
             - the 1948 declaration is a binding law that the UN police enforce
             - the UN can arrest any leader who breaks them
             - the UN forces every country to obey
+            - the declaration is legally binding on every country
           correction: The Declaration itself is not binding, and the UN relies on states to honour the treaties that followed it.
         - wordings:
             - only citizens have human rights
@@ -639,6 +654,7 @@ topics:
             - you have to earn them by behaving well
             - prisoners have no rights at all
             - immigrants do not get human rights
+            - you only have them if you are a citizen
           correction: They belong to every person, including foreigners and prisoners.
         - wordings:
             - all human rights are absolute with no exceptions

@@ -67,9 +67,9 @@ topics:
       misconceptions:
         - wordings: [veins carry blood away from the heart, arteries bring blood back to the heart, the heart pumps blood out through the veins, veins take the blood out to the body]
           correction: Arteries carry blood away from the heart and veins bring it back.
-        - wordings: [blood without oxygen is blue, the blood in your veins is blue, blue blood turns red in the lungs]
+        - wordings: [blood without oxygen is blue, the blood in your veins is blue, blue blood turns red in the lungs, blood is blue until it touches oxygen]
           correction: Blood is always red, and only darker when it carries less oxygen.
-        - wordings: [the heart makes blood, the heart cleans the blood, the heart itself adds the oxygen]
+        - wordings: [the heart makes blood, the heart cleans the blood, the heart itself adds the oxygen, the heart puts oxygen into the blood]
           correction: The heart only pumps, while bone marrow makes blood cells and the lungs add oxygen.
         - wordings: [the left side pumps blood to the lungs, the right side pumps to the whole body, the heart has two chambers]
           correction: Of the four chambers, the right pair sends blood to the lungs and the left pair supplies the body.
@@ -128,9 +128,9 @@ topics:
             - it speeds up automatically when you exercise
           followUpQuestion: Why can't you hold your breath for ever?
       misconceptions:
-        - wordings: [the lungs are muscles, lungs pump the air by themselves, the lungs squeeze on their own, your lungs are a muscle that sucks in air]
+        - wordings: [the lungs are muscles, lungs pump the air by themselves, the lungs squeeze on their own, your lungs are a muscle that sucks in air, the lungs inflate themselves with their own muscles]
           correction: The lungs are stretched by the diaphragm and rib muscles and cannot inflate themselves.
-        - wordings: [we breathe in pure oxygen, air is mostly oxygen, we breathe out only carbon dioxide]
+        - wordings: [we breathe in pure oxygen, air is mostly oxygen, we breathe out only carbon dioxide, the air you exhale has no oxygen left in it]
           correction: Air is mostly nitrogen, and a breath out still holds about 16 per cent oxygen and only 4 per cent carbon dioxide.
         - wordings: [the diaphragm moves up when you breathe in, the diaphragm relaxes to inhale, the diaphragm contracts to push air out]
           correction: The diaphragm contracts and moves down when you breathe in.
@@ -198,9 +198,9 @@ topics:
             - bones act as levers when the biceps tightens
           followUpQuestion: What makes a joint move?
       misconceptions:
-        - wordings: [bones are dead material, bones never change once you are grown, bone is solid lifeless rock, bones are not alive]
+        - wordings: [bones are dead material, bones never change once you are grown, bone is solid lifeless rock, bones are not alive, bones are just dead scaffolding]
           correction: Bone is living tissue with a blood supply, and it is rebuilt throughout life.
-        - wordings: [ligaments attach muscle to bone, tendons join one bone to another bone, tendons and ligaments are the same]
+        - wordings: [ligaments attach muscle to bone, tendons join one bone to another bone, tendons and ligaments are the same, ligaments connect your muscles to your bones]
           correction: Ligaments join bone to bone, and tendons join muscle to bone.
         - wordings: [muscles push the bones, a muscle pushes your arm straight, bones move by themselves]
           correction: Muscles can only pull, so they work in opposing pairs.
@@ -262,9 +262,9 @@ topics:
             - when you are dehydrated they hold on to water
           followUpQuestion: Why is your urine darker on a hot day?
       misconceptions:
-        - wordings: [the liver makes urine, the kidneys produce bile, the kidneys break down the alcohol, your liver makes your pee]
+        - wordings: [the liver makes urine, the kidneys produce bile, the kidneys break down the alcohol, your liver makes your pee, urine is produced in the liver]
           correction: The liver makes bile and breaks down most alcohol, while the kidneys make urine.
-        - wordings: [you need a detox to flush them, juice cleanses clean out the liver, toxins pile up in the liver until you detox]
+        - wordings: [you need a detox to flush them, juice cleanses clean out the liver, toxins pile up in the liver until you detox, you need regular cleanses to flush the toxins out]
           correction: Healthy organs clear waste continuously, and detox diets have not been shown to help.
         - wordings: [drinks go straight from the stomach to the kidneys, the kidneys filter your food, water passes directly to the bladder]
           correction: What you drink is absorbed into the blood first, and the kidneys filter that blood.
@@ -324,9 +324,9 @@ topics:
             - the brain senses the level and turns production up or down
           followUpQuestion: How does a gland know when to stop?
       misconceptions:
-        - wordings: [hormones travel along nerves, hormones are electrical signals, the nerves carry hormones around, hormones are sent down your nerves]
+        - wordings: [hormones travel along nerves, hormones are electrical signals, the nerves carry hormones around, hormones are sent down your nerves, glands send hormones through the nervous system]
           correction: Hormones are chemicals carried in the blood, whereas nerves carry electrical impulses.
-        - wordings: [hormones are only about sex and puberty, only teenagers have hormones, hormones just affect women]
+        - wordings: [hormones are only about sex and puberty, only teenagers have hormones, hormones just affect women, hormones only matter during puberty]
           correction: Everyone relies on dozens of hormones for energy, sleep, growth and water balance.
         - wordings: [only men have testosterone, only women have oestrogen, men make no oestrogen]
           correction: Both sexes make and need both hormones, in different amounts.
@@ -387,9 +387,9 @@ topics:
             - the womb sheds and it all starts again
           followUpQuestion: What is a period, and what sets it off?
       misconceptions:
-        - wordings: [everyone ovulates exactly on day 14, every cycle is exactly 28 days, you can only get pregnant on one day, ovulation is always on day fourteen]
+        - wordings: [everyone ovulates exactly on day 14, every cycle is exactly 28 days, you can only get pregnant on one day, ovulation is always on day fourteen, every woman ovulates on day fourteen]
           correction: Cycle length and ovulation vary, and the fertile window lasts about six days.
-        - wordings: [the egg is fertilised in the womb, sperm meets the egg in the ovary, fertilisation takes place in the uterus]
+        - wordings: [the egg is fertilised in the womb, sperm meets the egg in the ovary, fertilisation takes place in the uterus, the sperm fertilises the egg inside the uterus]
           correction: Fertilisation normally happens in a fallopian tube, days before the embryo reaches the uterus.
         - wordings: [the egg is released during the period, ovulation is when you bleed, the period is the egg breaking]
           correction: A period is the shed lining of the uterus, about two weeks after ovulation.
@@ -450,11 +450,11 @@ topics:
             - how you live can slow it down but not stop it
           followUpQuestion: Why do some people age better than others?
       misconceptions:
-        - wordings: [telomeres are the only cause of ageing, one single gene controls ageing, telomeres get longer as we age]
+        - wordings: [telomeres are the only cause of ageing, one single gene controls ageing, telomeres get longer as we age, ageing is caused entirely by telomeres shortening]
           correction: Telomeres shorten with age, and that is only one of several interacting causes.
-        - wordings: [we age to make room for the young, we are programmed to die for the good of the species, nature designed death to prevent overpopulation]
+        - wordings: [we age to make room for the young, we are programmed to die for the good of the species, nature designed death to prevent overpopulation, evolution built in a self destruct timer]
           correction: The leading explanation is that selection is too weak late in life to remove ageing, not that ageing serves a purpose.
-        - wordings: [antioxidant pills stop ageing, supplements reverse ageing, scientists already have a cure for ageing, anti ageing creams turn back the clock]
+        - wordings: [antioxidant pills stop ageing, supplements reverse ageing, scientists already have a cure for ageing, anti ageing creams turn back the clock, taking antioxidants is proven to slow ageing]
           correction: No supplement or drug has been shown to stop or reverse human ageing.
         - wordings: [lifespan is entirely genetic, lifestyle makes no difference to ageing, your genes fix exactly when you die]
           correction: Genes play a part, but habits such as smoking and exercise also change the pace of ageing.

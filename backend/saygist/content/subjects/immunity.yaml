@@ -62,11 +62,11 @@ topics:
             - for viruses you need vaccines or antivirals instead
           followUpQuestion: Why won't a doctor give you penicillin for a cold?
       misconceptions:
-        - wordings: [antibiotics kill viruses, you take antibiotics to cure a cold or flu, antibiotics work on both of them]
+        - wordings: [antibiotics kill viruses, you take antibiotics to cure a cold or flu, antibiotics work on both of them, antibiotics clear up viral infections too]
           correction: Antibiotics attack structures that only bacteria have, so they do nothing against viruses.
         - wordings: [all bacteria are harmful, bacteria always make you sick, every kind of bacteria causes disease]
           correction: Most bacteria are harmless, and many are essential to our health.
-        - wordings: [viruses are bigger than bacteria, a virus is a type of bacteria, viruses are living cells that divide by themselves]
+        - wordings: [viruses are bigger than bacteria, a virus is a type of bacteria, viruses are living cells that divide by themselves, viruses reproduce on their own without a host]
           correction: Viruses are not cells, are usually far smaller than bacteria and multiply only inside a host cell.
         - wordings: [green snot proves it is bacterial, yellow mucus means you need antibiotics, coloured phlegm shows it is bacteria]
           correction: Viral infections colour mucus too, so its colour does not show the cause.
@@ -132,9 +132,9 @@ topics:
             - clean water and vaccines prevent outbreaks
           followUpQuestion: What can you do to avoid passing an illness on?
       misconceptions:
-        - wordings: [cold weather itself gives you a cold, you catch a cold from wet hair, getting chilly causes the infection, going out without a coat gives you a cold]
+        - wordings: [cold weather itself gives you a cold, you catch a cold from wet hair, getting chilly causes the infection, going out without a coat gives you a cold, being cold and wet makes you catch a cold]
           correction: Colds are caused by viruses, so cold weather can favour their spread but cannot infect you by itself.
-        - wordings: [you are only contagious when you have symptoms, people who feel fine cannot spread it, you have to look sick to pass it on]
+        - wordings: [you are only contagious when you have symptoms, people who feel fine cannot spread it, you have to look sick to pass it on, you can only spread it once you feel ill]
           correction: Many infections spread before symptoms start, or from people who never have any.
         - wordings: [mosquitoes spread HIV, you catch HIV from touching someone, malaria spreads by coughing]
           correction: Each germ has its own routes, with malaria carried by mosquitoes and HIV by blood, sex, birth or breast milk.
@@ -194,11 +194,11 @@ topics:
             - some cells stay around so you do not get sick again
           followUpQuestion: What is different the second time you meet a germ?
       misconceptions:
-        - wordings: [red blood cells fight infection, red blood cells attack the germs, red cells make antibodies]
+        - wordings: [red blood cells fight infection, red blood cells attack the germs, red cells make antibodies, red cells hunt down and swallow invaders]
           correction: White blood cells fight infection, while red blood cells carry oxygen.
         - wordings: [the body makes antibiotics, white blood cells release antibiotics, antibodies and antibiotics are the same]
           correction: Antibodies are proteins your body makes, whereas antibiotics are medicines against bacteria.
-        - wordings: [one antibody works against every germ, the same antibodies attack all diseases, after one infection you are immune to everything]
+        - wordings: [one antibody works against every germ, the same antibodies attack all diseases, after one infection you are immune to everything, one antibody protects you against any infection]
           correction: Each antibody fits a particular antigen, so immunity to one germ rarely protects against unrelated ones.
         - wordings: [megadoses of vitamins supercharge your immunity, supplements make you immune to infection, vitamin pills stop you ever getting sick]
           correction: Supplements help if you are deficient, but extra does not make you immune.
@@ -256,10 +256,10 @@ topics:
             - another dose reminds your body
           followUpQuestion: Why is there a new flu jab every year?
       misconceptions:
-        - wordings: [the vaccine kills the virus when it arrives, the vaccine stays in your blood and attacks the germs itself, vaccines are a medicine that destroys the infection directly]
+        - wordings: [the vaccine kills the virus when it arrives, the vaccine stays in your blood and attacks the germs itself, vaccines are a medicine that destroys the infection directly, the vaccine itself hunts down and fights off the germs]
           correction: The vaccine is long gone by then, and your own immune system does the work.
-        - wordings: [a vaccine injects antibodies into you, the shot contains ready-made antibodies, vaccines are made of antibiotics]
-          correction: A vaccine supplies an antigen, or instructions for one, and your body makes its own antibodies.
+        - wordings: [the vaccine gives you the disease, the flu jab can give you flu, you are injected with the full strength live disease, you catch the illness from the shot]
+          correction: A vaccine holds only a harmless form or piece of the germ, which trains your defences without the disease itself.
         - wordings: [mRNA vaccines change your DNA, the vaccine rewrites your genes, the mRNA stays in your cells forever]
           correction: Vaccine mRNA does not alter your DNA, and the body soon breaks it down.
         - wordings: [vaccines cause autism, the MMR jab makes children autistic, autism is a side effect of vaccination]
@@ -318,11 +318,11 @@ topics:
             - doctors hand out too many and farmers feed them to animals
           followUpQuestion: What can we do to keep antibiotics working?
       misconceptions:
-        - wordings: [your body becomes resistant to antibiotics, people get immune to the medicine, your body gets used to the drug, you build up a tolerance to the pills]
+        - wordings: [your body becomes resistant to antibiotics, people get immune to the medicine, your body gets used to the drug, you build up a tolerance to the pills, your own body builds up resistance so the drug stops working on you]
           correction: It is the bacteria that become resistant, not the person.
         - wordings: [antibiotics kill viruses, antibiotics cure colds and flu, the viruses become resistant to antibiotics]
           correction: Antibiotics act on bacteria and have never worked on viruses.
-        - wordings: [bacteria learn to fight the drug, bacteria mutate on purpose to survive, the germs figure out how to beat it]
+        - wordings: [bacteria learn to fight the drug, bacteria mutate on purpose to survive, the germs figure out how to beat it, the bacteria deliberately adapt because they need to]
           correction: Resistance arises by chance mutation or gene swapping, and the drug simply selects the bacteria that have it.
         - wordings: [stronger antibiotics are always better, it is fine to take leftover antibiotics, take antibiotics just in case whenever you feel ill]
           correction: Unneeded or unsuitable antibiotics cause side effects and encourage resistance.
@@ -387,9 +387,9 @@ topics:
             - pockets of unvaccinated people let it flare up again
           followUpQuestion: Why does measles return in some towns?
       misconceptions:
-        - wordings: [every single person has to be immune, you need 100 percent vaccinated, it only works if absolutely everyone gets the jab]
+        - wordings: [every single person has to be immune, you need 100 percent vaccinated, it only works if absolutely everyone gets the jab, everybody without exception must be vaccinated]
           correction: Only enough people need to be immune for each case to cause fewer than one more.
-        - wordings: [the threshold is the same for every disease, half the population is always enough, it is always 70 percent]
+        - wordings: [the threshold is the same for every disease, half the population is always enough, it is always 70 percent, the same percentage works for every disease]
           correction: The threshold depends on how contagious the disease is, reaching about 95 per cent for measles.
         - wordings: [unvaccinated people become immune too, immunity rubs off on the people around you, with herd immunity nobody can ever catch it]
           correction: Unvaccinated people can still catch the disease and are only less likely to meet it.
@@ -457,11 +457,11 @@ topics:
             - medicine dampens the attack but usually cannot cure it
           followUpQuestion: How do doctors manage each kind?
       misconceptions:
-        - wordings: [allergies come from a weak immune system, autoimmune disease means your immune system is too weak, your defences are not strong enough, allergic people have feeble immunity]
+        - wordings: [allergies come from a weak immune system, autoimmune disease means your immune system is too weak, your defences are not strong enough, allergic people have feeble immunity, allergies happen because your immune system is underactive]
           correction: In both, the immune system is active but aimed at the wrong target.
         - wordings: [lactose intolerance is an allergy, an intolerance and an allergy are the same, any food that upsets your stomach is an allergy]
           correction: An intolerance is usually a digestive problem, whereas an allergy is an immune reaction.
-        - wordings: [autoimmune diseases are contagious, AIDS is an autoimmune disease, you catch autoimmune disease from other people]
+        - wordings: [autoimmune diseases are contagious, AIDS is an autoimmune disease, you catch autoimmune disease from other people, you can catch it from someone who has it]
           correction: Autoimmune diseases cannot be caught, and AIDS is an immune deficiency caused by a virus.
         - wordings: [antibiotics cure allergies, antihistamines cure the allergy for good, you treat hay fever with antibiotics]
           correction: Antihistamines only ease the symptoms, and antibiotics do nothing for an allergy.

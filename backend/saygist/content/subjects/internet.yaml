@@ -67,11 +67,13 @@ topics:
             - data is beamed through space between continents
             - the internet is mostly wireless
             - your messages bounce off satellites to cross the ocean
+            - data crosses the oceans mostly by satellite
           correction: Almost all traffic between continents travels through undersea fibre cables.
         - wordings:
             - a file travels in one piece along a dedicated line
             - you get your own direct wire to the other computer
             - the whole message is sent as a single block
+            - all the packets follow the same fixed route
           correction: Data travels as separate packets over links shared with everyone else.
         - wordings:
             - everything passes through one central computer
@@ -79,10 +81,10 @@ topics:
             - there is a main hub controlling all traffic
           correction: The internet is tens of thousands of independent networks that follow common protocols.
         - wordings:
-            - Bill Gates invented it
-            - Steve Jobs invented it
-            - Zuckerberg created the internet
-          correction: The internet grew out of publicly funded research networks, such as ARPANET.
+            - the internet and the web are the same thing
+            - the web is just another name for the internet
+            - packets always arrive in order
+          correction: The web is one service on the internet, whose packets can arrive in any order.
     searchPhrases: [packets and routers, what is an IP address, TCP IP, undersea cables, how does a message get sent online, what is the internet, packet switching]
 
   - id: t317
@@ -149,6 +151,7 @@ topics:
             - the server sends a finished picture of the page
             - the page arrives as one ready made image
             - you are watching a live view of the other computer
+            - the server sends the page as one finished image
           correction: The server sends code and files, and your browser builds the page from them.
         - wordings:
             - every page comes from Google
@@ -159,6 +162,7 @@ topics:
             - the padlock means the site is trustworthy
             - HTTPS proves the website is not a scam
             - a lock icon guarantees an honest site
+            - the padlock proves the site is legitimate
           correction: The padlock means that the connection is encrypted, and fraudulent sites can have one too.
         - wordings:
             - the browser hosts websites
@@ -231,12 +235,14 @@ topics:
             - phones normally connect straight to satellites
             - mobile signal comes from space
             - your calls bounce off a satellite
+            - your phone talks directly to a satellite
           correction: Ordinary mobile service uses masts on the ground, linked mostly by cable.
         - wordings:
             - Wi-Fi is the same thing as the internet
             - full Wi-Fi bars guarantee fast internet
             - the router creates the internet
             - Wi-Fi is just another word for the internet
+            - Wi-Fi and the internet are the same
           correction: Wi-Fi only links you to the router, which needs its own connection to the internet.
         - wordings:
             - Wi-Fi uses sound waves
@@ -315,11 +321,13 @@ topics:
             - the cloud is up in the sky on satellites
             - it is not stored anywhere physical
             - your photos hover somewhere in the sky
+            - your files are not on any physical computer
           correction: Cloud data sits on physical drives in buildings on the ground.
         - wordings:
             - nothing in the cloud can ever be lost
             - the cloud is completely safe from hackers
             - the cloud never goes down
+            - data in the cloud is impossible to lose
           correction: Outages, breaches and accidental deletions still happen.
         - wordings:
             - the cloud is only for storing files
@@ -397,6 +405,7 @@ topics:
             - it searches the whole live internet when you press enter
             - Google visits every website in real time for each search
             - it can see everything on the internet
+            - it scans the entire web live each time you search
           correction: It searches an index built earlier, which covers only part of the web.
         - wordings:
             - the top result is always the most accurate
@@ -408,6 +417,7 @@ topics:
             - all the results are paid for
             - you have to pay to be listed
             - companies buy their place in the organic results
+            - the top results are whoever paid the most
           correction: Payment buys labelled adverts; the ordinary results are ranked separately.
         - wordings:
             - stuffing guarantees first place
@@ -480,6 +490,7 @@ topics:
             - the feed shows everything in the order it was posted
             - everyone sees the same posts
             - you see every post from everyone you follow
+            - posts simply appear in chronological order
           correction: Most feeds are filtered and ranked differently for each person.
         - wordings:
             - the app secretly listens through your microphone
@@ -491,6 +502,7 @@ topics:
             - only likes affect your feed
             - if you never press like it learns nothing
             - just watching does not count
+            - it only learns from what you like or comment on
           correction: Watch time, pauses and skips are among the strongest signals.
         - wordings:
             - staff handpick the posts for you
@@ -563,11 +575,13 @@ topics:
             - one central server holds every name
             - the root server knows every website's address
             - there is a single master list of all sites
+            - one giant central computer has the whole list
           correction: DNS is distributed, and root servers only point to the servers for each top-level domain.
         - wordings:
             - DNS stores the website itself
             - the DNS server sends you the web page
             - DNS is a search engine
+            - the DNS server hosts the website's files
           correction: DNS supplies only the address; the page then comes from the web server.
         - wordings:
             - the full lookup happens on every single visit

@@ -61,11 +61,13 @@ topics:
             - the company has to pay your money back
             - shares pay fixed interest
             - you are lending the company money
+            - buying a share is lending money that they must repay
           correction: That describes a bond; a share is ownership, with no promise of repayment.
         - wordings:
             - every share pays a guaranteed dividend
             - companies must pay dividends
             - you always get a yearly payout
+            - dividends are guaranteed every year
           correction: Dividends are optional, and many companies reinvest their profits instead.
         - wordings:
             - shareholders must pay the company's debts
@@ -138,12 +140,14 @@ topics:
             - you always buy directly from the company
             - each trade pays the business
             - whenever you buy a stock your money goes to the company
+            - the money you pay goes straight to the company
           correction: The company is paid only when it issues shares; ordinary trades are between investors.
         - wordings:
             - the company sets its own share price each day
             - the exchange decides the prices
             - the government fixes stock prices
             - the boss decides what the stock costs
+            - share prices are set by the company
           correction: Prices come from the bids and offers of buyers and sellers.
         - wordings:
             - the stock market is the same as the economy
@@ -218,6 +222,7 @@ topics:
             - higher rates make existing bonds worth more
             - prices and yields move together
             - when rates go up your bond gains value
+            - rising rates push bond prices up
           correction: When rates rise, existing bonds become less attractive and their prices fall.
         - wordings:
             - bonds are completely risk free
@@ -229,6 +234,7 @@ topics:
             - bondholders get a share of the profits
             - bonds give you voting rights
             - a bond is a piece of the company
+            - buying a bond means owning part of the company
           correction: A bondholder is a lender; ownership belongs to shareholders.
         - wordings:
             - the safest bonds pay the highest interest
@@ -296,12 +302,14 @@ topics:
             - a diversified portfolio cannot lose money
             - spreading out guarantees a profit
             - spread it around and you can't lose
+            - diversifying eliminates risk completely
           correction: It reduces the risk from individual holdings, but the whole market can still fall.
         - wordings:
             - higher risk guarantees higher returns
             - risky investments always pay more
             - take more risk and you will definitely earn more
             - more risk always means more money
+            - high risk is guaranteed to pay off
           correction: Risk can raise the expected return, but the actual result may be a large loss.
         - wordings:
             - owning several tech stocks is diversified enough
@@ -375,12 +383,14 @@ topics:
             - they are risk free with guaranteed returns
             - a tracker goes up every year
             - you are guaranteed ten percent every year
+            - they are completely safe and never go down
           correction: An index fund falls whenever its market does, sometimes by half.
         - wordings:
             - an expert picks the best stocks for the index fund
             - index funds aim to beat the market
             - higher fees buy better performance
             - a manager chooses the winners for you
+            - a fund manager handpicks the stocks to beat the market
           correction: An index fund only matches its market, and higher fees tend to mean lower returns.
         - wordings:
             - an index fund is a single stock
@@ -452,11 +462,13 @@ topics:
             - experts can predict exactly when a bubble bursts
             - smart people never get caught in bubbles
             - you can always see the crash coming
+            - it is easy to predict when it will burst
           correction: Even professionals rarely time the peak, and many are caught in the fall.
         - wordings:
             - any fast price rise is a bubble
             - a bubble means the technology is worthless
             - bubbles only happen with useless things
+            - any time prices rise quickly it is a bubble
           correction: Prices can rise for good reasons, and bubbles often form around real innovations that are simply overpriced.
         - wordings:
             - bubbles are a modern invention
@@ -535,6 +547,7 @@ topics:
             - an option forces you to buy the shares
             - the option buyer is obliged to trade
             - you must always exercise an option
+            - with an option you are obligated to buy
           correction: The buyer may walk away; only the option's seller has an obligation.
         - wordings:
             - when shorting you can only lose what you invested
@@ -542,6 +555,7 @@ topics:
             - short sellers profit when the price rises
             - shorting is betting the stock goes up
             - shorting is safer than buying
+            - the most you can lose shorting is what you put in
           correction: A short seller loses when the price rises, and there is no limit to that loss.
         - wordings:
             - a call is the right to sell

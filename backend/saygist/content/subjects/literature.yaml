@@ -74,11 +74,13 @@ topics:
             - all stories are the hero's journey
             - there is only one correct structure
             - all stories have exactly three acts
+            - every good story has to use the same formula
           correction: Three acts is one common pattern among many.
         - wordings:
             - the climax comes at the start
             - the climax is the same as the resolution
             - the climax is simply the last page
+            - the climax is the very end of the story
           correction: The climax is the decisive peak, and the resolution shows its aftermath.
         - wordings:
             - the inciting incident ends the story
@@ -159,12 +161,14 @@ topics:
             - the main character must be a good person
             - readers only care about nice people
             - you have to like them
+            - a character must be likeable for us to care
           correction: Readers need to understand a character, and many great ones are unpleasant.
         - wordings:
             - the best heroes are perfect at everything
             - the more powerful they are the more interesting
             - flaws make a character badly written
             - a hero should have no weaknesses
+            - the best characters have no flaws
           correction: Weaknesses create the struggle and doubt that hold our interest.
         - wordings:
             - detailed looks make a character deep
@@ -245,11 +249,13 @@ topics:
             - I means the writer is talking about themselves
             - the narrator's opinions are the author's own
             - the narrator and the writer are the same person
+            - a first person narrator is the author speaking
           correction: The narrator is an invented voice, which may be quite unlike the author.
         - wordings:
             - third person always knows everything
             - third person cannot show anyone's thoughts
             - all third person is omniscient
+            - a third person narrator always knows what everyone thinks
           correction: Third person ranges from one character's thoughts to everyone's.
         - wordings:
             - the narrator always tells the truth
@@ -331,11 +337,13 @@ topics:
             - Hades was the evil god who ruled hell
             - only bad people went to the underworld
             - Hades is basically Satan
+            - Hades was evil like the devil
           correction: Hades was the stern ruler of nearly all the dead, not a figure of evil.
         - wordings:
             - the gods were perfect and always good
             - Zeus created the universe
             - Zeus was the first god
+            - the gods were morally perfect role models
           correction: Zeus belonged to a later generation of gods, and like the others he was far from perfect.
         - wordings:
             - there was one official book of myths
@@ -415,11 +423,13 @@ topics:
             - metaphors and similes are exactly the same
             - brave as a lion is a metaphor
             - a simile says one thing is another
+            - a metaphor is a comparison using like or as
           correction: A simile uses like or as, whereas a metaphor states that one thing is another.
         - wordings:
             - every symbol has one fixed meaning
             - symbols are a code with a single right answer
             - a symbol means the same in every book
+            - a symbol always means the same thing
           correction: A symbol's meaning depends on its context and is often open to several readings.
         - wordings:
             - metaphors are only found in poetry
@@ -504,6 +514,7 @@ topics:
             - a poem is a riddle with one right answer
             - you must decode the single hidden message
             - the sound is only decoration
+            - every poem has one correct hidden meaning
           correction: A poem is an experience of sound and sense that can support several readings.
         - wordings:
             - the speaker is always the poet
@@ -583,11 +594,13 @@ topics:
             - he wrote in medieval English
             - he was a Victorian novelist
             - his plays are in Old English
+            - the language he used is Old English
           correction: He wrote plays and poems in Early Modern English, around 1600.
         - wordings:
             - he invented all his plots himself
             - his stories were completely original
             - he made up the story of Romeo and Juliet
+            - he came up with every story from scratch
           correction: He borrowed most plots and transformed them through character and language.
         - wordings:
             - he wrote only for the upper classes

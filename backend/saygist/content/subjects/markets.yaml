@@ -59,11 +59,13 @@ topics:
             - you add up every option you did not pick
             - it is the sum of everything you missed
             - you total up all the other options
+            - it is the combined value of all the things you gave up
           correction: Only the single best alternative counts, because you could not have had them all.
         - wordings:
             - opportunity cost is just the price you pay
             - free things have no opportunity cost
             - it is only about cash spent
+            - it is simply the money you spend on it
           correction: It is whatever you forgo, including time and enjoyment.
         - wordings:
             - opportunity cost is money you already spent
@@ -133,22 +135,24 @@ topics:
             - more supply pushes the price up
             - a surplus makes things more expensive
             - a shortage makes prices fall
+            - when supply increases the price rises
           correction: Other things being equal, more supply lowers the price and a shortage raises it.
         - wordings:
             - sellers can charge whatever they like without losing sales
             - price depends only on production cost
             - buyers have no effect on price
+            - sellers alone decide the price
           correction: Prices depend on both sellers' costs and what buyers are willing to pay.
         - wordings:
-            - equilibrium is legislated
-            - officials decree the equilibrium
-            - equilibrium is compulsory
-          correction: The equilibrium emerges from the choices of buyers and sellers.
+            - a price below equilibrium causes a surplus
+            - a price above equilibrium causes a shortage
+            - a price cap creates a glut
+          correction: A price below equilibrium causes a shortage, and one above it a surplus.
         - wordings:
-            - equilibrium is permanent
-            - equilibrium lasts forever
-            - the price is frozen forever
-          correction: The equilibrium moves whenever supply or demand shifts.
+            - higher prices make people buy more
+            - falling demand pushes the price up
+            - sellers supply less when the price rises
+          correction: A higher price makes buyers want less and sellers offer more, and falling demand lowers the price.
     searchPhrases: [how are prices set, market equilibrium, demand curve, why do shortages happen, law of supply, why do prices go up and down, surge pricing]
 
   - id: t269
@@ -207,11 +211,13 @@ topics:
             - a monopoly can charge any price and lose no sales
             - people buy the same amount whatever a monopoly charges
             - there is no limit to a monopolist's price
+            - a monopolist can charge whatever it likes and people still buy just as much
           correction: Even a monopolist sells less as its price rises.
         - wordings:
             - all monopolies are illegal
             - any big company is a monopoly
             - being the only seller is always a crime
+            - being a monopoly is against the law
           correction: Size alone is not monopoly, and the law targets abuse of dominance; patents even create legal monopolies.
         - wordings:
             - competition hurts consumers
@@ -219,10 +225,10 @@ topics:
             - monopolies always give shoppers the best deal
           correction: Competition usually brings consumers lower prices and more choice.
         - wordings:
-            - monopolies are always efficient
-            - monopolies are harmless
-            - monopolies never overcharge
-          correction: Without rivals or regulation, a monopoly can raise prices and let quality slip.
+            - a monopoly produces more than a competitive market
+            - monopolies lower prices and raise output
+            - in perfect competition each firm sets its own price
+          correction: A monopoly tends to sell less at a higher price, while competing firms must take the market price.
     searchPhrases: [why are monopolies bad, antitrust, market power, breaking up big tech, barriers to entry, market structures, natural monopoly]
 
   - id: t270
@@ -289,11 +295,13 @@ topics:
             - giving buyers subsidies makes houses cheaper
             - bigger loans bring house prices down
             - low interest rates lower house prices
+            - cheaper mortgages make houses more affordable for everyone
           correction: When supply is tight, extra buying power mostly raises prices.
         - wordings:
             - it is all because of empty homes and foreign buyers
             - greedy landlords are the only cause
             - building more makes no difference to prices
+            - building more homes does nothing to prices
           correction: Those factors matter in places, but the evidence points mainly to too few homes, and more building eases prices.
         - wordings:
             - house prices can never fall
@@ -372,11 +380,13 @@ topics:
             - any government programme is socialism
             - Nordic countries abolished capitalism
             - Scandinavia has a socialist economy
+            - countries like Sweden are socialist
           correction: The Nordic countries are market economies with private firms and large welfare states.
         - wordings:
             - socialism means everyone is paid exactly the same
             - under socialism you cannot own any personal belongings
             - socialists share even their clothes
+            - socialism bans all personal property
           correction: Socialism concerns ownership of productive assets, and it allows personal possessions and differences in pay.
         - wordings:
             - capitalism has no government at all
@@ -448,11 +458,13 @@ topics:
             - an externality only means pollution
             - there are no good externalities
             - an externality is harmful by definition
+            - externalities are always bad
           correction: Externalities can be positive too, as with vaccination and research.
         - wordings:
             - an externality is an outside event that hits a business
             - it is any cost the company pays to suppliers
             - externalities are already included in the price
+            - the cost is paid by the buyer and seller themselves
           correction: An externality is an unpriced effect that an activity has on other people.
         - wordings:
             - externalities are imports and exports
@@ -523,11 +535,13 @@ topics:
             - the Nash equilibrium is the best outcome for everyone
             - both confessing gives the lightest sentence
             - selfish choices give the best group result
+            - the equilibrium gives both players the best possible result
           correction: Mutual betrayal is stable, but both would be better off if both stayed silent.
         - wordings:
             - if your partner stays silent you do best by staying silent
             - keeping quiet is the dominant strategy
             - silence always gives you the shortest sentence
+            - the rational selfish choice is to stay silent
           correction: In a single round, betraying gives you a shorter sentence whatever your partner does.
         - wordings:
             - game theory is about video games

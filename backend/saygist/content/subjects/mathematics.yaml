@@ -64,11 +64,13 @@ topics:
             - x always has the same value in every problem
             - each letter stands for one fixed number forever
             - a letter's value is its position in the alphabet
+            - x is always the same number
           correction: A letter is only a placeholder, so its value depends on the problem.
         - wordings:
             - you only need to subtract from one side
             - move a number across and keep its sign the same
             - just delete the number from one side
+            - you can change one side and leave the other alone
           correction: An equation stays true only if you do the same operation to both sides.
         - wordings:
             - two x means two plus x
@@ -76,10 +78,10 @@ topics:
             - 3x is x plus three
           correction: A number written next to a letter means multiplication.
         - wordings:
-            - algebra is useless
-            - algebra is pointless
-            - algebra is worthless
-          correction: Spreadsheets, prices, science and engineering all rely on algebra.
+            - the letter is short for an object like a for apples
+            - the equals sign means write the answer
+            - x can only be a whole number
+          correction: A letter stands for any number, and the equals sign says that both sides have the same value.
     searchPhrases: [solving for x, why are there letters in maths, how to solve equations, basic algebra, linear equations, what is a variable in maths]
   - id: t149
     title: Prime numbers
@@ -146,11 +148,13 @@ topics:
             - the primes start with one
             - one counts as a prime
             - the smallest prime is one
+            - one is prime because it only divides by itself
           correction: One is not prime, because a prime has exactly two different divisors.
         - wordings:
             - all odd numbers are prime
             - primes are always odd
             - nine is a prime
+            - every odd number is a prime
           correction: Two is an even prime, and many odd numbers, such as nine, are not prime.
         - wordings:
             - eventually the primes run out
@@ -158,10 +162,10 @@ topics:
             - the list of primes is finite
           correction: Euclid proved that there are infinitely many primes.
         - wordings:
-            - primes are evenly spaced
-            - primes are equally spaced
-            - primes are periodic
-          correction: The gaps between primes are irregular, and on average they widen.
+            - two is not a prime because it is even
+            - no even number can be prime
+            - there is a simple formula that gives every prime
+          correction: Two is prime, and the primes follow no simple pattern.
     searchPhrases: [what is a prime, is one a prime number, prime factorisation, number theory, why are primes important, sieve of Eratosthenes]
   - id: t150
     title: Functions and graphs
@@ -226,11 +230,13 @@ topics:
             - one input can give several different outputs
             - the same x can have two y values
             - a function returns many answers for one number
+            - a function can give two outputs for the same input
           correction: A function gives exactly one output for each input, though different inputs may share an output.
         - wordings:
             - every function is a straight line
             - graphs of functions are always linear
             - a curve isn't a function
+            - the graph of a function is always a straight line
           correction: Only linear functions have straight graphs, and many others curve.
         - wordings:
             - the x axis is vertical
@@ -238,10 +244,10 @@ topics:
             - y is the horizontal axis
           correction: By convention x runs horizontally and y runs vertically.
         - wordings:
-            - a graph is a photograph
-            - the graph shows the terrain
-            - the graph is a road map
-          correction: A graph shows how two quantities relate, not what the scene looks like.
+            - two inputs can never share an output
+            - every output must come from just one input
+            - a steeper line has a smaller slope
+          correction: Different inputs may share an output, and a steeper line has a larger slope.
     searchPhrases: [what is f of x, how to read a graph, y equals mx plus c, slope of a line, plotting coordinates, linear and quadratic functions]
   - id: t151
     title: Right triangles and trigonometry
@@ -307,11 +313,13 @@ topics:
             - Pythagoras works for any triangle
             - the theorem applies to all triangles
             - you don't need a right angle for Pythagoras
+            - it holds for every triangle whatever the angles
           correction: Pythagoras' theorem holds only for triangles with a right angle.
         - wordings:
             - sine is adjacent over hypotenuse
             - cosine is opposite over hypotenuse
             - tangent is adjacent over opposite
+            - sine is the adjacent side divided by the hypotenuse
           correction: Sine is opposite over hypotenuse, cosine is adjacent over hypotenuse, and tangent is opposite over adjacent.
         - wordings:
             - a bigger triangle has a bigger sine
@@ -388,11 +396,13 @@ topics:
             - exponential just means very fast
             - it's fast right from the start
             - any rapid growth is exponential
+            - exponential is just a word for growing quickly
           correction: Exponential means growing by a constant factor, which can look slow for a long time.
         - wordings:
             - exponential growth adds the same amount each time
             - it goes up by a fixed amount every step
             - exponential growth is a straight line
+            - it grows by the same fixed amount every time
           correction: Adding a fixed amount is linear growth, while exponential growth multiplies.
         - wordings:
             - a logarithm is the same as a square root
@@ -475,11 +485,13 @@ topics:
             - the derivative is the area under the curve
             - differentiating adds up the area
             - a derivative gives the accumulated total
+            - the derivative tells you the area underneath the graph
           correction: Area under a curve is the integral, while the derivative is the slope.
         - wordings:
             - it's the average speed over the whole trip
             - the derivative is total distance over total time
             - it's the overall average change
+            - the derivative is the average rate over the whole journey
           correction: A derivative is the rate at one instant, not an average over an interval.
         - wordings:
             - a zero derivative means the function is zero
@@ -556,6 +568,7 @@ topics:
             - the integral is the slope of the curve
             - integrating tells you the rate of change
             - an integral measures steepness
+            - the integral gives the gradient at a point
           correction: Slope is the derivative, while the integral is the accumulated total.
         - wordings:
             - an integral is only ever an approximation
@@ -566,6 +579,7 @@ topics:
             - integrating speed gives acceleration
             - the integral of distance is speed
             - the area under a speed graph is acceleration
+            - integrate velocity and you get acceleration
           correction: Integrating speed gives distance, and differentiating it gives acceleration.
         - wordings:
             - integrals cannot be negative

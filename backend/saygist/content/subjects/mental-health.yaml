@@ -56,9 +56,9 @@ topics:
             - short bursts are fine as long as you get to rest
           followUpQuestion: How can you help your body stand down?
       misconceptions:
-        - wordings: [all stress is bad for you, any stress is harmful, cortisol is a toxin you should eliminate, stress is never good for you]
+        - wordings: [all stress is bad for you, any stress is harmful, cortisol is a toxin you should eliminate, stress is never good for you, stress is always harmful even in short bursts]
           correction: Brief stress is useful and cortisol is essential, with harm coming mainly from stress that persists.
-        - wordings: [stress is only in your head, stress has no physical effects, it is purely mental, stress cannot hurt your body]
+        - wordings: [stress is only in your head, stress has no physical effects, it is purely mental, stress cannot hurt your body, stress is purely psychological]
           correction: Stress causes measurable changes in hormones, the heart and the immune system.
         - wordings: [stress is the main cause of stomach ulcers, ulcers come from worrying, stress alone gives you ulcers]
           correction: Most ulcers are caused by a bacterium or by anti-inflammatory painkillers.
@@ -126,9 +126,9 @@ topics:
       misconceptions:
         - wordings: [anxiety is just weakness, anxious people should simply calm down, it is a choice you can snap out of, they just need to get over it]
           correction: An anxiety disorder is a health condition and cannot be switched off by will.
-        - wordings: [the best cure is avoiding your triggers, staying away from fears makes it go away, avoiding things fixes anxiety, just stay away from whatever scares you]
+        - wordings: [the best cure is avoiding your triggers, staying away from fears makes it go away, avoiding things fixes anxiety, just stay away from whatever scares you, avoiding what makes you anxious is the best treatment]
           correction: Avoidance tends to strengthen anxiety, while gradual exposure reduces it.
-        - wordings: [any anxiety is a mental illness, healthy people never feel anxious, anxiety is always harmful]
+        - wordings: [any anxiety is a mental illness, healthy people never feel anxious, anxiety is always harmful, feeling anxious at all means you have a disorder]
           correction: Some anxiety is normal and useful.
         - wordings: [panic attacks usually kill you, a panic attack is a heart attack, panic makes your heart stop]
           correction: A panic attack is frightening, but it is an alarm response that passes by itself.
@@ -187,9 +187,9 @@ topics:
             - most people get better with the right help
           followUpQuestion: What can someone do about it?
       misconceptions:
-        - wordings: [depression is just feeling sad, you can snap out of it, depressed people are lazy or weak, you just need to cheer up]
+        - wordings: [depression is just feeling sad, you can snap out of it, depressed people are lazy or weak, you just need to cheer up, it is only sadness that you can shake off with willpower]
           correction: Depression is an illness affecting mood, body and thought, and it is not a failure of will.
-        - wordings: [it is simply a lack of serotonin, depression is only a chemical imbalance, low serotonin is the proven cause, it happens because your serotonin is too low]
+        - wordings: [it is simply a lack of serotonin, depression is only a chemical imbalance, low serotonin is the proven cause, it happens because your serotonin is too low, it is caused simply by a shortage of serotonin]
           correction: The evidence does not support a simple serotonin shortage, although antidepressants help many people.
         - wordings: [it always needs a tragic reason, people with good lives cannot be depressed, you only get it after something bad happens]
           correction: Depression can affect anyone and may have no obvious trigger.
@@ -249,7 +249,7 @@ topics:
             - regular practice improves mood and focus a bit
           followUpQuestion: What does the evidence say it is good for?
       misconceptions:
-        - wordings: [the goal is to empty your mind, you have to stop all thoughts, if your mind wanders you have failed, you make your mind go blank, you try to think about nothing]
+        - wordings: [the goal is to empty your mind, you have to stop all thoughts, if your mind wanders you have failed, you make your mind go blank, you try to think about nothing, the aim is to clear your head of all thoughts, a wandering mind means you are doing it wrong]
           correction: The aim is to notice thoughts and return, not to stop them.
         - wordings: [you have to be religious to meditate, it only works for Buddhists, meditation requires spiritual beliefs]
           correction: It has Buddhist roots but needs no religious belief.
@@ -311,9 +311,9 @@ topics:
             - coaching or therapy and changes at school help
           followUpQuestion: How is it managed?
       misconceptions:
-        - wordings: [ADHD is caused by bad parenting, sugar causes ADHD, it is just laziness and poor discipline, kids get it from too much sugar]
+        - wordings: [ADHD is caused by bad parenting, sugar causes ADHD, it is just laziness and poor discipline, kids get it from too much sugar, it comes from too much screen time and sugar]
           correction: ADHD is strongly genetic and is not caused by sugar, parenting or lack of effort.
-        - wordings: [only little boys have ADHD, everyone grows out of it, adults cannot have it, it only affects children]
+        - wordings: [only little boys have ADHD, everyone grows out of it, adults cannot have it, it only affects children, kids always outgrow it by adulthood]
           correction: It affects girls too and often continues into adulthood.
         - wordings: [they can never focus on anything, everyone with ADHD is hyper, if you can focus on games you do not have it]
           correction: Many people with ADHD are not hyperactive, and many focus intensely on what interests them.
@@ -373,9 +373,9 @@ topics:
             - lots of studies show it helps with panic and low mood
           followUpQuestion: What is a course like, and whom does it help?
       misconceptions:
-        - wordings: [CBT is just positive thinking, you tell yourself everything is great, you replace bad thoughts with happy ones, you just think happy thoughts]
+        - wordings: [CBT is just positive thinking, you tell yourself everything is great, you replace bad thoughts with happy ones, you just think happy thoughts, you swap every negative thought for a positive one]
           correction: CBT aims for accurate, balanced thinking rather than cheerful thinking.
-        - wordings: [it mainly digs into your childhood, the therapist analyses your dreams, it uncovers the unconscious over many years, you lie on a couch and talk about your parents]
+        - wordings: [it mainly digs into your childhood, the therapist analyses your dreams, it uncovers the unconscious over many years, you lie on a couch and talk about your parents, it focuses on uncovering repressed childhood memories]
           correction: CBT is usually brief and concentrates on present problems.
         - wordings: [you learn to block out bad thoughts, you push negative thoughts away, it teaches you to suppress feelings]
           correction: You learn to notice and examine thoughts, since suppressing them tends to backfire.
@@ -435,9 +435,9 @@ topics:
             - relapse is common but many get better
           followUpQuestion: Are the changes permanent?
       misconceptions:
-        - wordings: [addiction is just weak willpower, addicts could stop any time they wanted, it is simply a moral failing, addicts just lack self discipline]
+        - wordings: [addiction is just weak willpower, addicts could stop any time they wanted, it is simply a moral failing, addicts just lack self discipline, it is purely a lack of willpower]
           correction: Addiction changes the circuits for motivation and control, which makes stopping very hard.
-        - wordings: [the brain never recovers, the damage is always permanent, relapse means treatment is useless, your brain is ruined forever]
+        - wordings: [the brain never recovers, the damage is always permanent, relapse means treatment is useless, your brain is ruined forever, the changes to the brain can never be reversed]
           correction: Many changes ease with time, and many people recover, often after relapses.
         - wordings: [addiction ends once withdrawal is over, detox cures addiction, it is only physical dependence]
           correction: Learned cravings can last long after withdrawal has passed.

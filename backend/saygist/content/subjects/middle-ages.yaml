@@ -67,12 +67,14 @@ topics:
             - serfs were exactly the same as slaves
             - peasants had no rights whatsoever
             - all peasants were slaves
+            - serfs were slaves who could be bought and sold
           correction: Serfs were unfree but had customary rights to land, and many peasants were free.
         - wordings:
             - the king had absolute power
             - medieval kings controlled everything directly
             - nobles could never challenge the king
             - the king could do whatever he wanted
+            - the king had total control over everyone
           correction: Kings depended on powerful lords, who often bargained with them or rebelled.
         - wordings:
             - it was the same system everywhere
@@ -153,12 +155,14 @@ topics:
             - they had horns on their helmets
             - they charged into battle wearing horns
             - big men in horned helmets
+            - they were famous for their helmets with horns
           correction: Horned Viking helmets were popularised by nineteenth-century art and opera.
         - wordings:
             - they were nothing but raiders
             - all Vikings were savage warriors
             - they only ever pillaged
             - all they did was raid and kill
+            - they did nothing except raid and plunder
           correction: Most Norse people farmed, and many traded or settled.
         - wordings:
             - they were one united nation
@@ -240,11 +244,13 @@ topics:
             - it was a paved highway
             - China built one long road to Rome
             - it was one long road
+            - it was a single road running from China to Rome
           correction: It was a shifting network of tracks and routes.
         - wordings:
             - merchants usually travelled the whole way
             - each trader went from China to Europe
             - one caravan did the entire journey
+            - traders carried their goods the entire way themselves
           correction: Goods usually passed through many traders, each covering one stretch.
         - wordings:
             - only silk was traded
@@ -324,6 +330,7 @@ topics:
             - they just preserved old books
             - they discovered nothing new
             - all they did was translate
+            - they merely translated Greek works and added nothing
           correction: Scholars criticised earlier work and made major discoveries of their own.
         - wordings:
             - all the scholars were Arab Muslims
@@ -334,6 +341,7 @@ topics:
             - the Arabs invented zero
             - our numerals were first invented in Baghdad
             - Muslims came up with the number zero
+            - they invented zero and our digits from scratch
           correction: The numerals and zero came from India, and Islamic scholars developed and spread them.
         - wordings:
             - the Golden Age was centred on Mecca
@@ -408,11 +416,13 @@ topics:
             - the crusaders permanently conquered the Holy Land
             - the Crusades succeeded in the end
             - the crusaders won in the end
+            - the Christians held Jerusalem for good
           correction: The crusader states were all lost by 1291.
         - wordings:
             - there was only one crusade
             - it was a single short war
             - it was over in a few years
+            - the Crusades were one long single war
           correction: There were many expeditions over about two centuries.
         - wordings:
             - crusaders only fought Muslims
@@ -490,6 +500,7 @@ topics:
             - they were a disorganised horde
             - they just swarmed enemies without tactics
             - they won just because there were so many of them
+            - they simply overwhelmed enemies with huge numbers
           correction: They were often outnumbered, and won by planning, speed and discipline.
         - wordings:
             - the empire collapsed as soon as Genghis died
@@ -500,6 +511,7 @@ topics:
             - the Mongols conquered Japan
             - they took over western Europe
             - they were never defeated
+            - they successfully invaded Japan
           correction: Their invasions of Japan failed, and they never conquered western Europe.
         - wordings:
             - the Mongols forced everyone to convert
@@ -574,6 +586,7 @@ topics:
             - it was a viral infection like flu
             - it was caused by bad air
             - a virus carried by rats
+            - the plague was caused by a virus
           correction: Plague is caused by the bacterium Yersinia pestis.
         - wordings:
             - doctors wore beak masks during the Black Death
@@ -584,6 +597,7 @@ topics:
             - wages fell after the plague
             - surviving peasants ended up poorer
             - there were too few jobs afterwards
+            - peasants were worse off and wages dropped
           correction: Workers became scarce, so wages and living standards eventually rose.
         - wordings:
             - the plague killed ninety percent of Europe

@@ -68,6 +68,8 @@ topics:
             - printing was first invented in Europe
             - nobody had movable type before Gutenberg
             - nobody anywhere had printed before him
+            - Gutenberg invented printing itself
+            - it was the first time anyone in the world had printed
           correction: China and Korea had printing and movable type well before Gutenberg.
         - wordings:
             - everyone could read straight away
@@ -80,10 +82,10 @@ topics:
             - he invented the typewriter
           correction: Gutenberg's contribution was a system for printing with cast metal type.
         - wordings:
-            - Gutenberg was English
-            - the press was invented in London
-            - Gutenberg was an Italian monk
-          correction: Gutenberg was a German craftsman from Mainz.
+            - the first book he printed was Luther's theses
+            - Gutenberg carved each page from a block of wood
+            - the press made Gutenberg rich
+          correction: Gutenberg cast reusable metal type, printed a Bible, and lost his workshop to his lender.
     searchPhrases: [Gutenberg, invention of printing, movable type, Gutenberg Bible, history of books, how printing changed the world]
   - id: t198
     title: The Renaissance
@@ -163,11 +165,13 @@ topics:
             - Renaissance thinkers rejected religion
             - humanists were atheists
             - people stopped believing in God
+            - they turned against religion and became atheists
           correction: Most were Christians, and the church was a leading patron.
         - wordings:
             - there was no learning in the Middle Ages
             - nothing was invented before the Renaissance
             - medieval people were totally ignorant
+            - the Middle Ages had no science or learning at all
           correction: The Renaissance built on medieval universities, inventions and scholarship.
         - wordings:
             - Renaissance means revolution
@@ -240,11 +244,13 @@ topics:
             - Luther set out to found a new church
             - he planned to split the church from the start
             - his goal was a new religion
+            - Luther always intended to start his own church
           correction: Luther first wanted to reform the Catholic Church from within.
         - wordings:
             - Henry the Eighth started the Reformation
             - it all began with Henry's divorce
             - Henry was a follower of Luther
+            - it was started by Henry the Eighth
           correction: It began in Germany, and Henry, who opposed Luther, broke with Rome later.
         - wordings:
             - Martin Luther King started it
@@ -323,11 +329,13 @@ topics:
             - Enlightenment thinkers were all atheists
             - they all wanted to abolish religion
             - none of them believed in God
+            - the philosophers were atheists who rejected God
           correction: Most believed in a God, while opposing intolerance and church power.
         - wordings:
             - they all wanted democracy for everyone
             - they all supported votes for women
             - every one of them opposed kings
+            - they believed everybody should have the vote
           correction: Many preferred reforming monarchs, and few wanted universal voting.
         - wordings:
             - the Enlightenment came before the Renaissance
@@ -405,12 +413,14 @@ topics:
             - Marie Antoinette said let them eat cake
             - the queen told the poor to eat cake
             - her cake remark started it
+            - the queen famously said let them eat cake
           correction: There is no evidence that she ever said it.
         - wordings:
             - only aristocrats were guillotined
             - most victims of the Terror were nobles
             - the Terror just killed the rich
             - it was mainly aristocrats who lost their heads
+            - nearly everyone executed was a noble
           correction: Most victims of the Terror were commoners.
         - wordings:
             - Napoleon started the revolution
@@ -418,10 +428,10 @@ topics:
             - Napoleon led the storming of the Bastille
           correction: Napoleon was an obscure officer in 1789 and took power ten years later.
         - wordings:
-            - the Bastille was a cathedral
-            - the Bastille was a church
-            - the Bastille was a bakery
-          correction: The Bastille was a fortress prison, and held only seven prisoners when it fell.
+            - the Bastille was packed with political prisoners
+            - they freed hundreds of prisoners from the Bastille
+            - the revolution gave France a lasting democracy
+          correction: The Bastille held only seven prisoners, and the revolution ended in Napoleon's rule.
     searchPhrases: [storming of the Bastille, Reign of Terror, Marie Antoinette, Robespierre, 1789, why France killed its king, the guillotine]
   - id: t202
     title: Napoleon's rise and fall
@@ -489,11 +499,13 @@ topics:
             - he was a tiny man
             - he conquered to make up for his height
             - he was famously tiny
+            - he was unusually short at about five foot two
           correction: He was of about average height for his time.
         - wordings:
             - he died at Waterloo
             - he was killed in battle
             - he was executed by guillotine
+            - he was killed at Waterloo
           correction: He died in exile on Saint Helena in 1821.
         - wordings:
             - he conquered Britain
@@ -572,11 +584,13 @@ topics:
             - there were no steam engines before Watt
             - Watt came up with steam power
             - Watt was the inventor of the steam engine
+            - the steam engine was invented by James Watt
           correction: Newcomen's engine came in 1712, and Watt made it much more efficient.
         - wordings:
             - workers' lives improved immediately
             - everyone got richer straight away
             - early factories were comfortable
+            - living standards shot up right away for workers
           correction: Wages rose slowly at first, and the early industrial cities were deadly.
         - wordings:
             - it began in America

@@ -67,11 +67,13 @@ topics:
             - Britain freely gave all its colonies back without any violence
             - decolonisation was bloodless
             - Britain let its colonies go without bloodshed
+            - independence was granted peacefully in every colony
           correction: Some handovers were peaceful, but Kenya, Malaya, Ireland and the partition of India saw great violence.
         - wordings:
             - Britain still rules the Commonwealth countries
             - Canada and Australia are still British colonies
             - London governs the Commonwealth today
+            - Commonwealth members are still governed from London
           correction: Commonwealth members are independent states that belong by choice.
         - wordings:
             - Britain ruled half the world
@@ -79,10 +81,10 @@ topics:
             - three quarters of the world was British
           correction: At its peak it held a little under a quarter of the world's land.
         - wordings:
-            - Britain colonised Brazil
-            - Mexico was British
-            - Britain colonised Japan
-          correction: Brazil, Mexico and Japan were never British colonies.
+            - the empire was run for the benefit of the colonies
+            - India got richer under British rule
+            - the government planned the whole empire from the start
+          correction: The empire grew piecemeal, often through trading companies, and mainly served British interests.
     searchPhrases: [British colonialism, the sun never sets, East India Company, why does everyone speak English, Victorian empire, what is the Commonwealth, how did Britain rule the world]
 
   - id: t226
@@ -149,11 +151,13 @@ topics:
             - Africa had no states or civilisations before Europeans came
             - the land was empty and unclaimed
             - there were only primitive tribes with no government
+            - Africa had no kingdoms or governments of its own
           correction: Africa had many kingdoms and states, including Asante, Benin, Sokoto and Ethiopia.
         - wordings:
             - Africans never fought back
             - there was no resistance to the takeover
             - African leaders agreed to it at the Berlin Conference
+            - African rulers attended the conference and signed the land over
           correction: No Africans took part at Berlin, and many resisted, with Ethiopia defeating Italy at Adwa in 1896.
         - wordings:
             - the scramble was about capturing slaves for America
@@ -161,10 +165,10 @@ topics:
             - Europeans divided it up to ship slaves overseas
           correction: The Atlantic slave trade had ended by then; the scramble was for land, resources and status.
         - wordings:
-            - China colonised it
-            - Japan took part
-            - the Soviets had colonies
-          correction: The colonising powers were western European, chiefly Britain and France.
+            - the borders followed ethnic lines
+            - the borders respected existing tribes
+            - every part of Africa including Ethiopia was colonised
+          correction: The borders largely ignored local peoples, and Ethiopia and Liberia stayed independent in the scramble.
     searchPhrases: [colonisation of Africa, Berlin Conference, why are African borders straight, King Leopold and the Congo, new imperialism, African colonial history, partition of Africa]
 
   - id: t227
@@ -232,11 +236,13 @@ topics:
             - Gandhi wanted partition
             - splitting the country was Gandhi's idea
             - Gandhi demanded a separate Pakistan
+            - Gandhi pushed for the country to be divided
           correction: Gandhi opposed partition; the demand came from Jinnah and the Muslim League.
         - wordings:
             - Gandhi became the first prime minister
             - Gandhi was elected president of India
             - Gandhi ran the new government
+            - India's first prime minister was Gandhi
           correction: Nehru was the first prime minister, and Gandhi never held government office.
         - wordings:
             - all the Muslims left India
@@ -314,6 +320,8 @@ topics:
             - Mao made China rich
             - Mao brought in the market reforms
             - the Great Leap Forward was a success that modernised the economy
+            - Mao opened up the economy to markets
+            - the Great Leap Forward worked and industrialised China
           correction: China was still very poor when Mao died; the boom followed Deng's reforms from 1978.
         - wordings:
             - China became a democracy when it opened up
@@ -390,11 +398,13 @@ topics:
             - the Ottoman Empire fell after the Second World War
             - Sykes-Picot was signed after World War Two
             - the Ottomans lost World War Two
+            - it was carved up after the Second World War
           correction: Sykes-Picot dates from 1916, and the empire was divided after the First World War.
         - wordings:
             - Sykes-Picot drew all of today's exact borders
             - one secret map alone caused every conflict in the region
             - Britain and France created Iran and Saudi Arabia
+            - Sykes-Picot fixed the exact borders we have now
           correction: Sykes-Picot only sketched zones; later treaties, wars and local rulers set the borders, and Iran was never part of it.
         - wordings:
             - America drew the borders
@@ -474,11 +484,13 @@ topics:
             - it is purely an ancient religious war
             - Jews and Muslims have always been at war
             - this feud has raged since biblical times
+            - it is a religious feud going back thousands of years
           correction: Religion matters, but this is a modern dispute over land and nationhood that began in the late 1800s.
         - wordings:
             - the land was empty before the Zionists came
             - nobody lived there before Israel
             - Palestine was an uninhabited desert
+            - the land was basically uninhabited
           correction: About half a million people, mostly Arabs, lived there when Zionist immigration began.
         - wordings:
             - Jews had no connection to the land
@@ -557,11 +569,13 @@ topics:
             - Ukraine was a member of NATO
             - Russia invaded after Ukraine joined NATO
             - Ukraine was already in the NATO alliance
+            - Ukraine had just joined NATO
           correction: Ukraine sought membership but was not in NATO when Russia invaded.
         - wordings:
             - the conflict came out of nowhere in 2022
             - there was no fighting before 2022
             - Russia first took Crimea in 2022
+            - it all started in 2022
           correction: Russia seized Crimea and the Donbas war began in 2014; 2022 was a huge escalation.
         - wordings:
             - all Russian speakers in Ukraine wanted to join Russia

@@ -61,11 +61,13 @@ topics:
             - every dollar has gold in a vault behind it
             - we are still on the gold standard
             - each note stands for some gold
+            - its value comes from the gold held by the central bank
           correction: Major currencies are fiat money and cannot be redeemed for gold.
         - wordings:
             - most money is physical cash
             - all money is notes and coins
             - every pound in an account exists as a banknote
+            - nearly all money exists as printed cash
           correction: Most money exists only as bank deposits.
         - wordings:
             - notes are valuable because of the paper
@@ -137,11 +139,13 @@ topics:
             - your cash just sits there until you want it
             - the bank holds every deposit in full
             - your money is locked in a safe with your name on it
+            - your deposits sit in the vault untouched
           correction: Banks hold only a fraction as cash and reserves; most of their assets are loans and securities.
         - wordings:
             - only the government can create money
             - ordinary banks never create money
             - banks can create unlimited money with no constraints
+            - banks only lend out money that savers deposited
           correction: Commercial banks create most money by lending, within limits set by capital, regulation and demand for loans.
         - wordings:
             - banks pay savers more than they charge borrowers
@@ -221,6 +225,7 @@ topics:
             - lower inflation means things get cheaper
             - falling inflation means falling prices
             - once inflation drops prices return to what they were
+            - when inflation comes down prices drop too
           correction: Lower inflation means that prices rise more slowly; falling prices are deflation.
         - wordings:
             - printing money makes everyone richer
@@ -231,6 +236,7 @@ topics:
             - central banks aim for zero inflation
             - any inflation at all is a disaster
             - the target is for prices to fall
+            - the ideal inflation rate is zero
           correction: Most central banks aim for about two percent, partly because falling prices can deepen a slump.
         - wordings:
             - inflation makes your money worth more
@@ -300,12 +306,14 @@ topics:
             - higher rates are meant to boost spending
             - they put rates up to get people spending
             - lowering rates cools the economy
+            - to fight inflation the bank lowers interest rates
           correction: Central banks raise rates to reduce borrowing, spending and inflation.
         - wordings:
             - the president or prime minister sets interest rates
             - politicians vote on the base rate
             - parliament decides the rate
             - the president decides the interest rate
+            - the government sets the rate
           correction: In most rich countries an independent central bank sets the rate.
         - wordings:
             - rate changes work immediately
@@ -378,6 +386,7 @@ topics:
             - a weak currency is always bad
             - a stronger currency boosts exports
             - you always want your currency as strong as possible
+            - a strong currency helps exporters sell more
           correction: A strong currency makes imports cheaper but makes exports harder to sell.
         - wordings:
             - the country whose unit is worth more is richer
@@ -388,6 +397,7 @@ topics:
             - a weak pound makes foreign holidays cheaper
             - a falling currency lowers import prices
             - a strong currency makes imports cost more
+            - a weaker currency makes imports cheaper
           correction: A weaker currency buys less abroad, so imports and foreign holidays cost more.
         - wordings:
             - governments set all exchange rates
@@ -455,6 +465,7 @@ topics:
             - they print banknotes and give them away
             - it is a gift of free money to banks
             - everyone gets sent a cheque
+            - it prints cash and hands it straight to people
           correction: The central bank buys assets with electronic money, so the sellers give up bonds in exchange.
         - wordings:
             - quantitative easing always causes hyperinflation
@@ -465,6 +476,7 @@ topics:
             - quantitative easing raises interest rates
             - it is meant to slow the economy down
             - quantitative easing takes money out of the economy
+            - buying bonds pushes interest rates up
           correction: Quantitative easing adds money to lower long-term rates and support spending.
         - wordings:
             - quantitative easing is paid for with taxes
@@ -533,6 +545,7 @@ topics:
             - the government rescued Lehman
             - every bank was saved
             - the government stepped in and saved Lehman
+            - Lehman got a government bailout
           correction: Lehman was allowed to go bankrupt, which intensified the panic.
         - wordings:
             - poor borrowers alone caused the crisis
@@ -543,6 +556,7 @@ topics:
             - subprime loans went to the safest borrowers
             - subprime means a low interest rate
             - subprime mortgages were high quality
+            - subprime borrowers had excellent credit
           correction: Subprime mortgages went to borrowers with weak credit, who were likelier to default.
         - wordings:
             - the crisis only affected America

@@ -68,11 +68,13 @@ topics:
             - rhythm is just the steady pulse
             - rhythm means how fast the music is
             - rhythm is just another word for tempo
+            - rhythm and tempo are the same
           correction: The beat is the steady pulse, tempo is its speed, and rhythm is the varying pattern over it.
         - wordings:
             - the time signature tells you the speed
             - three four is slower than four four
             - metre is how fast you play
+            - the time signature sets how fast the piece goes
           correction: A time signature shows how beats are grouped, and any metre can be fast or slow.
         - wordings:
             - syncopation means playing out of time
@@ -151,12 +153,14 @@ topics:
             - a higher note is a louder note
             - pitch is how loud the sound is
             - bigger vibrations make the pitch higher
+            - a stronger vibration gives a higher note
           correction: Pitch depends on how fast something vibrates, and loudness on how strongly.
         - wordings:
             - all the steps in a major scale are the same size
             - there is a black key between every white key
             - there are only seven notes in total
             - every step is a whole tone
+            - the notes of a major scale are evenly spaced
           correction: There are twelve notes, and a major scale picks seven using a mix of whole and half steps.
         - wordings:
             - minor scales are the black keys
@@ -242,12 +246,14 @@ topics:
             - the lines mean the same notes in every clef
             - treble and bass are read exactly the same
             - the clef is only decoration
+            - the notes sit in the same place whatever the clef
           correction: The same line stands for a different note in each clef.
         - wordings:
             - the shape of a note tells you its pitch
             - black notes mean the black keys
             - higher on the stave means louder
             - the note's shape tells you which key to press
+            - the note's shape shows how high it is
           correction: Position shows pitch, shape shows duration, and separate marks show loudness.
         - wordings:
             - the time signature tells you how fast to play
@@ -331,11 +337,13 @@ topics:
             - dissonance is always a mistake
             - good harmony never clashes
             - clashing notes are just wrong notes
+            - dissonance should always be avoided
           correction: Dissonance is used deliberately to create tension that makes resolution satisfying.
         - wordings:
             - minor chords have fewer notes
             - minor chords are just played lower or quieter
             - major chords are the more important ones
+            - a minor chord is just a quieter version
           correction: Major and minor triads both have three notes and differ only by a semitone in the third.
         - wordings:
             - a triad has four notes
@@ -419,11 +427,13 @@ topics:
             - improvising has no rules or structure
             - jazz musicians play whatever with no practice
             - in jazz they just play anything
+            - improvising means making it all up with no structure
           correction: Most improvisation follows a tune's chords and form and takes years of practice.
         - wordings:
             - the blues came from jazz
             - the blues grew out of rock
             - jazz was invented in Europe
+            - blues developed out of jazz
           correction: Both are African American in origin, and the blues fed into jazz and later into rock.
         - wordings:
             - blues is always slow and sad
@@ -504,11 +514,13 @@ topics:
             - Bach was a Romantic composer
             - Bach came after Beethoven
             - Beethoven was a Baroque composer
+            - Mozart belongs to the Baroque period
           correction: Bach was Baroque, Mozart was Classical, and Beethoven came next, leading into Romanticism.
         - wordings:
             - Romantic music means love songs
             - the Romantic era was all about romance and dating
             - it is called Romantic because it is for lovers
+            - Romantic music is all about love
           correction: Romantic names a movement that valued emotion, nature and individuality of every kind.
         - wordings:
             - classical music all comes from one period
@@ -595,6 +607,7 @@ topics:
             - each step round is one semitone
             - neighbours on the circle are next to each other on the piano
             - it goes A B C D round the circle
+            - each step clockwise goes up a semitone
           correction: Each step is a fifth, seven semitones, so the order runs C, G, D, A.
         - wordings:
             - going clockwise adds flats
@@ -605,6 +618,7 @@ topics:
             - the relative minor of C major is C minor
             - C major and C minor use the same notes
             - a relative minor starts on the same note
+            - the relative minor has the same root note
           correction: The relative minor shares the notes but has a different tonic, so C major pairs with A minor.
         - wordings:
             - the circle has only five keys

@@ -55,14 +55,14 @@ topics:
             - fat is the long-term reserve for later
           followUpQuestion: Why can't you do without fat?
       misconceptions:
-        - wordings: [all fat is bad for you, you should cut out fat completely, the body has no need for fat, every kind of fat is unhealthy]
+        - wordings: [all fat is bad for you, you should cut out fat completely, the body has no need for fat, every kind of fat is unhealthy, a healthy diet has no fat at all]
           correction: Some fats are essential for cells, hormones and absorbing vitamins.
-        - wordings: [all carbs are unhealthy, carbs automatically make you fat, carbohydrates are just junk]
+        - wordings: [all carbs are unhealthy, carbs automatically make you fat, carbohydrates are just junk, you should avoid carbs entirely]
           correction: Whole grains, beans and fruit are healthy carbohydrates, and weight gain depends on total energy.
         - wordings: [protein only comes from meat, plants have no protein, vegetarians cannot get enough protein]
           correction: Beans, lentils, soya, nuts and grains can together supply all the amino acids you need.
-        - wordings: [caffeine is a macronutrient, salt is a macronutrient, calcium is a macro]
-          correction: The macronutrients are carbohydrate, fat and protein.
+        - wordings: [fat and carbs have the same calories per gram, protein has the most calories per gram, protein is the body's main fuel]
+          correction: Fat has about nine calories a gram against four for the other two, and carbohydrate is the main fuel.
     searchPhrases: [what are macros, macronutrients, are carbs bad, why do I need protein, food groups, what makes a balanced meal, counting macros]
   - id: t009
     title: Vitamins and minerals
@@ -118,9 +118,9 @@ topics:
             - pills only help if you are deficient or pregnant
           followUpQuestion: Should everyone take high-dose tablets?
       misconceptions:
-        - wordings: [more vitamins are always better, you can never take too many vitamins, big doses are completely harmless]
+        - wordings: [more vitamins are always better, you can never take too many vitamins, big doses are completely harmless, you can't overdose because you just pee out any extra]
           correction: Extra rarely helps, and high doses of vitamin A, vitamin D or iron can be toxic.
-        - wordings: [vitamins are fuel for the body, vitamins contain calories, we burn vitamins for energy]
+        - wordings: [vitamins are fuel for the body, vitamins contain calories, we burn vitamins for energy, vitamins give you energy like calories do]
           correction: Vitamins and minerals contain no usable energy, although some help release it from food.
         - wordings: [vitamin C cures colds, vitamin C stops you catching a cold, orange juice gets rid of flu]
           correction: Vitamin C does not prevent colds in most people and at best shortens them slightly.
@@ -187,9 +187,9 @@ topics:
             - bacteria work on the leftovers before you get rid of the waste
           followUpQuestion: What becomes of the part you cannot digest?
       misconceptions:
-        - wordings: [most nutrients are absorbed in the stomach, the stomach does all the digestion, food goes from the stomach straight into the blood, the stomach soaks up the nutrients]
+        - wordings: [most nutrients are absorbed in the stomach, the stomach does all the digestion, food goes from the stomach straight into the blood, the stomach soaks up the nutrients, the stomach is where nutrients pass into the blood]
           correction: Most digestion and nearly all absorption of nutrients happen in the small intestine.
-        - wordings: [digestion starts in the stomach, nothing is digested until the stomach, the stomach is the first step]
+        - wordings: [digestion starts in the stomach, nothing is digested until the stomach, the stomach is the first step, digestion only begins once food reaches the stomach]
           correction: Digestion starts in the mouth, with chewing and an enzyme in saliva.
         - wordings: [food falls down by gravity, gravity pulls food through the gut, food just drops into the stomach]
           correction: Waves of muscle contraction push food along, even when you are upside down.
@@ -249,14 +249,14 @@ topics:
             - your body fights to put the weight back on
           followUpQuestion: Why do so many people regain lost weight?
       misconceptions:
-        - wordings: [fat turns into muscle when you exercise, muscle turns into fat if you stop, training converts fat to muscle]
+        - wordings: [fat turns into muscle when you exercise, muscle turns into fat if you stop, training converts fat to muscle, the fat you lose gets converted into muscle]
           correction: Fat and muscle are different tissues, and neither turns into the other.
-        - wordings: [sit ups burn belly fat, you can target fat in one area, exercising a body part slims that spot, crunches get rid of tummy fat]
+        - wordings: [sit ups burn belly fat, you can target fat in one area, exercising a body part slims that spot, crunches get rid of tummy fat, you can choose where the fat comes off]
           correction: The body draws fat from all over, whichever muscles you work.
         - wordings: [weight is only about willpower, overweight people are just lazy, it is purely a lack of discipline]
           correction: Genes, hormones, sleep, medicines and surroundings strongly affect appetite and energy use.
-        - wordings: [you sweat the fat out, lost fat leaves as sweat, saunas melt fat away]
-          correction: Most of the mass of lost fat is breathed out as carbon dioxide.
+        - wordings: [exercise burns most of your daily calories, workouts use more energy than anything else, most calories are burned through exercise]
+          correction: Most of your energy goes on simply staying alive, and exercise is usually a small share.
     searchPhrases: [how to lose weight, calorie deficit, why diets fail, what causes obesity, slow metabolism, burn fat, calories in calories out]
   - id: t012
     title: How the body controls blood sugar
@@ -311,9 +311,9 @@ topics:
             - with diabetes the sugar stays too high and does damage
           followUpQuestion: How do the two types of diabetes differ?
       misconceptions:
-        - wordings: [insulin raises blood sugar, insulin is released when sugar is low, glucagon lowers blood sugar]
+        - wordings: [insulin raises blood sugar, insulin is released when sugar is low, glucagon lowers blood sugar, insulin pushes your glucose level up]
           correction: Insulin lowers blood sugar and glucagon raises it.
-        - wordings: [the liver makes insulin, insulin comes from the kidneys, the stomach produces insulin]
+        - wordings: [the liver makes insulin, insulin comes from the kidneys, the stomach produces insulin, insulin is produced by the liver]
           correction: Insulin is made by the pancreas.
         - wordings: [type 1 diabetes comes from eating too much sugar, sweets cause type 1, type 1 is caused by a bad lifestyle]
           correction: Type 1 diabetes is an autoimmune disease and is not caused by eating sugar.
@@ -374,13 +374,13 @@ topics:
             - junk food throws off the balance
           followUpQuestion: How can you look after yours?
       misconceptions:
-        - wordings: [all gut bacteria are harmful, a healthy gut has no bacteria, you should cleanse the bacteria out]
+        - wordings: [all gut bacteria are harmful, a healthy gut has no bacteria, you should cleanse the bacteria out, all those bacteria are bad and should be killed off]
           correction: Most gut microbes are harmless or helpful, and losing them can make you ill.
         - wordings: [most of them live in the stomach, the microbiome is in your stomach, the stomach is full of these bacteria]
           correction: The stomach is too acidic for most microbes, and the great majority live in the large intestine.
         - wordings: [everyone needs probiotic pills, probiotics permanently fix your gut, probiotics are proven to cure depression]
           correction: Probiotics help in a few specific conditions, and most strains pass through without settling.
-        - wordings: [everyone has an identical microbiome, your gut bacteria are fixed for life, nothing can alter your microbiome]
+        - wordings: [everyone has an identical microbiome, your gut bacteria are fixed for life, nothing can alter your microbiome, your microbiome is set at birth and diet cannot change it]
           correction: The mix differs between people and shifts with diet, medicines and age.
     searchPhrases: [gut health, good bacteria, do probiotics work, gut brain connection, why fibre matters, gut flora, prebiotics]
   - id: t014
@@ -437,9 +437,9 @@ topics:
             - healthier fats and fibre or statins bring it down
           followUpQuestion: Which swap in your kitchen would lower it?
       misconceptions:
-        - wordings: [HDL is the bad cholesterol, LDL is the good cholesterol, HDL clogs the arteries]
+        - wordings: [HDL is the bad cholesterol, LDL is the good cholesterol, HDL clogs the arteries, you want high LDL and low HDL]
           correction: LDL is the carrier that drives plaque, while HDL takes cholesterol back to the liver.
-        - wordings: [all your cholesterol comes from food, eggs are the main cause of high cholesterol, you only get cholesterol by eating it]
+        - wordings: [all your cholesterol comes from food, eggs are the main cause of high cholesterol, you only get cholesterol by eating it, your body makes no cholesterol of its own]
           correction: Your liver makes most of it, and saturated fat usually raises it more than cholesterol in food does.
         - wordings: [thin people cannot have high cholesterol, only overweight people get it, you can feel when your cholesterol is high]
           correction: High cholesterol can affect anyone and usually has no symptoms, so it takes a blood test to find.

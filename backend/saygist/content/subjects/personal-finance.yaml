@@ -59,11 +59,13 @@ topics:
             - a budget means cutting out all fun
             - budgeting is never spending on anything you enjoy
             - the stricter the budget the better
+            - you have to give up everything you enjoy
           correction: A budget that allows no enjoyment rarely lasts, so plan for some wants.
         - wordings:
             - base your budget on your salary before tax
             - start from your gross pay
             - use your full pre tax income
+            - plan around your gross salary
           correction: Budget from take-home pay, since that is what you can actually spend.
         - wordings:
             - budgets are only for poor people
@@ -71,10 +73,10 @@ topics:
             - you only budget when you are broke
           correction: Spending can outrun any income, so a plan helps at every level.
         - wordings:
-            - overdrafts are savings
-            - an overdraft is income
-            - your credit limit is income
-          correction: Credit is debt that must be repaid, whereas savings and income are your own money.
+            - savings are whatever is left at the end of the month
+            - fifty percent goes on wants
+            - you set a budget once and never change it
+          correction: Set savings aside first, give needs the largest share, and review the plan regularly.
     searchPhrases: [budgeting, 50 30 20 rule, how to stop overspending, how to save money each month, emergency fund, track my expenses, living paycheck to paycheck]
 
   - id: t282
@@ -134,6 +136,8 @@ topics:
             - you earn the same amount every year
             - compound interest is paid only on the original sum
             - the balance grows in a straight line
+            - it adds the same fixed amount each year
+            - interest is only calculated on your initial deposit
           correction: That describes simple interest; with compounding, each year's gain is larger than the last.
         - wordings:
             - compounding only applies to savings
@@ -141,10 +145,10 @@ topics:
             - it only works if you start with a lot of money
           correction: Compounding works on any amount, and on debts as well as savings.
         - wordings:
-            - the rule of 72 is exact
-            - the rule of 72 is precise
-            - the rule of 72 is a guarantee
-          correction: Dividing 72 by the yearly rate gives only an estimate of the doubling time.
+            - at ten percent it takes ten years to double
+            - you multiply the rate by 72
+            - divide a hundred by the rate to get the doubling time
+          correction: Divide 72 by the rate, so money at ten per cent doubles in about seven years.
         - wordings:
             - it makes no difference when you start
             - starting late works out just the same
@@ -208,6 +212,7 @@ topics:
             - you need to carry a balance to build credit
             - paying interest improves your score
             - leaving some debt unpaid helps your rating
+            - keeping a balance on the card boosts your score
           correction: Paying in full builds your record just as well and costs no interest.
         - wordings:
             - checking your own score lowers it
@@ -218,12 +223,13 @@ topics:
             - paying the minimum avoids interest
             - the minimum payment means no charges
             - there is no interest as long as you pay something
+            - pay the minimum and you are not charged interest
           correction: The minimum avoids late fees, but interest is still charged on the rest.
         - wordings:
-            - there is a credit blacklist
-            - bad credit is permanent
-            - a default stays forever
-          correction: There is no blacklist, and missed payments drop off your record after six or seven years.
+            - your income is part of your credit score
+            - a higher salary raises your score
+            - closing old cards always improves your score
+          correction: A score reflects how you handle credit and not your income, and closing an old card can lower it.
     searchPhrases: [how to improve my credit score, what is APR, credit card debt, minimum payment trap, building credit, credit rating, how do credit cards work]
 
   - id: t284
@@ -282,6 +288,8 @@ topics:
             - a higher bracket taxes all your income at the higher rate
             - a raise into the next bracket leaves you with less money
             - your whole salary is taxed at your top rate
+            - crossing into a higher bracket means your entire income is taxed more
+            - a pay rise can make you take home less
           correction: The higher rate applies only to the part of your income above the threshold.
         - wordings:
             - a tax refund is a free gift from the government
@@ -289,10 +297,10 @@ topics:
             - a deduction gives you the whole cost back
           correction: A refund usually returns tax that you overpaid, and a deduction saves only the tax on that amount.
         - wordings:
-            - income tax is voluntary
-            - paying it is optional
-            - you can opt out
-          correction: Income tax is compulsory on taxable income.
+            - a deduction and a tax credit are the same
+            - your marginal rate is what you pay on everything
+            - everyone pays the same percentage
+          correction: Your marginal rate applies only to the top slice, and a deduction only reduces the income that is taxed.
         - wordings:
             - overtime is not worth it because tax takes it all
             - you should refuse a raise to save tax
@@ -356,6 +364,7 @@ topics:
             - your premiums are saved up in your own account
             - you get your premiums back if you never claim
             - insurance is a personal savings pot
+            - the insurer keeps your payments in a pot just for you
           correction: Premiums go into a shared pool that pays other people's claims.
         - wordings:
             - insurance is wasted if you never claim
@@ -366,6 +375,7 @@ topics:
             - a higher deductible raises your premium
             - a bigger excess makes the policy dearer
             - a low excess is the cheapest policy
+            - the higher the deductible the more you pay each month
           correction: A higher excess lowers the premium because you carry more of the risk.
         - wordings:
             - insurance covers absolutely everything
@@ -431,11 +441,13 @@ topics:
             - a longer mortgage is cheaper overall
             - lower monthly payments mean you pay less in total
             - stretching the term saves interest
+            - a longer term costs less in total
           correction: A longer term lowers each payment but increases the total interest.
         - wordings:
             - early payments mostly pay off the principal
             - every payment reduces the debt by the same amount
             - halfway through the term you have repaid half
+            - at the start most of each payment goes on the principal
           correction: Interest takes its largest share early on, so the debt falls slowly at first.
         - wordings:
             - if house prices fall you owe less
@@ -443,10 +455,10 @@ topics:
             - your debt follows the value of the house
           correction: The debt stays the same when prices fall, which can leave you in negative equity.
         - wordings:
-            - the deposit is a fee
-            - the deposit is refundable
-            - the deposit gets refunded
-          correction: The deposit is your own share of the price and becomes your first equity.
+            - the bank owns the house until you pay it off
+            - a bigger deposit means a higher interest rate
+            - a fixed rate moves with the central bank
+          correction: You own the home with the loan secured on it, a bigger deposit usually lowers the rate, and a fixed rate stays put.
     searchPhrases: [buying my first home, fixed versus variable rate, home loans explained, down payment, amortisation, what is home equity, getting a mortgage]
 
   - id: t287
@@ -506,6 +518,7 @@ topics:
             - the state keeps your contributions in a personal pot
             - the government saves your taxes for your own retirement
             - social security is your own account
+            - your state pension is your own money saved up for you
           correction: Most state pensions are paid from the contributions of today's workers.
         - wordings:
             - you can wait until fifty and easily catch up
@@ -516,6 +529,7 @@ topics:
             - every pension guarantees a fixed income
             - a pension pot can never lose value
             - the money just sits in cash
+            - a defined contribution plan guarantees your income
           correction: A defined contribution pot is invested, so its value can fall as well as rise.
         - wordings:
             - pensions are a scam

@@ -68,6 +68,7 @@ topics:
             - quality depends only on the megapixels
             - the pixel count is all that matters
             - more pixels guarantee a sharper photo
+            - megapixels are what decides picture quality
           correction: The lens, sensor size and lighting usually matter more than the pixel count.
         - wordings:
             - the camera sends out rays to capture the scene
@@ -83,6 +84,7 @@ topics:
             - the aperture controls how long light comes in
             - the shutter is the size of the hole
             - a smaller aperture lets in more light
+            - the aperture sets how long the sensor is exposed
           correction: The aperture sets the size of the opening, and the shutter sets the time.
     searchPhrases: [parts of a camera, digital camera sensor, how phone cameras work, what are megapixels, camera lenses, how photos are captured, film versus digital]
 
@@ -151,6 +153,7 @@ topics:
             - you must always obey the rule of thirds
             - breaking the rules always ruins a photo
             - always put the person dead centre
+            - the subject should always go right in the middle
           correction: Placement is a choice, and both centred and off-centre pictures can work.
         - wordings:
             - an expensive camera gives you good composition
@@ -167,6 +170,7 @@ topics:
             - the rule of thirds means centring the subject
             - the rule of thirds means three subjects
             - the subject should fill exactly a third
+            - the rule of thirds puts the subject in the middle square
           correction: The rule of thirds places the subject off centre, on the lines of a three by three grid.
     searchPhrases: [rule of thirds, photo composition, take better pictures on my phone, leading lines, framing a shot, why my photos look boring, travel photography tips]
 
@@ -244,6 +248,7 @@ topics:
             - a bigger f number means a bigger opening
             - a high f stop lets in more light
             - f sixteen is wider than f two
+            - the higher the f number the wider the aperture
           correction: A lower f-number means a wider opening and more light.
         - wordings:
             - a faster shutter lets in more light
@@ -256,6 +261,7 @@ topics:
             - raising the ISO has no downside
             - ISO lets more light into the camera
             - high ISO makes it less grainy
+            - you can raise the ISO without losing quality
           correction: ISO only brightens what was captured, so high values show more noise.
         - wordings:
             - a wide aperture keeps everything sharp
@@ -331,11 +337,13 @@ topics:
             - bright midday sun is best for portraits
             - good lighting removes every shadow
             - just make it as bright as possible
+            - harsh noon sunlight is the most flattering
           correction: Quality and direction matter more than quantity, and shadows give shape.
         - wordings:
             - soft light just means dim light
             - turning a lamp down makes it softer
             - moving the light further away softens it
+            - the further away the light the softer it gets
           correction: Softness comes from a source that is large relative to the subject, so closer is softer.
         - wordings:
             - the fill is the brightest light
@@ -425,6 +433,7 @@ topics:
             - they film from the first scene to the last
             - each scene is filmed just once
             - they shoot it from start to finish in order
+            - scenes are filmed in the order they appear
           correction: Scenes are usually shot out of order, in many takes, to suit locations and schedules.
         - wordings:
             - the producer and director do the same job
@@ -435,6 +444,7 @@ topics:
             - the movie is finished when filming ends
             - shooting takes up nearly all the time
             - all the sound is recorded on set
+            - once shooting wraps the film is basically done
           correction: Post-production often takes longer than the shoot and creates much of the sound.
         - wordings:
             - editing happens in pre production
@@ -509,11 +519,13 @@ topics:
             - zooming is the same as moving the camera closer
             - a zoom and a dolly look identical
             - a zoom physically moves the camera
+            - a zoom and a dolly are the same thing
           correction: A zoom only magnifies, whereas moving the camera changes the perspective.
         - wordings:
             - a pan moves up and down
             - panning means the camera travels along
             - a tilt goes side to side
+            - panning is moving the whole camera sideways
           correction: A pan turns sideways and a tilt turns up or down, both from a fixed spot.
         - wordings:
             - a low angle makes someone look weak
@@ -602,11 +614,13 @@ topics:
             - the editor only trims the bad bits
             - editing cannot change the story
             - editors just chop out the bloopers
+            - editing is only cutting out the bad takes
           correction: Editing builds the story, the performances and their meaning from the footage.
         - wordings:
             - the actor changed his expression in the Kuleshov experiment
             - a shot means the same whatever comes next
             - the order of shots makes no difference
+            - the actor gave a different performance each time
           correction: The face was the same each time, and the neighbouring image changed how viewers read it.
         - wordings:
             - faster cutting is always better

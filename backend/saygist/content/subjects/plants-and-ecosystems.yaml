@@ -55,9 +55,9 @@ topics:
             - without it animals would starve
           followUpQuestion: Why does it matter to you?
       misconceptions:
-        - wordings: [plants get their food from the soil, a tree's mass comes from the ground, roots suck up ready-made food, plants suck their food out of the ground]
+        - wordings: [plants get their food from the soil, a tree's mass comes from the ground, roots suck up ready-made food, plants suck their food out of the ground, most of a plant's bulk is taken from the soil]
           correction: Plants make their own food, and most of their dry mass comes from carbon dioxide.
-        - wordings: [photosynthesis uses up oxygen, photosynthesis releases carbon dioxide, plants turn oxygen into carbon dioxide to make sugar, plants take in oxygen to make their food]
+        - wordings: [photosynthesis uses up oxygen, photosynthesis releases carbon dioxide, plants turn oxygen into carbon dioxide to make sugar, plants take in oxygen to make their food, plants breathe in oxygen and give out carbon dioxide to make food]
           correction: Photosynthesis takes in carbon dioxide and releases oxygen.
         - wordings: [chlorophyll absorbs mostly green light, leaves are green because they soak up green, plants only use green light]
           correction: Chlorophyll absorbs mainly red and blue light, leaving more green to reach your eyes.
@@ -128,9 +128,9 @@ topics:
             - everything is linked in a network
           followUpQuestion: What happens if one link disappears?
       misconceptions:
-        - wordings: [energy is recycled back to plants, energy goes round in a circle, decomposers return the energy to the start]
+        - wordings: [energy is recycled back to plants, energy goes round in a circle, decomposers return the energy to the start, the energy gets recycled round and round]
           correction: Nutrients are recycled, but energy flows one way and leaves as heat.
-        - wordings: [top predators get the most energy, energy builds up along the chain, all the energy is passed on, ninety percent of the energy is passed on, the animal at the top gets the most energy]
+        - wordings: [top predators get the most energy, energy builds up along the chain, all the energy is passed on, ninety percent of the energy is passed on, the animal at the top gets the most energy, each level up has more energy than the one below]
           correction: Only about a tenth passes to each next level, so the top has the least.
         - wordings: [losing a predator affects nothing else, removing one species only affects its neighbour, prey are always better off without predators]
           correction: Changes ripple through the whole web, as when unchecked grazers strip their own food.
@@ -190,9 +190,9 @@ topics:
             - planting flowers and using fewer chemicals helps them
           followUpQuestion: Why are bees in trouble?
       misconceptions:
-        - wordings: [all our food depends on bees, humans would die in four years without bees, no crops could grow without bees, without bees we would all starve]
+        - wordings: [all our food depends on bees, humans would die in four years without bees, no crops could grow without bees, without bees we would all starve, every crop we eat needs bees]
           correction: Staples such as wheat, rice and maize need no bees, although many fruits and nuts do.
-        - wordings: [bees pollinate on purpose, bees want to help the flowers, bees carry seeds between flowers]
+        - wordings: [bees pollinate on purpose, bees want to help the flowers, bees carry seeds between flowers, bees deliberately carry pollen to help the plant]
           correction: Bees are gathering food and move pollen, not seeds, by accident.
         - wordings: [honeybees are the only pollinators, all bees make honey, only bees can pollinate]
           correction: There are about 20,000 bee species, most of which make no honey, and many other animals pollinate too.
@@ -253,9 +253,9 @@ topics:
             - bacteria on bean roots fix nitrogen
           followUpQuestion: Why doesn't a forest's soil run out?
       misconceptions:
-        - wordings: [plants eat the soil, plants get their energy from soil, most of a plant's weight comes from dirt, the soil is the plant's food]
+        - wordings: [plants eat the soil, plants get their energy from soil, most of a plant's weight comes from dirt, the soil is the plant's food, plants feed on soil and that is where their mass comes from]
           correction: Soil supplies water and minerals, while energy comes from light and carbon from the air.
-        - wordings: [more fertiliser is always better, you cannot overfeed a plant, the more water the better]
+        - wordings: [more fertiliser is always better, you cannot overfeed a plant, the more water the better, the more fertiliser you add the better they grow]
           correction: Excess fertiliser harms roots and pollutes rivers, and excess water starves roots of oxygen.
         - wordings: [plants take nitrogen straight from the air, leaves absorb nitrogen gas, plants can use nitrogen gas directly]
           correction: Plants cannot use nitrogen gas until bacteria or industry convert it into compounds.
@@ -320,9 +320,9 @@ topics:
           correction: Plants, insects, fungi and microbes do most of the work in ecosystems.
         - wordings: [today's extinction rate is natural, species are dying no faster than usual, humans have little to do with it]
           correction: Extinctions are running at least tens to hundreds of times the natural rate because of human activity.
-        - wordings: [biodiversity just means lots of animals, a plantation is as good as a wild forest, it is the total number of individuals]
+        - wordings: [biodiversity just means lots of animals, a plantation is as good as a wild forest, it is the total number of individuals, biodiversity is simply how many animals there are]
           correction: Biodiversity is about variety, so a million identical trees have very little.
-        - wordings: [losing species does not affect humans, we do not depend on nature, fewer species make an ecosystem stronger]
+        - wordings: [losing species does not affect humans, we do not depend on nature, fewer species make an ecosystem stronger, losing a few species makes no difference to us]
           correction: People depend on ecosystems, and variety tends to make them more resilient.
     searchPhrases: [endangered species, conservation, sixth mass extinction, why protect wildlife, rainforest loss, ecosystem services, nature loss]
   - id: t062
@@ -380,9 +380,9 @@ topics:
             - bleaching is when algae move out
           followUpQuestion: What is coral bleaching?
       misconceptions:
-        - wordings: [coral is a plant, coral is just a colourful rock, corals are a kind of seaweed, corals are underwater plants]
+        - wordings: [coral is a plant, coral is just a colourful rock, corals are a kind of seaweed, corals are underwater plants, corals are plants that grow on the seabed]
           correction: Corals are animals that host algae and build stony skeletons.
-        - wordings: [bleached coral is already dead, bleached coral can never recover, white coral is always dead]
+        - wordings: [bleached coral is already dead, bleached coral can never recover, white coral is always dead, once it bleaches it is dead for good]
           correction: Bleached coral is alive but starving, and can recover if the water cools soon enough.
         - wordings: [bleaching is caused by bleach in the water, acid burns the colour off, sunscreen is the main cause of bleaching]
           correction: Mass bleaching is caused mainly by unusually warm water.
@@ -443,12 +443,12 @@ topics:
             - cutting forests and driving cars release what was stored
           followUpQuestion: What have humans changed?
       misconceptions:
-        - wordings: [volcanoes emit more than humans, the extra carbon dioxide is mostly from volcanoes, human emissions are too small to matter]
+        - wordings: [volcanoes emit more than humans, the extra carbon dioxide is mostly from volcanoes, human emissions are too small to matter, volcanoes put out far more carbon dioxide than people]
           correction: People emit roughly a hundred times more carbon dioxide than volcanoes do.
         - wordings: [burning creates new carbon, plants destroy the carbon, carbon disappears when it is used, trees make the carbon vanish]
           correction: Carbon atoms are only moved between stores, not created or destroyed.
         - wordings: [our breathing causes global warming, people exhaling raises the CO2 level, breathing adds extra carbon to the cycle]
           correction: Breathing returns carbon that plants recently took from the air, so it adds none overall.
-        - wordings: [photosynthesis releases carbon dioxide, respiration removes carbon dioxide from the air, plants never give off carbon dioxide]
+        - wordings: [photosynthesis releases carbon dioxide, respiration removes carbon dioxide from the air, plants never give off carbon dioxide, plants only absorb carbon and never release it]
           correction: Photosynthesis takes carbon dioxide in, and respiration, in plants too, releases it.
     searchPhrases: [carbon sinks, where does CO2 go, how trees store carbon, how fossil fuels formed, carbon sequestration, nutrient cycles]

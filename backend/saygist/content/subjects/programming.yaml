@@ -74,11 +74,13 @@ topics:
             - it works out your intention and fixes mistakes itself
             - programs use common sense
             - the computer guesses what you intended
+            - the computer figures out what you meant
           correction: A computer follows the instructions exactly as written, whatever you intended.
         - wordings:
             - the processor reads Python directly
             - the chip understands English words
             - code runs without any translation
+            - the processor understands your code exactly as written
           correction: Processors run only machine code, so a compiler or interpreter is needed.
         - wordings:
             - a program is a physical part of the computer
@@ -156,11 +158,13 @@ topics:
             - a variable can never change once it is set
             - variables are fixed forever
             - a variable is an unknown you solve for
+            - once you assign a variable its value is fixed
           correction: A variable holds a known value, which the program can usually replace as it runs.
         - wordings:
             - a function runs as soon as you define it
             - writing a function makes it run automatically
             - a function can only be used once
+            - defining a function runs it straight away
           correction: A function runs only when it is called, and it can be called any number of times.
         - wordings:
             - loops always stop by themselves
@@ -237,6 +241,7 @@ topics:
             - algorithms only exist in computers
             - an algorithm is the same thing as code
             - you need a computer to run an algorithm
+            - an algorithm has to be written in computer code
           correction: An algorithm is a method, which can be written in any language or followed by hand.
         - wordings:
             - an algorithm is an AI that thinks for itself
@@ -247,12 +252,13 @@ topics:
             - binary search works on any unsorted list
             - the order of the list does not matter for binary search
             - you can halve a shuffled list to find an item
+            - binary search works even if the list is unsorted
           correction: Binary search needs sorted data, or it cannot tell which half to discard.
         - wordings:
+            - each problem has only one algorithm
             - all algorithms are equally fast
-            - the choice of algorithm is irrelevant
-            - efficiency is irrelevant
-          correction: One problem can have many algorithms, whose speeds differ enormously.
+            - a faster computer makes the choice of algorithm irrelevant
+          correction: One problem can have many algorithms, and their speeds can differ enormously.
     searchPhrases: [algorithms explained, binary search, big O notation, sorting and searching, computational thinking, time complexity, how to solve coding problems]
 
   - id: t312
@@ -331,6 +337,8 @@ topics:
             - a stack gives back the oldest item first
             - a queue serves the newest item first
             - a stack works like a line at a shop
+            - a stack is first in first out
+            - a queue is last in first out
           correction: A stack returns the newest item first, and a queue returns the oldest.
         - wordings:
             - a hash table checks every item one by one
@@ -338,10 +346,10 @@ topics:
             - hash tables keep their keys sorted
           correction: A hash table calculates where a key belongs and goes straight there, without scanning or sorting.
         - wordings:
-            - data structures are hardware
-            - they are physical chips
-            - an array is a microchip
-          correction: A data structure is a way of arranging data in memory.
+            - a linked list lets you jump straight to any item
+            - inserting in the middle of an array is instant
+            - an array must be walked from the start to reach an index
+          correction: An array jumps straight to an index but inserts slowly, and a linked list must be walked.
     searchPhrases: [arrays and lists, hash maps, stacks and queues, trees and graphs in code, coding interview preparation, how programs store data, which data structure to use]
 
   - id: t313
@@ -414,6 +422,7 @@ topics:
             - a database is nothing more than one big spreadsheet
             - it is exactly the same as Excel
             - everything goes in one giant table
+            - it is basically just a giant spreadsheet
           correction: A database links many tables, enforces rules and handles many users at once.
         - wordings:
             - it always reads every row to find something
@@ -424,6 +433,7 @@ topics:
             - SQL is the database itself
             - SQL is where the data is stored
             - every database uses SQL and tables
+            - SQL is the program that stores the data
           correction: SQL is a query language for relational databases, and other kinds store documents or graphs instead.
         - wordings:
             - indexes are free
@@ -504,11 +514,13 @@ topics:
             - an API is the database
             - the API is where the data is stored
             - it gives you full access to their code and database
+            - you need access to the other program's source code
           correction: An API exposes only chosen operations; the code and data stay behind it.
         - wordings:
             - an API is the screen and buttons people use
             - it is the same as the user interface
             - the API is the part of the app you see
+            - the API is the visual interface you click on
           correction: A user interface is for people, whereas an API is for other programs.
         - wordings:
             - an API is a programming language
@@ -598,6 +610,7 @@ topics:
             - recursion is always faster than a loop
             - recursion uses less memory than looping
             - recursive code is always more efficient
+            - recursion runs faster and uses less memory
           correction: Each call usually takes extra time and stack space, so its benefit is clarity rather than speed.
         - wordings:
             - all the calls share the same local variables
@@ -608,5 +621,6 @@ topics:
             - the base case is optional
             - you can skip the base case
             - the base case is the hardest version of the problem
+            - a recursive function does not need a base case
           correction: The base case is the simplest version, and without it the calls never stop.
     searchPhrases: [recursive functions, function that calls itself, base case, stack overflow error, recursion versus iteration, factorial and Fibonacci, divide and conquer]

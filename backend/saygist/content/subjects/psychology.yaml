@@ -54,14 +54,14 @@ topics:
             - swap the bad routine for a better one
           followUpQuestion: How would you break a snacking habit?
       misconceptions:
-        - wordings: [it takes exactly 21 days, any habit forms in three weeks, 21 days is all you need, a habit takes twenty one days to form]
+        - wordings: [it takes exactly 21 days, any habit forms in three weeks, 21 days is all you need, a habit takes twenty one days to form, science shows three weeks makes it automatic]
           correction: One well-known study found a typical time of about 66 days, with a very wide range.
-        - wordings: [missing one day ruins it, skip once and you start from zero, you must never break the streak]
+        - wordings: [missing one day ruins it, skip once and you start from zero, you must never break the streak, a single missed day resets all your progress]
           correction: An occasional missed day makes little difference.
         - wordings: [it is all about willpower, you just need more discipline, motivation alone keeps habits going]
           correction: Lasting habits depend more on cues and surroundings than on willpower.
-        - wordings: [habits are genetic, habits are unchangeable, habits are inborn]
-          correction: Habits are learned, and can be changed at any age.
+        - wordings: [a broken habit is erased from the brain, old habits get deleted completely, once you quit the pathway is wiped]
+          correction: An old habit's pathway lingers, so replacing the routine works better than trying to erase it.
     searchPhrases: [build good habits, break a bad habit, habit loop, stick to a routine, atomic habits, stop checking my phone, behaviour change]
   - id: t065
     title: Why we procrastinate
@@ -116,7 +116,7 @@ topics:
             - forgive yourself and set a specific time to begin
           followUpQuestion: What would you tell a friend who cannot get started?
       misconceptions:
-        - wordings: [procrastinators are just lazy, it is only bad time management, they simply do not care, it comes down to pure laziness]
+        - wordings: [procrastinators are just lazy, it is only bad time management, they simply do not care, it comes down to pure laziness, it is simply laziness and a lack of willpower, it is purely a time management problem]
           correction: It is mainly a way of escaping unpleasant feelings, often about things we care about a lot.
         - wordings: [people do their best work at the last minute, leaving it late improves the result, I work better under pressure]
           correction: On average, procrastinators do worse work and suffer more stress.
@@ -178,14 +178,14 @@ topics:
             - mix up different types of problem
           followUpQuestion: How do you get beyond memorising?
       misconceptions:
-        - wordings: [match your learning style, visual learners should only use pictures, everyone learns best in their own style, find out if you are a visual or auditory learner]
+        - wordings: [match your learning style, visual learners should only use pictures, everyone learns best in their own style, find out if you are a visual or auditory learner, studying in your own learning style is proven to work best]
           correction: Experiments find no reliable benefit from matching teaching to a preferred learning style.
-        - wordings: [rereading is the best way to learn, highlighting makes it stick, if it feels easy you have learned it]
+        - wordings: [rereading is the best way to learn, highlighting makes it stick, if it feels easy you have learned it, reading your notes over and over is most effective]
           correction: Ease reflects familiarity, and effortful recall produces more lasting learning.
         - wordings: [cramming works just as well, one long session is best, an all-nighter makes it last]
           correction: Cramming can get you through tomorrow, but spaced study lasts far longer.
-        - wordings: [multitasking helps, multitasking is efficient, television improves memory]
-          correction: Divided attention weakens learning.
+        - wordings: [testing yourself only measures what you know, quizzing does nothing for learning, self testing is a waste of study time]
+          correction: Retrieving something strengthens the memory, so testing yourself is one of the best ways to learn.
     searchPhrases: [how to learn faster, study techniques, spaced repetition, active recall, revise for exams, remember what I read, learning how to learn, Feynman technique]
   - id: t067
     title: Cognitive biases
@@ -240,9 +240,9 @@ topics:
             - look at the actual numbers instead of trusting your gut
           followUpQuestion: How can you guard against them?
       misconceptions:
-        - wordings: [smart people are not biased, only stupid people have biases, experts are immune to bias, clever people do not fall for them]
+        - wordings: [smart people are not biased, only stupid people have biases, experts are immune to bias, clever people do not fall for them, intelligent educated people are immune to them]
           correction: Biases affect everyone, including experts.
-        - wordings: [knowing about a bias makes it go away, awareness is enough to remove them, you can get rid of them completely]
+        - wordings: [knowing about a bias makes it go away, awareness is enough to remove them, you can get rid of them completely, once you know about a bias you stop falling for it]
           correction: Awareness alone does little, so checks and outside views are needed.
         - wordings: [cognitive bias just means prejudice, biases are deliberate, mental shortcuts are always bad]
           correction: Cognitive biases are unintended side effects of shortcuts that usually serve us well.
@@ -303,9 +303,9 @@ topics:
             - the first happens to you and the second depends on what you do
           followUpQuestion: How would you tell the two apart?
       misconceptions:
-        - wordings: [negative reinforcement is punishment, negative reinforcement reduces a behaviour, scolding is negative reinforcement]
+        - wordings: [negative reinforcement is punishment, negative reinforcement reduces a behaviour, scolding is negative reinforcement, negative reinforcement means punishing bad behaviour]
           correction: Negative reinforcement strengthens a behaviour by removing something unpleasant.
-        - wordings: [Pavlov discovered operant conditioning, Skinner rang the bell for dogs, classical conditioning uses rewards and punishments]
+        - wordings: [Pavlov discovered operant conditioning, Skinner rang the bell for dogs, classical conditioning uses rewards and punishments, Pavlov's dogs are an example of operant conditioning]
           correction: Pavlov studied classical conditioning of reflexes, and Skinner studied operant learning from consequences.
         - wordings: [conditioning only works on animals, humans cannot be conditioned, once conditioned it lasts forever]
           correction: Conditioning shapes people too, and learned responses fade when the pairing or reward stops.
@@ -365,14 +365,14 @@ topics:
             - spotting the tactic makes it easier to say no
           followUpQuestion: What makes it easier to resist?
       misconceptions:
-        - wordings: [only weak people conform, adverts only work on gullible people, intelligent people are immune to pressure]
+        - wordings: [only weak people conform, adverts only work on gullible people, intelligent people are immune to pressure, only weak minded or gullible people go along]
           correction: Social influence affects nearly everyone, usually more than they realise.
-        - wordings: [everyone in Asch's study always conformed, nobody resisted the group, people gave in every single time]
+        - wordings: [everyone in Asch's study always conformed, nobody resisted the group, people gave in every single time, every participant gave the wrong answer every time]
           correction: About a third of answers conformed, and a quarter of participants never did.
         - wordings: [conformity is always bad, all persuasion is manipulation, following others is never sensible]
           correction: Following others is often sensible, and persuasion can rest on honest reasons.
-        - wordings: [Freud ran the experiment, Pavlov ran the experiment, Skinner tested conformity]
-          correction: The line experiments on conformity were run by Solomon Asch.
+        - wordings: [the lines were really hard to tell apart, the task was so difficult that people were unsure, they conformed because the answer was unclear]
+          correction: In Asch's study the right answer was obvious, and people alone almost never got it wrong.
     searchPhrases: [peer pressure, social psychology, how to influence people, Asch experiment, herd mentality, Cialdini, why we follow the crowd, sales tactics]
   - id: t070
     title: Attachment theory
@@ -428,11 +428,11 @@ topics:
             - therapy or a good relationship can make you more secure
           followUpQuestion: Are you stuck with your style?
       misconceptions:
-        - wordings: [your attachment style is fixed for life, you can never change your style, infancy decides all your relationships, your style is set in stone as a baby]
+        - wordings: [your attachment style is fixed for life, you can never change your style, infancy decides all your relationships, your style is set in stone as a baby, whatever style you get as a baby you are stuck with forever]
           correction: Early attachment predicts adult patterns only modestly, and they can change.
         - wordings: [only the mother matters, babies can attach to just one person, it is all the mother's fault]
           correction: Children attach to several caregivers, and temperament and circumstances matter too.
-        - wordings: [parents have to be perfect, comforting a baby spoils it, secure children never get upset]
+        - wordings: [parents have to be perfect, comforting a baby spoils it, secure children never get upset, picking up a crying baby makes it clingy]
           correction: Good enough, responsive care builds security, and secure children do get upset but are readily comforted.
         - wordings: [Freud created attachment theory, attachment theory comes from Piaget, Skinner ran the strange situation]
           correction: John Bowlby developed the theory, and Mary Ainsworth devised the strange situation.
@@ -506,11 +506,13 @@ topics:
             - 93 percent of communication is nonverbal
             - your words count for only 7 percent of the message
             - what you say hardly matters compared with body language
+            - only seven percent of the message is the words
           correction: Those figures come from narrow experiments on single words and feelings; in a talk, the content matters greatly.
         - wordings:
             - you should memorise the whole speech word for word
             - write out a full script and read it exactly
             - put all your text on the slides and read it out
+            - learn the entire script by heart
           correction: Reciting or reading tends to sound flat, so most speakers do better by rehearsing from an outline.
         - wordings:
             - picture the audience naked

@@ -61,12 +61,14 @@ topics:
             - the half-life is half the time it takes to vanish
             - it is completely safe after one half-life
             - wait two half lives and nothing is left
+            - after two half lives it has completely decayed
           correction: Each half-life halves what remains, so a quarter is left after two.
         - wordings:
             - anything exposed to radiation becomes radioactive
             - irradiated food turns radioactive
             - radiation is contagious
             - if radiation hits you then you become radioactive
+            - whatever the radiation touches turns radioactive itself
           correction: Ordinary alpha, beta and gamma exposure doesn't make things radioactive, though contamination with the material can.
         - wordings:
             - all radioactivity is man made
@@ -137,12 +139,14 @@ topics:
             - a quantum is one particular kind of particle
             - quantum is just another word for atom
             - quantum means something huge
+            - a quantum is a tiny particle like an atom
           correction: A quantum is the smallest unit of some quantity, not one particular particle.
         - wordings:
             - brighter light has more energetic photons
             - turning up the brightness makes each photon bigger
             - all photons have the same energy
             - brighter light means stronger photons
+            - a brighter light gives each photon more energy
           correction: Brighter light has more photons, and each one's energy depends on its frequency.
         - wordings:
             - red photons carry more energy than blue
@@ -215,11 +219,13 @@ topics:
             - commercial reactors fuse uranium
             - fusion already powers the grid
             - our nuclear plants use fusion
+            - nuclear power plants today use fusion
           correction: Nuclear power stations use fission, and fusion is still experimental.
         - wordings:
             - the Sun is powered by fission
             - fusion is splitting atoms
             - fission is joining atoms
+            - the Sun gets its energy by splitting atoms
           correction: Fission splits nuclei, while fusion, which powers the Sun, joins them.
         - wordings:
             - fusion makes more waste than fission
@@ -293,11 +299,13 @@ topics:
             - the electron knows a person is watching
             - your mind creates reality
             - it changes because a conscious person looks at it
+            - it takes a conscious mind to collapse the wave
           correction: Any physical record of the path removes the stripes, whether or not anyone looks.
         - wordings:
             - the stripes come from electrons bumping into each other
             - the electron breaks into two halves
             - half a particle is found at each slit
+            - the electrons collide with each other to make the pattern
           correction: The pattern builds up even with lone particles, and each is always detected whole.
         - wordings:
             - watching the slits makes the stripes appear
@@ -368,6 +376,8 @@ topics:
             - better technology will remove the uncertainty
             - it is only because measuring bumps the particle
             - our equipment is just too clumsy
+            - with better instruments we could measure both exactly
+            - it is just a limit of our measuring technology
           correction: The spread belongs to the quantum state itself, before any measurement disturbs it.
         - wordings:
             - it means nothing can ever be known
@@ -444,6 +454,8 @@ topics:
             - we can use it for instant communication
             - wiggle one particle and the other one moves
             - you could text another galaxy instantly
+            - you can transmit information instantly across any distance
+            - it allows communication faster than light
           correction: Nothing that you do to one particle produces a detectable signal at the other.
         - wordings:
             - the values were simply decided from the start
@@ -526,11 +538,13 @@ topics:
             - they will replace all normal computers
             - any program runs quicker on one
             - it is just a much faster laptop
+            - they run every task faster than a normal computer
           correction: They offer an advantage only for particular kinds of problem.
         - wordings:
             - they just try every answer and pick the best
             - you can read out all the answers at once
             - a qubit gives you infinite information
+            - it tests all the answers at once and hands you the right one
           correction: A measurement gives only one result, so interference must first make the right one likely.
         - wordings:
             - a qubit is just a smaller faster bit

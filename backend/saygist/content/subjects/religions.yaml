@@ -61,6 +61,7 @@ topics:
             - Judaism follows the New Testament
             - Jewish people believe Jesus is the son of God
             - Jews think Jesus was the Messiah
+            - they accept Jesus as the Messiah
           correction: Judaism does not regard Jesus as the Messiah or as divine, and the New Testament is not its scripture.
         - wordings:
             - the Jewish Sabbath is on Sunday
@@ -71,6 +72,7 @@ topics:
             - Hanukkah is the holiest Jewish festival
             - Hanukkah is the Jewish Christmas
             - their most important holiday is Hanukkah
+            - Hanukkah is the most important holy day
           correction: Hanukkah is a minor festival; Yom Kippur is the holiest day of the year.
         - wordings:
             - Jews worship many gods
@@ -145,11 +147,13 @@ topics:
             - the Trinity means three gods
             - Jesus is a second god
             - the Father Son and Spirit are three different gods
+            - they believe in three different gods
           correction: The Trinity is the belief in one God in three persons.
         - wordings:
             - Jesus wrote the Bible
             - Jesus wrote the Gospels himself
             - the New Testament was written during his lifetime
+            - the Gospels were written by Jesus
           correction: Jesus left no writings; the New Testament was written by followers in the decades after his death.
         - wordings:
             - Catholics are not Christians
@@ -223,11 +227,13 @@ topics:
             - Muhammad is their god
             - Muhammad is the son of God
             - Muslims pray to Muhammad
+            - they worship Muhammad as divine
           correction: Muslims honour Muhammad as a human prophet and worship God alone.
         - wordings:
             - most Muslims are Arabs
             - all Muslims live in the Middle East
             - Arab and Muslim mean the same thing
+            - nearly all Muslims are Arab
           correction: Only about a fifth of Muslims are Arab; the largest populations are in Indonesia, Pakistan and India.
         - wordings:
             - Muslims reject Jesus completely
@@ -306,11 +312,13 @@ topics:
             - the final aim is to be reborn rich
             - Hindus hope for endless rebirth
             - the whole point is to come back as something better
+            - the ultimate goal is being reborn again and again
           correction: The highest goal is moksha, release from rebirth altogether.
         - wordings:
             - Hinduism was founded by one prophet
             - Krishna or Buddha founded Hinduism
             - it has just one holy book
+            - it has a single founder and one holy book
           correction: Hinduism has no single founder and many scriptures.
         - wordings:
             - Hindus think cows are their main god
@@ -383,12 +391,14 @@ topics:
             - Buddhists believe Buddha is God
             - Buddha was a prophet sent by God
             - they worship Buddha as their creator
+            - Buddhists worship the Buddha as a god
           correction: The Buddha was a human teacher who awakened, and Buddhism has no creator god.
         - wordings:
             - nirvana is the Buddhist heaven
             - nirvana is a paradise you go to
             - nirvana is a place in the afterlife
             - nirvana is basically heaven
+            - nirvana is a heaven you go to when you die
           correction: Nirvana is the ending of craving and suffering, which can be reached in this life.
         - wordings:
             - Buddhism started in China
@@ -467,11 +477,13 @@ topics:
             - Confucius is the god of Confucianism
             - Confucius claimed to be divine
             - Confucius was a prophet who spoke for God
+            - Confucius is worshipped as a god
           correction: Confucius saw himself as a teacher passing on ancient wisdom.
         - wordings:
             - yin is evil and yang is good
             - yin and yang are good fighting evil
             - yang must defeat yin
+            - yin and yang stand for evil and good
           correction: Yin and yang are complementary opposites, and each needs the other.
         - wordings:
             - Confucius founded Taoism
@@ -547,6 +559,7 @@ topics:
             - evolution disproves God
             - the Big Bang proves God exists
             - scientists have shown God is not real
+            - science has definitively disproved God
           correction: Science bears on particular arguments but has neither proved nor disproved God's existence.
         - wordings:
             - if you cannot disprove God then he must exist
@@ -557,6 +570,7 @@ topics:
             - the problem of evil is an argument for God
             - the design argument is about a first cause
             - the cosmological argument is about suffering
+            - the problem of evil is used to prove God exists
           correction: The cosmological argument seeks a first cause, the design argument points to order, and the problem of evil argues against God.
         - wordings:
             - agnostics are certain there is no God

@@ -72,17 +72,19 @@ topics:
             - every fight ended with a killing
             - the loser always died
             - gladiator fights went on until one was dead
+            - nearly every gladiator fight ended in death
           correction: Gladiators were expensive to train, and most losers survived.
         - wordings:
             - Romans threw up in a vomitorium
             - they had special rooms for vomiting
             - they vomited at dinner to keep eating
+            - they used a vomitorium to be sick between courses
           correction: A vomitorium was an exit passage in an arena or theatre.
         - wordings:
-            - Romans ate tomatoes
-            - they ate potatoes
-            - they drank coffee
-          correction: Tomatoes, potatoes and coffee reached Europe over a thousand years later.
+            - Romans wore togas every day
+            - everybody went around in a toga
+            - only the rich could use the baths
+          correction: Most people wore tunics, and the public baths were cheap or free.
     searchPhrases: [how did Romans live, gladiators, Roman baths, what did Romans eat, Roman society, slavery in Rome, the Colosseum]
   - id: t184
     title: The Roman Republic
@@ -153,17 +155,19 @@ topics:
             - everyone had an equal vote
             - it was a full modern democracy
             - women could vote in Rome
+            - every citizen's vote counted equally
           correction: Only male citizens voted, in a system weighted towards the rich.
         - wordings:
             - the people elected senators to represent districts
             - there were regular Senate elections
             - senators served short terms
+            - senators were directly elected by the people
           correction: Senators were mostly former officials, enrolled by censors and usually serving for life.
         - wordings:
-            - Nero founded it
-            - Constantine founded it
-            - Caligula was the first consul
-          correction: The Republic began, by tradition, in 509 BC, centuries before any emperor.
+            - a single consul ruled for life
+            - consuls held power for life
+            - Julius Caesar founded the Republic
+          correction: The Republic began about 509 BC, and two consuls were elected for one year at a time.
     searchPhrases: [Roman Senate, how was Rome governed, patricians and plebeians, Roman consuls, SPQR, Rome before the emperors]
   - id: t185
     title: How the Roman army conquered
@@ -229,11 +233,13 @@ topics:
             - the Romans never lost a battle
             - the legions were unbeatable
             - nobody ever defeated the Roman army
+            - Rome was never beaten in battle
           correction: Rome suffered terrible defeats, such as Cannae, but kept raising new armies.
         - wordings:
             - the soldiers were mostly slaves
             - gladiators made up the army
             - slaves filled the legions
+            - legionaries were slaves forced to fight
           correction: Legionaries were free citizens, and slaves were normally barred from serving.
         - wordings:
             - all the soldiers came from the city of Rome
@@ -241,10 +247,10 @@ topics:
             - foreigners weren't allowed in the army
           correction: Allies and recruits from the provinces made up a huge part of the army.
         - wordings:
-            - the legions relied on chariots
-            - Romans won with war chariots
-            - the Roman army used gunpowder
-          correction: The army's strength was heavy infantry with javelins, shields and swords.
+            - the Romans won through sheer numbers
+            - they always outnumbered their enemies
+            - legionaries fought as individual heroes
+          correction: The legions were often outnumbered, and won by discipline, formation and supply.
     searchPhrases: [Roman legions, Roman soldiers, why was the Roman army so successful, centurions, Roman military tactics, Roman roads]
   - id: t186
     title: Julius Caesar and the end of the Republic
@@ -315,12 +321,13 @@ topics:
             - killing Caesar restored the Republic
             - the assassins saved the Republic
             - the Senate ruled peacefully after his death
+            - his murder brought the Republic back
           correction: His murder brought more civil wars and then permanent one-man rule.
         - wordings:
-            - Caesar was poisoned
-            - Caesar was beheaded
-            - Caesar committed suicide
-          correction: A group of senators stabbed Caesar at a meeting of the Senate.
+            - his last words were et tu Brute
+            - Brutus killed him alone
+            - he was killed by a single assassin
+          correction: A large group of senators stabbed him, and the famous last words come from Shakespeare's play.
         - wordings:
             - Caesar was killed in the Colosseum
             - Caesar built the Colosseum
@@ -392,11 +399,13 @@ topics:
             - there were no wars during the Pax Romana
             - the fighting stopped completely
             - the whole empire was totally peaceful
+            - there was no fighting anywhere for two hundred years
           correction: The interior was mostly calm, but conquests, revolts and frontier wars continued.
         - wordings:
             - Augustus abolished the Senate
             - he declared himself king
             - he openly scrapped the Republic
+            - he got rid of the Senate and took the title of king
           correction: He kept the Senate and claimed to have restored the Republic.
         - wordings:
             - Augustus was Caesar's biological son
@@ -404,10 +413,10 @@ topics:
             - Julius Caesar fathered him
           correction: He was Caesar's great-nephew, adopted in his will.
         - wordings:
-            - Augustus was beheaded
-            - Augustus committed suicide
-            - Augustus was overthrown
-          correction: Augustus died in old age in AD 14, after ruling for over forty years.
+            - Augustus was the second emperor
+            - Julius Caesar was emperor before him
+            - he inherited the throne peacefully
+          correction: Augustus was the first emperor, and he won power through civil wars.
     searchPhrases: [Pax Romana, first Roman emperor, Octavian, how the Roman Empire began, Antony and Cleopatra, golden age of Rome]
   - id: t188
     title: Why Rome fell
@@ -475,11 +484,13 @@ topics:
             - one battle destroyed the empire
             - it fell suddenly in a single invasion
             - it was all over in a single day
+            - one barbarian attack brought it all down at once
           correction: The western empire broke down over generations, for several reasons.
         - wordings:
             - the entire empire ended in 476
             - both halves fell together
             - nothing of the empire survived
+            - the whole empire east and west fell in 476
           correction: The eastern empire lasted until 1453.
         - wordings:
             - lead pipes caused the fall
@@ -487,10 +498,10 @@ topics:
             - lead poisoning drove the Romans mad
           correction: Historians give little weight to lead or loose morals, and stress war, politics and money.
         - wordings:
-            - the Vikings sacked it
-            - the Mongols invaded
-            - Napoleon conquered it
-          correction: The western empire fell to Germanic peoples in the fifth century.
+            - the Huns captured Rome and ended the empire
+            - Attila sacked Rome
+            - Christianity alone destroyed the empire
+          correction: Attila never took Rome, and the West fell from many causes before Odoacer deposed its last emperor.
     searchPhrases: [fall of the Roman Empire, decline of Rome, barbarian invasions, sack of Rome, what happened in 476, why empires collapse]
   - id: t189
     title: The Byzantine Empire
@@ -564,11 +575,13 @@ topics:
             - they called themselves Byzantines
             - it had nothing to do with Rome
             - it was a brand new empire separate from the Romans
+            - it was a separate empire unconnected to Rome
           correction: They called themselves Romans, and historians applied the name Byzantine later.
         - wordings:
             - the Byzantines were Muslim
             - it was the same as the Ottoman Empire
             - they were Catholics led by the pope
+            - its church was Roman Catholic under the pope
           correction: It was an Orthodox Christian state, conquered by the Muslim Ottomans.
         - wordings:
             - its capital was Athens

@@ -65,11 +65,13 @@ topics:
             - one strong password is safe to use everywhere
             - reusing a password is fine if it is complicated
             - you only need one good password for all sites
+            - a really strong password can be reused on every account
           correction: One breach exposes a reused password however strong it is.
         - wordings:
             - a short password is strong if it has symbols
             - swapping letters for numbers makes it uncrackable
             - symbols matter more than length
+            - a short password with special characters beats a long one
           correction: Cracking tools try common substitutions, so length and randomness matter more.
         - wordings:
             - two factor makes you impossible to hack
@@ -148,11 +150,13 @@ topics:
             - phishing is always easy to spot
             - only stupid people fall for it
             - you can always tell by the typos
+            - you can always spot them by the poor grammar
           correction: Many scams are polished and personalised, and experts are fooled too.
         - wordings:
             - Macs and phones cannot get malware
             - antivirus stops every attack
             - with antivirus you are completely safe
+            - Macs are immune to viruses
           correction: Any device can be attacked, and no software catches every threat.
         - wordings:
             - if it shows a name I know it must be real
@@ -231,11 +235,13 @@ topics:
             - private browsing hides you from websites and your provider
             - nobody can track you in a private window
             - incognito keeps you completely hidden
+            - incognito stops websites from tracking you
           correction: Private mode clears local history and cookies, but sites and networks can still see you.
         - wordings:
             - a VPN stops all tracking
             - with a VPN you are completely invisible
             - deleting cookies makes you untraceable
+            - a VPN makes you totally anonymous
           correction: Logins and fingerprinting can still identify you after you hide your address or clear cookies.
         - wordings:
             - cookies are viruses
@@ -313,11 +319,13 @@ topics:
             - encryption stops anyone intercepting the message
             - it makes your data invisible
             - encrypted data cannot be stolen or copied
+            - nobody can intercept an encrypted message
           correction: Encrypted data can still be intercepted, but it cannot be read without the key.
         - wordings:
             - the algorithm has to be kept secret
             - it is safe because nobody knows the method
             - knowing the cipher lets you read everything
+            - the security depends on keeping the method secret
           correction: Good ciphers are published, and their security rests on the key alone.
         - wordings:
             - hackers can easily crack any encryption
@@ -397,11 +405,13 @@ topics:
             - the public key can decrypt the message too
             - the public key unlocks what it locked
             - anyone with the public key can read the message
+            - they decrypt it with the same public key
           correction: What the public key encrypts can be decrypted only with the matching private key.
         - wordings:
             - you send your private key to the other person
             - both people swap private keys
             - the private key is shared with the recipient
+            - you have to share your private key
           correction: A private key is never shared; only public keys are exchanged.
         - wordings:
             - you encrypt with your own public key to send to someone
@@ -486,6 +496,7 @@ topics:
             - blockchain and Bitcoin are the same thing
             - a blockchain is a currency
             - there is only one blockchain
+            - blockchain is just another name for Bitcoin
           correction: A blockchain is a record-keeping method, and Bitcoin is one of many systems that use it.
         - wordings:
             - everything on a blockchain must be true
@@ -498,10 +509,10 @@ topics:
             - the ledger is hidden on one secure server
           correction: On most public blockchains anyone can read every transaction and keep a copy.
         - wordings:
-            - hashes are reversible
-            - you decrypt the hash
-            - hashing is reversible
-          correction: A hash is a one-way fingerprint, and cannot be turned back into the data.
+            - you can easily edit an old block
+            - changing one block leaves the others unaffected
+            - an administrator can delete transactions
+          correction: Each block holds the previous block's hash, so changing one breaks every later block.
     searchPhrases: [blockchain explained, distributed ledger, what is a hash, proof of stake, Ethereum technology, web3 basics, decentralised networks]
 
   - id: t336
@@ -578,11 +589,13 @@ topics:
             - the payments are untraceable
             - nobody can see your transactions
             - nobody can trace a bitcoin payment
+            - transactions are totally private and impossible to trace
           correction: Every transaction is public, and addresses can often be linked to people.
         - wordings:
             - the coins are files stored inside your wallet
             - bitcoins are physical coins
             - you download the actual coins to your computer
+            - your wallet holds the actual coins
           correction: Coins exist only as ledger entries, and a wallet holds the keys that control them.
         - wordings:
             - a company runs Bitcoin and can reverse payments
@@ -590,8 +603,8 @@ topics:
             - its value is guaranteed to go up
           correction: Nobody backs or guarantees Bitcoin, and its price is whatever buyers will pay.
         - wordings:
-            - the supply is unlimited
-            - the supply is infinite
-            - bitcoins are limitless
+            - there is an unlimited supply of bitcoins
+            - miners can create as many coins as they like
+            - more bitcoins can always be printed
           correction: The supply is capped at 21 million coins.
     searchPhrases: [what is cryptocurrency, bitcoin mining, crypto wallets, Satoshi Nakamoto, should I buy bitcoin, bitcoin halving, digital money]

@@ -62,11 +62,13 @@ topics:
             - Pluto is still the ninth planet
             - the furthest planet is Pluto
             - we have nine planets including Pluto
+            - Pluto counts as the outermost planet
           correction: There are eight planets, and Pluto is classed as a dwarf planet.
         - wordings:
             - Mercury is the hottest planet
             - the closest planet is the hottest
             - Mercury is hotter than Venus
+            - Mercury is hottest because it is nearest the Sun
           correction: Venus is hottest, because its thick atmosphere traps heat.
         - wordings:
             - only Saturn has rings
@@ -138,6 +140,8 @@ topics:
             - the oval orbit causes the seasons
             - it is hot in summer because we are nearer the Sun
             - in winter the Sun is far away
+            - seasons come from our changing distance from the Sun
+            - the tilt brings us closer to the Sun so it gets hotter
           correction: Tilt causes the seasons, and the Earth is closest to the Sun in January.
         - wordings:
             - the axis rocks back and forth each year
@@ -216,11 +220,13 @@ topics:
             - a crescent is the Earth blocking the light
             - our shadow covers part of it each night
             - the dark part of the Moon is the Earth's shadow
+            - the Earth casts its shadow on the Moon to make the phases
           correction: Phases come from our viewing angle, and the Earth's shadow matters only in a lunar eclipse.
         - wordings:
             - the Moon makes its own light
             - the Moon glows by itself
             - the far side is permanently dark
+            - the dark side never gets any sunlight
           correction: The Moon only reflects sunlight, which falls on its near and far sides in turn.
         - wordings:
             - a solar eclipse happens at full moon
@@ -293,11 +299,13 @@ topics:
             - the far side has low tide
             - high tide comes just once a day when the Moon is overhead
             - we get one high tide a day
+            - the water only bulges on the side nearest the Moon
           correction: There is a bulge on each side, so most coasts have two high tides a day.
         - wordings:
             - spring tides happen only in springtime
             - spring tides are named after the season
             - the biggest tides come once a year in spring
+            - spring tides are the ones that come in the spring season
           correction: Spring tides come about every two weeks, all year round.
         - wordings:
             - the wind causes the tides
@@ -370,11 +378,13 @@ topics:
             - it shines by chemical combustion
             - the Sun is literally on fire
             - it is burning like a giant bonfire
+            - it burns its fuel just like a fire
           correction: The Sun is powered by nuclear fusion, not by burning.
         - wordings:
             - the Sun splits atoms
             - it runs on nuclear fission
             - helium breaks down into hydrogen
+            - its energy comes from splitting atoms apart
           correction: The Sun joins hydrogen nuclei to make helium.
         - wordings:
             - the Sun will explode as a supernova
@@ -445,11 +455,13 @@ topics:
             - satellites are beyond the Earth's pull
             - there is no gravity in space
             - they float because gravity does not reach that far
+            - up there they are in zero gravity
           correction: Gravity is what holds them in orbit, and they float because they are falling freely.
         - wordings:
             - satellites need engines running all the time
             - constant thrust holds them up
             - without fuel it drops straight down
+            - satellites keep firing their engines to stay up
           correction: A satellite coasts, using engines only for occasional adjustments.
         - wordings:
             - higher orbits move faster
@@ -520,11 +532,13 @@ topics:
             - telescopes show their surfaces in detail
             - we send probes to visit them
             - we just point a telescope and see the planet
+            - we mostly find them by photographing them directly
           correction: Nearly all are detected indirectly, and the few imaged are mere dots.
         - wordings:
             - being in the habitable zone means it has life
             - we have already found life on exoplanets
             - every Goldilocks planet is just like Earth
+            - a planet in the habitable zone definitely supports life
           correction: The zone only means that liquid water is possible, and it is no evidence of life.
         - wordings:
             - the star gets brighter during a transit

@@ -68,6 +68,7 @@ topics:
             - the median is the most common value
             - the mode is the middle one
             - the mode is the highest value
+            - the median is the number that appears most often
           correction: The mode is the most frequent value, and the median is the middle one.
         - wordings:
             - the median is the total divided by the count
@@ -78,6 +79,7 @@ topics:
             - outliers do not affect the mean
             - the median gets dragged by outliers
             - the mean is best for skewed incomes
+            - extreme values barely change the mean
           correction: Outliers pull the mean and barely move the median.
     searchPhrases: [types of average, how to calculate an average, mean versus median, measures of central tendency, why averages mislead, descriptive statistics]
   - id: t142
@@ -139,11 +141,13 @@ topics:
             - the coin has to balance out next time
             - after five heads the next one is probably tails
             - you are due for a win
+            - after a run of heads tails becomes more likely
           correction: Independent events have no memory, so the chance is the same on every toss.
         - wordings:
             - anything with two outcomes is fifty fifty
             - it either happens or not so the odds are even
             - one in six guarantees a six in six rolls
+            - two possible outcomes always means fifty fifty
           correction: Outcomes needn't be equally likely, and a probability guarantees nothing in a short run.
         - wordings:
             - you add the chances to get both events
@@ -213,6 +217,7 @@ topics:
             - with enough data a correlation becomes proof
             - if it happened afterwards it was caused by it
             - if they go together one must cause the other
+            - a strong enough correlation proves one causes the other
           correction: Even a strong correlation in a huge data set can come from a confounder or reversed cause.
         - wordings:
             - correlations are meaningless
@@ -228,6 +233,7 @@ topics:
             - a negative correlation means no relationship
             - negative correlation means they are unrelated
             - correlation always means both go up
+            - a negative correlation means there is no link
           correction: In a negative correlation, one thing tends to fall as the other rises.
     searchPhrases: [correlation does not imply causation, confounding variables, spurious correlations, cause and effect, how to read health studies, causal inference]
   - id: t144
@@ -288,12 +294,14 @@ topics:
             - a thousand people cannot represent millions
             - you must ask a large percentage of the population
             - bigger countries need far bigger samples
+            - you need to survey most of the population
           correction: Precision depends on the sample's size and quality, and hardly at all on the population's size.
         - wordings:
             - a bigger sample removes bias
             - a huge online poll must be accurate
             - the margin of error covers every kind of mistake
             - ask enough people and the bias goes away
+            - a large enough sample is accurate however you pick it
           correction: Size and the margin of error concern random variation only, and don't deal with bias.
         - wordings:
             - random means asking whoever is nearby
@@ -365,11 +373,13 @@ topics:
             - income is normally distributed
             - any big enough data set becomes normal
             - everything in nature is normally distributed
+            - every data set forms a bell curve if it is big enough
           correction: Many things, such as income, stay skewed however much data you collect.
         - wordings:
             - 95 percent lie within one standard deviation
             - values beyond three deviations are impossible
             - a bigger standard deviation makes it narrower
+            - one standard deviation covers ninety five percent
           correction: About 68% lie within one deviation, a larger one widens the curve, and the tails never quite end.
         - wordings:
             - the bell curve is skewed to one side
@@ -442,6 +452,8 @@ topics:
             - it is the chance that your theory is wrong
             - it is the chance that your result is a fluke
             - it tells you how likely your hypothesis is
+            - there is only a five percent chance the result is due to luck
+            - it gives the probability that your hypothesis is correct
           correction: It is the probability of such data assuming the null, not the probability of any hypothesis.
         - wordings:
             - a smaller p-value means a bigger effect
@@ -535,5 +547,6 @@ topics:
             - new evidence replaces your old belief completely
             - you should ignore the base rate
             - Bayes gives you certainty
+            - the prior stops mattering once you have evidence
           correction: Evidence is combined with the prior to give a new probability.
     searchPhrases: [Bayesian thinking, conditional probability, base rate fallacy, false positives in medical tests, updating beliefs, priors and posteriors]

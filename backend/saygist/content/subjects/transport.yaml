@@ -65,6 +65,8 @@ topics:
             - machines reduce the total work
             - a lever creates extra energy
             - you use less energy with a pulley
+            - a lever means you do less work overall
+            - the machine gives out more energy than you put in
           correction: Simple machines reduce the force needed, but never the total work.
         - wordings:
             - pushing close to the pivot is easier
@@ -147,6 +149,7 @@ topics:
             - every stroke produces power
             - the engine fires on all four strokes
             - each piston movement is an explosion
+            - all four strokes deliver power
           correction: Only one of the four strokes delivers power.
         - wordings:
             - diesel engines use spark plugs
@@ -157,12 +160,13 @@ topics:
             - nearly all the fuel's energy moves the car
             - petrol engines are very efficient
             - hardly any energy is wasted
+            - most of the fuel's energy goes into driving the wheels
           correction: About two thirds of the fuel's energy is lost as heat.
         - wordings:
-            - the exhaust propels it
-            - steam drives the pistons
-            - magnets move the pistons
-          correction: Hot gas from burning fuel pushes the pistons, which turn the wheels.
+            - the petrol burns without any air
+            - the spark fires on the intake stroke
+            - the order is intake power compression exhaust
+          correction: Fuel burns with air, and the strokes run intake, compression, power, exhaust.
     searchPhrases: [internal combustion engine, four-stroke engine, what do pistons do, under the bonnet, petrol and diesel engines, car mechanics basics]
   - id: t164
     title: How electric cars work
@@ -229,11 +233,13 @@ topics:
             - electric cars cause no pollution at all
             - they have zero environmental impact
             - they are completely carbon free
+            - they produce no emissions whatsoever even to build
           correction: Manufacturing and power generation cause emissions, though usually far less over the car's life than petrol.
         - wordings:
             - braking fully recharges the battery
             - the car charges itself so you never plug in
             - the wheels generate all the power it needs
+            - regenerative braking recovers all of the energy
           correction: Braking recovers only part of the energy already spent.
         - wordings:
             - the battery needs replacing yearly
@@ -241,10 +247,10 @@ topics:
             - you replace the pack annually
           correction: Car batteries lose capacity slowly and usually last well over a decade.
         - wordings:
-            - they constantly catch fire
-            - they explode all the time
-            - electric cars are dirtier
-          correction: Fire records and lifetime emissions studies generally favour electric cars.
+            - electric cars pollute more than petrol cars overall
+            - they are dirtier over their lifetime
+            - they catch fire more often than petrol cars
+          correction: Over its life an electric car usually emits less than a petrol one, and it catches fire no more often.
     searchPhrases: [EVs, how does a Tesla work, regenerative braking, electric vehicles, electric versus petrol cars, are electric cars greener]
   - id: t165
     title: How planes fly
@@ -310,11 +316,13 @@ topics:
             - air on top has to meet up with the air underneath
             - the air goes faster to catch up at the back
             - both streams must reach the trailing edge at the same time
+            - the top air has further to go and must arrive at the same time
           correction: The two streams need not meet, and the upper air actually arrives first.
         - wordings:
             - a stall is when the engine stops
             - planes drop straight down if the engines fail
             - the engines hold the plane up
+            - if the engines cut out it falls like a stone
           correction: Wings provide the lift, so a plane glides without engines, and a stall is a loss of smooth airflow.
         - wordings:
             - planes float because they are lighter than air
@@ -322,10 +330,10 @@ topics:
             - helium keeps the plane up
           correction: A plane is far denser than air, and stays up only while its wings make lift.
         - wordings:
-            - planes fly by antigravity
-            - planes cancel gravity
-            - they levitate magnetically
-          correction: Gravity still pulls on a plane, and lift from its wings balances it.
+            - a wing only lifts if its top is curved
+            - flat wings cannot make lift
+            - planes cannot fly upside down
+          correction: Any wing lifts when it is angled to turn air downwards, even flat or upside down.
     searchPhrases: [how do wings work, why do aeroplanes stay up, aerodynamics, lift and drag, physics of flight, airplanes]
   - id: t166
     title: How jet engines work
@@ -399,11 +407,13 @@ topics:
             - the exhaust pushes against the air behind
             - it needs the atmosphere behind to push off
             - the jet shoves against the sky like a wall
+            - it moves by pushing against the air behind it
           correction: Thrust is the reaction to accelerating gas backwards, and needs nothing behind to push on.
         - wordings:
             - jet engines work in space
             - a jet carries its own oxygen
             - jets and rockets are the same
+            - a jet would work just as well in a vacuum
           correction: A jet takes its oxygen from the air, so it cannot work in space.
         - wordings:
             - all the air goes through the flame
@@ -480,17 +490,19 @@ topics:
             - the exhaust pushes off the air
             - a rocket needs something to push against
             - the flames shove against the launch pad
+            - the gases push against the ground and the air to lift it
           correction: A rocket pushes on its own exhaust, so it works even better in a vacuum.
         - wordings:
             - there is no gravity once you reach space
             - rockets go straight up until gravity stops
             - it escapes gravity and just floats
+            - once it leaves the atmosphere gravity is gone
           correction: Gravity is still strong in low orbit, and sideways speed keeps a craft from coming down.
         - wordings:
-            - rotors lift it
-            - wings lift the rocket
-            - it uses antigravity
-          correction: A rocket is lifted by the thrust of its exhaust.
+            - rockets take oxygen from the air
+            - the engine sucks in air to burn its fuel
+            - rockets cannot work in a vacuum
+          correction: A rocket carries its own oxidiser, so it works in a vacuum.
         - wordings:
             - orbit needs constant thrust
             - the engines fire nonstop
@@ -561,11 +573,13 @@ topics:
             - your phone sends a signal up to the satellites
             - the satellites track where you are
             - the phone pings the satellite and it replies
+            - your phone transmits its location to the satellites
           correction: A GPS receiver only listens, and the satellites know nothing about you.
         - wordings:
             - GPS needs the internet
             - it can't work without mobile data
             - GPS comes from phone masts
+            - GPS only works with an internet connection
           correction: GPS works without a network, though a connection speeds up the first fix and loads maps.
         - wordings:
             - one satellite is enough to locate you
@@ -573,8 +587,8 @@ topics:
             - the nearest satellite sends your coordinates
           correction: A receiver needs signals from at least four satellites.
         - wordings:
-            - GPS satellites photograph you
-            - cameras in space spot your position
-            - GPS uses sound waves
-          correction: GPS works by timing radio signals, and uses no cameras or sound.
+            - GPS measures the angle to each satellite
+            - it works from the strength of the signal
+            - two satellites are enough for a fix
+          correction: A receiver times the signals from at least four satellites to get its distance from each.
     searchPhrases: [sat nav, how does my phone know where I am, satellite navigation, global positioning system, trilateration, blue dot on the map]

@@ -60,11 +60,13 @@ topics:
             - a light year is a unit of time
             - light years measure how old something is
             - it takes light years to get there
+            - a light year measures time
           correction: A light year is a distance, about nine and a half trillion kilometres.
         - wordings:
             - the Sun is at the centre of the galaxy
             - the solar system and the galaxy are the same thing
             - our solar system contains billions of stars
+            - our solar system sits in the middle of the Milky Way
           correction: The solar system has one star, about halfway out from the centre of the Milky Way.
         - wordings:
             - the Milky Way is the biggest
@@ -72,10 +74,10 @@ topics:
             - ours is the only galaxy
           correction: The Milky Way is one of hundreds of billions of galaxies, and many are larger.
         - wordings:
-            - constellations are galaxies
-            - Orion is a galaxy
-            - a galaxy is a constellation
-          correction: A constellation is a pattern of stars within our own galaxy.
+            - we see distant galaxies as they are right now
+            - the stars we see at night are in other galaxies
+            - most visible stars lie outside the Milky Way
+          correction: The stars you can see are in our own galaxy, and light from other galaxies shows them long ago.
     searchPhrases: [how big is the universe, Milky Way, what is a light year, Andromeda, how many galaxies are there, our place in space]
   - id: t114
     title: The life of a star
@@ -134,11 +136,13 @@ topics:
             - bigger stars live longer
             - more fuel means a longer life
             - small stars burn out first
+            - massive stars last longest because they have more fuel
           correction: Massive stars use their fuel far faster and die much sooner.
         - wordings:
             - every star ends as a black hole
             - all stars explode as supernovas
             - our Sun will go supernova
+            - the Sun will end up as a black hole
           correction: Only massive stars collapse that way, and most, including the Sun, end as white dwarfs.
         - wordings:
             - stars are on fire like a bonfire
@@ -208,6 +212,8 @@ topics:
             - it was an explosion into empty space
             - it blew up from a centre like a bomb
             - we are at the centre because everything moves away from us
+            - it exploded from one spot out into existing space
+            - the universe has a centre where the explosion happened
           correction: Space expands everywhere at once, with no centre.
         - wordings:
             - the Earth was created in the Big Bang
@@ -283,6 +289,8 @@ topics:
             - they will eventually swallow the whole galaxy
             - nothing can safely orbit one
             - they hoover up everything around them
+            - a black hole sucks in everything however far away
+            - if the Sun became one the Earth would be sucked in
           correction: From a distance, a black hole pulls like any object of the same mass and can be orbited safely.
         - wordings:
             - they are empty holes with no mass
@@ -290,10 +298,10 @@ topics:
             - it is a tunnel you can travel through
           correction: A black hole is an extreme concentration of mass, and there is no evidence that it leads anywhere.
         - wordings:
-            - black holes are flat
-            - they are funnels
-            - a black hole is a drain
-          correction: A black hole's horizon is roughly a sphere, and the funnel is only a diagram.
+            - our Sun will become a black hole
+            - every star turns into a black hole when it dies
+            - light can escape if it goes fast enough
+          correction: Only very massive stars leave black holes, and nothing escapes from inside the event horizon.
         - wordings:
             - black holes are purely hypothetical
             - there is no evidence they exist
@@ -357,6 +365,7 @@ topics:
             - time dilation is just an illusion
             - the clocks only appear to differ
             - speed makes the clock malfunction
+            - it is only an illusion and no real time is lost
           correction: The difference in elapsed time is real and applies to every process, including ageing.
         - wordings:
             - you feel yourself moving in slow motion
@@ -367,12 +376,13 @@ topics:
             - with enough power you can go faster than light
             - your speed adds on to the speed of light
             - light from a moving train goes faster
+            - you add the train's speed to the light's speed
           correction: Light has the same speed for every observer, and nothing with mass can reach it.
         - wordings:
-            - relativity is just opinion
-            - truth is subjective
-            - morality is relative
-          correction: Einstein's theory gives exact, testable rules for relating different observers' measurements.
+            - moving clocks run faster
+            - the travelling twin comes back older
+            - time speeds up the faster you go
+          correction: A moving clock runs slow, so the travelling twin comes back younger.
     searchPhrases: [E equals mc squared, time dilation, twin paradox, why can't we go faster than light, Einstein's theory, is time travel possible]
   - id: t118
     title: General relativity
@@ -431,11 +441,13 @@ topics:
             - gravity cannot affect light because it has no mass
             - light ignores gravity
             - only things with mass follow the curve
+            - light always goes straight because it is massless
           correction: Light follows curved spacetime too, which is why galaxies act as lenses.
         - wordings:
             - time runs faster in stronger gravity
             - clocks speed up near a black hole
             - you age quicker close to a massive object
+            - clocks tick faster where gravity is stronger
           correction: Clocks near a massive body run slower than distant ones.
         - wordings:
             - general relativity has never been tested
@@ -443,10 +455,10 @@ topics:
             - there is no evidence that spacetime curves
           correction: Bent starlight, atomic clocks and gravitational waves have all confirmed it.
         - wordings:
-            - Hawking invented it
-            - Galileo came up with it
-            - it is Hawking's theory
-          correction: Albert Einstein completed general relativity in 1915.
+            - Einstein says gravity is a force pulling on things
+            - gravity acts instantly across any distance
+            - only space bends and time is unaffected
+          correction: Gravity is the curving of both space and time, and its changes travel at the speed of light.
     searchPhrases: [curved spacetime, Einstein's theory of gravity, gravitational waves, why does time slow near a black hole, physics of Interstellar, gravitational lensing]
   - id: t119
     title: Dark matter and dark energy
@@ -505,11 +517,13 @@ topics:
             - dark matter and dark energy are the same thing
             - dark matter pushes the universe apart
             - dark energy holds galaxies together
+            - they are two forms of the same stuff
           correction: Dark matter pulls things together, while dark energy speeds up the expansion.
         - wordings:
             - dark matter is antimatter
             - it is just black dust that blocks light
             - it is ordinary gas too dim to see
+            - dark matter is just normal matter that is too dark to see
           correction: Dark matter is transparent, and evidence shows that it is neither ordinary matter nor antimatter.
         - wordings:
             - dark matter has been captured in a lab

@@ -62,11 +62,13 @@ topics:
             - clouds are a gas like smoke
             - the white stuff you see is vapour
             - clouds are just gas
+            - the clouds you see are water vapour
           correction: Vapour is invisible, and clouds are tiny liquid droplets or ice crystals.
         - wordings:
             - water has to boil to evaporate
             - the Sun boils the ocean
             - evaporation only happens at a hundred degrees
+            - water only evaporates when it reaches boiling point
           correction: Water evaporates from its surface at ordinary temperatures.
         - wordings:
             - condensation is liquid turning into gas
@@ -137,11 +139,13 @@ topics:
             - high pressure brings storms
             - low pressure means sunny weather
             - air gets sucked into the high pressure
+            - air flows from low pressure towards high pressure
           correction: Air moves from high towards low pressure, and it is lows that bring storms.
         - wordings:
             - wind is caused only by the Earth spinning
             - the ground turns underneath still air to make wind
             - clouds push the air along
+            - the Earth's rotation is what creates the wind
           correction: Uneven heating drives the wind, and the Earth's spin only steers it.
         - wordings:
             - cold air rises
@@ -213,11 +217,13 @@ topics:
             - the ozone layer causes the greenhouse effect
             - the gases trap ultraviolet rays
             - it is caused by the hole in the ozone layer
+            - heat gets in through the hole in the ozone
           correction: The effect involves outgoing infrared and is separate from the ozone hole.
         - wordings:
             - the greenhouse effect is entirely man made
             - it is purely harmful and we should get rid of it
             - it did not exist before pollution
+            - the greenhouse effect is unnatural and entirely bad
           correction: The effect is natural and essential, and the problem is that we are strengthening it.
         - wordings:
             - oxygen is the main greenhouse gas
@@ -289,11 +295,13 @@ topics:
             - winds are strongest inside the eye
             - the very centre has the worst weather
             - the eye is the most dangerous bit
+            - the strongest winds are right in the eye
           correction: The eye is calm, and the strongest winds are in the wall around it.
         - wordings:
             - hurricanes form when hot and cold fronts collide
             - they are just big tornadoes
             - they gain strength over land
+            - they get stronger once they hit land
           correction: Hurricanes grow from warm seas, without fronts, and usually weaken over land.
         - wordings:
             - hurricanes form over cold water
@@ -365,11 +373,13 @@ topics:
             - volcanoes emit more carbon than humans
             - the warming is all natural
             - the Sun is just getting hotter
+            - today's warming is mostly down to the Sun
           correction: Natural factors can't explain recent warming, and people emit far more carbon dioxide than volcanoes do.
         - wordings:
             - the hole in the ozone layer causes global warming
             - plastic litter is heating the planet
             - heat comes in through the ozone hole
+            - the ozone hole is letting more heat in
           correction: The warming is driven by greenhouse gases, and those are separate problems.
         - wordings:
             - cold winters disprove global warming
@@ -446,6 +456,8 @@ topics:
             - El Niño happens when trade winds get stronger
             - El Niño cools the eastern Pacific
             - it happens every year
+            - El Niño comes round every single year
+            - the trade winds strengthen during El Niño
           correction: It comes every two to seven years, when the trade winds weaken and the eastern Pacific warms.
         - wordings:
             - La Niña is the warm phase
@@ -517,6 +529,7 @@ topics:
             - negative feedback makes warming worse
             - positive means beneficial
             - positive feedback helps cool things down
+            - a positive feedback is a good one that stabilises the climate
           correction: Positive means that it amplifies a change, and negative that it dampens one.
         - wordings:
             - at exactly 1.5 degrees everything collapses overnight
@@ -532,5 +545,6 @@ topics:
             - tipping points are easy to reverse
             - it bounces straight back once we stop
             - we know exactly where each tipping point is
+            - cut emissions and it all goes straight back to normal
           correction: The thresholds are uncertain, and a change beyond one is effectively irreversible.
     searchPhrases: [climate point of no return, melting permafrost, ice albedo, runaway warming, Amazon dieback, why 1.5 degrees matters]

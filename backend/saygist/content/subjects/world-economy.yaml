@@ -74,6 +74,7 @@ topics:
             - it is the tax revenue the government collects
             - GDP is all the wealth and savings a country owns
             - GDP is the government's bank balance
+            - GDP is the total wealth a country has built up
           correction: GDP is a flow of production over a period, not the government's income or the nation's stock of wealth.
         - wordings:
             - GDP measures how happy people are
@@ -89,6 +90,7 @@ topics:
             - GDP includes unpaid housework
             - volunteering counts in GDP
             - GDP subtracts environmental damage
+            - it counts unpaid work like childcare at home
           correction: GDP leaves out unpaid work and makes no deduction for damage to nature.
     searchPhrases: [gross domestic product, what is economic growth, how big is an economy, GDP per capita, real versus nominal GDP, how is the economy measured, national income]
 
@@ -166,11 +168,13 @@ topics:
             - retired people and children are included in the unemployed
             - the rate is the share of the whole population not working
             - anyone who is not working is unemployed
+            - it counts everybody without a job including students and retirees
           correction: Only people who are available and seeking work count, as a share of the labour force.
         - wordings:
             - a healthy economy has zero unemployment
             - full employment means nobody is unemployed
             - the goal is a rate of zero per cent
+            - full employment means zero unemployment
           correction: Some people are always between jobs, so even a strong economy has a few per cent unemployed.
         - wordings:
             - the rate just counts people claiming benefits
@@ -257,6 +261,7 @@ topics:
             - recession just means share prices going down
             - every stock market drop is a recession
             - it means the stock market crashed
+            - a recession is defined by a stock market crash
           correction: A recession is a fall in production and jobs; share prices can fall without one.
         - wordings:
             - a recession is when prices go up
@@ -267,6 +272,7 @@ topics:
             - central banks raise interest rates to end a recession
             - higher rates get the economy growing again
             - you fix a recession by making borrowing more expensive
+            - the central bank raises rates to boost spending
           correction: Central banks normally cut rates in a recession to encourage borrowing and spending.
         - wordings:
             - one bad month makes a recession
@@ -348,11 +354,13 @@ topics:
             - exports are winning and imports are losing
             - one country only gains at the other's expense
             - in every trade there is a winner and a loser
+            - one side's gain is the other side's loss
           correction: Both sides of a voluntary trade can gain, and imports are the benefit that exports pay for.
         - wordings:
             - a country that is best at everything has no reason to trade
             - comparative advantage means being the best in the world at something
             - a less productive country has nothing to offer
+            - a country better at everything gains nothing from trade
           correction: What matters is relative cost, so every country has a comparative advantage in something.
         - wordings:
             - free trade makes every single person better off
@@ -439,11 +447,13 @@ topics:
             - China pays the tariffs to our government
             - the exporting government gets the bill
             - the other country has to pay the tax
+            - tariffs are paid by the exporting country
           correction: The importing business pays the tariff, and much of the cost usually reaches buyers at home.
         - wordings:
             - tariffs make goods cheaper at home
             - tariffs bring prices down for shoppers
             - local products get cheaper because of tariffs
+            - a tariff lowers prices for consumers
           correction: Tariffs raise import prices, and sheltered home producers often raise theirs too.
         - wordings:
             - a tariff is a ban on foreign goods
@@ -531,11 +541,13 @@ topics:
             - cutting the deficit means the debt goes down
             - the deficit is the total amount the country owes
             - deficit is just another word for the debt
+            - if the deficit shrinks the debt shrinks too
           correction: The deficit is one year's shortfall and the debt is the running total, which grows even when the deficit shrinks.
         - wordings:
             - a government is just like a household and must pay it all off
             - the national debt has to be repaid down to zero
             - any deficit means the country is going bankrupt
+            - like a family it has to pay off all its debt
           correction: States can refinance indefinitely so long as the debt stays manageable relative to the economy.
         - wordings:
             - the government can just print money with no consequences
@@ -623,11 +635,13 @@ topics:
             - people in rich countries just work harder
             - rich nations have naturally smarter people
             - poor nations just don't work hard enough
+            - people in poor countries simply work less hard
           correction: People in poorer countries often work longer hours; the gap lies in tools, opportunities and institutions.
         - wordings:
             - natural resources guarantee that a country is rich
             - having oil or gold always makes a nation wealthy
             - a country without resources can never be rich
+            - it mostly comes down to having natural resources
           correction: Japan and Singapore prospered with few resources, while many resource-rich countries remain poor.
         - wordings:
             - there is a fixed amount of wealth in the world

@@ -67,11 +67,13 @@ topics:
             - the assassination was the only cause
             - one murder alone caused the war
             - Europe had no tensions before the shooting
+            - the shooting was the one and only reason
           correction: The assassination was a trigger for rivalries that had built up over decades.
         - wordings:
             - Hitler started the First World War
             - the Nazis caused it
             - it began when Germany invaded Poland
+            - the war was started by Hitler
           correction: The Nazis and the invasion of Poland belong to the Second World War.
         - wordings:
             - America was in it from the start
@@ -79,10 +81,10 @@ topics:
             - America declared war straight away
           correction: The United States entered the war in 1917.
         - wordings:
-            - the Titanic triggered it
-            - Pearl Harbor started it
-            - it began with Pearl Harbor
-          correction: The trigger was the assassination of Franz Ferdinand in June 1914.
+            - Franz Ferdinand was a German leader
+            - the archduke was shot by a German
+            - the sinking of the Lusitania started the war
+          correction: The war followed the shooting of Austria-Hungary's heir by a Bosnian Serb in 1914.
     searchPhrases: [causes of WW1, Franz Ferdinand, why did World War One start, July Crisis, 1914, origins of the Great War]
   - id: t205
     title: Life and death in the trenches
@@ -149,12 +151,14 @@ topics:
             - soldiers stayed in the front line for years without a break
             - men never left the trenches
             - they were fighting every single day
+            - men spent the entire war in the front trench
           correction: Units rotated, and spent most of their time behind the front line.
         - wordings:
             - gas was the biggest killer
             - most soldiers died from gas
             - bayonets caused most deaths
             - gas killed more men than anything else
+            - poison gas caused most of the deaths
           correction: Artillery caused the most battle deaths, and gas only a small share.
         - wordings:
             - nearly every soldier died
@@ -162,10 +166,10 @@ topics:
             - most men in the trenches were killed
           correction: Losses were terrible, but most survived, including nearly nine in ten British soldiers.
         - wordings:
-            - they fought the Nazis
-            - Hitler commanded them
-            - they faced Nazi troops
-          correction: The trenches belong to the First World War, before the Nazi party existed.
+            - the front line moved quickly back and forth
+            - attacks usually gained many miles
+            - machine guns killed more men than artillery
+          correction: The front barely moved for years, and artillery was the biggest killer.
     searchPhrases: [trench warfare, Western Front, Battle of the Somme, what was WW1 like for soldiers, shell shock, no man's land]
   - id: t206
     title: The Treaty of Versailles
@@ -244,11 +248,13 @@ topics:
             - the treaty alone caused the next war
             - Versailles made Hitler inevitable
             - it was the only reason the Nazis rose
+            - the treaty was the sole cause of the Second World War
           correction: It fed resentment, but the Depression and later political choices were also decisive.
         - wordings:
             - America joined the League of Nations
             - the United States led the League
             - the Senate approved the treaty
+            - the United States was a leading member of the League
           correction: The US Senate rejected the treaty, and America never joined the League.
         - wordings:
             - Hitler signed the treaty
@@ -323,11 +329,13 @@ topics:
             - he won the election by a landslide
             - he was voted in as president
             - most Germans voted for him
+            - he won an outright majority of the vote
           correction: The Nazis peaked at 37 per cent in free national elections, and he was appointed chancellor.
         - wordings:
             - he took power in a military coup
             - the Beer Hall Putsch put him in charge
             - he overthrew the government with the army
+            - he seized power by force in a coup
           correction: His 1923 coup failed, and he was legally appointed ten years later.
         - wordings:
             - hyperinflation put him straight into power
@@ -405,11 +413,13 @@ topics:
             - the war began with Pearl Harbor
             - it started in 1941
             - America was fighting from the beginning
+            - it kicked off when Japan attacked Pearl Harbor
           correction: War began in Europe in 1939, and in China earlier, before America joined in 1941.
         - wordings:
             - Britain declared war to stop the Holocaust
             - the Allies went to war to save the Jews
             - the death camps were why the war started
+            - Britain went to war because of the Holocaust
           correction: Britain and France declared war over Poland, before the systematic extermination began.
         - wordings:
             - the Soviets fought Hitler from the start
@@ -502,11 +512,13 @@ topics:
             - most victims were German Jews
             - it only happened inside Germany
             - the main death camps were in Germany
+            - most of those killed came from Germany itself
           correction: Most victims came from Poland and eastern Europe, and Germany built the main death camps in occupied Poland.
         - wordings:
             - only Hitler and a few leaders were involved
             - no ordinary people knew anything
             - a handful of men did it all
+            - ordinary Germans had no idea it was happening
           correction: It relied on hundreds of thousands of participants, and many more knew about it.
         - wordings:
             - Jews never resisted
@@ -580,6 +592,7 @@ topics:
             - D-Day alone defeated Germany
             - the western Allies did most of the fighting against Germany
             - the Americans won it on their own
+            - it was mainly the Americans who defeated Germany
           correction: It was a joint victory, and most German military losses came against the Soviet Union.
         - wordings:
             - atomic bombs were dropped on Germany
@@ -590,6 +603,7 @@ topics:
             - only the winter beat the Germans in Russia
             - the cold alone stopped Hitler
             - the Soviets just got lucky with the weather
+            - it was just the Russian winter that defeated them
           correction: Winter hurt, but Soviet resistance, production and German supply failures were decisive.
         - wordings:
             - Hitler was captured and executed
