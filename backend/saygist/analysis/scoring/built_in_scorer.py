@@ -39,7 +39,7 @@ from saygist.analysis.scoring.speech import (
 )
 from saygist.analysis.scoring.structure import assess_structure
 from saygist.analysis.scoring.tips import select_tips
-from saygist.analysis.scoring.topic_profile import TopicProfile
+from saygist.analysis.scoring.topic_profile import TopicProfile, load_library_profiles
 from saygist.analysis.text.tokens import tokenize_text
 
 FULL_WORD_COUNT = 70
@@ -54,9 +54,12 @@ ACCURACY_PENALTIES = {MistakeCertainty.ERROR: 4, MistakeCertainty.DOUBT: 2}
 class BuiltInScorer:
     def __init__(self) -> None:
         self._corpus = load_corpus()
+        self._library_profiles = load_library_profiles()
 
     def score_explanation(self, topic: ScoringTopic, explanation: Explanation) -> InDepthScore:
-        profile = TopicProfile(topic, self._corpus)
+        profile = self._library_profiles.get(topic.title)
+        if profile is None or profile.topic != topic:
+            profile = TopicProfile(topic, self._corpus)
         tokens = tokenize_text(explanation.transcript)
         speech = build_passage(explanation.transcript, repair_tokens(profile, tokens))
         coherence = measure_coherence(self._corpus, speech)

@@ -4,54 +4,37 @@ Overlap alone cannot tell a contradiction from a remark on something else, so th
 neighbours must match the statement, and no other statement may agree almost as closely.
 """
 
-from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from typing import NamedTuple
 
 from saygist.analysis.scoring.findings import Finding
 from saygist.analysis.scoring.lexicon import OPPOSITES
-from saygist.analysis.scoring.passage import Passage, Term
+from saygist.analysis.scoring.passage import CONJUNCTIONS, Passage, Term, collect_concepts
 from saygist.analysis.scoring.stance import is_refuted, is_supposed
-from saygist.analysis.scoring.topic_profile import Statement, TopicProfile
+from saygist.analysis.scoring.statements import Occurrence
+from saygist.analysis.scoring.topic_profile import TopicProfile
+from saygist.analysis.text.stop_words import parse_words
 
 CONTEXT_TERM_COUNT = 4
 MIN_CONTEXT_MATCH_COUNT = 3
 MIN_YEAR_CONTEXT_MATCH_COUNT = 2
 QUANTITY_TOLERANCE_RATIO = 1.3
 YEAR_RANGE = range(300, 2100)
+APPROXIMATE_YEAR_TOLERANCE = 25
 
-
-class _Occurrence(NamedTuple):
-    term: Term
-    term_index: int
-    statement: Statement
-
-    @property
-    def terms(self) -> Sequence[Term]:
-        return self.statement.passage.terms
+_APPROXIMATIONS = parse_words("about around roughly approximately")
 
 
 def find_contradictions(profile: TopicProfile, speech: Passage) -> Iterator[Finding]:
-    spoken_concepts = {term.concept for term in speech.terms}
-    compared_concepts = spoken_concepts | {OPPOSITES.get(concept) for concept in spoken_concepts}
-    occurrences: defaultdict[str, list[_Occurrence]] = defaultdict(list)
-    for statement in profile.statements:
-        for term_index, term in enumerate(statement.passage.terms):
-            if term.concept in compared_concepts or term.concept[:1].isdigit():
-                occurrences[term.concept].append(_Occurrence(term, term_index, statement))
-    omitted_numbers = [
-        occurrence
-        for concept, group in occurrences.items()
-        if _is_number(concept) and concept not in spoken_concepts
-        for occurrence in group
-    ]
+    occurrences = profile.statements.occurrences
     for index, term in enumerate(speech.terms):
         same = occurrences.get(term.concept, [])
-        opposite = occurrences.get(OPPOSITES.get(term.concept, ""), [])
         conflicts = [item for item in same if _is_negated(term, item.term)]
-        conflicts += [item for item in opposite if _is_reversed(speech.terms, index, item)]
-        if _is_number(term.concept) and not same:
-            conflicts += [item for item in omitted_numbers if _is_misnumbered(term, item)]
+        if opposite := occurrences.get(OPPOSITES.get(term.concept, "")):
+            conflicts += [item for item in opposite if _is_reversed(speech.terms, index, item)]
+        if not same and _is_number(term.concept):
+            numbers = filter(_is_number, occurrences.keys() - collect_concepts(speech.terms))
+            omitted = [item for number in sorted(numbers) for item in occurrences[number]]
+            conflicts += [item for item in omitted if _is_misnumbered(speech, term, item)]
         if conflicts and (finding := _confirm_conflict(speech, index, conflicts, same)):
             yield finding
 
@@ -59,17 +42,21 @@ def find_contradictions(profile: TopicProfile, speech: Passage) -> Iterator[Find
 def _confirm_conflict(
     speech: Passage,
     index: int,
-    conflicts: Sequence[_Occurrence],
-    same: Sequence[_Occurrence],
+    conflicts: Sequence[Occurrence],
+    same: Sequence[Occurrence],
 ) -> Finding | None:
     term = speech.terms[index]
-    conflict = max(conflicts, key=lambda item: len(_match_context(speech.terms, index, item)))
-    context = _match_context(speech.terms, index, conflict)
+    conflict = max(conflicts, key=lambda item: len(_match_context(speech, index, item)))
+    context = _match_context(speech, index, conflict)
+    if not _is_number(term.concept) and not any(
+        _is_same_clause(speech, term, item) for item in context
+    ):
+        return None
     is_year = _is_number(term.concept) and float(term.concept) in YEAR_RANGE
     if len(context) < (MIN_YEAR_CONTEXT_MATCH_COUNT if is_year else MIN_CONTEXT_MATCH_COUNT):
         return None
     if any(
-        len(_match_context(speech.terms, index, item)) >= len(context) - 1
+        len(_match_context(speech, index, item)) >= len(context) - 1
         for item in same
         if item.term.is_negated == term.is_negated
     ):
@@ -85,12 +72,13 @@ def _confirm_conflict(
     return finding if is_denial or not is_refuted(speech, *finding[:2]) else None
 
 
-def _match_context(terms: Sequence[Term], index: int, occurrence: _Occurrence) -> list[Term]:
+def _match_context(speech: Passage, index: int, occurrence: Occurrence) -> list[Term]:
     """Returns the unbroken run of neighbours that `terms[index]` shares with `occurrence`.
 
     Returns none when the run ends at a second reversal, because "less supply raises prices"
     agrees with "more supply lowers prices".
     """
+    terms = speech.terms
     context = []
     for direction in (-1, 1):
         for distance in range(1, CONTEXT_TERM_COUNT + 1):
@@ -107,6 +95,11 @@ def _match_context(terms: Sequence[Term], index: int, occurrence: _Occurrence) -
     return context
 
 
+def _is_same_clause(speech: Passage, first: Term, second: Term) -> bool:
+    start, end = sorted([first.token_index, second.token_index])
+    return CONJUNCTIONS.isdisjoint(speech.join_words(start, end).split())
+
+
 def _is_negated(spoken: Term, stated: Term) -> bool:
     """A negation's scope is uncertain, so only the first term in it counts."""
     return spoken.is_negated != stated.is_negated and (
@@ -114,7 +107,7 @@ def _is_negated(spoken: Term, stated: Term) -> bool:
     )
 
 
-def _is_reversed(terms: Sequence[Term], index: int, occurrence: _Occurrence) -> bool:
+def _is_reversed(terms: Sequence[Term], index: int, occurrence: Occurrence) -> bool:
     """The opposite must describe the same thing, and the statement must not contrast the two."""
     spoken = terms[index]
     described = [term.concept for term in occurrence.terms[occurrence.term_index + 1 :][:1]]
@@ -129,10 +122,14 @@ def _is_number(concept: str) -> bool:
     return concept.isascii() and concept.replace(".", "", 1).isdigit()
 
 
-def _is_misnumbered(term: Term, occurrence: _Occurrence) -> bool:
-    """A rounded quantity, a year's decade or century, and a worked example are never wrong."""
+def _is_misnumbered(speech: Passage, term: Term, occurrence: Occurrence) -> bool:
+    """A rounded quantity, a shortened or rounded year, and a worked example are not wrong."""
     spoken, stated = float(term.concept), float(occurrence.term.concept)
+    if stated in YEAR_RANGE and spoken in (stated % 100, stated % 100 // 10 * 10):
+        return False
     if spoken in YEAR_RANGE and stated in YEAR_RANGE:
+        if speech.join_words(term.token_index - 1, term.token_index) in _APPROXIMATIONS:
+            return abs(spoken - stated) > APPROXIMATE_YEAR_TOLERANCE
         rounding = 100 if spoken % 100 == 0 or stated % 100 == 0 else 10
         is_rounded = spoken % 10 == 0 or stated % 10 == 0
         return not (is_rounded and abs(spoken - stated) < rounding)

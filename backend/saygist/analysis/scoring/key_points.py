@@ -40,9 +40,6 @@ def match_key_point(
 ) -> KeyPointMatch:
     """`terms` holds the transcript's terms that can earn credit, in order."""
     hits = [term for term in terms if term.concept in key_point.weights]
-    wording_weights = [
-        sum(key_point.weights[concept] for concept in wording) for wording in key_point.wordings
-    ]
     best_strength, best_window = 0.0, hits[:0]
     end = 0
     for start, first in enumerate(hits):
@@ -52,7 +49,7 @@ def match_key_point(
         if end == previous_end:
             continue
         concepts = {term.concept for term in hits[start:end]}
-        strength = _measure_strength(key_point, wording_weights, concepts)
+        strength = _measure_strength(key_point, concepts)
         if strength > best_strength:
             best_strength, best_window = strength, hits[start:end]
     if key_point.is_derived:
@@ -70,8 +67,8 @@ def _find_densest_span(
     first_index = window[0].token_index
     costs = list(
         accumulate(
-            TOKEN_COST + BOUNDARY_COST * max(0, quotes.rate_boundary(index) + 1) ** 2
-            for index in range(first_index, window[-1].token_index + 1)
+            TOKEN_COST + BOUNDARY_COST * max(0, rating + 1) ** 2
+            for rating in quotes.boundary_ratings[first_index : window[-1].token_index + 1]
         )
     )
     best_value, best_span = 0.0, (first_index, first_index)
@@ -89,13 +86,11 @@ def _find_densest_span(
     return best_span
 
 
-def _measure_strength(
-    key_point: KeyPointProfile, wording_weights: Sequence[float], concepts: set[str]
-) -> float:
+def _measure_strength(key_point: KeyPointProfile, concepts: set[str]) -> float:
     """Averages the recall of the closest wording and the evidence pooled from all wordings."""
     get_weight = key_point.weights.__getitem__
     recall = max(
         sum(map(get_weight, concepts & wording)) / total_weight
-        for wording, total_weight in zip(key_point.wordings, wording_weights, strict=True)
+        for wording, total_weight in key_point.wordings.items()
     )
     return (recall + sum(map(get_weight, concepts)) / FULL_EVIDENCE_WEIGHT) / 2

@@ -53,7 +53,7 @@ _OPPOSITE_PAIRS = """
     hard easy, good bad, dangerous safe, same different, forever temporary, attract repel,
     absorb release, near far, top bottom, inside outside, long short, thick thin, wide narrow,
     loud quiet, bright dim, positive negative, north south, east west, left right, before after,
-    win lose, buy sell, import export, borrow lend, supply demand, surplus deficit,
+    win lose, import export, supply demand, surplus deficit,
     inflation deflation, expand contract, melt freeze, evaporate condense, acid alkali,
     dominant recessive, artery vein, old young, early late, success failure, major minor,
     tight loose, deep shallow, wet dry, public private, help damage, allow stop, accept reject,

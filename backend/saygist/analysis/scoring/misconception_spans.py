@@ -1,50 +1,132 @@
 """Lists the spans of a transcript that assert something like a wording of a misconception."""
 
-from collections.abc import Iterator, Mapping, Sequence
+import re
+from collections.abc import Iterator, Sequence
+from itertools import pairwise
+from typing import NamedTuple
 
-from saygist.analysis.scoring.passage import Passage, Term
+from saygist.analysis.scoring.false_claims import Wording
+from saygist.analysis.scoring.lexicon import OPPOSITES
+from saygist.analysis.scoring.passage import Passage, Term, collect_concepts, contains_sequence
 from saygist.analysis.scoring.stance import is_refuted
-from saygist.analysis.text.stop_words import NEGATIONS
+from saygist.analysis.scoring.statements import StatementIndex
+from saygist.analysis.text.stop_words import NEGATIONS, parse_words
 
 MIN_RECALL = 0.35
 SPAN_SLACK_TOKEN_COUNT = 8
+MARGIN_TOKEN_COUNT = 4
 NEGATION_MARGIN_TOKEN_COUNT = 3
+HEDGE_MARGIN_TOKEN_COUNT = 2
+
+_CONJUNCTIONS = parse_words("and but while whereas so")
+_HEDGE = re.compile(
+    r"\b(can(?! not| never)|may|might|could(?! not| never)|some|sometimes|often|usually|partly|also"
+    r"|like|seems?)\b"
+)
+
+
+class Span(NamedTuple):
+    """`terms` runs from the first match to the last, and `concepts` holds the matched ones."""
+
+    terms: Sequence[Term]
+    concepts: Sequence[str]
+
+    @property
+    def first_index(self) -> int:
+        return self.terms[0].token_index
+
+    @property
+    def last_index(self) -> int:
+        return self.terms[-1].token_index
 
 
 def find_asserted_spans(
-    speech: Passage, wording: Passage, weights: Mapping[str, float]
-) -> Iterator[list[Term]]:
-    """Yields the matched terms of each span. `weights` maps the concepts of `wording`."""
-    for span in _find_spans(speech, weights, len(wording.tokens) + SPAN_SLACK_TOKEN_COUNT):
-        first_index, last_index = span[0].token_index, span[-1].token_index
-        if (
-            _has_same_polarity(speech, wording, span)
-            and not any(map(speech.is_sentence_start, range(first_index + 1, last_index + 1)))
-            and not is_refuted(speech, first_index, last_index)
-        ):
-            yield span
+    speech: Passage, wording: Wording, statements: StatementIndex
+) -> list[Span]:
+    return [
+        span
+        for span in _find_similar_spans(speech, wording)
+        if not _follows_true_statement(statements, wording, span)
+        and not _substitutes_true_term(statements, wording, span)
+        and not _has_opposite_term(speech, wording, span)
+        and not _is_hedged(speech, wording, span)
+        and _has_same_polarity(speech, wording, span)
+        and not is_refuted(speech, span.first_index, span.last_index)
+    ]
 
 
-def _find_spans(
-    speech: Passage, weights: Mapping[str, float], max_token_count: int
-) -> Iterator[list[Term]]:
-    min_weight = MIN_RECALL * sum(weights.values())
-    hits = [term for term in speech.terms if term.concept in weights]
-    for start, first in enumerate(hits):
-        span: dict[str, Term] = {}
-        for term in hits[start:]:
-            if term.token_index - first.token_index >= max_token_count:
+def is_complete(wording: Wording, span: Span) -> bool:
+    """Tells whether `span` has every term of `wording`, in order."""
+    return contains_sequence(span.terms, (term.concept for term in wording.passage.terms))
+
+
+def list_nearby_terms(speech: Passage, span: Span) -> list[Term]:
+    """Returns the terms of `span` and of its margins."""
+    start, end = span.first_index - MARGIN_TOKEN_COUNT, span.last_index + MARGIN_TOKEN_COUNT
+    return [term for term in speech.terms if start <= term.token_index <= end]
+
+
+def _find_similar_spans(speech: Passage, wording: Wording) -> Iterator[Span]:
+    """Yields, for each matched term, the longest span that starts there within one clause."""
+    weights = wording.weights
+    max_token_count = len(wording.passage.tokens) + SPAN_SLACK_TOKEN_COUNT
+    hits = [(index, term) for index, term in enumerate(speech.terms) if term.concept in weights]
+    for hit_index, (start, first) in enumerate(hits):
+        concepts, end = [first.concept], start
+        for (_, previous), (index, term) in pairwise(hits[hit_index:]):
+            if term.token_index - first.token_index >= max_token_count or _changes_clause(
+                speech, wording, previous, term
+            ):
                 break
-            if term.concept not in span:
-                span[term.concept] = term
-                if len(span) > 1 and sum(weights[concept] for concept in span) >= min_weight:
-                    yield list(span.values())
+            if term.concept not in concepts:
+                concepts.append(term.concept)
+                end = index
+        if len(concepts) > 1 and wording.measure_recall(concepts) >= MIN_RECALL:
+            yield Span(speech.terms[start : end + 1], concepts)
 
 
-def _has_same_polarity(speech: Passage, wording: Passage, span: Sequence[Term]) -> bool:
-    if any(token.word in NEGATIONS for token in wording.tokens):
-        start = max(0, span[0].token_index - NEGATION_MARGIN_TOKEN_COUNT)
-        end = span[-1].token_index + NEGATION_MARGIN_TOKEN_COUNT + 1
-        return any(token.word in NEGATIONS for token in speech.tokens[start:end])
-    negated_concepts = {term.concept for term in wording.terms if term.is_negated}
-    return all(term.concept in negated_concepts for term in span if term.is_negated)
+def _changes_clause(speech: Passage, wording: Wording, first: Term, second: Term) -> bool:
+    """In a correct contrast, "A is X and B is Y", the span from A to Y crosses a conjunction."""
+    conjunctions = _CONJUNCTIONS - wording.words
+    return any(
+        speech.tokens[index].word in conjunctions or speech.is_sentence_start(index)
+        for index in range(first.token_index + 1, second.token_index + 1)
+    )
+
+
+def _follows_true_statement(statements: StatementIndex, wording: Wording, span: Span) -> bool:
+    """The span omits or reorders terms of the wording, and what is left is in a true statement."""
+    return not is_complete(wording, span) and statements.has_sequence(span.concepts)
+
+
+def _substitutes_true_term(statements: StatementIndex, wording: Wording, span: Span) -> bool:
+    """The span omits a term of the wording, and has a true statement's term in that position."""
+    positions = {concept: index for index, concept in enumerate(wording.weights)}
+    concepts = [term.concept for term in span.terms]
+    return any(
+        before in positions
+        and concept not in positions
+        and positions.get(after) == positions[before] + 2
+        and (statements.has_term_pair(before, concept) or statements.has_term_pair(concept, after))
+        for before, concept, after in zip(concepts, concepts[1:], concepts[2:], strict=False)
+    )
+
+
+def _has_opposite_term(speech: Passage, wording: Wording, span: Span) -> bool:
+    other_concepts = collect_concepts(list_nearby_terms(speech, span)) - wording.weights.keys()
+    return any(OPPOSITES.get(concept) in wording.weights for concept in other_concepts)
+
+
+def _is_hedged(speech: Passage, wording: Wording, span: Span) -> bool:
+    text = speech.join_words(span.first_index - HEDGE_MARGIN_TOKEN_COUNT, span.last_index + 1)
+    return not wording.words.issuperset(_HEDGE.findall(text))
+
+
+def _has_same_polarity(speech: Passage, wording: Wording, span: Span) -> bool:
+    if NEGATIONS & wording.words:
+        start = span.first_index - NEGATION_MARGIN_TOKEN_COUNT
+        end = span.last_index + NEGATION_MARGIN_TOKEN_COUNT + 1
+        return not NEGATIONS.isdisjoint(speech.join_words(start, end).split())
+    negated_concepts = {term.concept for term in wording.passage.terms if term.is_negated}
+    affirmed_concepts = wording.weights.keys() - negated_concepts
+    return not any(term.is_negated and term.concept in affirmed_concepts for term in span.terms)

@@ -1,9 +1,10 @@
 """Reduces a text to its terms: the concepts that it mentions, each affirmed or negated."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
+from itertools import pairwise
 from typing import NamedTuple
 
 from saygist.analysis.scoring.lexicon import DECREASE, INCREASE, get_concept
@@ -14,7 +15,7 @@ from saygist.analysis.text.tokens import Token, tokenize_text
 _QUALIFIERS = parse_words(
     "more less most all every everything everyone everybody only before after"
 )
-_IGNORED_WORDS = STOP_WORDS - _QUALIFIERS
+_IGNORED_WORDS = (STOP_WORDS - _QUALIFIERS) | {"instead", "rather"}
 _DIRECTIONS = {"up": INCREASE, "down": DECREASE}
 _MOTION_VERBS = parse_words(
     """
@@ -24,12 +25,13 @@ _MOTION_VERBS = parse_words(
 )
 _MOTION_VERB_DISTANCE = 3
 
-_CONJUNCTIONS = parse_words(
+CONJUNCTIONS = parse_words(
     "and but so because since although though while whereas which when if then unless until"
 )
-_SCOPE_ENDS = _CONJUNCTIONS | parse_words("i he she we they just instead yet")
+_SCOPE_ENDS = CONJUNCTIONS | parse_words("i he she we they just instead yet")
 _COPULAS = parse_words("is was are were")
-_NEGATING_PAIRS = {"instead": "of", "rather": "than", "fail": "to", "fails": "to", "failed": "to"}
+_IMPLIED_NEGATION = re.compile(r"\b(instead of|rather than|(fail|fails|failed|unable|too \w+) to)$")
+_IMPLIED_NEGATION_ENDS = parse_words("of than to")
 _AFFIRMING_PAIRS = {
     ("not", "only"),
     ("not", "just"),
@@ -40,9 +42,12 @@ _AFFIRMING_PAIRS = {
 _DENIAL_WORDS = parse_words("true case")
 _NEGATION_SCOPE_TERM_COUNT = 3
 _DENIAL_SCOPE_TERM_COUNT = 8
+_TERM_PAIR_DISTANCE = 3
 _SENTENCE_END = re.compile(r"(?<=[.!?])\s+(?![a-z])|\n+")
 _SENTENCE_PUNCTUATION = frozenset(".!?")
 _CLAUSE_PUNCTUATION = frozenset(".!?;:,—()\n")
+
+Pair = tuple[str, str]
 
 
 class Term(NamedTuple):
@@ -98,6 +103,29 @@ def build_passage(text: str, spoken_tokens: Sequence[Token]) -> Passage:
     return Passage(text, tuple(tokens), tuple(_extract_terms(text, tokens)))
 
 
+def collect_concepts(terms: Iterable[Term]) -> set[str]:
+    return {term.concept for term in terms}
+
+
+def contains_sequence(terms: Iterable[Term], concepts: Iterable[str]) -> bool:
+    """Tells whether `terms` has all of `concepts` in that order, with or without gaps."""
+    remaining_concepts = (term.concept for term in terms)
+    return all(concept in remaining_concepts for concept in concepts)
+
+
+def collect_word_pairs(tokens: Sequence[Token]) -> set[Pair]:
+    return set(pairwise([token.stem for token in tokens]))
+
+
+def collect_term_pairs(terms: Sequence[Term]) -> set[Pair]:
+    """Pairs each concept with the few that follow it."""
+    concepts = [term.concept for term in terms]
+    pairs: set[Pair] = set()
+    for distance in range(1, _TERM_PAIR_DISTANCE + 1):
+        pairs.update(zip(concepts, concepts[distance:], strict=False))
+    return pairs
+
+
 def _has_punctuation_before(text: str, tokens: Sequence[Token], index: int) -> bool:
     return index > 0 and not _CLAUSE_PUNCTUATION.isdisjoint(
         text[tokens[index - 1].end : tokens[index].start]
@@ -116,7 +144,7 @@ def _extract_terms(text: str, tokens: Sequence[Token]) -> list[Term]:
             scope_term_count = 0
         if word in NEGATIONS:
             scope_term_count, is_head = _measure_negation_scope(words, index), True
-        elif word in _NEGATING_PAIRS and words[index + 1 : index + 2] == [_NEGATING_PAIRS[word]]:
+        elif word in _IMPLIED_NEGATION_ENDS and _ends_implied_negation(words, index):
             scope_term_count, is_head = _NEGATION_SCOPE_TERM_COUNT, False
         elif scope_term_count > _NEGATION_SCOPE_TERM_COUNT and word in _DENIAL_WORDS:
             continue
@@ -126,6 +154,10 @@ def _extract_terms(text: str, tokens: Sequence[Token]) -> list[Term]:
             terms.append(Term(concept, index, is_negated, is_negated and is_head))
             scope_term_count, is_head = max(0, scope_term_count - 1), False
     return terms
+
+
+def _ends_implied_negation(words: Sequence[str], index: int) -> bool:
+    return bool(_IMPLIED_NEGATION.search(" ".join(words[max(0, index - 2) : index + 1])))
 
 
 def _follows_motion(words: Sequence[str], index: int) -> bool:
@@ -145,6 +177,8 @@ def _measure_negation_scope(words: Sequence[str], index: int) -> int:
     """Returns how many terms the word at `index` negates. "Not true that" negates a clause."""
     following_words = words[index + 1 : index + 4]
     if not following_words or (words[index], following_words[0]) in _AFFIRMING_PAIRS:
+        return 0
+    if words[index - 2 : index + 1] == ["all", "or", "nothing"]:
         return 0
     if "that" in following_words and not _DENIAL_WORDS.isdisjoint(following_words):
         return _DENIAL_SCOPE_TERM_COUNT

@@ -1,69 +1,48 @@
 """How much of a reference answer an explanation conveys. It needs no rubric."""
 
-from functools import lru_cache
-from itertools import pairwise
+from collections.abc import Sequence
 
-from saygist.analysis.scoring.passage import Passage
+from rapidfuzz import fuzz, process
+
+from saygist.analysis.scoring.arithmetic import scale_between
+from saygist.analysis.scoring.passage import Passage, Term, collect_concepts
 from saygist.analysis.text.stop_words import STOP_WORDS
 
-TITLE_WORD_WEIGHT = 0.3
+TITLE_TERM_WEIGHT = 0.2
+# Stop words count a little, because a short reference such as "No, both do" has no others.
 STOP_WORD_WEIGHT = 0.1
-WORD_PAIR_SHARE = 0.15
 POLARITY_MISMATCH_CREDIT = 0.5
-CHARACTER_GRAM_LENGTH = 4
+NO_CREDIT_SIMILARITY, FULL_CREDIT_SIMILARITY = 60, 100
 # Graders give most of the credit for part of the reference's words, so recall is made concave.
 RECALL_EXPONENT = 0.6
 
 
 def measure_reference_coverage(title: Passage, reference: Passage, answer: Passage) -> float:
     """Returns a value from 0 to 1."""
-    term_recall = _measure_term_recall(title, reference, answer)
-    pair_recall = _measure_pair_recall(title, reference, answer)
-    recall = (1 - WORD_PAIR_SHARE) * term_recall + WORD_PAIR_SHARE * pair_recall
-    return float(recall**RECALL_EXPONENT)
+    title_concepts = collect_concepts(title.terms)
+    answer_polarities = {(term.concept, term.is_negated) for term in answer.terms}
+    answer_stems = list({answer.tokens[term.token_index].stem for term in answer.terms})
 
+    def rate_term(term: Term) -> float:
+        if (term.concept, term.is_negated) in answer_polarities:
+            return 1
+        if (term.concept, not term.is_negated) in answer_polarities:
+            return POLARITY_MISMATCH_CREDIT
+        return _rate_closest_spelling(reference.tokens[term.token_index].stem, answer_stems)
 
-def _measure_term_recall(title: Passage, reference: Passage, answer: Passage) -> float:
-    title_concepts = {term.concept for term in title.terms}
-    answer_claims = {(term.concept, term.is_negated) for term in answer.terms}
-    answer_grams = {
-        gram for term in answer.terms for gram in _split_grams(answer.tokens[term.token_index].stem)
-    }
-    total_weight = matched_weight = 0.0
-    for term in {term.concept: term for term in reference.terms}.values():
-        if (term.concept, term.is_negated) in answer_claims:
-            credit = 1.0
-        elif (term.concept, not term.is_negated) in answer_claims:
-            credit = POLARITY_MISMATCH_CREDIT
-        else:
-            grams = _split_grams(reference.tokens[term.token_index].stem)
-            credit = len(grams & answer_grams) / len(grams)
-        weight = TITLE_WORD_WEIGHT if term.concept in title_concepts else 1.0
-        total_weight += weight
-        matched_weight += weight * credit
-    # Stop words count a little, because a short reference such as "No, both do" has no others.
     stop_words = {token.word for token in reference.tokens} & STOP_WORDS
-    total_weight += STOP_WORD_WEIGHT * len(stop_words)
-    matched_weight += STOP_WORD_WEIGHT * len(stop_words & {token.word for token in answer.tokens})
-    return matched_weight / total_weight if total_weight else 0.0
+    matched_stop_words = stop_words & {token.word for token in answer.tokens}
+    total_weight = STOP_WORD_WEIGHT * len(stop_words)
+    matched_weight = STOP_WORD_WEIGHT * len(matched_stop_words)
+    for concept, term in {term.concept: term for term in reference.terms}.items():
+        weight = TITLE_TERM_WEIGHT if concept in title_concepts else 1
+        total_weight += weight
+        matched_weight += weight * rate_term(term)
+    return float((matched_weight / total_weight) ** RECALL_EXPONENT) if total_weight else 0.0
 
 
-def _measure_pair_recall(title: Passage, reference: Passage, answer: Passage) -> float:
-    title_pairs, answer_pairs = _collect_pairs(title), _collect_pairs(answer)
-    weights = {
-        pair: TITLE_WORD_WEIGHT if pair in title_pairs else 1.0
-        for pair in _collect_pairs(reference)
-    }
-    matched_weight = sum(weight for pair, weight in weights.items() if pair in answer_pairs)
-    return matched_weight / sum(weights.values()) if weights else 0.0
-
-
-def _collect_pairs(passage: Passage) -> set[tuple[str, str]]:
-    return set(pairwise(["", *(token.stem for token in passage.tokens)]))
-
-
-@lru_cache(maxsize=20_000)
-def _split_grams(stem: str) -> frozenset[str]:
-    padded = f" {stem} "
-    start_count = max(1, len(padded) - CHARACTER_GRAM_LENGTH + 1)
-    return frozenset(padded[start : start + CHARACTER_GRAM_LENGTH] for start in range(start_count))
+def _rate_closest_spelling(stem: str, answer_stems: Sequence[str]) -> float:
+    match = process.extractOne(
+        stem, answer_stems, scorer=fuzz.ratio, score_cutoff=NO_CREDIT_SIMILARITY
+    )
+    return scale_between(match[1], NO_CREDIT_SIMILARITY, FULL_CREDIT_SIMILARITY) if match else 0

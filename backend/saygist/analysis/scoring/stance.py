@@ -9,6 +9,7 @@ LOOK_AHEAD_TOKEN_COUNT = 12
 
 _REPORTED_BELIEF = re.compile(
     r"\b(myths?|misconceptions?|misunderstanding|mistakenly|wrongly|mistake|tempting|contrary"
+    r"|whether|thing about|(is|are|was|were) (much |far )?more than(?! \d)"
     r"|(people|many|some|us|they|everyone|everybody|folks|most|scientists|critics|kids)"
     r" (\w+ ){0,2}(think|thinks|thought|believes?|believed|assumes?|assumed|imagine|say|says|claim)"
     r"|(might|may|would|could|to|often|commonly|widely|once|not) "
@@ -19,11 +20,11 @@ _REPORTED_BELIEF = re.compile(
     r"|(seems?|looks?|sounds?|feels?) (like|as))\b"
 )
 _RETRACTION = re.compile(
-    r"\b((that|which|this|it) (is|was) (\w+ )?"
-    r"(a myth|a misconception|wrong|false|nonsense|not (\w+ )?(true|right|correct|the case|how))"
+    r"\b((is|was) (\w+ )?a (\w+ )?(myth|misconception)|(that|which|this|it) (is|was) (\w+ )?"
+    r"(wrong|false|nonsense|not (\w+ )?(true|right|correct|the case|how))"
     r"|but (actually|really|in fact|in reality|no)"
     r"|but (it|they|that) (\w+ )?(does|do|did|is|are|was|were|can) not"
-    r"|(no|wait) (wait|sorry|no)|sorry)\b"
+    r"|(no|wait) (wait|sorry|no)|sorry|^(is|are|was|were|do|does|did|can|will) not)\b"
 )
 _SUPPOSITION = re.compile(r"\b(if|unless|when|say|imagine|suppose|example|without|otherwise)\b")
 

@@ -2,13 +2,16 @@
 
 import textwrap
 from collections import Counter
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from typing import NamedTuple
+from functools import cache
 
 from saygist.analysis.scoring.contracts import ScoringTopic
-from saygist.analysis.scoring.corpus import Corpus
+from saygist.analysis.scoring.corpus import Corpus, load_corpus
+from saygist.analysis.scoring.false_claims import compile_false_claims
 from saygist.analysis.scoring.passage import Passage, Term, parse_topic_text, split_sentences
+from saygist.analysis.scoring.statements import Statement, StatementIndex
+from saygist.content.library import load_topics_by_id
 from saygist.content.models import KeyPoint, Keyword
 
 MAX_DERIVED_KEY_POINT_COUNT = 6
@@ -20,20 +23,13 @@ BASE_TERM_WEIGHT = 0.45
 
 @dataclass(frozen=True)
 class KeyPointProfile:
-    """`wordings` holds the concepts of each wording, and `weights` covers all of them."""
+    """`wordings` maps the concepts of each wording to the sum of their `weights`."""
 
     label: str
     follow_up_question: str
-    wordings: Sequence[frozenset[str]]
+    wordings: Mapping[frozenset[str], float]
     weights: Mapping[str, float]
     is_derived: bool
-
-
-class Statement(NamedTuple):
-    """A true sentence about the topic, and the text that corrects a contradiction of it."""
-
-    passage: Passage
-    correction: str
 
 
 class KeywordIndex:
@@ -70,12 +66,16 @@ class TopicProfile:
             term.concept for question in self.guide_questions for term in question.terms
         }
         key_points = list_key_points(topic)
-        self.misconceptions = topic.rubric.misconceptions if topic.rubric else []
         self.key_points = self._compile_key_points(key_points)
-        self.statements = _list_statements(topic, key_points)
+        self.statements = StatementIndex(_list_statements(topic, key_points))
+        self.false_claims = compile_false_claims(
+            topic.rubric.misconceptions if topic.rubric else [],
+            self.statements.passages,
+            self.get_weight,
+        )
         passages = [
-            *(statement.passage for statement in self.statements),
-            *(parse_topic_text(text) for item in self.misconceptions for text in item.wordings),
+            *self.statements.passages,
+            *(wording.passage for claim in self.false_claims for wording in claim.wordings),
         ]
         self.stems = {token.stem for passage in passages for token in passage.tokens}
 
@@ -85,6 +85,9 @@ class TopicProfile:
         if concept in self._title_concepts:
             return weight * TITLE_TERM_FACTOR
         return weight * GUIDE_QUESTION_TERM_FACTOR if concept in self._question_concepts else weight
+
+    def sum_weights(self, concepts: Iterable[str]) -> float:
+        return sum(map(self.get_weight, concepts))
 
     def _collect_concepts(self, text: str) -> frozenset[str]:
         passage = parse_topic_text(text)
@@ -107,7 +110,7 @@ class TopicProfile:
             KeyPointProfile(
                 point.label,
                 point.follow_up_question,
-                [wording for wording in wordings if wording],
+                {item: sum(weights[concept] for concept in item) for item in wordings if item},
                 {concept: weights[concept] for concept in vocabulary},
                 is_derived=self.topic.rubric is None,
             )
@@ -115,6 +118,15 @@ class TopicProfile:
                 key_points, all_wordings, vocabularies, strict=True
             )
         ]
+
+
+@cache
+def load_library_profiles() -> dict[str, TopicProfile]:
+    """Compiles every built-in topic once per process. The keys are titles."""
+    return {
+        topic.title: TopicProfile(ScoringTopic.model_validate(topic), load_corpus())
+        for topic in load_topics_by_id().values()
+    }
 
 
 def list_key_points(topic: ScoringTopic) -> list[KeyPoint]:

@@ -4,7 +4,7 @@ import math
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from functools import lru_cache
-from itertools import chain, pairwise
+from itertools import pairwise
 
 from saygist.analysis.scoring.passage import Passage
 from saygist.analysis.text.stop_words import FUNCTION_WORDS
@@ -14,7 +14,7 @@ _SUFFIXES = ("ing", "ed", "ly", "s")
 _PAIR_COUNT_SMOOTHING = 1.0
 _BOUNDARY_COUNT_SMOOTHING = 4.0
 
-Contexts = tuple[str, ...]
+Context = tuple[str, ...]
 
 
 class WordOrderModel:
@@ -22,19 +22,20 @@ class WordOrderModel:
         """`passages` is punctuated prose."""
         self._class_counts: Counter[str] = Counter()
         self._pair_counts: Counter[tuple[str, str]] = Counter()
-        self._context_counts: Counter[str] = Counter()
-        self._boundary_counts: Counter[str] = Counter()
+        self._context_counts: Counter[Context] = Counter()
+        self._boundary_counts: Counter[Context] = Counter()
         for passage in passages:
-            word_classes = [_classify_word(token.word) for token in passage.tokens]
+            word_classes = _classify_tokens(passage.tokens)
             self._class_counts.update(word_classes)
             self._pair_counts.update(pairwise(word_classes))
-            for index in range(1, len(passage.tokens)):
-                contexts = ["", *chain(*_list_contexts(passage.tokens, index))]
+            for index, (left, right) in enumerate(_describe_gaps(passage.tokens), start=1):
+                contexts = [(), *_list_contexts(left), *_list_contexts(right)]
                 self._context_counts.update(contexts)
                 if passage.has_punctuation_before(index):
                     self._boundary_counts.update(contexts)
         self._token_count = self._class_counts.total()
-        self._boundary_prior = self._boundary_counts[""] / self._context_counts[""]
+        self._boundary_prior = self._boundary_counts[()] / self._context_counts[()]
+        self._rate_pair = lru_cache(maxsize=20_000)(self._compute_pair_rating)
         self._rate_side = lru_cache(maxsize=20_000)(self._compute_side_rating)
 
     def measure_fluency(self, tokens: Sequence[Token]) -> float:
@@ -42,40 +43,54 @@ class WordOrderModel:
 
         It is positive for English sentences and negative for words in a random order.
         """
-        total = 0.0
-        for first, second in pairwise(_classify_word(token.word) for token in tokens):
-            expected_count = (
-                self._class_counts[first] * self._class_counts[second] / self._token_count
-            )
-            total += math.log(
-                (self._pair_counts[first, second] + _PAIR_COUNT_SMOOTHING)
-                / (expected_count + _PAIR_COUNT_SMOOTHING)
-            )
-        return total / max(1, len(tokens) - 1)
+        pairs = pairwise(_classify_tokens(tokens))
+        return sum(map(self._rate_pair, pairs)) / max(1, len(tokens) - 1)
 
-    def rate_boundary(self, tokens: Sequence[Token], index: int) -> float:
-        """Returns the naive Bayes log odds that punctuation belongs before token `index`."""
-        left, right = _list_contexts(tokens, index)
-        return self._rate_side(left) + self._rate_side(right) - self._rate_side(())
+    def rate_gaps(self, tokens: Sequence[Token]) -> list[float]:
+        """Returns the naive Bayes log odds that punctuation belongs between each two tokens."""
+        prior_rating = _compute_log_odds(self._boundary_prior)
+        return [
+            self._rate_side(left) + self._rate_side(right) - prior_rating
+            for left, right in _describe_gaps(tokens)
+        ]
 
-    def _compute_side_rating(self, contexts: Contexts) -> float:
+    def _compute_pair_rating(self, pair: tuple[str, str]) -> float:
+        first, second = pair
+        expected_count = self._class_counts[first] * self._class_counts[second] / self._token_count
+        return math.log(
+            (self._pair_counts[pair] + _PAIR_COUNT_SMOOTHING)
+            / (expected_count + _PAIR_COUNT_SMOOTHING)
+        )
+
+    def _compute_side_rating(self, side: Context) -> float:
         probability = self._boundary_prior
-        for context in contexts:
+        for context in _list_contexts(side):
             probability = (
                 self._boundary_counts[context] + _BOUNDARY_COUNT_SMOOTHING * probability
             ) / (self._context_counts[context] + _BOUNDARY_COUNT_SMOOTHING)
-        return math.log(probability / (1 - probability))
+        return _compute_log_odds(probability)
 
 
-def _list_contexts(tokens: Sequence[Token], index: int) -> tuple[Contexts, Contexts]:
-    """Describes each side of the gap before `index`, from the general to the specific."""
-    previous, word = tokens[index - 1].word, tokens[index].word
-    word_class = _classify_word(word)
-    following_class = _classify_word(tokens[index + 1].word) if index + 1 < len(tokens) else ""
-    return (
-        (f"{_classify_word(previous)} |", f"word {previous} |"),
-        (f"| {word_class}", f"| {word_class} {following_class}"),
-    )
+def _compute_log_odds(probability: float) -> float:
+    return math.log(probability / (1 - probability))
+
+
+def _describe_gaps(tokens: Sequence[Token]) -> list[tuple[Context, Context]]:
+    """Describes each side of each gap by the nearest word's class and one further detail."""
+    classes = [*_classify_tokens(tokens), ""]
+    return [
+        (("left", classes[index], token.word), ("right", classes[index + 1], classes[index + 2]))
+        for index, token in enumerate(tokens[:-1])
+    ]
+
+
+def _list_contexts(side: Context) -> list[Context]:
+    """Returns the general context, without the detail, and then the specific one."""
+    return [side[:-1], side]
+
+
+def _classify_tokens(tokens: Sequence[Token]) -> list[str]:
+    return [_classify_word(token.word) for token in tokens]
 
 
 @lru_cache(maxsize=100_000)

@@ -8,7 +8,7 @@ from saygist.analysis.scoring.built_in_scorer import BuiltInScorer
 from saygist.analysis.scoring.contracts import Explanation, ScoringTopic
 from saygist.content.library import load_topics_by_id
 from tests.analysis.scoring import degenerate_transcripts
-from tests.analysis.scoring.factories import PASSING_SCORE, WORDS_PER_SECOND
+from tests.analysis.scoring.factories import PASSING_SCORE, WORDS_PER_SECOND, score_transcript
 
 # No shorter recording escapes the penalty for leaving the minute unused.
 MIN_DURATION_SECONDS = 45
@@ -32,6 +32,15 @@ def test_the_spoken_reference_summary_passes_without_mistakes():
 
     assert [key for key, score in scores.items() if score.overall < PASSING_SCORE] == []
     assert [key for key, score in scores.items() if score.misconceptions] == []
+
+
+def test_a_topic_that_shares_a_library_title_is_scored_against_its_own_summary():
+    title = next(iter(load_topics_by_id().values())).title
+    topic = ScoringTopic(title=title, reference_summary="Owls hunt mice at night.")
+
+    score = score_transcript("owls hunt mice at night", topic)
+
+    assert [point.label for point in score.key_points] == ["Owls hunt mice at night"]
 
 
 @pytest.mark.parametrize(

@@ -1,9 +1,11 @@
 import pytest
 
 from saygist.analysis.scoring.contracts import MistakeCertainty
+from saygist.content.models import Misconception
 from tests.analysis.scoring.factories import (
     CORRECTION,
     GOOD_TRANSCRIPT,
+    make_key_point,
     make_topic,
     score_transcript,
 )
@@ -41,6 +43,8 @@ def test_a_misconception_lowers_accuracy_and_is_the_first_tip():
         f"it is not true that {MISCONCEPTION}",
         f"you might think {MISCONCEPTION}",
         f"{MISCONCEPTION} well no that's wrong",
+        f"the story that {MISCONCEPTION} is a myth",
+        f"people ask whether {MISCONCEPTION}",
         "the vaccine doesn't stay in your blood or kill the virus",
     ],
 )
@@ -69,10 +73,12 @@ def test_a_contradicted_statement_is_corrected(claim, expected_correction):
     [
         "jenner tested the smallpox vaccine in seventeen ninety six",
         "jenner tested the smallpox vaccine in the seventeen nineties",
+        "jenner tested the smallpox vaccine in ninety six",
+        "jenner tested the smallpox vaccine in about seventeen eighty",
         "if your body does not produce antibodies that fit the germ you stay ill",
         "your body not only produces antibodies that fit the germ",
     ],
-    ids=["spoken year", "decade", "supposition", "not only"],
+    ids=["spoken year", "decade", "short year", "approximate year", "supposition", "not only"],
 )
 def test_a_compatible_claim_is_not_flagged(claim):
     assert score_with_claim(claim).misconceptions == []
@@ -85,3 +91,67 @@ def test_a_contradiction_of_imported_notes_is_only_a_doubt():
 
     assert [mistake.certainty for mistake in score.misconceptions] == [MistakeCertainty.DOUBT]
     assert any(tip.startswith("**Check this") for tip in score.tips)
+
+
+@pytest.mark.parametrize(
+    ("wording", "statement", "claim"),
+    [
+        (
+            "a stack gives back the oldest item",
+            "a stack returns the newest item",
+            "a stack gives back the newest item",
+        ),
+        (
+            "heat flows from cold to hot",
+            "heat always flows from a hot object to a cold one",
+            "heat flows from the hot end to the cold end",
+        ),
+        (
+            "plants are the consumers",
+            "plants are producers of food",
+            "plants are the producers and animals are the consumers",
+        ),
+        (
+            "the clouds from cooling towers are pollution",
+            "the plume is water",
+            "the clouds from cooling towers aren't smoke",
+        ),
+        (
+            "a panic attack is a heart attack",
+            "panic makes the heart race",
+            "a panic attack can feel like a heart attack",
+        ),
+    ],
+    ids=["false term absent", "terms swapped", "two clauses", "predicate denied", "hedged"],
+)
+def test_a_true_claim_is_told_apart_from_a_similar_misconception(wording, statement, claim):
+    topic = make_topic()
+    topic.rubric.key_points.append(make_key_point("A further point", statement))
+    topic.rubric.misconceptions.append(Misconception(wordings=[wording], correction="Not so."))
+
+    assert score_with_claim(claim, topic).misconceptions == []
+    assert score_with_claim(wording, topic).misconceptions != []
+
+
+@pytest.mark.parametrize(
+    ("statement", "claim"),
+    [
+        (
+            "The first government was too weak to raise taxes.",
+            "the government was weak it could not raise taxes",
+        ),
+        (
+            "It harms concentration, and people feel worthless.",
+            "you can't concentrate and people feel worthless",
+        ),
+        (
+            "At the end is a tiny gap, the synapse.",
+            "it is all or nothing at the end is a tiny gap the synapse",
+        ),
+    ],
+    ids=["too ... to", "next clause", "all or nothing"],
+)
+def test_a_negation_that_agrees_with_the_statement_is_not_flagged(statement, claim):
+    topic = make_topic(reference_summary=statement, rubric=None)
+
+    assert score_with_claim(claim, topic).misconceptions == []
