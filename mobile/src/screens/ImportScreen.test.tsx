@@ -64,6 +64,23 @@ describe('choosing files', () => {
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
 
+  test.each([true, false])(
+    'names the language model before sending: %s',
+    async (usesLanguageModel) => {
+      await renderApp({
+        arrange: (_, { server }) => Object.assign(server.config, { usesLanguageModel }),
+      });
+      await openPlan();
+      await pressButton('Import notes');
+
+      await pressButton(/^Choose photos/);
+
+      expect(screen.queryByText(/^Your notes will be sent to the AI model/) !== null).toBe(
+        usesLanguageModel,
+      );
+    },
+  );
+
   test('keeps the first 20 photos and says so', async () => {
     const { services } = await openEmptyImport();
     services.notesPicker.script.libraryPhotoCount = 22;
@@ -183,6 +200,27 @@ describe('preview', () => {
     const items = [{ q: 'la manzana', a: 'an apple' }, ...FOOD_ITEMS.slice(1)];
     expect(listBodies(device, '/accept')).toEqual([{ title: 'Food', items, steps: null }]);
     expect(screen.getByRole('button', { name: /^Spanish food, 3 items/ })).toBeOnTheScreen();
+  });
+
+  test('labels each book of a program with its own source', async () => {
+    const books = [
+      { title: 'Course reader', author: '', note: '', source: 'notes' as const },
+      { title: 'Rocks', author: '', note: '', source: 'suggestion' as const },
+    ];
+
+    await openImport({ proposal: { ...TOPIC_PROPOSAL, classification: 'program', books } });
+
+    expect(screen.getByText('From your notes')).toBeOnTheScreen();
+    expect(screen.getByText(/^AI suggestion/)).toBeOnTheScreen();
+  });
+
+  test('returns to Plan after discarding', async () => {
+    await openImport();
+
+    await pressButton('Discard');
+    await pressButton('Discard import');
+
+    expect(screen.getByText('Import notes or set a goal')).toBeOnTheScreen();
   });
 
   test('keeps the edits when accepting fails', async () => {

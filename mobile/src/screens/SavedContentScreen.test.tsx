@@ -4,6 +4,7 @@ import {
   buildImportSummary,
   buildSavedProgram,
 } from '../../test/accountFactories';
+import { buildImport } from '../../test/importFactories';
 import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
 import { buildErrorReply } from '../../test/stubServer';
 import type { ImportSummary } from '../services/api/generated';
@@ -78,4 +79,32 @@ test('deletes a program offline and sends the deletion later', async () => {
   await advanceTime(2000);
 
   expect(server.requests.map(({ route }) => route)).toContain(`DELETE /programs/${program.id}`);
+});
+
+describe('an unfinished import without a draft on this phone', () => {
+  const job = buildImport();
+
+  test('opens its preview', async () => {
+    const { server } = await openSavedContent([job]);
+    server.handle('GET /imports/*', () => ({ body: job }));
+
+    await pressButton(/^Spanish food, Ready/);
+
+    expect(screen.getByText('This looks like a test')).toBeOnTheScreen();
+  });
+
+  test('does not replace the draft of another import', async () => {
+    const photos = [{ name: 'page', mimeType: 'image/jpeg' }];
+    const { server } = await renderApp({
+      arrange: ({ drafts }) => drafts.import.source.setState({ photos }),
+    });
+    server.handle('GET /imports', () => ({ body: [job] }));
+    await pressButton('Settings');
+    await pressButton(/^Imports and programs/);
+
+    await pressButton(/^Spanish food, Ready/);
+    await pressButton('Open that import');
+
+    expect(screen.getByText('Your pages')).toBeOnTheScreen();
+  });
 });

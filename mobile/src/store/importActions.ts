@@ -84,6 +84,13 @@ export async function refreshImport(account: Account): Promise<void> {
   if (analysis.getState() === stateBefore) applyImportJob(account, job);
 }
 
+/** Makes the server's import `importId` the draft. Its files stay on the server only. */
+export async function resumeImport(account: Account, importId: string): Promise<void> {
+  const { data: job } = await account.api.getImport({ path: { importId } });
+  account.drafts.import.source.setState({ importId });
+  applyImportJob(account, job);
+}
+
 export async function retryImport(account: Account): Promise<void> {
   const job = await sendImportRequest(account, (options) => account.api.retryImport(options));
   applyImportJob(account, job);

@@ -4,5 +4,5 @@ import { useAccount } from '../useAccount';
 
 export function useHasImportDraft(): boolean {
   const { source } = useAccount().drafts.import;
-  return useStore(source, (state) => listSourceFiles(state).length > 0);
+  return useStore(source, (state) => state.importId !== null || listSourceFiles(state).length > 0);
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { t } from '../../locales/i18n';
 import type { ImportRebuild } from '../../services/api/generated';
 import { discardImport, rebuildImport } from '../../store/importActions';
@@ -28,6 +29,7 @@ export function useRebuild() {
 
 export function useDiscardImport(): () => void {
   const account = useAccount();
+  const navigation = useNavigation();
   const confirm = useConfirm();
 
   async function confirmDiscard(): Promise<void> {
@@ -37,7 +39,9 @@ export function useDiscardImport(): () => void {
       confirmLabel: t('imports.confirmDiscard.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) discardImport(account);
+    if (!isConfirmed) return;
+    navigation.goBack();
+    discardImport(account);
   }
 
   return () => void confirmDiscard();

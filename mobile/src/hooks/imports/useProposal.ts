@@ -18,7 +18,7 @@ export function useProposal(proposal: ImportProposal) {
   const accept = useAsyncAction(async () => {
     await acceptImport(account);
     playHaptic('success');
-    showToast(t('imports.preview.accepted'));
+    showToast(t(`imports.preview.accepted.${proposal.classification}`));
     if (navigation.isFocused()) navigation.navigate('Tabs', { screen: 'Plan' }, { pop: true });
   });
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { t } from '../../locales/i18n';
 import { getErrorMessage } from '../../services/api/apiError';
 import { showToast } from '../../services/feedback/toast';
-import { resumeImport } from '../../store/importResume';
+import { resumeImport } from '../../store/importActions';
 import { useAccount } from '../useAccount';
 import { useAsyncAction } from '../useAsyncAction';
 import { useConfirm } from '../useConfirm';
