@@ -9,7 +9,7 @@ from collections.abc import Iterator, Sequence
 from saygist.analysis.scoring.findings import Finding
 from saygist.analysis.scoring.lexicon import OPPOSITES
 from saygist.analysis.scoring.passage import CONJUNCTIONS, Passage, Term, collect_concepts
-from saygist.analysis.scoring.stance import is_refuted, is_supposed
+from saygist.analysis.scoring.stance import is_denied, is_refuted, is_supposed
 from saygist.analysis.scoring.statements import Occurrence
 from saygist.analysis.scoring.topic_profile import TopicProfile
 from saygist.analysis.text.stop_words import parse_words
@@ -48,9 +48,7 @@ def _confirm_conflict(
     term = speech.terms[index]
     conflict = max(conflicts, key=lambda item: len(_match_context(speech, index, item)))
     context = _match_context(speech, index, conflict)
-    if not _is_number(term.concept) and not any(
-        _is_same_clause(speech, term, item) for item in context
-    ):
+    if not _is_number(term.concept) and not _is_in_context_clause(speech, term, context):
         return None
     is_year = _is_number(term.concept) and float(term.concept) in YEAR_RANGE
     if len(context) < (MIN_YEAR_CONTEXT_MATCH_COUNT if is_year else MIN_CONTEXT_MATCH_COUNT):
@@ -95,9 +93,19 @@ def _match_context(speech: Passage, index: int, occurrence: Occurrence) -> list[
     return context
 
 
-def _is_same_clause(speech: Passage, first: Term, second: Term) -> bool:
-    start, end = sorted([first.token_index, second.token_index])
-    return CONJUNCTIONS.isdisjoint(speech.join_words(start, end).split())
+def _is_in_context_clause(speech: Passage, term: Term, context: Sequence[Term]) -> bool:
+    """Tells whether `term` and its negation belong to the same clause as a term of `context`.
+
+    In "the south was not the US feared it", a negation without its subject ends the clause before.
+    """
+    if term.is_negated and not is_denied(speech, term.token_index):
+        context = [item for item in context if item.token_index < term.token_index]
+    return any(
+        CONJUNCTIONS.isdisjoint(
+            speech.join_words(*sorted([item.token_index, term.token_index])).split()
+        )
+        for item in context
+    )
 
 
 def _is_negated(spoken: Term, stated: Term) -> bool:

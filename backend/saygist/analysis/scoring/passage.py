@@ -148,7 +148,7 @@ def _extract_terms(text: str, tokens: Sequence[Token]) -> list[Term]:
             scope_term_count, is_head = _NEGATION_SCOPE_TERM_COUNT, False
         elif scope_term_count > _NEGATION_SCOPE_TERM_COUNT and word in _DENIAL_WORDS:
             continue
-        elif word not in _IGNORED_WORDS or (word in _DIRECTIONS and _follows_motion(words, index)):
+        elif word not in _IGNORED_WORDS or _is_content_word_in_context(words, index):
             concept = _DIRECTIONS.get(word) or get_concept(tokens[index].stem)
             is_negated = scope_term_count > 0
             terms.append(Term(concept, index, is_negated, is_negated and is_head))
@@ -160,8 +160,11 @@ def _ends_implied_negation(words: Sequence[str], index: int) -> bool:
     return bool(_IMPLIED_NEGATION.search(" ".join(words[max(0, index - 2) : index + 1])))
 
 
-def _follows_motion(words: Sequence[str], index: int) -> bool:
-    return not _MOTION_VERBS.isdisjoint(words[max(0, index - _MOTION_VERB_DISTANCE) : index])
+def _is_content_word_in_context(words: Sequence[str], index: int) -> bool:
+    """Tells whether the stop word at `index` is a direction ("goes up") or the noun "mean"."""
+    if words[index] in _DIRECTIONS:
+        return not _MOTION_VERBS.isdisjoint(words[max(0, index - _MOTION_VERB_DISTANCE) : index])
+    return words[index] == "mean" and index > 0 and words[index - 1] == "the"
 
 
 def _ends_negation_scope(words: Sequence[str], index: int, scope_term_count: int) -> bool:

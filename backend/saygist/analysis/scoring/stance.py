@@ -26,6 +26,7 @@ _RETRACTION = re.compile(
     r"|but (it|they|that) (\w+ )?(does|do|did|is|are|was|were|can) not"
     r"|(no|wait) (wait|sorry|no)|sorry|^(is|are|was|were|do|does|did|can|will) not)\b"
 )
+_DENIAL = re.compile(r"\b(true|case) that\b")
 _SUPPOSITION = re.compile(r"\b(if|unless|when|say|imagine|suppose|example|without|otherwise)\b")
 
 
@@ -34,6 +35,12 @@ def is_refuted(passage: Passage, first_index: int, last_index: int) -> bool:
     before = before.rpartition(" but ")[2]
     after = passage.join_words(last_index + 1, last_index + LOOK_AHEAD_TOKEN_COUNT)
     return bool(_REPORTED_BELIEF.search(before) or _RETRACTION.search(after))
+
+
+def is_denied(passage: Passage, token_index: int) -> bool:
+    """Tells whether "not true that" precedes the negated token at `token_index`."""
+    before = passage.join_words(token_index - LOOK_BEHIND_TOKEN_COUNT, token_index)
+    return bool(_DENIAL.search(before))
 
 
 def is_supposed(passage: Passage, token_index: int) -> bool:

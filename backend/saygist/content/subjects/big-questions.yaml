@@ -61,7 +61,7 @@ topics:
             - Socrates wrote many books
             - Socrates wrote the Republic
             - we have his own writings
-            - he wrote his ideas down in his books
+            - Socrates himself published his philosophy
             - he wrote lots of dialogues himself
           correction: Socrates left no writings; the dialogues are by Plato and others.
         - wordings:
@@ -77,7 +77,7 @@ topics:
             - he claimed to know everything
           correction: He claimed no expert knowledge and worked by questioning other people.
         - wordings:
-            - Socrates escaped into exile
+            - Socrates fled Athens and lived in exile
             - he died peacefully of old age
             - the Romans executed him
           correction: An Athenian jury condemned him, and he refused to flee and drank hemlock.

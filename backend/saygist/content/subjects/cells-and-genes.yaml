@@ -129,7 +129,7 @@ topics:
           correction: DNA is made of nucleotides and holds the instructions for making proteins.
         - wordings: [each type of cell has different DNA, eye cells only contain eye genes, DNA is only found in blood, each organ has its own separate DNA, different cells carry different genes]
           correction: Nearly all your cells hold the same DNA and differ in which genes they use.
-        - wordings: [A pairs with G, C pairs with T, any base can pair with any other]
+        - wordings: [A pairs with G, C pairs with T, the bases pair up at random]
           correction: A pairs with T, and C pairs with G.
         - wordings: [DNA is a triple helix, DNA has three strands, uracil is one of the DNA bases]
           correction: DNA has two strands, and its bases are adenine, thymine, cytosine and guanine.

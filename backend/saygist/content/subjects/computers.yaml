@@ -325,11 +325,11 @@ topics:
             - each transistor is a tiny mechanical switch that moves
           correction: A transistor switches electrically, with no moving parts.
         - wordings:
-            - an AND gate needs only one input on
-            - an OR gate needs both inputs on
-            - an AND gate fires if either is on
-            - an AND gate outputs one if either input is one
-          correction: AND needs every input on, while OR needs at least one.
+            - an inverter passes the signal straight through
+            - a NOT gate needs two inputs
+            - a NOT gate leaves its input unchanged
+            - every kind of gate follows the same rule
+          correction: AND needs every input on, OR needs at least one, and NOT flips its single input.
         - wordings:
             - transistors are made of plastic
             - a transistor is a tiny light bulb
@@ -593,7 +593,7 @@ topics:
           correction: Lossless compression restores every bit of the original.
         - wordings:
             - you can keep zipping a file to make it ever smaller
-            - any file can be shrunk
+            - every file can be shrunk further
             - compressing twice halves it again
             - zip it again and again and it keeps shrinking
           correction: Once the patterns are used up, further lossless compression gains nothing.

@@ -56,7 +56,7 @@ topics:
       misconceptions:
         - wordings:
             - a valid argument always has a true conclusion
-            - valid just means true
+            - valid is simply another word for true
             - if the logic works the conclusion must be right whatever the premises
             - if it is valid the conclusion has to be true
           correction: Validity concerns only the link; false premises can lead validly to a false conclusion.

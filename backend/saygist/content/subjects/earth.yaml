@@ -461,7 +461,7 @@ topics:
             - there was only one ice age
             - ice ages happen because the Sun burns less brightly
             - the ice arrived suddenly within a few years
-            - there has been just one ice age
+            - there has been a single ice age in all of history
           correction: Ice has advanced many times, over millennia, paced by changes in the Earth's orbit.
         - wordings:
             - sea levels rose during the ice age

@@ -150,7 +150,7 @@ topics:
             - poles are made of static charge
           correction: A magnet has no charged ends, and its poles come from aligned electron spins.
         - wordings:
-            - like poles attract each other
+            - matching poles attract each other
             - two north poles pull together
             - opposite poles repel
           correction: Like poles repel and opposite poles attract.

@@ -366,7 +366,7 @@ topics:
             - humans first evolved in Africa and then spread to Europe and Asia
           followUpQuestion: Where did we come from, and who else was around?
       misconceptions:
-        - wordings: [we evolved from chimpanzees, humans descend from today's monkeys, chimps turned into people, we came from chimps, we used to be chimpanzees, our ancestors were chimpanzees]
+        - wordings: [we evolved from chimpanzees, humans descend from today's monkeys, chimps turned into people, we came from chimps, we used to be chimpanzees, chimpanzees are our direct ancestors]
           correction: Humans and chimpanzees both descend from an extinct ancestor that was neither.
         - wordings: [it was one straight line from ape to man, Neanderthals turned into us, each species simply became the next, it was a straight ladder with each species replacing the last]
           correction: Many human species branched off and coexisted, and Neanderthals were cousins who interbred with us.

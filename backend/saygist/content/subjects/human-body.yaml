@@ -71,7 +71,7 @@ topics:
           correction: Blood is always red, and only darker when it carries less oxygen.
         - wordings: [the heart makes blood, the heart cleans the blood, the heart itself adds the oxygen, the heart puts oxygen into the blood]
           correction: The heart only pumps, while bone marrow makes blood cells and the lungs add oxygen.
-        - wordings: [the left side pumps blood to the lungs, the right side pumps to the whole body, the heart has two chambers]
+        - wordings: [the left side pumps blood to the lungs, the right side pumps to the whole body, the heart has only two chambers in total]
           correction: Of the four chambers, the right pair sends blood to the lungs and the left pair supplies the body.
     searchPhrases: [circulatory system, how the heart works, chambers of the heart, arteries and veins, what makes a heartbeat, cardiovascular system, blood circulation]
   - id: t016
@@ -134,7 +134,7 @@ topics:
           correction: Air is mostly nitrogen, and a breath out still holds about 16 per cent oxygen and only 4 per cent carbon dioxide.
         - wordings: [the diaphragm moves up when you breathe in, the diaphragm relaxes to inhale, the diaphragm contracts to push air out]
           correction: The diaphragm contracts and moves down when you breathe in.
-        - wordings: [we breathe in to get carbon dioxide, oxygen is the waste gas, the lungs turn oxygen into carbon dioxide]
+        - wordings: [we inhale to get the carbon dioxide that our cells need, oxygen is the waste gas, the lungs turn oxygen into carbon dioxide]
           correction: The lungs take in oxygen and release carbon dioxide that cells have made.
     searchPhrases: [respiratory system, how lungs work, gas exchange, what does the diaphragm do, why we need oxygen, why do I get out of breath]
   - id: t017
@@ -202,7 +202,7 @@ topics:
           correction: Bone is living tissue with a blood supply, and it is rebuilt throughout life.
         - wordings: [ligaments attach muscle to bone, tendons join one bone to another bone, tendons and ligaments are the same, ligaments connect your muscles to your bones]
           correction: Ligaments join bone to bone, and tendons join muscle to bone.
-        - wordings: [muscles push the bones, a muscle pushes your arm straight, bones move by themselves]
+        - wordings: [muscles push the bones, a muscle pushes your arm straight, bones move under their own power]
           correction: Muscles can only pull, so they work in opposing pairs.
         - wordings: [the knee is a ball and socket joint, the shoulder is a hinge joint, all joints move the same way]
           correction: The knee is a hinge that bends one way, while the shoulder is a ball and socket.

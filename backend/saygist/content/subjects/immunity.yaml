@@ -62,7 +62,7 @@ topics:
             - for viruses you need vaccines or antivirals instead
           followUpQuestion: Why won't a doctor give you penicillin for a cold?
       misconceptions:
-        - wordings: [antibiotics kill viruses, you take antibiotics to cure a cold or flu, antibiotics work on both of them, antibiotics clear up viral infections too]
+        - wordings: [antibiotics kill viruses, you take antibiotics to cure a cold or flu, antibiotics work equally well against viruses, antibiotics clear up viral infections too]
           correction: Antibiotics attack structures that only bacteria have, so they do nothing against viruses.
         - wordings: [all bacteria are harmful, bacteria always make you sick, every kind of bacteria causes disease]
           correction: Most bacteria are harmless, and many are essential to our health.

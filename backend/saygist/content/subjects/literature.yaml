@@ -263,8 +263,8 @@ topics:
             - a narrator cannot be wrong
           correction: Narrators can lie, misunderstand or leave things out.
         - wordings:
-            - first person uses he and she
-            - third person uses I
+            - first person is told by an outside narrator
+            - third person speaks to the reader as a character
             - second person means two narrators
           correction: First person says I, second person says you, and third person says he, she or they.
     searchPhrases: [first person versus third person, unreliable narrator, omniscient narrator, narrative voice, which POV should I write in, who tells the story, narrative perspective]
@@ -610,6 +610,6 @@ topics:
         - wordings:
             - Shakespeare wrote novels
             - he only wrote tragedies
-            - he wrote nothing but plays
+            - he never wrote any poems
           correction: He wrote comedies, histories, tragedies and poems, but no novels.
     searchPhrases: [William Shakespeare, Hamlet and Macbeth, Romeo and Juliet, understand Shakespeare's plays, why study Shakespeare, Elizabethan theatre, the Bard]

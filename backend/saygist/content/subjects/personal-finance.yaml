@@ -133,7 +133,7 @@ topics:
           followUpQuestion: What does compounding do to a debt?
       misconceptions:
         - wordings:
-            - you earn the same amount every year
+            - compounding earns the same amount every year
             - compound interest is paid only on the original sum
             - the balance grows in a straight line
             - it adds the same fixed amount each year

@@ -386,7 +386,7 @@ topics:
           correction: Bleached coral is alive but starving, and can recover if the water cools soon enough.
         - wordings: [bleaching is caused by bleach in the water, acid burns the colour off, sunscreen is the main cause of bleaching]
           correction: Mass bleaching is caused mainly by unusually warm water.
-        - wordings: [the algae are parasites that harm the coral, coral gets nothing from its algae, bleaching is when algae move in]
+        - wordings: [the algae are parasites that harm the coral, coral gets nothing from its algae, bleaching is when algae invade the coral]
           correction: The algae feed the coral, and bleaching happens when it loses them.
     searchPhrases: [coral bleaching, Great Barrier Reef, marine biology, ocean acidification, is coral alive, marine ecosystems, life in the sea]
   - id: t063

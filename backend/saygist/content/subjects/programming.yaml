@@ -174,7 +174,7 @@ topics:
         - wordings:
             - an if statement is a loop
             - if statements repeat the code
-            - an if loop runs over and over
+            - an if statement keeps repeating until it is false
           correction: An if statement chooses once whether to run some code, while a loop repeats it.
     searchPhrases: [coding basics, what is a variable, for loop and while loop, what is a function in code, Python fundamentals, building blocks of code, parameters and return values]
 

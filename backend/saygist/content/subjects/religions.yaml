@@ -317,7 +317,7 @@ topics:
         - wordings:
             - Hinduism was founded by one prophet
             - Krishna or Buddha founded Hinduism
-            - it has just one holy book
+            - it has a single holy book
             - it has a single founder and one holy book
           correction: Hinduism has no single founder and many scriptures.
         - wordings:
@@ -567,7 +567,7 @@ topics:
             - God exists because nobody has shown otherwise
           correction: That a claim has not been disproved does not show that it is true.
         - wordings:
-            - the problem of evil is an argument for God
+            - the problem of evil supports belief in God
             - the design argument is about a first cause
             - the cosmological argument is about suffering
             - the problem of evil is used to prove God exists

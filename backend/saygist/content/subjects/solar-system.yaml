@@ -298,7 +298,7 @@ topics:
             - there is only one bulge facing the Moon
             - the far side has low tide
             - high tide comes just once a day when the Moon is overhead
-            - we get one high tide a day
+            - we get a single high tide each day
             - the water only bulges on the side nearest the Moon
           correction: There is a bulge on each side, so most coasts have two high tides a day.
         - wordings:

@@ -368,7 +368,7 @@ topics:
           followUpQuestion: What is it doing, and what would halt it?
       misconceptions:
         - wordings:
-            - it is just a natural cycle
+            - it is simply part of a natural cycle
             - the Sun is causing the current warming
             - volcanoes emit more carbon than humans
             - the warming is all natural

@@ -6,6 +6,7 @@ import pytest
 
 from saygist.analysis.scoring.built_in_scorer import BuiltInScorer
 from saygist.analysis.scoring.contracts import Explanation, ScoringTopic
+from saygist.analysis.scoring.topic_profile import load_library_profiles
 from saygist.content.library import load_topics_by_id
 from tests.analysis.scoring import degenerate_transcripts
 from tests.analysis.scoring.factories import PASSING_SCORE, WORDS_PER_SECOND, score_transcript
@@ -32,6 +33,24 @@ def test_the_spoken_reference_summary_passes_without_mistakes():
 
     assert [key for key, score in scores.items() if score.overall < PASSING_SCORE] == []
     assert [key for key, score in scores.items() if score.misconceptions] == []
+
+
+def test_no_misconception_wording_differs_from_a_true_statement_only_by_stop_words():
+    def join_terms(passage):
+        return "".join(f"<{term.concept} {term.is_negated}>" for term in passage.terms)
+
+    ambiguous_wordings = [
+        wording.passage.text
+        for profile in load_library_profiles().values()
+        for claim in profile.false_claims
+        for wording in claim.wordings
+        for statement in profile.statements.passages
+        if len(wording.passage.terms) > 1
+        and statement.text != claim.correction
+        and join_terms(wording.passage) in join_terms(statement)
+    ]
+
+    assert ambiguous_wordings == []
 
 
 def test_a_topic_that_shares_a_library_title_is_scored_against_its_own_summary():

@@ -121,8 +121,13 @@ def test_a_contradiction_of_imported_notes_is_only_a_doubt():
             "panic makes the heart race",
             "a panic attack can feel like a heart attack",
         ),
+        (
+            "the mean is best for skewed incomes",
+            "the median is best for skewed incomes",
+            "the median is best for skewed incomes",
+        ),
     ],
-    ids=["false term absent", "terms swapped", "two clauses", "predicate denied", "hedged"],
+    ids=["false term absent", "terms swapped", "two clauses", "predicate denied", "hedged", "mean"],
 )
 def test_a_true_claim_is_told_apart_from_a_similar_misconception(wording, statement, claim):
     topic = make_topic()
@@ -148,8 +153,12 @@ def test_a_true_claim_is_told_apart_from_a_similar_misconception(wording, statem
             "At the end is a tiny gap, the synapse.",
             "it is all or nothing at the end is a tiny gap the synapse",
         ),
+        (
+            "America feared communism would spread across Asia.",
+            "the north was communist and the south wasn't america feared communism would spread",
+        ),
     ],
-    ids=["too ... to", "next clause", "all or nothing"],
+    ids=["too ... to", "next clause", "all or nothing", "previous clause"],
 )
 def test_a_negation_that_agrees_with_the_statement_is_not_flagged(statement, claim):
     topic = make_topic(reference_summary=statement, rubric=None)
