@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from saygist.analysis.goals.spelling import Spelling
 from saygist.analysis.goals.terms import TermExtractor, split_words
+from saygist.analysis.word_frequency import measure_rarity
 from saygist.content.goal_vocabulary import GoalVocabulary, UncoveredArea
 
 BACKGROUND_FOCUS = 0.4
@@ -103,7 +104,7 @@ class GoalParser:
 
     def weigh_word(self, word: str) -> float:
         is_context = self._extractor.reduce_word(word) in self._context_terms
-        return CONTEXT_WORD_WEIGHT if is_context else self._spelling.weigh_word(word)
+        return CONTEXT_WORD_WEIGHT if is_context else measure_rarity(word)
 
     def _read_focused_words(self, goal_text: str) -> list[tuple[str, float]]:
         """Returns each content word with its focus."""

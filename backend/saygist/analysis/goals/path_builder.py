@@ -1,7 +1,6 @@
 """Walks the library's prerequisites into an ordered path."""
 
 from collections.abc import Iterable
-from statistics import fmean
 
 from saygist.content.models import LibraryTopic, Subject
 
@@ -10,8 +9,8 @@ MAX_STEP_COUNT = 12
 # A path grows beyond the minimum only with topics that are closely tied to its targets.
 PREFERRED_STEP_COUNT = 6
 CLOSE_AFFINITY = 6
-UNRELATED_AFFINITY = -3
-EXTRA_STEP_PENALTY = 0.5
+RELATED_STEP_PENALTY = 1.5
+UNRELATED_STEP_PENALTY = 6
 
 
 class PathBuilder:
@@ -50,9 +49,10 @@ class PathBuilder:
 
         def rate_candidate(topic_id: str) -> float:
             """A topic brings its missing prerequisites, and each one lowers its rating."""
-            added_ids = self._closures[topic_id] - step_ids
-            mean_affinity = fmean(affinities.get(key, UNRELATED_AFFINITY) for key in added_ids)
-            return mean_affinity - EXTRA_STEP_PENALTY * (len(added_ids) - 1)
+            return affinities[topic_id] - sum(
+                RELATED_STEP_PENALTY if key in affinities else UNRELATED_STEP_PENALTY
+                for key in self._closures[topic_id] - step_ids - {topic_id}
+            )
 
         while len(step_ids) < PREFERRED_STEP_COUNT:
             best_id = max((k for k in affinities if k not in step_ids), key=rate_candidate)

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Sequence
+from functools import lru_cache
 
 from saygist.analysis.text.stems import normalize_spelling, stem_word
 from saygist.analysis.text.stop_words import STOP_WORDS, parse_words
@@ -12,15 +13,17 @@ from saygist.content.goal_vocabulary import Wording
 _DOCTRINE_ENDING = re.compile(r"(?<=\w{4})is[mt]s?$")
 
 
-def split_words(text: str) -> list[str]:
-    return [token.word for token in tokenize_text(text)]
+@lru_cache(maxsize=50_000)
+def split_words(text: str) -> tuple[str, ...]:
+    """Cached, because building the index splits each of the library's texts several times."""
+    return tuple(token.word for token in tokenize_text(text))
 
 
 class TermExtractor:
     def __init__(self, wording: Wording) -> None:
-        self.ignored_words = STOP_WORDS | parse_words(wording.ignored_words)
+        self._ignored_words = STOP_WORDS | parse_words(wording.ignored_words)
         self._unstemmed_words = parse_words(wording.unstemmed_words)
-        self._synonyms_by_first_word: dict[str, list[tuple[list[str], list[str]]]] = {}
+        self._synonyms_by_first_word: dict[str, list[tuple[Sequence[str], Sequence[str]]]] = {}
         for replacement, wordings in wording.synonyms.items():
             for words in map(split_words, wordings):
                 entries = self._synonyms_by_first_word.setdefault(words[0], [])
@@ -32,7 +35,7 @@ class TermExtractor:
 
     def select_words(self, words: Sequence[str]) -> list[str]:
         """Replaces synonyms, then drops the words that name no subject."""
-        return [word for word in self._replace_synonyms(words) if word not in self.ignored_words]
+        return [word for word in self._replace_synonyms(words) if word not in self._ignored_words]
 
     def reduce_word(self, word: str) -> str:
         if word in self._unstemmed_words or word.removesuffix("s") in self._unstemmed_words:
@@ -44,7 +47,7 @@ class TermExtractor:
         index = 0
         while index < len(words):
             for source, replacement in self._synonyms_by_first_word.get(words[index], ()):
-                if words[index : index + len(source)] == source:
+                if tuple(words[index : index + len(source)]) == source:
                     yield from replacement
                     index += len(source)
                     break

@@ -44,3 +44,5 @@
   phrases: [graphic design, typography, calligraphy, watercolour, oil painting, animation, sculpting]
 - nearestSubjectIds: [weather-and-climate]
   phrases: [northern lights, aurora, lightning, thunder, ozone, wildfires]
+- nearestSubjectIds: [statistics, investing]
+  phrases: [black swan event]

@@ -34,3 +34,9 @@ def test_a_target_that_exceeds_the_step_limit_is_left_out(builder):
 
     assert {"t116", "t202"} <= set(step_ids)
     assert "t336" not in step_ids
+
+
+def test_a_short_path_continues_with_the_topic_that_builds_on_its_target(paths_by_target_id):
+    titles = [topic.title for topic in paths_by_target_id["t001"]]
+
+    assert titles[-2:] == ["How vaccines work", "Herd immunity"]
