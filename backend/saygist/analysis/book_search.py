@@ -66,7 +66,7 @@ def label_books(books: list[Book]) -> list[RecommendedBook]:
         entry = _find_catalogue_entry(book)
         source = BookSource.CATALOGUE if entry else BookSource.SUGGESTION
         [labelled_book] = attach_source([entry or book], source)
-        key = (*_normalize_title(labelled_book.title), labelled_book.author.casefold())
+        key = (*normalize_title(labelled_book.title), labelled_book.author.casefold())
         labelled_books.setdefault(key, labelled_book)
     return list(labelled_books.values())
 
@@ -141,7 +141,7 @@ def load_book_index() -> dict[Term, dict[str, float]]:
     }
 
 
-def _normalize_title(title: str) -> Term:
+def normalize_title(title: str) -> Term:
     """Ignores the subtitle, case, accents and a leading article."""
     words = [token.stem for token in tokenize_text(title.partition(":")[0])]
     return tuple(word for word in words if word not in ("the", "a", "an"))
@@ -155,7 +155,7 @@ def _extract_surnames(author: str) -> set[str]:
 
 def _find_catalogue_entry(book: Book) -> Book | None:
     author_words = {token.word for token in tokenize_text(book.author)}
-    entries = _index_books_by_title().get(_normalize_title(book.title), [])
+    entries = _index_books_by_title().get(normalize_title(book.title), [])
     return next((e for e in entries if _extract_surnames(e.author) & author_words), None)
 
 
@@ -164,5 +164,5 @@ def _index_books_by_title() -> dict[Term, list[Book]]:
     books_by_title = defaultdict(list)
     for subject in load_book_subjects():
         for book in subject.books:
-            books_by_title[_normalize_title(book.title)].append(book)
+            books_by_title[normalize_title(book.title)].append(book)
     return dict(books_by_title)

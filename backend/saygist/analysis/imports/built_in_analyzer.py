@@ -17,12 +17,11 @@ from saygist.analysis.imports.notes.pairs import PairSet, collect_pairs
 from saygist.analysis.imports.notes.reading_list import complete_books, extract_books
 from saygist.analysis.imports.notes.sections import Division, Section, divide_notes
 from saygist.analysis.imports.notes.sentences import Sentence
-from saygist.analysis.imports.notes.titles import clean_heading, find_title_index
+from saygist.analysis.imports.notes.titles import clean_heading, find_title_index, is_structural
 from saygist.analysis.imports.notes.topics import SAMPLE_LENGTH, build_topic
-from saygist.content.models import TopicContent
+from saygist.content.models import Category, TopicContent
 
 _MIN_STEP_SAMPLE_LENGTH = 4000
-_CONTEXT_DEPENDENT_TITLES = ("introduction", "overview", "background", "conclusion", "summary")
 _CATEGORY_SAMPLE_LENGTH = 6000
 
 
@@ -63,10 +62,12 @@ def _propose_test(title: str | None, pairs: PairSet, text: str) -> ImportProposa
 
 
 def _name_test(pairs: PairSet) -> str:
-    sample = [Sentence(f"{item.q} {item.a}") for item in pairs.items[:50]]
-    phrases = rank_key_phrases(sample)
-    noun = "questions" if pairs.kind is PairKind.QUESTION else "and other terms"
-    return f"{clean_heading(phrases[0].text)} {noun}" if phrases else "Imported test"
+    sample = [f"{item.q} {item.a}" for item in pairs.items[:50]]
+    if pairs.kind is PairKind.QUESTION:
+        category = infer_category(" ".join(sample))
+        return "Study questions" if category is Category.OTHER else f"{category.title()} questions"
+    phrases = rank_key_phrases([Sentence(text) for text in sample])
+    return f"{clean_heading(phrases[0].text)} and other terms" if phrases else "Imported test"
 
 
 def _propose_topic(title: str | None, blocks: list[Block]) -> ImportProposal:
@@ -110,7 +111,7 @@ def _build_step(
     section: Section, program_title: str | None, sample_length: int
 ) -> TopicContent | None:
     title = section.title
-    if title and program_title and title.lower() in _CONTEXT_DEPENDENT_TITLES:
+    if title and program_title and is_structural(title):
         title = f"{program_title}: {title.lower()}"
     topic = build_topic(title, section.blocks, sample_length)
     return topic or build_topic(title, [Block(title or "")])

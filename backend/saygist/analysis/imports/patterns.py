@@ -22,11 +22,16 @@ SEPARATORS = {
     "tab": re.compile(r"\s?\t\s*"),
     "leader": re.compile(r"\s?(?:(?:\. ?){4,}+|…{2,}+|_{3,}+)\s*"),
     "arrow": re.compile(r"\s?(?:<?[-=]>|[→⇒↔⟶])\s*"),
-    "dash": re.compile(r"\s[-–—−~]{1,2}\s*|(?<=[^\s\d-])[-–]{1,2}\s+(?!and |or )"),
+    # After a comma, a hyphen starts an inflected ending: "der Tisch, -e".
+    "dash": re.compile(r"(?!(?<=,)\s-)\s[-–—−~]{1,2}\s*|(?<=[^\s\d-])[-–]{1,2}\s+(?!and |or )"),
     "colon": re.compile(r"\s?(?:(?<!\d)::?(?!//)|:(?=\s|$)|：)-?\s*"),
     "equals": re.compile(r"\s?[=＝]\s*"),
     "long_dash": re.compile(r"(?<=\D)[—–]\s*"),
 }
+# A term in another script, and then its meaning in Latin letters.
+TWO_SCRIPT_ENTRY = re.compile(
+    rf"^[\u0370-\u1dff\u1f00-\u1fff\uac00-\ud7af{CJK}][^A-Za-z]*\s[A-Za-z][ -~]*$"
+)
 SENTENCE_END = re.compile(r"[.!?。！？][\"”’')\]*]*$")
 _ENTRY_START = re.compile(
     r"(?:[^\s,.;:]+ ){0,3}[^\s,.;:]+"
@@ -42,7 +47,7 @@ def starts_entry(text: str) -> bool:
 
 def share_separator(first: str, second: str) -> bool:
     """Whether both lines have a separator that running text seldom has twice in a row."""
-    patterns = (SEPARATORS[name] for name in ("leader", "arrow", "equals"))
+    patterns = [TWO_SCRIPT_ENTRY, *(SEPARATORS[name] for name in ("leader", "arrow", "equals"))]
     return any(pattern.search(first) and pattern.search(second) for pattern in patterns) or any(
         first.count(dash) == second.count(dash) == 1 for dash in (" - ", " – ", " — ", " / ")
     )

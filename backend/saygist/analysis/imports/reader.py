@@ -6,6 +6,7 @@ from collections import deque
 from collections.abc import Callable, Iterable
 from concurrent.futures import Future, ThreadPoolExecutor
 from functools import partial
+from typing import TYPE_CHECKING
 
 import numpy as np
 
@@ -35,7 +36,9 @@ from saygist.analysis.imports.reading.page_reading import (
 )
 from saygist.analysis.imports.reading.pdf import open_pdf
 from saygist.analysis.imports.reading.pdf_messages import PdfPage
-from saygist.analysis.language_model import LanguageModel
+
+if TYPE_CHECKING:  # The model client is slow to import, and most servers have no vision model.
+    from saygist.analysis.language_model import LanguageModel
 
 READING_TIMEOUT_SECONDS = 240
 # Each thread holds one page and one Tesseract process, so this bounds the job's memory.
@@ -47,7 +50,7 @@ _PageTask = Callable[[], PageReading]
 class FileNotesReader:
     def __init__(
         self,
-        vision_model: LanguageModel | None = None,
+        vision_model: "LanguageModel | None" = None,
         timeout_seconds: float = READING_TIMEOUT_SECONDS,
     ) -> None:
         self._vision_model = vision_model

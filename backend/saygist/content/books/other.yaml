@@ -221,6 +221,21 @@
       author: Erving Goffman
       note: Social life analysed as a performance.
 
+- id: computational-social-science
+  title: Computational social science
+  category: other
+  searchTerms: [social network analysis, digital trace data, text as data, agent-based model, homophily, topic model, social data, computational sociology]
+  books:
+    - title: Bit by Bit
+      author: Matthew J. Salganik
+      note: How to do social research with digital data, and its ethics.
+    - title: Networks, Crowds, and Markets
+      author: David Easley and Jon Kleinberg
+      note: How connections shape what groups of people do.
+    - title: Text as Data
+      author: Justin Grimmer, Margaret E. Roberts and Brandon M. Stewart
+      note: Methods for measuring ideas in large collections of text.
+
 - id: anthropology
   title: Anthropology
   category: other

@@ -7,6 +7,7 @@ from saygist.analysis.errors import AnalysisError
 from saygist.analysis.imports.built_in_analyzer import BuiltInAnalyzer
 from saygist.analysis.imports.contracts import Classification
 from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
+from saygist.analysis.imports.notes.statement_questions import convert_to_question
 from saygist.content.models import Category
 from tests.analysis.imports.documents import GLOSSARY, PROSE
 
@@ -150,3 +151,39 @@ def test_any_text_gives_a_complete_proposal_or_a_named_failure(fragments, classi
         assert proposal.title and (proposal.items or proposal.topics)
         assert all(item.q and item.a for item in proposal.items)
         assert all(t.title and t.keywords and t.reference_summary for t in proposal.topics)
+
+
+@pytest.mark.parametrize(
+    ("opening", "headings"),
+    [
+        ("# Biology\n## Course outline", ["### 1.", "### 2.", "### 3.", "### 4."]),
+        ("# Biology", ["## Jan 12:", "## Jan 19:", "## Jan 26:", "## Feb 2:"]),
+        ("# Biology final review", ["I.", "II.", "III.", "IV."]),
+    ],
+)
+def test_turns_a_course_outline_into_steps(opening, headings):
+    titles = ["Cells", "Genes", "Plants", "Animals"]
+    sections = [
+        f"{heading} {title}\n• Structure and metabolism\n• Growth and reproduction"
+        for heading, title in zip(headings, titles, strict=True)
+    ]
+
+    proposal = analyze_text("\n".join([opening, *sections]))
+
+    assert [topic.title for topic in proposal.topics] == titles
+
+
+@pytest.mark.parametrize(
+    ("statement", "question"),
+    [
+        ("The rate depends on temperature.", "What does the rate depend on?"),
+        ("Magnetic stripes show seafloor spreading.", "What do magnetic stripes show?"),
+        ("Newton proposed three laws.", "What did Newton propose?"),
+        ("The Black Death was a pandemic.", "What was the Black Death?"),
+        ("It causes fever.", None),
+        ("Birth control spread in the 1960s.", None),
+        ("The plague was caused by fleas.", None),
+    ],
+)
+def test_turns_a_statement_into_a_question(statement, question):
+    assert convert_to_question(statement, notes=statement) == question

@@ -156,3 +156,84 @@ def test_reads_a_list_however_it_was_typed(rows, marker, separator, line_end, pr
     text = format_lines(f"{marker}{{}}{separator}{{}}", rows).replace("\n", line_end)
 
     assert extract_pairs(prefix + text) == rows
+
+
+def format_multiple_choice(template):
+    return format_lines(template, [(*pair, "Danton", "1815") for pair in QUESTIONS])
+
+
+@pytest.mark.parametrize(
+    "key",
+    [
+        "# Revolution quiz - ANSWERS\n1. B\n2. B\n3. B\n4. B\n5. B",
+        "Answers: 1-B, 2-B, 3-B, 4-B, 5-B",
+        "Answer key\n1\t2\t3\t4\t5\nB\tB\tB\tB\tB",
+        "Key\nQuestion\tAnswer\n1\tB\n2\tB\n3\tB\n4\tB\n5\tB",
+    ],
+)
+def test_resolves_options_through_an_answer_key(key):
+    sheet = format_multiple_choice("{n}. {0}\nA. {2}\tC. {3}\nB. {1}\tD. Paris")
+
+    assert extract_pairs(f"{sheet}\n{key}") == QUESTIONS
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        "{n}. {0}\na. {2}\nb. {1}\nANS: B PTS: 1 DIF: Easy",
+        "Question {n}\n{0}\n(A) {2}\n(B) {1}\nCorrect answer: (B)\nExplanation: See the notes.",
+    ],
+)
+def test_leaves_out_the_labels_of_a_test_bank(template):
+    assert extract_pairs(format_multiple_choice(template)) == QUESTIONS
+
+
+def test_lists_the_options_of_a_question_that_refers_to_them():
+    sheet = format_multiple_choice("{n}. {0}\na. {2}\nb. {1}\nAnswer: b")
+    sheet += "\n6. Which of the following was a queen?\na. Danton\nb. Marie\nAnswer: b"
+
+    question = "Which of the following was a queen? (Danton; Marie)"
+    assert extract_pairs(sheet)[-1] == (question, "Marie")
+
+
+MATCHING_SHEET = "\n".join(
+    f"___ {index + 1}. {GLOSSARY[index][0]}\t{letter}. {GLOSSARY[4 - index][1]}"
+    for index, letter in enumerate("ABCDE")
+)
+
+
+def test_pairs_a_matching_exercise_by_its_key():
+    assert extract_pairs(f"{MATCHING_SHEET}\nKey: 1-E, 2-D, 3-C, 4-B, 5-A") == GLOSSARY[:5]
+
+
+def test_does_not_pair_a_matching_exercise_by_its_rows():
+    assert analyze_text(MATCHING_SHEET).items == []
+
+
+NOUNS = [
+    ("der", "Tisch", "kitchen table"),
+    ("die", "Lampe", "reading lamp"),
+    ("das", "Fenster", "window"),
+    ("der", "Teppich", "carpet"),
+    ("die", "Treppe", "flight of stairs"),
+]
+
+
+def test_joins_a_column_of_articles_to_its_nouns():
+    pairs = extract_pairs(format_lines("{}\t{}\t{}", NOUNS))
+
+    assert pairs == [(f"{article} {noun}", meaning) for article, noun, meaning in NOUNS]
+
+
+def test_keeps_an_inflected_ending_with_its_term():
+    assert extract_pairs(format_lines("{} {}, -e - {}", NOUNS))[0] == ("der Tisch, -e", NOUNS[0][2])
+
+
+def test_puts_a_romanization_in_parentheses():
+    assert extract_pairs(format_lines("{0} {2} - {3}", JAPANESE))[0][0] == "水 (mizu)"
+
+
+def test_splits_a_lower_case_term_from_its_capitalized_definition():
+    entries = [(term.lower(), definition) for term, definition in GLOSSARY]
+
+    assert extract_pairs(format_lines("{} {}", entries)) == entries

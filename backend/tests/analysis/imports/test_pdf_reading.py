@@ -145,3 +145,14 @@ def test_stops_when_the_progress_callback_raises(tmp_path, read_files):
 
 def map_paragraphs(texts):
     return [create_paragraph(text) for text in texts]
+
+
+def test_orders_letters_that_are_drawn_after_their_line(tmp_path, read_files):
+    canvas = Canvas(str(tmp_path / "notes.pdf"))
+    for y in range(700, 500, -40):
+        canvas.drawString(72, y, "el ni")
+        canvas.drawString(72 + canvas.stringWidth("el niñ"), y, "o: the little boy next door")
+        canvas.drawString(72 + canvas.stringWidth("el ni"), y, "ñ")
+    canvas.save()
+
+    assert read_files(tmp_path / "notes.pdf").text.count("el niño: the little boy next door") == 5

@@ -13,6 +13,7 @@ from saygist.analysis.imports.patterns import (
     CJK,
     LIST_MARKER,
     SEPARATORS,
+    TWO_SCRIPT_ENTRY,
     count_words,
     resolve_hyphens,
     starts_entry,
@@ -144,6 +145,8 @@ def _get_unseparated_term(paragraph: Paragraph) -> str | None:
         return None
     end = marker_count + term_length
     term = " ".join(word.text for word in words[:end])
+    if TWO_SCRIPT_ENTRY.match(paragraph.text):
+        return None  # A fallback font can lose the style, so the script is the better boundary.
     junction = paragraph.text[: len(term) + 3]
     if not paragraph.text.startswith(f"{term} ") or term.endswith("?") or not _WORD.search(term):
         return None

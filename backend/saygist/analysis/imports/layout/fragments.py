@@ -3,6 +3,7 @@
 import re
 from collections import Counter
 from itertools import groupby, pairwise
+from operator import attrgetter
 
 from saygist.analysis.imports.layout.geometry import Fragment, Line, PageLayout, Row, Rule, Word
 from saygist.analysis.imports.patterns import CJK, LIST_MARKER, RIGHT_TO_LEFT
@@ -47,12 +48,18 @@ def create_line(row: Row) -> Line:
 def _group_adjacent_words(page: PageLayout) -> list[list[Word]]:
     max_gap = _MAX_RECOGNIZED_WORD_GAP if page.is_recognized else _MAX_WORD_GAP
     groups: list[list[Word]] = []
-    for word in page.words:
+    for word in _sort_within_lines(page.words):
         if groups and _are_adjacent(groups[-1][-1], word, max_gap, page.vertical_rules):
             groups[-1].append(word)
         else:
             groups.append([word])
     return groups
+
+
+def _sort_within_lines(words: list[Word]) -> list[Word]:
+    """Word processors draw the letters of a fallback font after the rest of their line."""
+    lines = groupby(words, key=attrgetter("baseline"))
+    return [word for _, line in lines for word in sorted(line, key=attrgetter("left"))]
 
 
 def _are_adjacent(first: Word, second: Word, max_gap: float, vertical_rules: list[Rule]) -> bool:

@@ -93,6 +93,8 @@ def _starts_after_sentence(paragraph: Paragraph, line: Line) -> bool:
         return True
     if count_words(line.text) <= 4 and line.text[-1].isalnum():
         return True
+    if line.text[0].islower() and paragraph.text[0].islower() and len(previous.words[-1].text) > 4:
+        return True  # The next lower-case term of a glossary; a short last word is an abbreviation.
     has_bold_term = line.words[0].is_bold and not previous.words[-1].is_bold
     return has_bold_term or (previous.text.endswith("?") and len(paragraph.lines) <= 2)
 

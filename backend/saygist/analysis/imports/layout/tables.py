@@ -13,7 +13,7 @@ _Cells = list[str]
 
 
 def read_table(rows: list[Row], page: PageLayout) -> list[Line]:
-    boundaries = _find_column_boundaries(rows)
+    boundaries = _remove_header_boundaries(rows, _find_column_boundaries(rows))
     grid = [_assign_cells(row, boundaries) for row in rows]
     if count_ruled_rows(rows, page):
         breaks = _find_ruled_breaks(rows, page)
@@ -73,6 +73,16 @@ def _find_column_boundaries(rows: list[Row]) -> list[float]:
                 boundaries.append(valley[1])
                 valley = None
     return boundaries
+
+
+def _remove_header_boundaries(rows: list[Row], boundaries: list[float]) -> list[float]:
+    """A centred header over short, left-aligned cells is not a column of its own."""
+    header, *body = (_assign_cells(row, boundaries) for row in rows)
+    return [
+        boundary
+        for index, boundary in enumerate(boundaries)
+        if header[index] or not header[index + 1] or any(cells[index + 1] for cells in body)
+    ]
 
 
 def _get_column_index(left: float, size: float, boundaries: list[float]) -> int:

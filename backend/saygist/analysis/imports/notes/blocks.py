@@ -24,6 +24,9 @@ _SPACE = re.compile(r"[^\S\t\n]")
 _CELL_GAP = re.compile(r" {3,}| \| ")
 _SECTION_NUMBER_TAB = re.compile(r"^(\d+(?:\.\d+)+\.?)\t(?=[^\t]+$)")
 _CONTENTS_ENTRY = re.compile(r"(?:\. ?){5}\s*\d{1,3}(?:\s|$)")
+_OPEN_QUESTION = re.compile(r"\d+[.)] (?:Wh|How )[^?]+")
+_ROMAN_HEADING = re.compile(r"[IVX]{1,4}\. ?(?=[A-Z])")
+_OUTLINE_LETTER = re.compile(r"^[A-H]\. ")
 _DANGLING_END = re.compile(r"(?:,|\b(?:the|of|and|or|with|by|from|an|is|are|that|which))$")
 
 
@@ -38,6 +41,10 @@ class Block:
     @property
     def is_row(self) -> bool:
         return "\t" in self.text
+
+    @property
+    def marked_text(self) -> str:
+        return f"{self.marker} {self.text}".strip()
 
     @property
     def cells(self) -> list[str]:
@@ -67,10 +74,18 @@ def infer_headings(blocks: list[Block]) -> list[Block]:
     if sum(block.level > 0 for block in blocks) >= 3:
         return blocks
     level = max((block.level for block in blocks), default=0) + 1
+    if {"I.", "II.", "III."} <= {block.text.partition(".")[0] + "." for block in blocks}:
+        return [_parse_outline_line(block, level) for block in blocks]
     return [
         replace(block, level=level) if _introduces_section(block, following) else block
         for block, following in zip(blocks, [*blocks[1:], Block("")], strict=False)
     ]
+
+
+def _parse_outline_line(block: Block, level: int) -> Block:
+    if numeral := _ROMAN_HEADING.match(block.text):
+        return Block(block.text[numeral.end() :], level)
+    return replace(block, text=_OUTLINE_LETTER.sub("", block.text))
 
 
 def _introduces_section(block: Block, following: Block) -> bool:
@@ -127,6 +142,8 @@ def _continues_line(previous: str, line: str) -> bool:
         return False
     if share_separator(previous, line):
         return False
+    if _OPEN_QUESTION.fullmatch(previous) and line.endswith("?") and count_words(line) <= 4:
+        return True
     is_prose = line[0].islower() and (count_words(previous) >= 6 or count_words(line) >= 5)
     return is_prose or _DANGLING_END.search(previous) is not None
 

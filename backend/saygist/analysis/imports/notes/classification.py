@@ -15,7 +15,12 @@ _MAX_TEST_ANSWER_WORD_COUNT = 90
 _MIN_PROGRAM_WORD_COUNT = 900
 _MIN_STEP_WORD_COUNT = 90
 _CURRICULUM_TITLE = re.compile(
-    r"^learn\b|\b(?:course|curriculum|syllabus|roadmap|(?:study|learning) (?:plan|path))\b", re.I
+    r"^learn\b|\b(?:course|curriculum|syllabus|roadmap|(?:study|learning) (?:plan|path))\b"
+    r"|\b(?:final|midterm)(?: exam)? (?:study guide|review)",
+    re.I,
+)
+_SYLLABUS_HEADING = re.compile(
+    r"(?:(?:course|weekly) (?:outline|schedule|contents?|description)|syllabus|grading):?", re.I
 )
 _ABSTRACT = re.compile(r"abstract(?:$|\s?[.:—–-])", re.I)
 _PAPER_HEADING = re.compile(
@@ -44,7 +49,10 @@ def classify_notes(
         return Classification.TEST if is_test and has_many_pairs else Classification.PROGRAM
     if is_test:
         return Classification.TEST
-    is_curriculum = len(sections) >= 4 and _CURRICULUM_TITLE.search(title or "") is not None
+    is_curriculum = len(sections) >= 4 and (
+        _CURRICULUM_TITLE.search(title or "") is not None
+        or any(_SYLLABUS_HEADING.fullmatch(block.text) for block in blocks)
+    )
     has_chapters = _has_chapters(sections) and not _is_paper(blocks, sections)
     is_program = division is Division.HEADINGS and (is_curriculum or has_chapters)
     return Classification.PROGRAM if is_program else Classification.TOPIC

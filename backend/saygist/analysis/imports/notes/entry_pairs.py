@@ -14,14 +14,16 @@ from saygist.analysis.imports.notes.languages import (
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
 from saygist.analysis.imports.notes.table_pairs import is_header_row
 from saygist.analysis.imports.patterns import SENTENCE_END, SEPARATORS, count_words, starts_entry
+from saygist.analysis.text.stop_words import STOP_WORDS
 
 _MAX_TERM_WORD_COUNT = 10
 _MAX_DEFINITION_WORD_COUNT = 90
 _MIN_STACKED_COUNT = 5
+_MIN_WEAK_COUNT = 4
 _MIN_LANGUAGE_CONTRAST = 0.7
 _NOT_A_TERM = re.compile(
     r"(?:notes?|remarks?|examples?|ex|e\.g\.|tips?|hints?|sources?|see also|directions"
-    r"|instructions|proof|nb|https?|www|slides|step \d+|fig(?:ure|\.) \d+|table \d+)",
+    r"|instructions|proof|nb|https?|www|slides|q\d+|step \d+|fig(?:ure|\.) \d+|table \d+)",
     re.I,
 )
 _BRACKETED = re.compile(r"\([^()]*\)|\[[^\[\]]*\]")
@@ -31,9 +33,10 @@ _SEPARATORS = {
         r"(?<=[^\x00-\u036f\u1e00-\u1eff\u2000-\u206f])(?:\s?[(\[][^()\[\]]*[)\]])?\s(?=[A-Za-z])"
     ),
     "part_of_speech": re.compile(
-        r"\s\(?(?:(?:n|v|adj|adv|prep)\.\)?|(?:n|v|adj|adv|noun|verb|adjective)\))\s"
+        r"\s\(?(?:(?:[nvmf]|adj|adv|prep)\.\)?|(?:n|v|adj|adv|noun|verb|adjective)\))\s"
     ),
     "acronym": re.compile(r"(?<=[A-Z0-9][A-Z]) (?=[A-Z][a-z])"),
+    "capital": re.compile(r"(?<=[a-z]) (?=[A-Z][a-z]* [a-z])"),
     "parenthesis": re.compile(r"\s\((?=[^()]+\)$)"),
     "slash": re.compile(r"\s/\s"),
     "hyphen": re.compile(r"(?<=[^\W\d]{2})-(?=[^\W\d]{2})"),
@@ -53,11 +56,15 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
     ]
     splits = [_split_entry(text) for _, text in lines]
     counts = Counter(name for split in splits for name in split)
+    if counts["script"] >= _MIN_WEAK_COUNT:
+        # A space beside a wide term reads as a cell gap, which makes some of the list a table.
+        counts["script"] += sum(blocks[index].is_row for index in used)
     body_count = sum(not block.level for block in blocks)
     accepted = [
         name
         for name in _SEPARATORS
-        if counts[name] >= (max(0.6 * body_count, 4) if name in _WEAK_SEPARATORS else 1)
+        if counts[name]
+        >= (max(0.6 * body_count, _MIN_WEAK_COUNT) if name in _WEAK_SEPARATORS else 1)
     ]
     accepted.sort(key=lambda name: (name in _WEAK_SEPARATORS, -round(counts[name] / len(lines), 1)))
     has_entry_headings = sum(
@@ -82,6 +89,7 @@ def extract_stacked_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]
         if used.isdisjoint((index, index + 1))
         and _is_term(blocks[index])
         and _is_definition(blocks[index + 1], blocks[index])
+        and not _starts_bullet_list(blocks[index + 1 : index + 3])
     ]
     indexes = [index for index in indexes if index + 1 not in indexes[:2]]  # Skips a title.
     single = [i for i in indexes if i + 2 == len(blocks) or _is_term(blocks[i + 2])]
@@ -147,9 +155,19 @@ def _split_entry(text: str) -> dict[str, tuple[str, str]]:
         is_short_line = count_words(text) <= 7 and not SENTENCE_END.search(text)
         if name in ("parenthesis", "slash", "hyphen", "comma") and not is_short_line:
             continue
+        if name == "capital" and not _starts_definition(term, meaning):
+            continue
         if meaning and _can_be_term(term, masked[: match.start()]):
             splits[name] = (term, meaning)
     return splits
+
+
+def _starts_definition(term: str, meaning: str) -> bool:
+    """Whether a capital starts a sentence rather than a name. OCR does not report a bold term."""
+    words = term.split()
+    is_name = words[-1][0].isupper() and not meaning.startswith(("A ", "An ", "The "))
+    has_stop_word = any(word.lower() in STOP_WORDS for word in (words[0], words[-1]))
+    return len(words) <= 3 and meaning.endswith(".") and not (is_name or has_stop_word)
 
 
 def _can_be_term(term: str, masked_term: str) -> bool:
@@ -160,6 +178,10 @@ def _can_be_term(term: str, masked_term: str) -> bool:
         and not _NOT_A_TERM.fullmatch(term)
         and not re.search(r"[a-z]{4}\. [A-Z]", term)
     )
+
+
+def _starts_bullet_list(blocks: list[Block]) -> bool:
+    return len(blocks) > 1 and bool(blocks[0].marker) and blocks[0].marker == blocks[1].marker
 
 
 def _is_term(block: Block) -> bool:

@@ -2,12 +2,18 @@
 
 import re
 
+from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
 from saygist.analysis.imports.notes.sentences import Sentence
-from saygist.analysis.imports.notes.titles import clean_heading, is_administrative
+from saygist.analysis.imports.notes.statement_questions import convert_to_question
+from saygist.analysis.imports.notes.titles import clean_heading, is_administrative, is_structural
 from saygist.analysis.imports.patterns import count_words
+from saygist.content.models import Keyword
 
 _MAX_QUESTION_COUNT = 4
-_MAX_SUBJECT_COUNT = 2
+_MIN_QUESTION_COUNT = 3
+# Questions from one source sound alike.
+_MAX_COUNT_PER_SOURCE = 2
+_MAX_SUBJECT_WORD_COUNT = 5
 _QUESTION_START = re.compile(r"(?:what|how|why|when|where|which|who|is|are|can|do|does) ", re.I)
 _OPEN_QUESTION = re.compile(r"(?:What|How|Why|In what|Under what|Which) [^:;]+\?")
 _VAGUE_REFERENCE = re.compile(r"\b(?:it|this|these|they|each approach|above|about)\b")
@@ -36,61 +42,83 @@ _CUED_QUESTIONS = [
     ),
     (r"\b(?:types?|kinds?|consists?|parts?|includes?)\b", "What are its main parts or kinds?"),
 ]
-_SUBJECT_QUESTIONS = ["What is meant by “{}”?", "Where does “{}” fit in?"]
 _CLOSING_QUESTIONS = [
     "Which terms do you need, and what does each one mean?",
     "Which example would make it clear to a beginner?",
 ]
 
 
-def choose_subjects(sentences: list[Sentence], summary: str, title: str) -> list[str]:
-    """Returns the subheadings and defined terms of the summary that a question can name."""
-    names = [
-        sentence.term or sentence.text[:-1]
-        for sentence in sentences
-        if _is_named(sentence, summary)
-    ]
-    subjects = [
-        subject
-        for subject in dict.fromkeys(clean_heading(name.partition("(")[0]) for name in names)
-        if 0 < count_words(subject) <= 5
-        and subject.casefold() in summary.casefold()
-        and subject.casefold() not in title.casefold()
-        and not (is_administrative(subject) or subject.endswith("?"))
-    ]
-    # Longer names are the specific ones. Most terms stay unnamed, so that they can be keywords.
-    chosen = sorted(subjects, key=lambda subject: -min(count_words(subject), 2))
-    return sorted(chosen[: min(_MAX_SUBJECT_COUNT, len(subjects) // 2)], key=subjects.index)
-
-
-def write_guide_questions(
-    title: str, sentences: list[Sentence], subjects: list[str], summary: str
-) -> list[str]:
-    own_questions = [
+def find_own_questions(sentences: list[Sentence]) -> list[str]:
+    return [
         sentence.text
         for sentence in sentences
         if _OPEN_QUESTION.fullmatch(sentence.text)
         and 4 <= count_words(sentence.text) <= 20
         and not _VAGUE_REFERENCE.search(sentence.text)
-    ]
-    cued = sorted(
-        ((len(re.findall(pattern, summary, re.I)), text) for pattern, text in _CUED_QUESTIONS),
-        key=lambda entry: -entry[0],
-    )
-    questions = [
-        *(own_questions[:2] or [_ask_about_title(title)]),
-        *(
-            template.format(subject)
-            for template, subject in zip(_SUBJECT_QUESTIONS, subjects, strict=False)
-        ),
-        *(text for count, text in cued if count >= 2),
-    ]
-    count = min(max(len(questions) + 2, 3), _MAX_QUESTION_COUNT)
-    return list(dict.fromkeys(questions + _CLOSING_QUESTIONS))[:count]
+    ][:_MAX_COUNT_PER_SOURCE]
 
 
-def _is_named(sentence: Sentence, summary: str) -> bool:
-    return sentence.is_heading or (bool(sentence.term) and sentence.text in summary)
+def write_guide_questions(
+    title: str, sentences: list[Sentence], summary: str, keywords: list[Keyword]
+) -> list[str]:
+    """Prefers the notes' own questions, then their statements and headings, then templates."""
+    keyword_stems = [get_stems(keyword.term) for keyword in keywords]
+
+    def count_keywords(text: str) -> int:
+        stems = get_stems(text)
+        return sum(contains_stems(stems, keyword) for keyword in keyword_stems)
+
+    def select_questions(candidates: list[str]) -> list[str]:
+        return [text for text in candidates if not count_keywords(text)]
+
+    statements = [s for s in sentences if not s.is_heading and s.text in summary]
+    statements.sort(key=lambda sentence: not count_keywords(sentence.text))
+    notes = " ".join(sentence.text for sentence in sentences if not sentence.is_heading)
+    asked = [text for statement in statements if (text := _ask_about_statement(statement, notes))]
+    specific = [
+        *find_own_questions(sentences),
+        *select_questions(asked)[:_MAX_COUNT_PER_SOURCE],
+        *select_questions(_ask_about_headings(title, sentences, summary))[:_MAX_COUNT_PER_SOURCE],
+        *select_questions(_list_cued_questions(summary)),
+    ]
+    opening = [_ask_about_title(title)] if len(specific) < _MAX_QUESTION_COUNT else []
+    questions = list(dict.fromkeys(opening + specific))
+    missing_count = max(_MIN_QUESTION_COUNT - len(questions), 0)
+    return (questions + _CLOSING_QUESTIONS[:missing_count])[:_MAX_QUESTION_COUNT]
+
+
+def _ask_about_statement(statement: Sentence, notes: str) -> str | None:
+    if term := _extract_subject(statement.term):
+        return f"What is meant by “{term}”?"
+    return convert_to_question(statement.text, notes)
+
+
+def _ask_about_headings(title: str, sentences: list[Sentence], summary: str) -> list[str]:
+    """Asks only about the sections from which the summary takes a sentence."""
+    headings: dict[str, None] = {}
+    heading = ""
+    for sentence in sentences:
+        if sentence.is_heading:
+            heading = _extract_subject(sentence.text)
+        elif sentence.text in summary:
+            headings[heading] = None
+    return [
+        f"What are the key points about “{heading}”?"
+        for heading in headings
+        if heading.casefold() not in title.casefold() and title.casefold() not in heading.casefold()
+    ]
+
+
+def _extract_subject(label: str) -> str:
+    """Returns "" unless the heading or term `label` is a short name for part of the material."""
+    subject = clean_heading(label.partition("(")[0])
+    is_name = count_words(subject) <= _MAX_SUBJECT_WORD_COUNT and not _QUESTION_START.match(subject)
+    return subject if is_name and not (is_administrative(subject) or is_structural(subject)) else ""
+
+
+def _list_cued_questions(summary: str) -> list[str]:
+    counts = {text: len(re.findall(pattern, summary, re.I)) for pattern, text in _CUED_QUESTIONS}
+    return sorted((text for text in counts if counts[text] >= 2), key=lambda text: -counts[text])
 
 
 def _ask_about_title(title: str) -> str:

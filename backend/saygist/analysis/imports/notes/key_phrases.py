@@ -15,17 +15,21 @@ from saygist.analysis.imports.notes.general_words import (
 from saygist.analysis.imports.notes.sentences import Sentence
 from saygist.analysis.text.stop_words import STOP_WORDS, parse_words
 from saygist.analysis.text.tokens import Token, tokenize_text
+from saygist.analysis.word_frequency import measure_rarity
 
 Stems = tuple[str, ...]
 
 _MAX_PHRASE_LENGTH = 3
 _MAX_WORD_LENGTH = 30
+_MAX_NAME_RARITY = 1.8
 _NOUN_CUES = parse_words("a an the of in on by with from into its their each every between called")
 _OBJECT_CUES = parse_words("a an the your its their his her our them him us out up")
 _VERB_CUES = parse_words(
     "to can could will would may might must should not it they we you he she which who that be"
 )
-_MODIFIER_ENDING = re.compile(r"(?:[^e]ed|[a-z]{3}ly|ous|ful|less|[a-z]{3}[ai]ble|ical|est|ler)$")
+_MODIFIER_ENDING = re.compile(
+    r"(?:[^e]ed|[a-z]{3}ly|ous|ful|less|[a-z]{3}[ai]ble|ical|etic|est|ler)$"
+)
 _NOUN_ENDING = re.compile(r"(?:tion|sion|ment|ity|ism|ness|[ae]nce|sis|ogy|ure|[eo]r)s?$")
 
 
@@ -82,17 +86,22 @@ def _iterate_phrases(text: str, tokens: list[Token]) -> Iterator[tuple[int, int,
             for end in range(start + 1, min(start + _MAX_PHRASE_LENGTH, run_end) + 1):
                 if not _is_whole_phrase(text, tokens, start, end):
                     continue
-                evidence = 1 if start == run_start else 0.55
+                follows_verb = tokens[start - 1].word.endswith("ed")
+                evidence = 1 if start == run_start or follows_verb else 0.55
                 if start == run_start and cue in _VERB_CUES:
                     evidence = 0.15
                 elif start == run_start and cue not in _NOUN_CUES and run_start:
                     evidence = 0.7
                 if end < run_end:
-                    # A word that ends in "s" after a singular noun is usually its verb.
-                    evidence *= 0.8 if tokens[end].word.endswith("s") else 0.35
+                    evidence *= 0.8 if _is_subject_and_verb(tokens[end - 1], tokens[end]) else 0.35
                 elif _precedes_object(text, tokens, end):
                     evidence *= 0.2
                 yield start, end, evidence
+
+
+def _is_subject_and_verb(first: Token, second: Token) -> bool:
+    """A word that ends in "s" is usually a verb after a singular noun, but not after a gerund."""
+    return second.word.endswith("s") and not first.word.endswith("ing")
 
 
 def _precedes_object(text: str, tokens: list[Token], end: int) -> bool:
@@ -132,6 +141,8 @@ def _is_whole_phrase(text: str, tokens: list[Token], start: int, end: int) -> bo
         return False
     if _MODIFIER_ENDING.search(last.word) and not text[last.start].isupper():
         return False
+    if text[first.start].islower() and text[last.start : last.end].istitle():
+        return False  # A name in apposition, as in "the chemist Lavoisier".
     if any(_is_plural(text[token.start : token.end]) for token in tokens[start : end - 1]):
         return False
     if end - start > 1 and any(token.word.isdecimal() for token in tokens[start:end]):
@@ -162,9 +173,14 @@ def _score_phrase(stems: Stems, occurrences: _Occurrences) -> float:
     prior = load_background().get_prior(stems)
     score = math.log2(1 + occurrences.evidence) * occurrences.emphasis * prior
     is_name = count > 0 and spelling[0].isupper()
+    rarity = max(map(measure_rarity, re.split("[ -]", spelling.lower())))
+    # Technical terms are rare in everyday English. So are names and years, however incidental.
+    score *= 0.3 + 0.3 * (
+        min(rarity, _MAX_NAME_RARITY) if is_name or spelling.isdecimal() else rarity
+    )
     if len(stems) > 1:
         is_established = occurrences.evidence > 1.3 or occurrences.emphasis > 1 or is_name
         return score * (1.5 if is_established else 1.1 - 0.3 * (len(stems) - 2))
     is_technical = is_name or _NOUN_ENDING.search(spelling) is not None
-    score *= min(0.6 + 0.05 * len(spelling), 1.1) * (1.2 if is_technical else 1)
+    score *= 1.1 if is_technical else 0.9
     return score * (0.6 if spelling.endswith("ing") else 1)

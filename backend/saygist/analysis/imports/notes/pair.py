@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from saygist.analysis.imports.notes.sentences import split_sentences
+from saygist.analysis.imports.patterns import CJK
 
 _MAX_ANSWER_LENGTH = 600
 _PART = r"(?:[nvfm]|adj|adv|prep|conj|pron|interj|v[it])"
 _LEADING_PART_OF_SPEECH = re.compile(
-    rf"(?:(?:\w{{1,3}}\.?/)?[ナイ]?{_PART}\.\s+(?![a-z]\.)"
+    rf"(?:(?:\w{{0,3}}\.? ?/ ?)*(?:[ナイ]|\w{{1,2}}-)?{_PART}\.\s+(?![a-z]\.)"
     rf"|\((?:{_PART}\.?|noun|verb|adjective|adverb)\)[\s:–-]+)(?:\[[^\]]*\]\s*)?"
 )
 _TRAILING_PART_OF_SPEECH = re.compile(rf"\s\((?:{_PART}\.|n|v|adj|adv|noun|verb|adjective)\)$")
@@ -17,6 +18,9 @@ _SOURCE_LINK = re.compile(r"\s?[;.] ?\(?(?:Sources?|Link|Read more)\)?\.?$|\s\(?
 _TRAILING_EXAMPLE = re.compile(r"(?<=\w)\.? \([A-Z][^()]{20,}[.!?]\)$|\s(?:Example|Ex): .*")
 _NUMBERED_SENSE = re.compile(r"(?:^|\s)\d[.)]\s")
 _FOOTNOTE_MARK = re.compile(r"(?<=[\w?.)])\s?[*†‡]{1,3}$")
+_ANSWER_BLANK = re.compile(r"(?<=[.?]) ?_{3,}$|^_{2,} ?\d+[.)] ")
+# A romanization goes in parentheses, which makes it optional in an answer.
+_ROMANIZED_TERM = re.compile(rf"([{CJK}\uac00-\ud7af ]+) \[?([a-zà-ǜ][a-zà-ǜ' -]+)\]?")
 _QUOTED = re.compile(r"[‘'“\"]([^‘’“”\"]+)[’'”\"]")
 
 
@@ -41,9 +45,12 @@ def create_pair(
 ) -> Pair | None:
     """Returns None when either side is empty, or the answer leads to something not in the text."""
     question = _FOOTNOTE_MARK.sub("", " ".join(question.split())).rstrip(" :=–—")
+    question = _ANSWER_BLANK.sub("", question)
     question = _TRAILING_PART_OF_SPEECH.sub("", question)
     if quoted := _QUOTED.fullmatch(question):
         question = quoted[1]
+    if romanized := _ROMANIZED_TERM.fullmatch(question):
+        question = f"{romanized[1]} ({romanized[2]})"
     answer = _clean_answer(" ".join(answer.split()))
     if not (question and any(map(str.isalnum, answer.replace("ー", "")))) or answer.endswith(":"):
         return None

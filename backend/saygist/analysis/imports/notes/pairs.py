@@ -7,6 +7,7 @@ from itertools import dropwhile
 from statistics import median
 
 from saygist.analysis.imports.contracts import QuestionAnswerPair
+from saygist.analysis.imports.notes.answer_keys import resolve_matching_rows
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.entry_pairs import (
     extract_entry_pairs,
@@ -21,8 +22,10 @@ from saygist.analysis.text.stop_words import parse_words
 
 _FIELD_LABEL = re.compile(
     r"(?:(?P<term>Term|Word|Front)|Definition|Meaning|Back|(?P<annotation>Examples?|Ex|Synonyms?"
-    r"|Antonyms?|(?:Example s|S)entence|Usage|Pronunciation|Part of speech|See also)):\s*"
+    r"|Antonyms?|(?:Example s|S)entence|Usage|Explanation|Rationale"
+    r"|Pronunciation|Part of speech|See also)):\s*"
 )
+_LONE_QUESTION_LABEL = re.compile(r"(?:Question|Problem) (\d{1,3})[.:]?(?:\s\(?\d+ \w+\)?)?", re.I)
 _INDEX_LETTER = re.compile("[A-Z]")
 _FORM_FIELDS = parse_words("name date class period teacher course author subject topic")
 _MAX_MERGED_ANSWER_LENGTH = 1000
@@ -39,7 +42,10 @@ class PairSet:
 
 
 def collect_pairs(blocks: list[Block]) -> PairSet:
-    blocks = _resolve_field_labels([b for b in blocks if not _INDEX_LETTER.fullmatch(b.text)])
+    blocks = _resolve_field_labels(
+        [b for b in blocks if not _INDEX_LETTER.fullmatch(b.marked_text)]
+    )
+    blocks = resolve_matching_rows(_join_question_labels(blocks))
     questions = list(extract_question_pairs(blocks))
     entries = _extract_lists(blocks, used=set())
     # Phrase lists contain questions, and answers contain colons: the larger reading goes first.
@@ -78,6 +84,17 @@ def _resolve_field_labels(blocks: list[Block]) -> list[Block]:
         elif text := "" if label["annotation"] else block.text[label.end() :]:
             resolved.append(Block(text, level=1 if label["term"] else 0))
     return resolved
+
+
+def _join_question_labels(blocks: list[Block]) -> list[Block]:
+    """Joins a line such as "Question 3 (2 points)" to the question below it."""
+    joined: list[Block] = []
+    for block in blocks:
+        if joined and (label := _LONE_QUESTION_LABEL.fullmatch(joined[-1].text)):
+            joined[-1] = Block(f"Q{label[1]}: {block.text}")
+        else:
+            joined.append(block)
+    return joined
 
 
 def _extract_lists(blocks: list[Block], used: set[int]) -> list[Pair]:

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 from itertools import pairwise
 
+from saygist.analysis.imports.notes.answer_keys import find_answer_key
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
 from saygist.analysis.imports.patterns import ANSWER_LABEL, QUESTION_LABEL, count_words
@@ -19,47 +20,36 @@ _INLINE_LABEL = re.compile(r"\s(?:A:|Ans(?:wer)?\s?[:.–-])\s*")
 _INLINE_BREAK = re.compile(r"(?<=[?？])[\s:–—-]*+(?=\S)(?!\*)|(?<=[a-z]{2}\.) (?=[A-Z\d])")
 _BRACKETED_ANSWER = re.compile(r"(?<=[.?_]) \((?!\d+ (?:marks?|points?|pts))([^()]+)\)$")
 _TRAILING_LEAD_IN = re.compile(r"(?<=[.!]) [^.!]{1,60}:$")
-_KEY_HEADING = re.compile(r"(?:answers?(?: key| sheet)?|solutions?|key)(?: to .{0,40})?:?", re.I)
-_KEY_NUMBER = re.compile(r"(?:^|\s)(\d{1,3})[.)]\s")
+_TEST_BANK_FIELDS = re.compile(r"\s(?:PTS|DIF|REF|OBJ|TOP|MSC|NAT|KEY):.*")
+_REFERS_TO_OPTIONS = re.compile(r"\bof (?:the following|these)\b|\bwhich statement\b", re.I)
 _OPTION_MARKER = re.compile(r"\(?([a-eA-E])[.)]\s*")
-_OPTION_REFERENCE = re.compile(r"\(?([a-eA-E])(?:[.)].*)?")
+_OPTION_REFERENCE = re.compile(r"\(?([a-eA-E])(?:[.)].*| [-–—] .*)?")
 _CORRECT_MARK = re.compile(r"^[*✓✔]\s?|\s?(?:[*✓✔]|\(correct\))$")
 
 
 def extract_question_pairs(blocks: list[Block]) -> Iterator[Pair]:
-    key_start = next(
-        (i for i, block in enumerate(blocks) if i >= 3 and _KEY_HEADING.fullmatch(block.text)),
-        len(blocks),
-    )
-    key = _parse_key(blocks[key_start + 1 :])
-    end = key_start if len(key) >= 3 else len(blocks)
-    starts = _find_questions(blocks[:end], has_key=end < len(blocks))
-    for start, stop in pairwise([*starts, end] if starts else []):
+    key = find_answer_key(blocks)
+    blocks = [Block("") if i in key.block_indexes else block for i, block in enumerate(blocks)]
+    starts = _find_questions(blocks, has_key=bool(key.answers))
+    for start, stop in pairwise([*starts, len(blocks)] if starts else []):
         question = QUESTION_LABEL.sub("", blocks[start].text, count=1)
-        following = _take_answer_blocks(blocks[start + 1 : stop])
+        following = _take_answer_blocks([b for b in blocks[start + 1 : stop] if b.text])
         question, answer = _read_answer(question, following)
-        if end < len(blocks) and (entries := key.get(blocks[start].number or 0)):
+        if entries := key.answers.get(_get_question_number(blocks[start])):
             answer = _resolve_option(entries.pop(0), following)
+        if _REFERS_TO_OPTIONS.search(question) and (options := _parse_options(following)):
+            choices = (_CORRECT_MARK.sub("", option) for _, option in sorted(options.items()))
+            question += f" ({'; '.join(choices)})"
         indexes = [*range(start, start + 1 + len(following))]
         if start == starts[0]:
-            indexes += range(end, len(blocks))  # The key counts as read, once.
+            indexes += key.block_indexes  # The key counts as read, once.
         if pair := create_pair(question, answer, PairKind.QUESTION, indexes):
             yield pair
 
 
-def _parse_key(blocks: list[Block]) -> dict[int, list[str]]:
-    """Returns the answers by question number. A number repeats when each part restarts at 1."""
-    key: dict[int, list[str]] = {}
-    for block in blocks:
-        if block.number is None:
-            continue
-        first, *others = _KEY_NUMBER.split(block.text)
-        numbers = [block.number, *map(int, others[::2])]
-        is_compact = all(left < right for left, right in pairwise(numbers))
-        answers = [first, *others[1::2]] if is_compact else [block.text]
-        for number, answer in zip(numbers, answers, strict=False):
-            key.setdefault(number, []).append(answer.strip())
-    return key if 1 in key else {}
+def _get_question_number(block: Block) -> int:
+    label = QUESTION_LABEL.match(block.text)
+    return block.number or int(re.sub(r"\D", "", label[0] if label else "") or 0)
 
 
 def _find_questions(blocks: list[Block], has_key: bool) -> list[int]:
@@ -118,7 +108,8 @@ def _take_answer_blocks(blocks: list[Block]) -> list[Block]:
         is_labelled = ANSWER_LABEL.match(block.text) is not None
         ends_list = taken and taken[0].marker and not block.marker
         is_label_line = taken and count_words(block.text) <= 5 and block is blocks[-1]
-        is_subheading = is_label_line and not block.marker and block.text[-1].isalnum()
+        is_marked = block.marker or _OPTION_MARKER.match(block.text)
+        is_subheading = is_label_line and not is_marked and block.text[-1].isalnum()
         if not is_labelled and (ends_list or is_subheading or (block.level and taken)):
             break
         taken.append(block)
@@ -131,9 +122,10 @@ def _read_answer(question: str, following: list[Block]) -> tuple[str, str]:
     options = _parse_options(following)
     for index, block in enumerate(following):
         if (label := ANSWER_LABEL.match(block.text)) and not (options and block.text[1:2] in ".)"):
-            rest = _join_blocks([Block(block.text[label.end() :]), *following[index + 1 :]])
+            answer = _resolve_option(block.text[label.end() :], following)
             if options:
-                return question, _resolve_option(block.text[label.end() :], following)
+                return question, answer
+            rest = _join_blocks([Block(answer), *following[index + 1 :]])
             return " ".join([question, *(block.text for block in following[:index])]), rest
     if options:
         marked = [text for text in options.values() if _CORRECT_MARK.search(text)]
@@ -160,14 +152,14 @@ def _split_inline(text: str, following: list[Block]) -> tuple[str, str] | None:
 def _parse_options(blocks: list[Block]) -> dict[str, str]:
     options: dict[str, str] = {}
     for block in blocks:
-        line = f"{block.marker} {block.text}".strip()
-        if _OPTION_MARKER.match(line):
-            parts = re.split(r"(?:^|\s)\(?([a-eA-E])[.)]\s", line)
+        if _OPTION_MARKER.match(block.marked_text):
+            parts = re.split(r"(?:^|\s)\(?([a-eA-E])[.)]\s", block.marked_text)
             options |= dict(zip(map(str.lower, parts[1::2]), parts[2::2], strict=True))
     return options if {"a", "b"} <= options.keys() else {}
 
 
 def _resolve_option(answer: str, following: list[Block]) -> str:
+    answer = _TEST_BANK_FIELDS.sub("", answer)
     reference = _OPTION_REFERENCE.fullmatch(answer)
     return _parse_options(following).get(reference[1].lower(), answer) if reference else answer
 

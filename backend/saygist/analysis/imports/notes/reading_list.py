@@ -2,7 +2,7 @@
 
 import re
 
-from saygist.analysis.book_search import recommend_books
+from saygist.analysis.book_search import normalize_title, recommend_books
 from saygist.analysis.books import BookSource, RecommendedBook
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.titles import READING_HEADING, clean_heading
@@ -17,11 +17,13 @@ _TITLE_END = r"(?:\.|,? \(|, (?:\d|[A-Z][\w ]+ (?:Press|edition)|\w+ ed)|$)"
 _CITATIONS = [
     re.compile(rf"{_AUTHOR},? \(?(?:19|20)\d\d[a-z]?\)?[.,:]? {_TITLE}{_TITLE_END}"),
     re.compile(rf"[“\"]?{_TITLE}[”\"]?(?: \([^()]*\))?(?:, \w+ ed\w*\.?)?,? by {_AUTHOR}"),
+    re.compile(rf"(?P<author>{_NAME}, (?:[A-Z]\. )+[A-Z][a-z]+\.) {_TITLE}\. [A-Z]"),
     re.compile(rf"(?P<author>{_NAME}, (?:[A-Z]\. ?){{1,3}}|{_NAME}, {_NAME} ){_TITLE}{_TITLE_END}"),
     re.compile(
         rf"(?P<author>{_NAME}(?: (?:and |& )?{_NAME}){{1,6}}?)(?:[,:]|(?<=[a-z]{{2}}\.)) "
         rf"{_TITLE}{_TITLE_END}"
     ),
+    re.compile(rf"{_TITLE}, (?P<author>{_NAME}(?: (?:and |& )?{_NAME}){{1,5}})$"),
 ]
 # A chapter's citation names no author of the book, so the publisher stands in.
 _CHAPTER_OF_BOOK = re.compile(rf"” in {_TITLE} \([\w ,]+: (?P<publisher>[^,()]+), \d{{4}}\)")
@@ -68,11 +70,11 @@ def complete_books(
     listed: list[RecommendedBook], subject: str, category: Category
 ) -> list[RecommendedBook]:
     """Adds the catalogue's books on `subject`, or its general books when there are no others."""
-    titles = {book.title.casefold() for book in listed}
+    titles = {normalize_title(book.title) for book in listed}
     added = [
         book
         for book in recommend_books(subject, category)
-        if book.title.casefold() not in titles
+        if normalize_title(book.title) not in titles
         and not (listed and book.source is BookSource.GENERAL)
     ]
     return (listed + added)[:_MAX_BOOK_COUNT]

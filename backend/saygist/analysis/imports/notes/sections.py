@@ -63,6 +63,8 @@ def _divide_by_unit_labels(blocks: list[Block]) -> list[Section]:
         is_title = label and (block.level or not re.match(r" [a-z]", block.text[label.end() :]))
         if is_title and not (block.is_row and len(block.cells) > 2):
             starts_by_label.setdefault(block.text[:2].casefold(), []).append(index)
+        elif block.level and (date := DATE.match(block.text)) and not re.search(r"\d{4}", date[0]):
+            starts_by_label.setdefault("date", []).append(index)
     starts = max(starts_by_label.values(), key=len, default=[])
     sections: dict[str, Section] = {}
     for start, end in pairwise([*starts, len(blocks)] if starts else []):

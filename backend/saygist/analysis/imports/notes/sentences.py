@@ -21,6 +21,7 @@ _BOUNDARY = re.compile(
 _REFERENCE = re.compile(
     r"https?:|www\.|doi\b|\w@\w|^@|\w\.(?:com|org|edu|gov|net|ly|xlsx?|csv|pdf)\b|©|\bISBN\b"
     r"|\bet al\.?, |\bno\. \d|^(?:Fig(?:ure|\.)|Table) \d|,” |\(\d{4}\)[.:]? [A-Z]|rights reserved"
+    r"|Department of .*University|\d:\d\d [AP]M"
 )
 _CITATION = re.compile(r"\s?\[\d[\d, –-]*\]|\s\([A-Z][^()]{0,60}, (?:19|20)\d\d[a-z]?\)")
 _WORD = re.compile(r"[(“\"‘]?(?:[^\W\d_][^\W\d_'’/-]*(?:['’/-][^\W\d_]*)*|\d[\d,.%s–-]*)[\W]{0,3}")

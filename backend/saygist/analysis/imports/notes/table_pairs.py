@@ -15,6 +15,7 @@ from saygist.analysis.imports.notes.languages import (
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
 from saygist.analysis.imports.patterns import count_words, starts_entry
 
+_MAX_LANGUAGE_CONTRAST = 0.8
 _ANSWER_HEADER = re.compile(
     r"\b(?:english|meanings?|definitions?|translations?|answers?|descriptions?|explanations?|back"
     r"|gloss|inglés|anglais|englisch|significado|bedeutung|traduction|перевод)\b|英語|意味|英文",
@@ -30,10 +31,12 @@ _PROMPT_HEADER = re.compile(
     r"^(?:#|no\.?|nr\.?)$|\b(?:terms?|words?|questions?|front|phrases?|vocabulary|concept|name|date"
     r"|year|event|country|capital|symbol|element|abbreviation|acronym|verb|infinitive|expression"
     r"|past|participle|present|base form|singular|state|formula|structure|function|author|kana"
+    r"|infinitiv|partizip|nomen|wort|mot|palabra|nouns?|characters?"
     r"|spanish|french|german|italian|portuguese|russian|japanese|chinese|korean|arabic|hebrew|latin"
     r"|greek|dutch|hindi|turkish|polish|swedish|kanji|hanzi|español|français|deutsch)\b|日本語|単語",
     re.I,
 )
+_ARTICLE = re.compile(r"d(?:er|ie|as|e)|het|el|l[aeo]s?|l['’]|il|gli|une?|[oa]s?|en|ett")
 _NUMERIC = re.compile(r"[\W\d]*\d[\W\d]*")
 _PRONUNCIATION = re.compile(r"^[\[/].*[\]/]$|[ˈˌːəɪʊʃʒŋāǎēěīǐōǒūǔ]")
 
@@ -44,9 +47,12 @@ def extract_table_pairs(blocks: list[Block]) -> Iterator[Pair]:
     for header, rows in _group_tables(blocks):
         columns = [list(column) for column in zip(*(cells for _, cells in rows), strict=True)]
         for prompt_index, answer_index in _choose_columns(header, columns):
+            has_articles = prompt_index > 0 and _is_article_column(columns[prompt_index - 1])
             for index, cells in rows:
                 # A word with no kanji has only the reading, in the next column.
                 prompt = next(filter(None, cells[prompt_index:answer_index][:2]), "")
+                if has_articles:
+                    prompt = f"{cells[prompt_index - 1]} {prompt}".replace("' ", "'")
                 answer = cells[answer_index]
                 if pair := create_pair(prompt, answer, PairKind.ROW, [index]):
                     yield pair
@@ -91,6 +97,7 @@ def _choose_columns(header: list[str], columns: list[list[str]]) -> list[tuple[i
     indexes = [index for index, column in enumerate(columns) if fmean(map(bool, column)) >= 0.5]
     if len(indexes) > 2:
         indexes = [index for index in indexes if not _is_row_number(columns[index])]
+        indexes = [index for index in indexes if not _is_article_column(columns[index])]
     if len(indexes) < 2 or _is_data_sheet([columns[index] for index in indexes]):
         return []
     if all(fmean(map(starts_entry, columns[index])) > 0.6 for index in indexes):
@@ -106,6 +113,10 @@ def _is_row_number(column: list[str]) -> bool:
     numbers = [int(cell.rstrip(".")) for cell in column if re.fullmatch(r"\d{1,4}\.?", cell)]
     step_count = sum(second == first + 1 for first, second in pairwise(numbers))
     return step_count >= 0.7 * (len(column) - 1)
+
+
+def _is_article_column(column: list[str]) -> bool:
+    return _measure_share(_ARTICLE, column) >= 0.7
 
 
 def _is_data_sheet(columns: list[list[str]]) -> bool:
@@ -134,6 +145,9 @@ def _repeats(
         return False
     if lengths[0][-1] > 2.5 * lengths[0][0]:
         return True
+    left, right = (estimate_english_probability(columns[group[-1]]) for group in (first, second))
+    if abs(left - right) > _MAX_LANGUAGE_CONTRAST:
+        return False  # The forms of one word, and then its translation.
     terms, meanings = (columns[first[i]] + columns[second[i]] for i in (0, -1))
     scripts = [[detect_script(" ".join(columns[i])) for i in group] for group in (first, second)]
     return scripts[0] == scripts[1] and detect_language(terms) != detect_language(meanings)

@@ -23,6 +23,9 @@ DATE = re.compile(
     r"(?:/\d{2,4})?)\b\)?",
     re.I,
 )
+_DATED_PREFIX = re.compile(r"(?:\w+ ){1,2}\d{1,2}/\d{1,2}(?:/\d{2,4})? ?[-–—:] (?=\w)")
+_WORKSHEET_LABEL = re.compile(r"vocab\w*|word list|key terms|glossary|test bank|worksheet", re.I)
+_FORM_LINE = re.compile(r"(?:name|date):.*(?:date|period|class):", re.I)
 _SECTION_NUMBER = re.compile(r"(?:\d{1,2}(?:\.\d{1,2})*\.?|[IVX]{1,4}\.?(?= [A-Z])|[A-H][.:])\s+")
 _DOCUMENT_LABEL = re.compile(
     r"(?:(?:course|class|lecture|study|revision|my) )?(?:syllabus|notes|guide|outline|handout)",
@@ -33,6 +36,14 @@ READING_HEADING = re.compile(
     r"(?:readings?(?: list)?|references|bibliography|(?:text ?)?books?|texts?|works cited|sources"
     r"|literature|resources|materials)(?: (?:and|&) \w+)?",
     re.I,
+)
+_STRUCTURAL_HEADINGS = (
+    "abstract",
+    "introduction",
+    "overview",
+    "background",
+    "conclusion",
+    "summary",
 )
 _ADMINISTRATIVE = re.compile(
     r"(?:(?:course|class|learning|student|tentative|weekly|general|table of) )*"
@@ -56,13 +67,19 @@ def is_administrative(heading: str) -> bool:
     return bool(_ADMINISTRATIVE.fullmatch(heading) or READING_HEADING.fullmatch(heading))
 
 
+def is_structural(heading: str) -> bool:
+    """Whether `heading` names a part of any document, and so says nothing of its subject."""
+    return heading.lower() in _STRUCTURAL_HEADINGS
+
+
 def clean_heading(heading: str) -> str:
     """Removes the numbering and date, and turns capitals into sentence case."""
-    text = heading.strip()
+    text = _DATED_PREFIX.sub("", heading.strip())
     for prefix in (UNIT_LABEL, _SECTION_NUMBER, DATE):
         if (match := prefix.match(text)) and (rest := text[match.end() :].lstrip(" .,:–—-\t")):
             is_one_phrase = prefix is not _SECTION_NUMBER and rest[0].islower()
-            text = text if is_one_phrase and text[match.end()] == " " else rest
+            needs_label = prefix is UNIT_LABEL and _WORKSHEET_LABEL.fullmatch(rest)
+            text = text if needs_label or (is_one_phrase and text[match.end()] == " ") else rest
     text = " ".join(text.split()).rstrip(" :.–—-")
     if len(text) > MAX_TITLE_LENGTH:
         text = text.partition(" (")[0]
@@ -77,6 +94,8 @@ def find_title_index(blocks: list[Block]) -> int | None:
     """The title is the top heading before the body text, or else a short first line."""
     candidates = []
     for index, block in enumerate(blocks[:8]):
+        if _FORM_LINE.match(block.text):
+            continue
         is_body = block.marker or block.is_row or count_words(block.text) > 16
         if (is_body and not block.level) or QUESTION_LABEL.match(block.text):
             break

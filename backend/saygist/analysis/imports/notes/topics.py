@@ -5,7 +5,7 @@ import re
 from statistics import fmean
 
 from saygist.analysis.imports.notes.blocks import Block
-from saygist.analysis.imports.notes.guide_questions import choose_subjects, write_guide_questions
+from saygist.analysis.imports.notes.guide_questions import find_own_questions, write_guide_questions
 from saygist.analysis.imports.notes.key_phrases import (
     KeyPhrase,
     Stems,
@@ -21,7 +21,6 @@ from saygist.content.models import Category, Keyword, TopicContent
 SAMPLE_LENGTH = 60_000
 _SUMMARY_WORD_COUNT = 140
 _MAX_KEYWORD_COUNT = 8
-_MIN_KEYWORD_COUNT = 3
 _CENTRAL_PHRASE_COUNT = 40
 _DEPENDENT_OPENING = re.compile(
     r"(?:It|They|This|These|That|There|He|She|But|And|Even|Meanwhile|However|Also|Then|So|We)\b"
@@ -43,12 +42,7 @@ def build_topic(
         return None
     title = title or _compose_title(sentences, phrases)
     summary = _summarize(sentences, phrases[:_CENTRAL_PHRASE_COUNT], get_stems(title))
-    subjects = choose_subjects(sentences, summary, title)
-    questions = write_guide_questions(title, sentences, subjects, summary)
-    keywords = _choose_keywords(phrases, summary, [title, *questions])
-    if len(keywords) < _MIN_KEYWORD_COUNT + 2:
-        questions = write_guide_questions(title, [], [], summary)
-        keywords = _choose_keywords(phrases, summary, [title, *questions])
+    keywords = _choose_keywords(phrases, summary, [title, *find_own_questions(sentences)])
     # A step that a syllabus only names has nothing but its title to listen for.
     keywords = keywords or _choose_keywords(phrases, summary, [])
     if not keywords:
@@ -57,7 +51,7 @@ def build_topic(
         title=title,
         category=Category.OTHER,
         difficulty=_estimate_difficulty(blocks),
-        guide_questions=questions,
+        guide_questions=write_guide_questions(title, sentences, summary, keywords),
         keywords=keywords,
         reference_summary=summary,
     )

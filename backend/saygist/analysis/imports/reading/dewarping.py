@@ -93,9 +93,11 @@ def _find_spans(glyph_mask: GrayImage, glyph_height: float) -> tuple[list[_Float
             continue
         pixels = labels[top : top + height, left : left + width] == label
         middles = (np.arange(height) @ pixels) / pixels.sum(axis=0)
-        columns = np.linspace(0, width - 1, width // step + 1)
-        windows = np.array_split(middles, len(columns))
-        spans.append(np.column_stack([left + columns, [top + np.median(w) for w in windows]]))
+        window_count = width // step + 1
+        starts = np.linspace(0, width - step, window_count).astype(int)
+        medians = np.median(middles[starts[:, None] + np.arange(step)], axis=1)
+        columns = np.linspace(0, width - 1, window_count)
+        spans.append(np.column_stack([left + columns, top + medians]))
     contours, _ = cv2.findContours(glyph_mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
     return spans, cv2.convexHull(np.concatenate(contours))[:, 0].astype(np.float64)
 

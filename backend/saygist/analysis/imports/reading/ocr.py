@@ -27,11 +27,12 @@ from saygist.analysis.imports.reading.tesseract import (
 # Mean word confidence is above 75 for print, and below 55 for handwriting and noise.
 MIN_CONFIDENCE = 62
 HIGH_CONFIDENCE = 80
-_ENGLISH_CONFIDENCE = 92
+_CERTAIN_CONFIDENCE = 92
 _UPSIDE_DOWN_CONFIDENCE = 42
 _CERTAIN_UPRIGHTNESS = 0.3
 _MIN_WORD_CONFIDENCE = 40
 _MISREAD_BULLET = re.compile(r"[e¢°«»©®*+=■.oO0‘\"@]{1,2}")
+_MISREAD_NUMBER = re.compile(r"\d{1,2}, [A-Z]")
 _CJK_SCRIPTS = ("Hangul", "Korean", "Han", "Japanese", "Katakana", "Hiragana")
 _CJK_CHARACTER = re.compile(f"[{CJK}]")
 
@@ -55,10 +56,12 @@ def recognize_page(photo: GrayImage) -> Recognition | None:
         orientations.reverse()
     extra_languages = list_extra_languages()
 
-    best = _recognize_upright(orientations[0], ["eng"])
+    best = _recognize_upright(orientations[0], ["eng"], is_condensed=True)
+    if best.confidence < _CERTAIN_CONFIDENCE:
+        best = _recognize_upright(orientations[0], ["eng"])
     languages = [*extra_languages, "eng"]
     is_english = is_english_prose(" ".join(word.text for word in best.layout.words))
-    if extra_languages and not (is_english and best.confidence >= _ENGLISH_CONFIDENCE):
+    if extra_languages and not (is_english and best.confidence >= _CERTAIN_CONFIDENCE):
         best = _choose_better(best, _recognize_upright(orientations[0], languages))
     is_orientation_certain = abs(uprightness) >= _CERTAIN_UPRIGHTNESS
     if best.confidence < (
@@ -72,16 +75,19 @@ def _choose_better(first: Recognition, second: Recognition) -> Recognition:
     return second if second.confidence > first.confidence - 1 else first
 
 
-def _recognize_upright(page: GrayImage, languages: list[str]) -> Recognition:
+def _recognize_upright(
+    page: GrayImage, languages: list[str], is_condensed: bool = False
+) -> Recognition:
     cleaned, horizontal_rules, vertical_rules = remove_rules(page)
-    lines = recognize_lines(cut_at_gutters(cleaned), languages)
+    lines = recognize_lines(cut_at_gutters(cleaned), languages, is_condensed)
     runs = _remove_stray_runs([run for line in lines for run in _split_runs(line)])
     words = _unify_sizes([word for run in runs for word in _remove_noise(run)])
     height, width = page.shape
     layout = PageLayout(width, height, words, horizontal_rules, vertical_rules, is_recognized=True)
     long_words = [word for line in lines for word in line if _is_substantial(word)]
     confidence = _measure_confidence(long_words)
-    if MIN_CONFIDENCE <= confidence < HIGH_CONFIDENCE and _has_unread_script(cleaned, long_words):
+    is_doubtful = not is_condensed and MIN_CONFIDENCE <= confidence < HIGH_CONFIDENCE
+    if is_doubtful and _has_unread_script(cleaned, long_words):
         confidence = MIN_CONFIDENCE - 1
     return Recognition(layout, confidence)
 
@@ -147,7 +153,7 @@ def _split_runs(line: RecognizedLine) -> list[RecognizedLine]:
 
 
 def _remove_noise(run: RecognizedLine) -> list[Word]:
-    """Drops a run that is a misread picture or page edge, and repairs a misread bullet."""
+    """Drops a run that is a misread picture or page edge, and repairs a list marker."""
     words = [word.word for word in run]
     confidence = median(word.confidence for word in run)
     text = "".join(word.text for word in words)
@@ -160,4 +166,6 @@ def _remove_noise(run: RecognizedLine) -> list[Word]:
         has_marker_gap = words[1].left - words[0].right > 0.45 * words[0].size
         if has_marker_gap or not words[0].text.isalnum():
             words[0] = words[0]._replace(text="•")
+    if len(words) > 1 and _MISREAD_NUMBER.match(f"{words[0].text} {words[1].text}"):
+        words[0] = words[0]._replace(text=words[0].text.replace(",", "."))
     return [word for word in words if word.text not in ("|", "_")]

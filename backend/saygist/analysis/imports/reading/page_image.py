@@ -15,11 +15,14 @@ _ANALYSIS_LONG_SIDE = 1600
 TARGET_GLYPH_HEIGHT = 24
 _MAX_OUTPUT_SIDE = 3200
 _BAND_HEIGHT = 256
+_MAX_RULE_THICKNESS = 9
 _MIN_GLYPH_COUNT = 8
 _MIN_DESK_ROUGHNESS = 3
 _MAX_INK_SHARE = 0.3
 _MAX_SAMPLE_COUNT = 2000
 INK_THRESHOLD = 170
+
+cv2.setNumThreads(0)  # Pages already run in parallel, so OpenCV's thread pool only adds contention.
 
 
 @dataclass(frozen=True)
@@ -62,25 +65,8 @@ def remove_rules(page: GrayImage) -> tuple[GrayImage, list[Rule], list[Rule]]:
     """Erases ruled lines, which OCR misreads. Returns the horizontal and vertical ones too."""
     ink = (page < INK_THRESHOLD + 30).astype(np.uint8)
     cleaned = page.copy()
-    rules: list[list[Rule]] = []
-    for is_horizontal in (True, False):
-        length = TARGET_GLYPH_HEIGHT * (7 if is_horizontal else 4)
-        shape = (1, length + 1) if is_horizontal else (length + 1, 1)
-        # Thickening lets a thin rule drift by a pixel and still count as straight.
-        thick = cv2.dilate(ink, np.ones((3, 1) if is_horizontal else (1, 3), np.uint8))
-        line_pixels = cv2.morphologyEx(thick, cv2.MORPH_OPEN, np.ones(shape, np.uint8)) * ink
-        mask = cv2.dilate(line_pixels, np.ones((3, 3), np.uint8))
-        cleaned[mask > 0] = 255
-        contours, _ = cv2.findContours(mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
-        rules.append(
-            [
-                Rule(y + height / 2, x, x + width)
-                if is_horizontal
-                else Rule(x + width / 2, y, y + height)
-                for x, y, width, height in map(cv2.boundingRect, contours)
-            ]
-        )
-    return cleaned, rules[0], rules[1]
+    horizontal_rules = _erase_rules(cleaned, ink, is_horizontal=True)
+    return cleaned, horizontal_rules, _erase_rules(cleaned, ink, is_horizontal=False)
 
 
 def estimate_uprightness(page: GrayImage) -> float:
@@ -100,6 +86,28 @@ def estimate_uprightness(page: GrayImage) -> float:
     return float(balance.sum() / (np.abs(balance).sum() + 10))
 
 
+def _erase_rules(page: GrayImage, ink: GrayImage, is_horizontal: bool) -> list[Rule]:
+    """Modifies `page`, and reuses one mask, because each copy adds to the job's peak memory."""
+    length = TARGET_GLYPH_HEIGHT * (7 if is_horizontal else 4)
+    shape = (1, length + 1) if is_horizontal else (length + 1, 1)
+    # Thickening lets a thin rule drift by a pixel and still count as straight.
+    mask = cv2.dilate(ink, np.ones((3, 1) if is_horizontal else (1, 3), np.uint8))
+    cv2.morphologyEx(mask, cv2.MORPH_OPEN, np.ones(shape, np.uint8), dst=mask)
+    if not cv2.countNonZero(mask):
+        return []
+    cv2.dilate(cv2.bitwise_and(mask, ink, dst=mask), np.ones((3, 3), np.uint8), dst=mask)
+    contours, _ = cv2.findContours(mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+    strokes = cv2.subtract(ink, mask)
+    if is_horizontal:  # Keeps a stroke that crosses the rule, such as an underlined "y".
+        span = np.ones((_MAX_RULE_THICKNESS, 1), np.uint8)
+        cv2.morphologyEx(strokes, cv2.MORPH_CLOSE, span, dst=strokes)
+    page[mask > strokes] = 255
+    return [
+        Rule(y + height / 2, x, x + width) if is_horizontal else Rule(x + width / 2, y, y + height)
+        for x, y, width, height in map(cv2.boundingRect, contours)
+    ]
+
+
 def _resize(image: GrayImage, scale: float) -> GrayImage:
     interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
     return cast(GrayImage, cv2.resize(image, None, fx=scale, fy=scale, interpolation=interpolation))
@@ -107,7 +115,8 @@ def _resize(image: GrayImage, scale: float) -> GrayImage:
 
 def _is_light_on_dark(image: GrayImage) -> bool:
     """Strokes are the minority of pixels, so they skew the deviation from the local median."""
-    deviation = image.astype(np.float32) - cv2.medianBlur(image, 31)
+    sample = np.ascontiguousarray(image[::2, ::2])
+    deviation = sample.astype(np.float32) - cv2.medianBlur(sample, 15)
     return float((deviation * deviation * deviation).mean()) > 0
 
 

@@ -4,6 +4,7 @@ import io
 import re
 import unicodedata
 from dataclasses import dataclass, replace
+from typing import TYPE_CHECKING
 
 import structlog
 from PIL import Image
@@ -15,7 +16,9 @@ from saygist.analysis.imports.layout.geometry import PageLayout, Word
 from saygist.analysis.imports.reading.files import GrayImage
 from saygist.analysis.imports.reading.noise import is_plausible_text
 from saygist.analysis.imports.reading.ocr import HIGH_CONFIDENCE, MIN_CONFIDENCE, recognize_page
-from saygist.analysis.language_model import LanguageModel
+
+if TYPE_CHECKING:  # The model client is slow to import, and most servers have no vision model.
+    from saygist.analysis.language_model import LanguageModel
 
 _VISION_LONG_SIDE = 1600
 _VISION_INSTRUCTIONS = (
@@ -46,7 +49,7 @@ class PageReading:
 
 
 def read_page_image(
-    image: GrayImage, device_text: str | None, vision_model: LanguageModel | None
+    image: GrayImage, device_text: str | None, vision_model: "LanguageModel | None"
 ) -> PageReading:
     recognition = recognize_page(image)
     device_reading = _accept_text(device_text or "")
@@ -103,7 +106,7 @@ def _restore_accents(layout: PageLayout, device_reading: str) -> PageLayout:
     return replace(layout, words=[restore_word(word) for word in layout.words])
 
 
-def _request_transcript(image: GrayImage, vision_model: LanguageModel) -> str:
+def _request_transcript(image: GrayImage, vision_model: "LanguageModel") -> str:
     photo = Image.fromarray(image)
     photo.thumbnail((_VISION_LONG_SIDE, _VISION_LONG_SIDE))
     jpeg = io.BytesIO()

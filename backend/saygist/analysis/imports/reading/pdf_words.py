@@ -28,6 +28,9 @@ _UNMAPPED_GLYPH = re.compile(r"\(cid:\d+\)")
 _COMBINING_ACCENTS = dict(zip("´¨˜ˆ¸ˇ", "\u0301\u0308\u0303\u0302\u0327\u030c", strict=True))
 _SPACING_ACCENT = re.compile(f"([{''.join(_COMBINING_ACCENTS)}])([aeiouıncszAEIOUNCSZ])")
 _RIGHT_TO_LEFT_WORD = re.compile(f"[{RIGHT_TO_LEFT}]+")
+# In a line of mostly right-to-left text, PDFium puts a Latin word's punctuation before the word.
+_MOVED_PUNCTUATION = re.compile(r"[:;,.!?]+(?=[A-Za-z])")
+_ALEF_LAM = re.compile("[\u0622\u0623\u0625\u0627]\u0644")
 _MAX_UNMAPPED_SHARE = 0.05
 
 
@@ -42,7 +45,7 @@ def extract_words(text_page: pypdfium2.PdfTextPage) -> tuple[list[Word], int] | 
     Returns None when PDFium cannot map the page's glyphs to Unicode.
     """
     handle = text_page.raw
-    text = _read_characters(text_page)
+    text = _restore_ligatures(_read_characters(text_page), text_page)
     unmapped_count = sum(
         pdfium.FPDFText_HasUnicodeMapError(handle, match.start()) == 1
         for match in _SUSPECT_CHARACTER.finditer(text)
@@ -68,6 +71,9 @@ def extract_words(text_page: pypdfium2.PdfTextPage) -> tuple[list[Word], int] | 
         pdfium.FPDFText_GetLooseCharBox(handle, match.end() - 1, last)
         pdfium.FPDFText_GetCharOrigin(handle, index, origin_x, origin_y)
         pdfium.FPDFText_GetFontInfo(handle, index, font_name, len(font_name), None)
+        if turns == 0 and first.left > last.left and (moved := _MOVED_PUNCTUATION.match(word_text)):
+            word_text = word_text[moved.end() :] + moved[0][::-1]
+            pdfium.FPDFText_GetLooseCharBox(handle, index + moved.end(), last)
         if turns % 2:
             left, right = min(first.bottom, last.bottom), max(first.top, last.top)
         else:
@@ -95,6 +101,16 @@ def _read_characters(text_page: pypdfium2.PdfTextPage) -> str:
     # The bulk call omits control characters and merges surrogates, which shifts the indexes.
     codes = (pdfium.FPDFText_GetUnicode(text_page.raw, index) for index in range(count))
     return "".join(chr(min(code, sys.maxunicode)) for code in codes)
+
+
+def _restore_ligatures(text: str, text_page: pypdfium2.PdfTextPage) -> str:
+    """PDFium reverses the two letters of the Arabic lam-alef ligature, which share one box."""
+
+    def restore_order(match: re.Match[str]) -> str:
+        alef, lam = (text_page.get_charbox(match.start() + offset) for offset in (0, 1))
+        return match[0][::-1] if alef == lam else match[0]
+
+    return _ALEF_LAM.sub(restore_order, text)
 
 
 def extract_words_with_pdfplumber(path: Path, page_index: int) -> list[Word]:
