@@ -4,6 +4,14 @@ from dev.deployment import create_deployment
 from tests.deployment.cluster import Cluster
 
 
+@pytest.hookimpl(tryfirst=True)
+def pytest_collection_modifyitems(items):
+    """A cluster is slow to start, so one pytest-xdist worker runs all the tests that use it."""
+    for item in items:
+        if "shared_cluster" in item.fixturenames:
+            item.add_marker(pytest.mark.xdist_group("cluster"))
+
+
 @pytest.fixture(scope="session")
 def shared_cluster(tmp_path_factory):
     with create_deployment() as deployment:
