@@ -10,6 +10,8 @@ ERROR_GAIN = 30
 DOUBT_GAIN = 8
 # Informativeness is worth 30 points of the overall score.
 ALL_KEY_POINTS_GAIN = 30
+# While most key points are missing, they limit accuracy and structure too.
+ALL_CONTENT_GAIN = 80
 
 NOT_SENTENCES_TIP = Tip(
     100,
@@ -38,7 +40,8 @@ def write_key_point_tips(title: str, key_points: Sequence[KeyPointResult]) -> li
     labels = [escape_markdown(point.label) for point in key_points if point.quote is None]
     if not labels:
         return []
-    gain = ALL_KEY_POINTS_GAIN / len(key_points)
+    is_mostly_missed = len(labels) > len(key_points) / 2
+    gain = (ALL_CONTENT_GAIN if is_mostly_missed else ALL_KEY_POINTS_GAIN) / len(key_points)
     if len(labels) == len(key_points):
         headings = [
             f"**Get to the heart of “{escape_markdown(title)}”.** Start from this:",

@@ -2,6 +2,8 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from saygist.analysis.scoring.built_in_scorer import BuiltInScorer
+from saygist.analysis.scoring.contracts import Explanation
 from tests.analysis.scoring.factories import (
     ANTIBODIES,
     BOOSTER,
@@ -75,6 +77,14 @@ def test_points_in_reverse_order_lower_the_structure_score():
 
     assert reversed_score.structure < score_transcript().structure
     assert any("in order" in tip for tip in reversed_score.tips)
+
+
+def test_missing_content_comes_before_delivery_when_most_points_are_missed():
+    explanation = Explanation(transcript=OPENING, duration_sec=60)
+
+    score = BuiltInScorer().score_explanation(make_topic(), explanation)
+
+    assert "Add a missing piece" in score.tips[0]
 
 
 def test_an_explanation_without_an_example_is_told_to_add_one():
