@@ -33,6 +33,12 @@ describe('chooseRandomTopic', () => {
     );
   });
 
+  test('never starts a new user on a hard topic', () => {
+    const chosenIds = [0, 0.25, 0.5, 0.75].map((randomValue) => chooseId([], randomValue));
+
+    expect(chosenIds).toEqual(['a', 'c', 'd', 'e']);
+  });
+
   test('can choose a topic done 31 days ago', () => {
     expect(chooseId([buildDone('a', 31)])).toBe('a');
   });

@@ -2,6 +2,7 @@ import { addDays, type LocalDate } from '../time/localDate';
 import type { Category, PracticeSessionSummary, Topic } from '../types';
 
 const EXCLUSION_DAY_COUNT = 30;
+const HARD_DIFFICULTY = 3;
 
 export interface ChoiceContext {
   topics: readonly Topic[];
@@ -48,7 +49,13 @@ export function chooseRandomTopic(
     notOffered.length > 0 ? notOffered : inCategory,
     context,
   );
-  return eligibleTopics[Math.floor(random() * eligibleTopics.length)];
+  const isFirstTopic = context.sessions.length === 0 && offeredIds.length === 0;
+  const introductoryTopics = eligibleTopics.filter(
+    ({ difficulty }) => difficulty < HARD_DIFFICULTY,
+  );
+  const candidates =
+    isFirstTopic && introductoryTopics.length > 0 ? introductoryTopics : eligibleTopics;
+  return candidates[Math.floor(random() * candidates.length)];
 }
 
 /** Prefers `relatedIds` in order, then the same category within one level of difficulty. */
