@@ -37,3 +37,21 @@ test('paywall', async ({ page, phone, createUser, takeScreenshot }) => {
   await expect(phone.getText('You have Pro')).toBeVisible();
   await takeScreenshot('paywall-pro');
 });
+
+test('paywall without plans', async ({ page, phone, createUser, takeScreenshot }) => {
+  await phone.open({ user: await createUser() });
+  await phone.pressButton('Settings');
+
+  await page.evaluate(() => {
+    window.saygist.billing.getPlans = () => new Promise(() => {});
+  });
+  await phone.pressButton('See Pro plans');
+  await takeScreenshot('paywall-loading');
+  await phone.pressButton('Close');
+
+  await page.evaluate(() => {
+    window.saygist.billing.getPlans = () => Promise.reject(new Error('The store is unreachable.'));
+  });
+  await phone.pressButton('See Pro plans');
+  await takeScreenshot('paywall-unreachable');
+});

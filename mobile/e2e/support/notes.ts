@@ -109,7 +109,11 @@ export async function reopenFromPlan(phone: Phone, rowName: RegExp): Promise<voi
 }
 
 /** Imports `html` as a PDF through the API, and resolves to the id once the import is ready. */
-export async function seedImport(browser: Browser, { api }: TestUser, html: string): Promise<string> {
+export async function seedImport(
+  browser: Browser,
+  { api }: TestUser,
+  html: string,
+): Promise<string> {
   const { buffer } = await createNotesFile(browser, 'seed.pdf', html);
   const importId = randomUUID();
   await api.createImport({ body: { id: importId, files: [new Blob([new Uint8Array(buffer)])] } });

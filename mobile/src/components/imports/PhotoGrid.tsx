@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { MAX_PHOTO_COUNT, moveElement } from '../../domain/imports/importDraft';
+import { MAX_PHOTO_COUNT } from '../../domain/imports/importDraft';
+import { moveItem } from '../../domain/listEditing';
 import type { StoredFile } from '../../domain/types';
 import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
@@ -61,7 +62,7 @@ export function PhotoGrid({ photos }: { photos: StoredFile[] }) {
   const openPhoto = photos[openIndex];
 
   function movePhoto(fromIndex: number, toIndex: number): void {
-    source.setState((state) => ({ photos: moveElement(state.photos, fromIndex, toIndex) }));
+    source.setState((state) => ({ photos: moveItem(state.photos, fromIndex, toIndex) }));
   }
 
   return (

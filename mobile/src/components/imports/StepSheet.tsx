@@ -1,4 +1,4 @@
-import { moveStep, removeStep } from '../../domain/goal/stepEditing';
+import { moveItem, removeItem } from '../../domain/listEditing';
 import { t } from '../../locales/i18n';
 import type { EditedStep } from '../../services/api/generated';
 import { Button } from '../ui/Button';
@@ -27,7 +27,7 @@ export function StepSheet({ step, steps, onChange, onClose }: StepSheetProps) {
       <MoveButtons
         index={index}
         count={steps.length}
-        onMove={(toIndex) => onChange(moveStep(steps, index, toIndex))}
+        onMove={(toIndex) => onChange(moveItem(steps, index, toIndex))}
       />
       {steps.length > 1 && (
         <Button
@@ -35,7 +35,7 @@ export function StepSheet({ step, steps, onChange, onClose }: StepSheetProps) {
           icon="trash-outline"
           variant="danger"
           isCompact
-          onPress={() => onChange(removeStep(steps, index))}
+          onPress={() => onChange(removeItem(steps, index))}
         />
       )}
     </RenameSheet>

@@ -42,13 +42,3 @@ export function getImportStage({ importId }: ImportSource, job: Import | null): 
 export function hasPdfSignature(bytes: ArrayBuffer): boolean {
   return String.fromCharCode(...new Uint8Array(bytes.slice(0, PDF_HEADER_BYTES))).includes('%PDF-');
 }
-
-export function moveElement<Element>(
-  elements: readonly Element[],
-  fromIndex: number,
-  toIndex: number,
-): Element[] {
-  const reordered = [...elements];
-  reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
-  return reordered;
-}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { insertStep, moveStep, removeStep } from '../../domain/goal/stepEditing';
+import { insertItem, moveItem, removeItem } from '../../domain/listEditing';
 import { t } from '../../locales/i18n';
 import type { ProgramStep } from '../../services/api/generated';
 import { editGoalProgram } from '../../store/goalActions';
@@ -29,17 +29,17 @@ export function useStepEditing() {
       );
     },
     moveStep(fromIndex: number, toIndex: number): void {
-      editSteps((steps) => moveStep(steps, fromIndex, toIndex));
+      editSteps((steps) => moveItem(steps, fromIndex, toIndex));
       AccessibilityInfo.announceForAccessibility(t('goal.preview.moved', { number: toIndex + 1 }));
     },
     removeStep(step: ProgramStep, index: number): void {
-      editSteps((steps) => removeStep(steps, index));
+      editSteps((steps) => removeItem(steps, index));
       setRemovals([...removals, { step, index }]);
       AccessibilityInfo.announceForAccessibility(t('goal.preview.removed', { title: step.title }));
     },
     undoRemoval(): void {
       if (!lastRemoval) return;
-      editSteps((steps) => insertStep(steps, lastRemoval.index, lastRemoval.step));
+      editSteps((steps) => insertItem(steps, lastRemoval.index, lastRemoval.step));
       setRemovals(removals.slice(0, -1));
     },
   };
