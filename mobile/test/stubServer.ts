@@ -71,5 +71,3 @@ export function createStubServer(user: User) {
   });
   return server;
 }
-
-export type StubServer = ReturnType<typeof createStubServer>;
