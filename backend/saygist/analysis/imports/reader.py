@@ -29,6 +29,7 @@ from saygist.analysis.imports.reading.files import (
     is_costly_to_decode,
     is_pdf,
 )
+from saygist.analysis.imports.reading.noise import separate_articles
 from saygist.analysis.imports.reading.page_reading import (
     PageReading,
     count_characters,
@@ -62,6 +63,8 @@ class FileNotesReader:
         read_files = self._read_pdf if is_pdf(files[0].path) else self._read_photos
         readings, unreadable_page_numbers = read_files(files, on_progress, deadline)
         text = render_document([reading.content for reading in readings if reading.content])
+        if not any(reading.is_typed for reading in readings):
+            text = separate_articles(text)
         check_text_length(text)
         return ExtractedNotes(text, len(readings), unreadable_page_numbers)
 

@@ -4,6 +4,7 @@ from PIL import ExifTags, Image, ImageOps
 
 from bench.quality.imports import measure_word_recall
 from saygist.analysis.errors import AnalysisError
+from saygist.analysis.imports.reading.noise import separate_articles
 from tests.analysis.imports.documents import (
     GLOSSARY,
     PROSE,
@@ -150,3 +151,11 @@ def test_keeps_the_phones_text_when_the_vision_model_fails(save_image, read_file
         notes = read_files(save_image(draw_scribbles()), device_text=PROSE, vision_model=model)
 
     assert notes.text == PROSE
+
+
+@pytest.mark.parametrize(
+    ("recognized", "expected"),
+    [("Asystem", "A system"), ("Around", "Around"), ("Abiotic", "Abiotic")],
+)
+def test_separates_an_article_only_from_a_common_word(recognized, expected):
+    assert separate_articles(f"{PROSE} {recognized} of") == f"{PROSE} {expected} of"

@@ -18,7 +18,8 @@ from saygist.analysis.imports.patterns import count_words, starts_entry
 _MAX_LANGUAGE_CONTRAST = 0.8
 _ANSWER_HEADER = re.compile(
     r"\b(?:english|meanings?|definitions?|translations?|answers?|descriptions?|explanations?|back"
-    r"|gloss|inglés|anglais|englisch|significado|bedeutung|traduction|перевод)\b|英語|意味|英文",
+    r"|gloss|inglés|anglais|englisch|significado|bedeutung|traduction|перевод)\b|英語|意味|英文"
+    r"|영어|뜻|英语|意思",
     re.I,
 )
 _AUXILIARY_HEADER = re.compile(
@@ -33,7 +34,8 @@ _PROMPT_HEADER = re.compile(
     r"|past|participle|present|base form|singular|state|formula|structure|function|author|kana"
     r"|infinitiv|partizip|nomen|wort|mot|palabra|nouns?|characters?"
     r"|spanish|french|german|italian|portuguese|russian|japanese|chinese|korean|arabic|hebrew|latin"
-    r"|greek|dutch|hindi|turkish|polish|swedish|kanji|hanzi|español|français|deutsch)\b|日本語|単語",
+    r"|greek|dutch|hindi|turkish|polish|swedish|kanji|hanzi|español|français|deutsch)\b|日本語|単語"
+    r"|한국어|단어|汉字|中文|生词",
     re.I,
 )
 _ARTICLE = re.compile(r"d(?:er|ie|as|e)|het|el|l[aeo]s?|l['’]|il|gli|une?|[oa]s?|en|ett")

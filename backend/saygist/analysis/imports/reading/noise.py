@@ -3,11 +3,16 @@
 import re
 from statistics import fmean
 
+from saygist.analysis.imports.notes.languages import is_english_prose
+from saygist.analysis.word_frequency import count_english_uses, measure_rarity
+
 _EDGE_PUNCTUATION = ".,;:!?()[]\"'“”‘’«»¿¡*"
 _INNER_PUNCTUATION = re.compile(r"[-–—/'’.,:;=+^()]")
 _UNPRONOUNCEABLE = re.compile(r"^[^aeiouy]{4,}$|[^aeiouy]{6}|(.)\1\1|q[^uai]|^[aeiou]{4,}$")
 _MIXED_CASE = re.compile(r"[a-z][A-Z]{2}|[a-z][A-Z].*[a-z][A-Z]")
 _NUMBER = re.compile(r"[$€£]?\d+[a-z%°]{0,3}")
+_JOINED_ARTICLE = re.compile(r"\bA([a-z]{4,})(?= [a-z])")
+_MAX_RARITY = 2
 _MIN_WORD_SHARE = 0.7
 _MIN_LONG_WORD_SHARE = 0.3
 _MAX_SYMBOL_SHARE = 0.35
@@ -40,3 +45,13 @@ def _is_word(token: str) -> bool:
     if not token.isalpha():
         return _NUMBER.fullmatch(token) is not None
     return not (_UNPRONOUNCEABLE.search(token.lower()) or _MIXED_CASE.search(token))
+
+
+def separate_articles(text: str) -> str:
+    """Restores the space that OCR loses after a capital "A" in English: "Asystem"."""
+
+    def separate_article(match: re.Match[str]) -> str:
+        is_joined = not count_english_uses(match[0].lower())
+        return f"A {match[1]}" if is_joined and measure_rarity(match[1]) < _MAX_RARITY else match[0]
+
+    return _JOINED_ARTICLE.sub(separate_article, text) if is_english_prose(text) else text
