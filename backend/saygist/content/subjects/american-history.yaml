@@ -83,7 +83,7 @@ topics:
             - he came ashore at Plymouth
             - he explored the North American mainland first
             - he landed in Florida
-            - he landed in what is now the United States
+            - he landed on the mainland of the United States
           correction: He landed in the Bahamas and never reached the mainland United States.
         - wordings:
             - Columbus set out to discover a new continent

@@ -66,7 +66,7 @@ topics:
             - complementary colours are next to each other on the wheel
             - complementary means similar matching colours
             - blue and green are complementary
-            - complementary colours sit side by side
+            - complementary colours sit side by side on the wheel
           correction: Complementary colours lie opposite each other, as blue and orange do.
         - wordings:
             - mixing all the paints makes white
@@ -502,7 +502,7 @@ topics:
             - Cubist pictures have no subject at all
             - Cubism and abstract art are the same thing
             - everything is painted as little cubes
-          correction: Cubism fragments real subjects, whereas fully abstract art has no recognisable subject.
+          correction: Cubism breaks real subjects into facets of many shapes, whereas fully abstract art has no recognisable subject.
         - wordings:
             - Picasso could not draw properly
             - they painted like that because they had no skill

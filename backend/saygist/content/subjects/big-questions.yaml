@@ -393,8 +393,8 @@ topics:
         - wordings:
             - Nietzsche meant that God literally died
             - he thought God once lived and then passed away
-            - God is dead was a happy boast
-            - he was celebrating the death of God
+            - God is dead was nothing but a boast
+            - he meant that people had physically killed God
           correction: He meant that belief in God had lost its hold, and he saw that as a crisis.
         - wordings:
             - the Übermensch is a physically stronger human

@@ -245,7 +245,7 @@ topics:
           followUpQuestion: What is jet lag?
       misconceptions:
         - wordings: [light makes you produce melatonin, melatonin wakes you up, melatonin peaks in the daytime, sunlight boosts your melatonin, blue light makes you sleepy, melatonin keeps you awake and alert]
-          correction: Melatonin rises in darkness, and light suppresses it.
+          correction: Melatonin rises in darkness and prepares you for sleep, and light suppresses it.
         - wordings: [the body clock is just a habit, without sunlight the rhythm disappears, night owls are simply lazy]
           correction: The clock is built into our cells, runs without daylight and varies with genes and age.
         - wordings: [the clock resets instantly, jet lag is only tiredness from the flight, one night adjusts you to any time zone]

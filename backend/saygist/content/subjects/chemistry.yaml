@@ -72,7 +72,7 @@ topics:
             - electrons sit inside the nucleus
             - protons are negative
             - neutrons orbit around the outside
-          correction: Neutrons have no charge, and negative electrons surround the nucleus.
+          correction: Positive protons and uncharged neutrons sit in the nucleus, and negative electrons surround it.
         - wordings:
             - atoms cannot be divided
             - an atom is a solid ball
@@ -551,7 +551,7 @@ topics:
             - carbon is the commonest element on Earth
             - there is simply more carbon than anything else
             - carbon is the most common element in the universe
-          correction: Carbon is fairly scarce in the Earth's crust, and it is its bonding that makes it special.
+          correction: Hydrogen is far more common in the universe and oxygen in the Earth's crust, and it is carbon's bonding that makes it special.
         - wordings:
             - carbon can only form two bonds
             - carbon makes six bonds

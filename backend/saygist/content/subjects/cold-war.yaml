@@ -169,7 +169,7 @@ topics:
             - the Iron Curtain was an actual curtain of metal
             - the Iron Curtain was just the Berlin Wall
             - the Iron Curtain was made of iron
-            - the Iron Curtain was a physical wall across Europe
+            - the Iron Curtain was one continuous wall across Europe
           correction: The Iron Curtain was a metaphor, popularised by Churchill, for the division of Europe.
     searchPhrases: [origins of the Cold War, Iron Curtain, Truman Doctrine, Marshall Plan, Berlin airlift, why were America and Russia enemies]
   - id: t213
@@ -298,7 +298,7 @@ topics:
             - Russia secretly put nukes ninety miles from Florida
             - they wanted to protect Castro after the Bay of Pigs
             - it was an answer to American missiles near the USSR
-            - the Soviets put the missiles in Cuba because America put missiles in Turkey
+            - the Soviets put the missiles in Cuba partly because America put missiles in Turkey
           followUpQuestion: Why were the missiles there?
         - label: Kennedy found them and chose a blockade
           wordings:

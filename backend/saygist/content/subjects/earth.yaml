@@ -519,7 +519,7 @@ topics:
             - you compare how much uranium and lead is in a crystal
             - more lead means an older rock
             - measure what is left and work backwards
-            - uranium decays into lead so less uranium means an older rock
+            - uranium decays into lead so less uranium relative to lead means an older rock
           followUpQuestion: How do you read that clock?
         - label: Meteorites date the planet's birth
           wordings:

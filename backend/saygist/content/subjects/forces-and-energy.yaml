@@ -458,7 +458,7 @@ topics:
             - kinetic energy is conserved in every collision
             - airbags reduce your change in momentum
             - a stiffer car is safer in a crash
-          correction: Kinetic energy is usually lost as heat, and airbags and crumple zones cut the force by making the stop last longer.
+          correction: Some kinetic energy is usually lost as heat, and airbags and crumple zones cut the force by making the stop last longer.
     searchPhrases: [conservation of momentum, physics of car crashes, Newton's cradle, elastic and inelastic collisions, impulse, how do airbags work]
   - id: t091
     title: Entropy

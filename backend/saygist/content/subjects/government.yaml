@@ -574,7 +574,7 @@ topics:
             - all members share one currency
             - Britain is still in the EU
             - America is in the EU
-          correction: Several EU members keep their own currency, and countries such as Norway and Switzerland are not members.
+          correction: Britain left the EU in 2020; America, Norway and Switzerland have never been members, and several members keep their own currency.
         - wordings:
             - NATO is a trade bloc
             - NATO is part of the United Nations

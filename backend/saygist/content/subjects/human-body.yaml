@@ -203,7 +203,7 @@ topics:
         - wordings: [ligaments attach muscle to bone, tendons join one bone to another bone, tendons and ligaments are the same, ligaments connect your muscles to your bones]
           correction: Ligaments join bone to bone, and tendons join muscle to bone.
         - wordings: [muscles push the bones, a muscle pushes your arm straight, bones move under their own power]
-          correction: Muscles can only pull, so they work in opposing pairs.
+          correction: Bones are moved by muscles, which can only pull and so work in opposing pairs.
         - wordings: [the knee is a ball and socket joint, the shoulder is a hinge joint, all joints move the same way]
           correction: The knee is a hinge that bends one way, while the shoulder is a ball and socket.
     searchPhrases: [the skeleton, skeletal system, ligaments and tendons, how knees work, what are bones made of, musculoskeletal system, what is cartilage]

@@ -259,7 +259,7 @@ topics:
         - wordings: [the vaccine kills the virus when it arrives, the vaccine stays in your blood and attacks the germs itself, vaccines are a medicine that destroys the infection directly, the vaccine itself hunts down and fights off the germs]
           correction: The vaccine is long gone by then, and your own immune system does the work.
         - wordings: [the vaccine gives you the disease, the flu jab can give you flu, you are injected with the full strength live disease, you catch the illness from the shot]
-          correction: A vaccine holds only a harmless form or piece of the germ, which trains your defences without the disease itself.
+          correction: A vaccine holds only a weakened or dead germ, a piece of it or instructions for a piece, which trains your defences without the disease itself.
         - wordings: [mRNA vaccines change your DNA, the vaccine rewrites your genes, the mRNA stays in your cells forever]
           correction: Vaccine mRNA does not alter your DNA, and the body soon breaks it down.
         - wordings: [vaccines cause autism, the MMR jab makes children autistic, autism is a side effect of vaccination]

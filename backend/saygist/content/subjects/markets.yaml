@@ -302,7 +302,7 @@ topics:
             - greedy landlords are the only cause
             - building more makes no difference to prices
             - building more homes does nothing to prices
-          correction: Those factors matter in places, but the evidence points mainly to too few homes, and more building eases prices.
+          correction: Empty homes, foreign buyers and landlords matter in places, but the evidence points mainly to too few homes, and more building eases prices.
         - wordings:
             - house prices can never fall
             - property always goes up

@@ -82,7 +82,7 @@ topics:
             - feudalism was one official system
           correction: Arrangements varied widely, and the word was coined much later.
         - wordings:
-            - peasants owned the land they farmed
+            - serfs owned the land they farmed
             - serfs could leave whenever they liked
             - serfs were paid a salary
           correction: Serfs held land from a lord in return for labour and dues, and needed permission to leave.

@@ -82,7 +82,7 @@ topics:
           correction: At its peak it held a little under a quarter of the world's land.
         - wordings:
             - the empire was run for the benefit of the colonies
-            - India got richer under British rule
+            - Britain ruled India purely to help Indians
             - the government planned the whole empire from the start
           correction: The empire grew piecemeal, often through trading companies, and mainly served British interests.
     searchPhrases: [British colonialism, the sun never sets, East India Company, why does everyone speak English, Victorian empire, what is the Commonwealth, how did Britain rule the world]

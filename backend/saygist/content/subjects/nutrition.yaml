@@ -115,7 +115,7 @@ topics:
             - excess fat-soluble vitamins accumulate and can be toxic
             - most people who eat a varied diet do not need supplements
             - taking too much can harm you or you just pee it out
-            - pills only help if you are deficient or pregnant
+            - pills mainly help if you are deficient or pregnant
           followUpQuestion: Should everyone take high-dose tablets?
       misconceptions:
         - wordings: [more vitamins are always better, you can never take too many vitamins, big doses are completely harmless, you can't overdose because you just pee out any extra]

@@ -289,7 +289,7 @@ topics:
             - a raise into the next bracket leaves you with less money
             - your whole salary is taxed at your top rate
             - crossing into a higher bracket means your entire income is taxed more
-            - a pay rise can make you take home less
+            - a pay rise into the next bracket makes you take home less
           correction: The higher rate applies only to the part of your income above the threshold.
         - wordings:
             - a tax refund is a free gift from the government
@@ -300,7 +300,7 @@ topics:
             - a deduction and a tax credit are the same
             - your marginal rate is what you pay on everything
             - everyone pays the same percentage
-          correction: Your marginal rate applies only to the top slice, and a deduction only reduces the income that is taxed.
+          correction: Your marginal rate applies only to the top slice, and a deduction reduces the income that is taxed while a credit reduces the tax itself.
         - wordings:
             - overtime is not worth it because tax takes it all
             - you should refuse a raise to save tax

@@ -211,7 +211,7 @@ topics:
             - you need millions of degrees because the nuclei push each other away
             - fusion leaves less waste but we cannot keep it going yet
             - holding the hot plasma takes more power than we get out
-            - fission makes more radioactive waste than fusion
+            - fission makes more long lived radioactive waste than fusion
           followUpQuestion: Why is fusion power so difficult?
       misconceptions:
         - wordings:
@@ -228,7 +228,7 @@ topics:
             - the Sun gets its energy by splitting atoms
           correction: Fission splits nuclei, while fusion, which powers the Sun, joins them.
         - wordings:
-            - fusion makes more waste than fission
+            - fusion makes more long lived waste than fission
             - fusion is dirtier than fission
             - fission leaves no radioactive waste
           correction: Fission leaves long-lived radioactive waste, and fusion would leave much less.
@@ -290,7 +290,7 @@ topics:
             - if you watch which way it goes it acts like a particle
             - observing collapses the wave and you get two bands
             - watching the slits makes the stripes disappear
-            - measuring turns it into a particle
+            - measuring the path makes it act like a particle
             - the detector destroys the interference pattern
           followUpQuestion: What happens when you find out which slit it used?
       misconceptions:

@@ -477,7 +477,7 @@ topics:
             - Confucius is the god of Confucianism
             - Confucius claimed to be divine
             - Confucius was a prophet who spoke for God
-            - Confucius is worshipped as a god
+            - Confucius claimed to be a god
           correction: Confucius saw himself as a teacher passing on ancient wisdom.
         - wordings:
             - yin is evil and yang is good

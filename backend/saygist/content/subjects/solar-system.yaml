@@ -40,7 +40,7 @@ topics:
             - the closest four are small and made of rock
             - the inner ones have solid ground
             - near the Sun it was too hot for anything but rock and metal
-            - the inner planets like Mars are rocky and the outer planets are gas giants
+            - the inner planets like Mars are rocky and the outer planets are gas giants or ice giants
           followUpQuestion: What do the inner planets have in common?
         - label: The outer four are giants of gas and ice
           wordings:
@@ -291,7 +291,7 @@ topics:
             - when the Sun and Moon line up tides are bigger
             - you get extra high water at full and new moon
             - the Sun can add to the pull or partly cancel it
-            - spring tides are the biggest and come at full moon and neap tides are the weakest
+            - spring tides are the biggest and come at new and full moon and neap tides are the weakest
           followUpQuestion: What part does the Sun play?
       misconceptions:
         - wordings:

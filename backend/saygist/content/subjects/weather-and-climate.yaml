@@ -380,7 +380,7 @@ topics:
             - plastic litter is heating the planet
             - heat comes in through the ozone hole
             - the ozone hole is letting more heat in
-          correction: The warming is driven by greenhouse gases, and those are separate problems.
+          correction: The warming is driven by greenhouse gases, and the ozone hole and plastic litter are separate problems.
         - wordings:
             - cold winters disprove global warming
             - it snowed so the planet is not warming
