@@ -1,9 +1,11 @@
 /** Exports the web build of the dev entry and serves it on a free port, for the end-to-end tests. */
-import { spawn } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { DEV_APP_DIRECTORY, getNodeToolPath, getPythonToolPath } from './lib/paths';
-import { EXPO_ENVIRONMENT, forwardStopSignals, runCommand, waitForExit } from './lib/processes';
+import sirv from 'sirv';
+import { DEV_APP_DIRECTORY, getNodeToolPath } from './lib/paths';
+import { EXPO_ENVIRONMENT, runCommand } from './lib/processes';
 
 // Expo refuses an output directory outside the project.
 const distDirectory = path.join(DEV_APP_DIRECTORY, 'dist');
@@ -17,11 +19,9 @@ runCommand(
   { cwd: DEV_APP_DIRECTORY, env: EXPO_ENVIRONMENT },
 );
 
-// Its stderr is only an access log.
-const server = spawn(
-  getPythonToolPath('python'),
-  ['-u', '-m', 'http.server', '--bind', '127.0.0.1', '0'],
-  { cwd: outputDirectory, stdio: ['ignore', 'inherit', 'ignore'] },
-);
-forwardStopSignals(server);
-process.exit(await waitForExit(server));
+// `single` serves the app at any path, such as the redirect of a social sign-in.
+const server = createServer(sirv(outputDirectory, { single: true }));
+server.listen(0, '127.0.0.1', () => {
+  console.log(`Serving the app at http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());

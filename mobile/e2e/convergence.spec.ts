@@ -1,10 +1,15 @@
 import fc from 'fast-check';
+import { mock } from 'node:test';
 import { countUnsentItems } from '../src/store/sync/outbox';
 import { runSchedule, schedules } from './convergence/schedule';
 import { countServerFiles, expect, logInUser, test } from './support';
 
 const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 25);
 const TIMEOUT_PER_SCHEDULE_MS = 6000;
+
+// The app logs each injected fault.
+test.beforeAll(() => void mock.method(console, 'warn', () => {}));
+test.afterAll(() => mock.restoreAll());
 
 test('two devices converge on the server’s data under any schedule of faults', async () => {
   test.setTimeout(SCHEDULE_COUNT * TIMEOUT_PER_SCHEDULE_MS);

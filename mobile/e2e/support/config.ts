@@ -53,7 +53,7 @@ function describeServer(scriptName: string, readyPattern: RegExp) {
 }
 
 const apiServer = describeServer('serveTestApi', /SayGist API: (?<E2E_API_URL>\S+)\n/);
-const appServer = describeServer('serveTestApp', /Serving HTTP.*\((?<E2E_APP_URL>\S+)\/\)/);
+const appServer = describeServer('serveTestApp', /Serving the app at (?<E2E_APP_URL>\S+)\/\n/);
 
 export function getServerUrl(variableName: 'E2E_API_URL' | 'E2E_APP_URL'): string {
   const url = process.env[variableName];
