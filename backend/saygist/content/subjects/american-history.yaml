@@ -452,7 +452,7 @@ topics:
     title: The Great Depression
     category: history
     difficulty: 3
-    prerequisiteIds: [t221]
+    prerequisiteIds: [t289]
     relatedIds: [t297, t280, t207, t293]
     guideQuestions:
       - Which event marked its start, and what had built up before?
@@ -540,7 +540,7 @@ topics:
     title: The civil rights movement
     category: history
     difficulty: 1
-    prerequisiteIds: [t218]
+    prerequisiteIds: [t222]
     relatedIds: [t222, t221, t227]
     guideQuestions:
       - What did Black Americans face in the South in the 1950s?

@@ -269,7 +269,7 @@ topics:
     title: Athens, Sparta and Greek democracy
     category: history
     difficulty: 2
-    prerequisiteIds: [t176]
+    prerequisiteIds: []
     relatedIds: [t180, t232, t260, t184]
     guideQuestions:
       - How was ancient Greece divided up?
@@ -446,7 +446,7 @@ topics:
     title: How China became an empire
     category: history
     difficulty: 3
-    prerequisiteIds: [t176]
+    prerequisiteIds: []
     relatedIds: [t192, t244, t228]
     guideQuestions:
       - What was China like before it had one ruler?
@@ -531,7 +531,7 @@ topics:
     title: The Maya, Aztecs and Incas
     category: history
     difficulty: 3
-    prerequisiteIds: [t176]
+    prerequisiteIds: []
     relatedIds: [t218, t178, t177]
     guideQuestions:
       - Where did each of the three live, and what fed them?

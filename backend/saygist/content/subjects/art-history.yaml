@@ -262,7 +262,7 @@ topics:
     title: Gothic cathedrals
     category: arts
     difficulty: 2
-    prerequisiteIds: [t345]
+    prerequisiteIds: []
     relatedIds: [t346, t350, t190, t240]
     guideQuestions:
       - Where and when did the style appear, and what is a famous example?
@@ -526,7 +526,7 @@ topics:
     title: The Bauhaus and modern design
     category: arts
     difficulty: 3
-    prerequisiteIds: [t349]
+    prerequisiteIds: []
     relatedIds: [t349, t347, t207, t203]
     guideQuestions:
       - What was the Bauhaus, where was it, and who founded it?

@@ -169,7 +169,7 @@ topics:
     title: Descartes and radical doubt
     category: philosophy
     difficulty: 2
-    prerequisiteIds: [t261]
+    prerequisiteIds: []
     relatedIds: [t266, t265, t200, t257]
     guideQuestions:
       - What was he looking for when he questioned all his beliefs?
@@ -249,7 +249,7 @@ topics:
     title: Existentialism and the meaning of life
     category: philosophy
     difficulty: 2
-    prerequisiteIds: [t260]
+    prerequisiteIds: []
     relatedIds: [t264, t265, t247]
     guideQuestions:
       - Which thinkers are linked with this movement, and what is its famous slogan?
@@ -329,7 +329,7 @@ topics:
     title: Nietzsche and nihilism
     category: philosophy
     difficulty: 2
-    prerequisiteIds: [t263]
+    prerequisiteIds: []
     relatedIds: [t263, t265, t245, t246]
     guideQuestions:
       - What is nihilism?
@@ -407,7 +407,7 @@ topics:
     title: Free will
     category: philosophy
     difficulty: 3
-    prerequisiteIds: [t262]
+    prerequisiteIds: []
     relatedIds: [t266, t263, t237, t024]
     guideQuestions:
       - What do we feel we have when we act, and what picture of nature threatens it?

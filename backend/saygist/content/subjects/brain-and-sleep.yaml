@@ -443,7 +443,7 @@ topics:
     title: Dementia and Alzheimer's
     category: health
     difficulty: 3
-    prerequisiteIds: [t024, t027]
+    prerequisiteIds: [t022, t027]
     relatedIds: [t027, t021, t028, t040]
     guideQuestions:
       - How do the two terms differ, and what do families notice first?

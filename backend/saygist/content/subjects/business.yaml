@@ -269,7 +269,7 @@ topics:
     title: How to negotiate
     category: economics
     difficulty: 2
-    prerequisiteIds: [t302]
+    prerequisiteIds: []
     relatedIds: [t306, t273, t069]
     guideQuestions:
       - What should you do beforehand, and what gives you the power to say no?
@@ -355,7 +355,7 @@ topics:
     title: How startups are funded
     category: economics
     difficulty: 2
-    prerequisiteIds: [t302, t304]
+    prerequisiteIds: [t302, t288]
     relatedIds: [t307, t288, t291]
     guideQuestions:
       - Where does the very first money come from, and who steps in later?

@@ -89,7 +89,7 @@ topics:
     title: Solids, liquids and gases
     category: science
     difficulty: 1
-    prerequisiteIds: [t120]
+    prerequisiteIds: []
     relatedIds: [t089, t127, t123]
     guideQuestions:
       - What is each made of, and how are the pieces arranged and moving?

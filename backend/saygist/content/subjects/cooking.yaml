@@ -129,7 +129,7 @@ topics:
     title: Why bread rises
     category: other
     difficulty: 1
-    prerequisiteIds: [t072]
+    prerequisiteIds: []
     relatedIds: [t076, t075, t047]
     guideQuestions:
       - Which living ingredient does the work, what does it feed on, and what does it give off?
@@ -191,7 +191,7 @@ topics:
     title: Why food spoils
     category: other
     difficulty: 2
-    prerequisiteIds: [t072]
+    prerequisiteIds: [t002]
     relatedIds: [t076, t002, t161]
     guideQuestions:
       - What living things attack food, and what conditions suit them?
@@ -314,7 +314,7 @@ topics:
     title: How fermentation works
     category: other
     difficulty: 3
-    prerequisiteIds: [t074]
+    prerequisiteIds: [t002]
     relatedIds: [t073, t013, t047]
     guideQuestions:
       - Who does the work, what do they feed on, and what do they manage without?
@@ -377,7 +377,7 @@ topics:
     title: Emulsions and sauces
     category: other
     difficulty: 3
-    prerequisiteIds: [t072]
+    prerequisiteIds: []
     relatedIds: [t123, t071, t010]
     guideQuestions:
       - Which two liquids refuse to mix, and how do you force them together?

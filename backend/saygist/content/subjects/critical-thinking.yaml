@@ -170,7 +170,7 @@ topics:
     title: How to spot misinformation
     category: philosophy
     difficulty: 2
-    prerequisiteIds: [t253]
+    prerequisiteIds: []
     relatedIds: [t256, t321, t067, t331]
     guideQuestions:
       - Why do untrue stories spread, and what reaction in yourself is a warning sign?
@@ -249,7 +249,7 @@ topics:
     title: The scientific method
     category: philosophy
     difficulty: 2
-    prerequisiteIds: [t253]
+    prerequisiteIds: []
     relatedIds: [t259, t257, t042, t143]
     guideQuestions:
       - Where does an investigation start, and what does the researcher propose?
@@ -408,7 +408,7 @@ topics:
     title: Occam's razor
     category: philosophy
     difficulty: 3
-    prerequisiteIds: [t257]
+    prerequisiteIds: [t253]
     relatedIds: [t259, t147, t255]
     guideQuestions:
       - What does this principle tell you to prefer, and what exactly gets shaved away?

@@ -399,7 +399,7 @@ topics:
     title: Ice ages
     category: science
     difficulty: 3
-    prerequisiteIds: [t134, t107]
+    prerequisiteIds: [t107, t129]
     relatedIds: [t133, t055, t131]
     guideQuestions:
       - What did the land and coasts look like at the last peak, and when was it?

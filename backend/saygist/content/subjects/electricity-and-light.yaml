@@ -83,7 +83,7 @@ topics:
     title: How magnets work
     category: science
     difficulty: 1
-    prerequisiteIds: [t092]
+    prerequisiteIds: []
     relatedIds: [t098, t134, t120]
     guideQuestions:
       - What are the two ends called, and how do they treat each other?
@@ -235,7 +235,7 @@ topics:
     title: Light and the electromagnetic spectrum
     category: science
     difficulty: 2
-    prerequisiteIds: [t093, t094]
+    prerequisiteIds: []
     relatedIds: [t096, t097, t100]
     guideQuestions:
       - What is light made of, and how fast does it cross empty space?

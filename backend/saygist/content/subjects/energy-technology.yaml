@@ -89,7 +89,7 @@ topics:
     title: How wind turbines work
     category: technology
     difficulty: 1
-    prerequisiteIds: [t155]
+    prerequisiteIds: [t098]
     relatedIds: [t158, t159, t165]
     guideQuestions:
       - What does the wind carry, and how does the machine catch it?
@@ -173,7 +173,7 @@ topics:
     title: How batteries work
     category: technology
     difficulty: 2
-    prerequisiteIds: [t155]
+    prerequisiteIds: [t092]
     relatedIds: [t164, t092, t124]
     guideQuestions:
       - In what form does a battery hold its energy?
@@ -257,7 +257,7 @@ topics:
     title: How solar panels work
     category: technology
     difficulty: 2
-    prerequisiteIds: [t155]
+    prerequisiteIds: [t092]
     relatedIds: [t159, t172, t095]
     guideQuestions:
       - What is a panel made of?
@@ -347,7 +347,7 @@ topics:
     title: How the power grid works
     category: technology
     difficulty: 3
-    prerequisiteIds: [t155]
+    prerequisiteIds: [t155, t092]
     relatedIds: [t160, t098, t092]
     guideQuestions:
       - Where does electricity start, and what carries it across the country?
@@ -430,7 +430,7 @@ topics:
     title: How nuclear reactors work
     category: technology
     difficulty: 3
-    prerequisiteIds: [t155]
+    prerequisiteIds: [t155, t101]
     relatedIds: [t101, t099, t159]
     guideQuestions:
       - What is the fuel, and what happens to it?
@@ -523,7 +523,7 @@ topics:
     title: How fridges and heat pumps work
     category: technology
     difficulty: 3
-    prerequisiteIds: [t155]
+    prerequisiteIds: [t089]
     relatedIds: [t089, t091, t121]
     guideQuestions:
       - What do these machines really do with heat?

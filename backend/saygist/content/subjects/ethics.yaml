@@ -406,7 +406,7 @@ topics:
     title: Kant's ethics of duty
     category: philosophy
     difficulty: 3
-    prerequisiteIds: [t246, t249]
+    prerequisiteIds: [t246]
     relatedIds: [t252, t249, t248, t200]
     guideQuestions:
       - What gives an action moral worth, and what is beside the point?
@@ -485,7 +485,7 @@ topics:
     title: Justice and the veil of ignorance
     category: philosophy
     difficulty: 3
-    prerequisiteIds: [t249, t251]
+    prerequisiteIds: [t246]
     relatedIds: [t233, t271, t249, t232]
     guideQuestions:
       - Who proposed this thought experiment, and what task does it set you?

@@ -68,7 +68,7 @@ topics:
     title: How muscles grow
     category: health
     difficulty: 1
-    prerequisiteIds: [t036]
+    prerequisiteIds: []
     relatedIds: [t038, t008, t017]
     guideQuestions:
       - What kind of effort tells a muscle to grow, and which strands feel it?
@@ -129,7 +129,7 @@ topics:
     title: How endurance improves
     category: health
     difficulty: 2
-    prerequisiteIds: [t036]
+    prerequisiteIds: [t036, t015]
     relatedIds: [t047, t015, t037]
     guideQuestions:
       - What must reach your legs for you to keep going for a long time?
@@ -384,7 +384,7 @@ topics:
     title: How new medicines are tested
     category: health
     difficulty: 3
-    prerequisiteIds: [t142]
+    prerequisiteIds: [t142, t143, t256]
     relatedIds: [t143, t146, t256]
     guideQuestions:
       - Where is a drug tried before any person takes it?

@@ -157,7 +157,7 @@ topics:
     title: What energy is
     category: science
     difficulty: 1
-    prerequisiteIds: [t085]
+    prerequisiteIds: []
     relatedIds: [t089, t091, t155]
     guideQuestions:
       - How do physicists define it, and in what unit?
@@ -234,7 +234,7 @@ topics:
     title: Why things float
     category: science
     difficulty: 2
-    prerequisiteIds: [t086]
+    prerequisiteIds: []
     relatedIds: [t089, t121, t165]
     guideQuestions:
       - What does water do to an object placed in it, and why?
@@ -388,7 +388,7 @@ topics:
     title: Momentum and collisions
     category: science
     difficulty: 3
-    prerequisiteIds: [t085, t087]
+    prerequisiteIds: [t085]
     relatedIds: [t167, t085, t111]
     guideQuestions:
       - Which two quantities make a lorry hard to stop, and does its heading matter?

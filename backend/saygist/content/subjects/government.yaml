@@ -416,7 +416,7 @@ topics:
     title: How courts and trials work
     category: other
     difficulty: 2
-    prerequisiteIds: [t234]
+    prerequisiteIds: []
     relatedIds: [t238, t234, t253]
     guideQuestions:
       - What are the two main kinds of case?
@@ -506,7 +506,7 @@ topics:
     title: The UN, NATO and the EU
     category: other
     difficulty: 3
-    prerequisiteIds: [t232]
+    prerequisiteIds: [t212]
     relatedIds: [t231, t212, t298, t210]
     guideQuestions:
       - After which event did all three arise, and with what shared aim?
@@ -586,7 +586,7 @@ topics:
     title: What human rights are
     category: other
     difficulty: 2
-    prerequisiteIds: [t232]
+    prerequisiteIds: []
     relatedIds: [t238, t237, t224, t252]
     guideQuestions:
       - Who has them and why, and what are some examples?

@@ -211,7 +211,7 @@ topics:
     title: What the kidneys and liver do
     category: health
     difficulty: 2
-    prerequisiteIds: [t015]
+    prerequisiteIds: []
     relatedIds: [t019, t010, t039]
     guideQuestions:
       - What do both organs work on all day?
@@ -275,7 +275,7 @@ topics:
     title: How hormones work
     category: health
     difficulty: 2
-    prerequisiteIds: [t015]
+    prerequisiteIds: []
     relatedIds: [t020, t012, t029]
     guideQuestions:
       - What is a hormone, where is it made, and how does it get around?
@@ -337,7 +337,7 @@ topics:
     title: The menstrual cycle and conception
     category: health
     difficulty: 3
-    prerequisiteIds: [t019]
+    prerequisiteIds: [t019, t043]
     relatedIds: [t021, t046, t045]
     guideQuestions:
       - How long does a cycle last, and what marks its first day?

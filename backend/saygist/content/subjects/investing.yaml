@@ -165,7 +165,7 @@ topics:
     title: How bonds work
     category: economics
     difficulty: 2
-    prerequisiteIds: [t288]
+    prerequisiteIds: []
     relatedIds: [t291, t277, t300, t279]
     guideQuestions:
       - What are you doing when you buy one, and who issues them?
@@ -247,7 +247,7 @@ topics:
     title: Risk and diversification
     category: economics
     difficulty: 2
-    prerequisiteIds: [t288, t290]
+    prerequisiteIds: [t288]
     relatedIds: [t292, t285, t287]
     guideQuestions:
       - What do investors get for putting up with uncertainty?
@@ -486,7 +486,7 @@ topics:
     title: Options and short selling
     category: economics
     difficulty: 3
-    prerequisiteIds: [t289, t291]
+    prerequisiteIds: [t289]
     relatedIds: [t293, t285, t280]
     guideQuestions:
       - What does an option entitle you to, and what are its two kinds?

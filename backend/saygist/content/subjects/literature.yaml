@@ -273,7 +273,7 @@ topics:
     title: Greek mythology
     category: arts
     difficulty: 2
-    prerequisiteIds: [t351]
+    prerequisiteIds: []
     relatedIds: [t355, t179, t346, t357]
     guideQuestions:
       - Who ruled the world in these tales, from where, and whom did they overthrow?
@@ -361,7 +361,7 @@ topics:
     title: Metaphor and symbolism
     category: arts
     difficulty: 2
-    prerequisiteIds: [t351]
+    prerequisiteIds: []
     relatedIds: [t356, t357, t261]
     guideQuestions:
       - What does a metaphor do with two unlike things, and should you take it at face value?
@@ -447,7 +447,7 @@ topics:
     title: How poetry works
     category: arts
     difficulty: 3
-    prerequisiteIds: [t355]
+    prerequisiteIds: []
     relatedIds: [t357, t337, t355]
     guideQuestions:
       - How does a poem look different from prose, and what does that do to your reading?
@@ -532,7 +532,7 @@ topics:
     title: Why Shakespeare matters
     category: arts
     difficulty: 3
-    prerequisiteIds: [t352, t356]
+    prerequisiteIds: []
     relatedIds: [t356, t354, t198]
     guideQuestions:
       - Who was he, and what kinds of work did he write?

@@ -83,7 +83,7 @@ topics:
     title: Supply and demand
     category: economics
     difficulty: 1
-    prerequisiteIds: [t267]
+    prerequisiteIds: []
     relatedIds: [t269, t270, t276]
     guideQuestions:
       - How do shoppers react when something gets dearer?
@@ -482,7 +482,7 @@ topics:
     title: Game theory and the prisoner's dilemma
     category: economics
     difficulty: 3
-    prerequisiteIds: [t267]
+    prerequisiteIds: []
     relatedIds: [t269, t272, t214, t305]
     guideQuestions:
       - What kind of decisions does this field study?

@@ -137,7 +137,7 @@ topics:
     title: What depression is
     category: health
     difficulty: 2
-    prerequisiteIds: [t029]
+    prerequisiteIds: []
     relatedIds: [t034, t030, t036]
     guideQuestions:
       - Which two signs are at its core, and how long must they last?
@@ -200,7 +200,7 @@ topics:
     title: Mindfulness and meditation
     category: health
     difficulty: 1
-    prerequisiteIds: [t029]
+    prerequisiteIds: []
     relatedIds: [t034, t243, t247]
     guideQuestions:
       - What is a mindful person doing, and with what attitude?
@@ -262,7 +262,7 @@ topics:
     title: What ADHD is
     category: health
     difficulty: 2
-    prerequisiteIds: [t029, t022]
+    prerequisiteIds: []
     relatedIds: [t065, t030, t022]
     guideQuestions:
       - Which three groups of traits define it?
@@ -386,7 +386,7 @@ topics:
     title: How addiction changes the brain
     category: health
     difficulty: 3
-    prerequisiteIds: [t029, t022]
+    prerequisiteIds: [t022]
     relatedIds: [t064, t028, t068]
     guideQuestions:
       - Which circuit do drugs and gambling act on, and through which chemical?

@@ -91,7 +91,7 @@ topics:
     title: The Vikings
     category: history
     difficulty: 1
-    prerequisiteIds: [t190]
+    prerequisiteIds: []
     relatedIds: [t192, t190, t218]
     guideQuestions:
       - Where did they come from, and what let them travel so far?
@@ -179,7 +179,7 @@ topics:
     title: The Silk Road
     category: history
     difficulty: 2
-    prerequisiteIds: [t190]
+    prerequisiteIds: []
     relatedIds: [t193, t195, t181, t298]
     guideQuestions:
       - What was it really, and which regions did it join?
@@ -267,7 +267,7 @@ topics:
     title: The Islamic Golden Age
     category: history
     difficulty: 3
-    prerequisiteIds: [t192]
+    prerequisiteIds: [t241]
     relatedIds: [t194, t241, t148, t198]
     guideQuestions:
       - When was it, which city was its centre, and who paid for it?
@@ -353,7 +353,7 @@ topics:
     title: The Crusades
     category: history
     difficulty: 2
-    prerequisiteIds: [t190]
+    prerequisiteIds: []
     relatedIds: [t195, t189, t241]
     guideQuestions:
       - Who called for them, at whose request, and to take what from whom?
@@ -523,7 +523,7 @@ topics:
     title: The Black Death and what it changed
     category: history
     difficulty: 3
-    prerequisiteIds: [t190, t192]
+    prerequisiteIds: [t190]
     relatedIds: [t198, t003, t197]
     guideQuestions:
       - What caused it, and how did it reach Europe?

@@ -91,7 +91,7 @@ topics:
     title: The Renaissance
     category: history
     difficulty: 1
-    prerequisiteIds: [t197]
+    prerequisiteIds: []
     relatedIds: [t199, t346, t345, t193]
     guideQuestions:
       - What does the word mean, and what did people look back to?
@@ -267,7 +267,7 @@ topics:
     title: The Enlightenment
     category: history
     difficulty: 2
-    prerequisiteIds: [t198, t199]
+    prerequisiteIds: [t198]
     relatedIds: [t201, t220, t234, t256]
     guideQuestions:
       - What did its thinkers trust, and what inspired that trust?
@@ -522,7 +522,7 @@ topics:
     title: The Industrial Revolution
     category: history
     difficulty: 3
-    prerequisiteIds: [t200]
+    prerequisiteIds: []
     relatedIds: [t204, t271, t225, t131]
     guideQuestions:
       - Where did it begin, and what advantages did that place have?

@@ -91,7 +91,7 @@ topics:
     title: The Scramble for Africa
     category: history
     difficulty: 1
-    prerequisiteIds: [t225]
+    prerequisiteIds: []
     relatedIds: [t227, t219, t203, t301]
     guideQuestions:
       - Who seized the continent, when, and what were they after?
@@ -260,7 +260,7 @@ topics:
     title: China from Mao to superpower
     category: history
     difficulty: 2
-    prerequisiteIds: [t225]
+    prerequisiteIds: []
     relatedIds: [t229, t181, t271, t212]
     guideQuestions:
       - Who took power in 1949, and what system did they build?
@@ -344,7 +344,7 @@ topics:
     title: How the modern Middle East was drawn
     category: history
     difficulty: 2
-    prerequisiteIds: [t225]
+    prerequisiteIds: [t204]
     relatedIds: [t230, t206, t226, t241]
     guideQuestions:
       - Who ruled the region for centuries, and what ended that rule?
@@ -508,7 +508,7 @@ topics:
     title: The roots of the war in Ukraine
     category: history
     difficulty: 3
-    prerequisiteIds: [t225]
+    prerequisiteIds: [t217]
     relatedIds: [t217, t238, t212, t230]
     guideQuestions:
       - What did the country belong to before 1991, and what happened that year?

@@ -331,7 +331,7 @@ topics:
     title: Exchange rates
     category: economics
     difficulty: 2
-    prerequisiteIds: [t274, t277]
+    prerequisiteIds: [t274]
     relatedIds: [t298, t299, t277]
     guideQuestions:
       - What does the number actually tell you?
@@ -410,7 +410,7 @@ topics:
     title: Quantitative easing
     category: economics
     difficulty: 3
-    prerequisiteIds: [t277]
+    prerequisiteIds: [t277, t290]
     relatedIds: [t280, t290, t300, t276]
     guideQuestions:
       - Who uses this tool, and when has the usual one run out?
@@ -489,7 +489,7 @@ topics:
     title: The 2008 financial crisis
     category: economics
     difficulty: 3
-    prerequisiteIds: [t275]
+    prerequisiteIds: [t275, t286]
     relatedIds: [t279, t293, t297, t223]
     guideQuestions:
       - What boom came first, and what kind of lending fed it?

@@ -68,7 +68,7 @@ topics:
     title: Vitamins and minerals
     category: health
     difficulty: 1
-    prerequisiteIds: [t008]
+    prerequisiteIds: []
     relatedIds: [t010, t017, t008]
     guideQuestions:
       - How much of them do we need, and where do we get them?
@@ -387,7 +387,7 @@ topics:
     title: Cholesterol and dietary fat
     category: health
     difficulty: 3
-    prerequisiteIds: [t008]
+    prerequisiteIds: [t008, t015]
     relatedIds: [t040, t039, t018]
     guideQuestions:
       - Why does the body need cholesterol, and where is most of it made?

@@ -236,7 +236,7 @@ topics:
     title: How income tax works
     category: economics
     difficulty: 2
-    prerequisiteIds: [t281]
+    prerequisiteIds: []
     relatedIds: [t287, t300, t233]
     guideQuestions:
       - Who collects it, how, and what does it fund?
@@ -312,7 +312,7 @@ topics:
     title: How insurance works
     category: economics
     difficulty: 2
-    prerequisiteIds: [t281]
+    prerequisiteIds: [t142]
     relatedIds: [t291, t142, t286]
     guideQuestions:
       - What do you hand over, and what do you get in return?
@@ -388,7 +388,7 @@ topics:
     title: How mortgages work
     category: economics
     difficulty: 3
-    prerequisiteIds: [t282, t283]
+    prerequisiteIds: [t282]
     relatedIds: [t270, t277, t280]
     guideQuestions:
       - What is a mortgage, and what must you put in at the start?
@@ -465,7 +465,7 @@ topics:
     title: Pensions and saving for retirement
     category: economics
     difficulty: 3
-    prerequisiteIds: [t282, t284]
+    prerequisiteIds: [t282]
     relatedIds: [t292, t291, t282]
     guideQuestions:
       - Where does your income come from once you stop working?

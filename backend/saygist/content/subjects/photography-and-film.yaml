@@ -274,7 +274,7 @@ topics:
     title: Lighting for photos and film
     category: arts
     difficulty: 2
-    prerequisiteIds: [t358, t360]
+    prerequisiteIds: [t358]
     relatedIds: [t363, t344, t362]
     guideQuestions:
       - What two qualities can light have, and how can you tell them apart on a face?
@@ -361,7 +361,7 @@ topics:
     title: How a film gets made
     category: arts
     difficulty: 2
-    prerequisiteIds: [t358, t351]
+    prerequisiteIds: [t351]
     relatedIds: [t363, t364, t351]
     guideQuestions:
       - What must exist first, and who finds the money?

@@ -141,7 +141,7 @@ topics:
     title: Pollination and why bees matter
     category: science
     difficulty: 1
-    prerequisiteIds: [t057]
+    prerequisiteIds: []
     relatedIds: [t061, t060, t058]
     guideQuestions:
       - What has to move, and between which parts of a plant?
@@ -329,7 +329,7 @@ topics:
     title: Coral reefs and ocean life
     category: science
     difficulty: 3
-    prerequisiteIds: [t058]
+    prerequisiteIds: []
     relatedIds: [t063, t061, t131]
     guideQuestions:
       - What kind of creature is coral, and how does it build a reef?
@@ -393,7 +393,7 @@ topics:
     title: The carbon cycle
     category: science
     difficulty: 3
-    prerequisiteIds: [t057, t058]
+    prerequisiteIds: [t057]
     relatedIds: [t129, t131, t062]
     guideQuestions:
       - Where does carbon sit as a gas, and how do living things draw it down?

@@ -356,7 +356,7 @@ topics:
     title: How databases work
     category: technology
     difficulty: 2
-    prerequisiteIds: [t310]
+    prerequisiteIds: []
     relatedIds: [t314, t312, t319]
     guideQuestions:
       - How is information laid out in the most common kind of database?

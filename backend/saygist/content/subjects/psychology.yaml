@@ -67,7 +67,7 @@ topics:
     title: Why we procrastinate
     category: other
     difficulty: 1
-    prerequisiteIds: [t064]
+    prerequisiteIds: []
     relatedIds: [t066, t067, t033]
     guideQuestions:
       - What are we really escaping when we put a job off?
@@ -129,7 +129,7 @@ topics:
     title: How to study so that it sticks
     category: other
     difficulty: 2
-    prerequisiteIds: [t064]
+    prerequisiteIds: []
     relatedIds: [t027, t023, t065]
     guideQuestions:
       - What happens to new knowledge if you leave it alone?
@@ -191,7 +191,7 @@ topics:
     title: Cognitive biases
     category: other
     difficulty: 2
-    prerequisiteIds: [t064]
+    prerequisiteIds: []
     relatedIds: [t069, t254, t255]
     guideQuestions:
       - What is a bias, and why does the mind have them?
@@ -253,7 +253,7 @@ topics:
     title: Classical and operant conditioning
     category: other
     difficulty: 3
-    prerequisiteIds: [t064]
+    prerequisiteIds: []
     relatedIds: [t069, t035, t034]
     guideQuestions:
       - Which famous experiment showed the first kind, and what did the animals learn?
@@ -316,7 +316,7 @@ topics:
     title: Conformity and persuasion
     category: other
     difficulty: 2
-    prerequisiteIds: [t067]
+    prerequisiteIds: []
     relatedIds: [t070, t303, t255]
     guideQuestions:
       - What is conformity, and for which two reasons do we do it?
@@ -378,7 +378,7 @@ topics:
     title: Attachment theory
     category: other
     difficulty: 3
-    prerequisiteIds: [t068]
+    prerequisiteIds: [t029]
     relatedIds: [t030, t034, t069]
     guideQuestions:
       - What does the theory say we need at the start of life, from whom, and who proposed it?

@@ -6,7 +6,7 @@ topics:
     title: Radioactivity
     category: science
     difficulty: 1
-    prerequisiteIds: []
+    prerequisiteIds: [t120]
     relatedIds: [t101, t120, t140]
     guideQuestions:
       - Which part of an atom is responsible, and what happens to it?
@@ -85,7 +85,7 @@ topics:
     title: What a quantum is
     category: science
     difficulty: 1
-    prerequisiteIds: []
+    prerequisiteIds: [t095]
     relatedIds: [t102, t095, t120]
     guideQuestions:
       - What does the word mean, and how is a staircase unlike a ramp?

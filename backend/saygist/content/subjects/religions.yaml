@@ -171,7 +171,7 @@ topics:
     title: Islam
     category: philosophy
     difficulty: 2
-    prerequisiteIds: [t239]
+    prerequisiteIds: []
     relatedIds: [t242, t193, t240, t229]
     guideQuestions:
       - What is its central belief?
@@ -416,7 +416,7 @@ topics:
     title: Confucianism and Taoism
     category: philosophy
     difficulty: 3
-    prerequisiteIds: [t243]
+    prerequisiteIds: []
     relatedIds: [t181, t250, t243]
     guideQuestions:
       - Where did the two traditions arise, and what did both seek?
@@ -496,7 +496,7 @@ topics:
     title: Arguments for and against the existence of God
     category: philosophy
     difficulty: 3
-    prerequisiteIds: [t240]
+    prerequisiteIds: []
     relatedIds: [t265, t258, t263, t115]
     guideQuestions:
       - What do believers infer from the fact that anything exists at all, and what is the reply?

@@ -90,7 +90,7 @@ topics:
     title: The Roman Republic
     category: history
     difficulty: 2
-    prerequisiteIds: [t183]
+    prerequisiteIds: []
     relatedIds: [t185, t186, t234]
     guideQuestions:
       - What did the Republic replace?
@@ -173,7 +173,7 @@ topics:
     title: How the Roman army conquered
     category: history
     difficulty: 1
-    prerequisiteIds: [t183]
+    prerequisiteIds: []
     relatedIds: [t186, t184, t187]
     guideQuestions:
       - How was the army organised, and what made its men so reliable?

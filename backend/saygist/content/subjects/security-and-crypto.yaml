@@ -89,7 +89,7 @@ topics:
     title: Phishing and malware
     category: technology
     difficulty: 1
-    prerequisiteIds: [t330]
+    prerequisiteIds: []
     relatedIds: [t332, t333, t255]
     guideQuestions:
       - How does a phishing attempt reach you, and what does it claim to be?
@@ -174,7 +174,7 @@ topics:
     title: How you are tracked online
     category: technology
     difficulty: 2
-    prerequisiteIds: [t330, t317]
+    prerequisiteIds: [t317]
     relatedIds: [t333, t321, t327]
     guideQuestions:
       - What does a site save on your device to recognise you?
@@ -259,7 +259,7 @@ topics:
     title: How encryption works
     category: technology
     difficulty: 2
-    prerequisiteIds: [t330]
+    prerequisiteIds: []
     relatedIds: [t334, t317, t105]
     guideQuestions:
       - What is done to a message, and what does a snooper see?
@@ -429,7 +429,7 @@ topics:
     title: How a blockchain works
     category: technology
     difficulty: 3
-    prerequisiteIds: [t333, t334]
+    prerequisiteIds: [t333]
     relatedIds: [t336, t313, t274]
     guideQuestions:
       - What is written in a blockchain, who keeps it, and who is in charge?
@@ -519,7 +519,7 @@ topics:
     title: How Bitcoin works
     category: technology
     difficulty: 3
-    prerequisiteIds: [t334, t335]
+    prerequisiteIds: [t274, t334, t335]
     relatedIds: [t274, t293, t335]
     guideQuestions:
       - What is Bitcoin, whom does it cut out, and where are payments recorded?

@@ -85,7 +85,7 @@ topics:
     title: Why we have seasons
     category: science
     difficulty: 1
-    prerequisiteIds: [t106]
+    prerequisiteIds: []
     relatedIds: [t108, t128, t139]
     guideQuestions:
       - What is it about the way the Earth sits that causes them, and what changes over a year?
@@ -163,7 +163,7 @@ topics:
     title: Moon phases and eclipses
     category: science
     difficulty: 1
-    prerequisiteIds: [t106]
+    prerequisiteIds: []
     relatedIds: [t109, t111, t107]
     guideQuestions:
       - Why does the Moon shine?
@@ -243,7 +243,7 @@ topics:
     title: What causes tides
     category: science
     difficulty: 2
-    prerequisiteIds: [t108, t086]
+    prerequisiteIds: [t086]
     relatedIds: [t111, t132, t086]
     guideQuestions:
       - Which body is mainly responsible, and through what force?
@@ -323,7 +323,7 @@ topics:
     title: How the Sun shines
     category: science
     difficulty: 2
-    prerequisiteIds: [t106]
+    prerequisiteIds: [t106, t101]
     relatedIds: [t114, t101, t095]
     guideQuestions:
       - What is the Sun made of, and what is it like deep inside?
@@ -401,7 +401,7 @@ topics:
     title: How orbits work
     category: science
     difficulty: 3
-    prerequisiteIds: [t106, t086]
+    prerequisiteIds: [t086]
     relatedIds: [t167, t168, t112]
     guideQuestions:
       - What happens to a cannonball fired harder and harder from a mountain?

@@ -164,7 +164,7 @@ topics:
     title: Correlation and causation
     category: other
     difficulty: 1
-    prerequisiteIds: [t141]
+    prerequisiteIds: []
     relatedIds: [t042, t146, t254]
     guideQuestions:
       - What does each of the two words claim?

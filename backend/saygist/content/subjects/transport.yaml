@@ -88,7 +88,7 @@ topics:
     title: How car engines work
     category: technology
     difficulty: 1
-    prerequisiteIds: [t162]
+    prerequisiteIds: []
     relatedIds: [t164, t166, t089]
     guideQuestions:
       - What goes into an engine, and where does it go?
@@ -172,7 +172,7 @@ topics:
     title: How electric cars work
     category: technology
     difficulty: 2
-    prerequisiteIds: [t163]
+    prerequisiteIds: [t157, t098]
     relatedIds: [t157, t098, t165]
     guideQuestions:
       - Where is the energy kept, and how does it get there?
@@ -256,7 +256,7 @@ topics:
     title: How planes fly
     category: technology
     difficulty: 2
-    prerequisiteIds: [t162]
+    prerequisiteIds: [t085]
     relatedIds: [t166, t085, t088]
     guideQuestions:
       - Which four forces act on a plane?
@@ -339,7 +339,7 @@ topics:
     title: How jet engines work
     category: technology
     difficulty: 3
-    prerequisiteIds: [t163, t165]
+    prerequisiteIds: [t085]
     relatedIds: [t167, t085, t155]
     guideQuestions:
       - What enters at the front, and what is done to it first?
@@ -430,7 +430,7 @@ topics:
     title: How rockets work
     category: technology
     difficulty: 2
-    prerequisiteIds: [t163]
+    prerequisiteIds: [t085]
     relatedIds: [t168, t111, t215]
     guideQuestions:
       - What pushes a rocket forward, and which law explains it?
@@ -513,7 +513,7 @@ topics:
     title: How GPS works
     category: technology
     difficulty: 3
-    prerequisiteIds: [t167]
+    prerequisiteIds: [t111]
     relatedIds: [t111, t118, t151]
     guideQuestions:
       - What is overhead, and what does it send out?

@@ -312,7 +312,7 @@ topics:
     title: Special relativity
     category: science
     difficulty: 3
-    prerequisiteIds: [t113, t085]
+    prerequisiteIds: [t085, t095]
     relatedIds: [t118, t101, t168]
     guideQuestions:
       - Who proposed it, and on which two principles?

@@ -85,7 +85,7 @@ topics:
     title: What makes wind and weather
     category: science
     difficulty: 1
-    prerequisiteIds: [t127]
+    prerequisiteIds: []
     relatedIds: [t130, t132, t089]
     guideQuestions:
       - What powers it all, and why do places differ in temperature?
@@ -162,7 +162,7 @@ topics:
     title: The greenhouse effect
     category: science
     difficulty: 1
-    prerequisiteIds: [t128]
+    prerequisiteIds: []
     relatedIds: [t131, t095, t063]
     guideQuestions:
       - How does energy reach the ground, and in what form does it leave?

@@ -98,7 +98,7 @@ topics:
     title: Unemployment
     category: economics
     difficulty: 1
-    prerequisiteIds: [t295]
+    prerequisiteIds: []
     relatedIds: [t297, t277, t223]
     guideQuestions:
       - Who counts as unemployed, and how is the headline figure calculated?
@@ -285,7 +285,7 @@ topics:
     title: Why countries trade
     category: economics
     difficulty: 2
-    prerequisiteIds: [t295, t267]
+    prerequisiteIds: [t267]
     relatedIds: [t299, t278, t301]
     guideQuestions:
       - What do we call selling abroad and buying from abroad, and why can't each nation make everything?
@@ -471,7 +471,7 @@ topics:
     title: Government debt and deficits
     category: economics
     difficulty: 3
-    prerequisiteIds: [t295, t297]
+    prerequisiteIds: [t295]
     relatedIds: [t301, t290, t279, t284]
     guideQuestions:
       - What makes a deficit, and how does it differ from the debt?
@@ -565,7 +565,7 @@ topics:
     title: Why some countries are rich and others poor
     category: economics
     difficulty: 3
-    prerequisiteIds: [t295, t298]
+    prerequisiteIds: [t295]
     relatedIds: [t203, t226, t228, t271]
     guideQuestions:
       - Why does an hour of work yield so much more in some places?
