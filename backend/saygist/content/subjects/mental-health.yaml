@@ -262,7 +262,7 @@ topics:
     title: What ADHD is
     category: health
     difficulty: 2
-    prerequisiteIds: []
+    prerequisiteIds: [t022]
     relatedIds: [t065, t030, t022]
     guideQuestions:
       - Which three groups of traits define it?

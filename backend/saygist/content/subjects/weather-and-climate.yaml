@@ -162,7 +162,7 @@ topics:
     title: The greenhouse effect
     category: science
     difficulty: 1
-    prerequisiteIds: []
+    prerequisiteIds: [t095]
     relatedIds: [t131, t095, t063]
     guideQuestions:
       - How does energy reach the ground, and in what form does it leave?
