@@ -5,6 +5,7 @@ t006: public-health
 t020: midwifery
 t034: counselling
 t038: sports-science
+t042: pharmacology
 t047: biochemistry
 t048: molecular-biology
 t060: botany
