@@ -187,3 +187,30 @@ def test_turns_a_course_outline_into_steps(opening, headings):
 )
 def test_turns_a_statement_into_a_question(statement, question):
     assert convert_to_question(statement, notes=statement) == question
+
+
+def test_gives_no_note_to_a_book_from_the_reading_list():
+    book = analyze_text(SYLLABUS).books[0]
+
+    assert (book.source, book.note) == (BookSource.NOTES, "")
+
+
+@pytest.mark.parametrize(
+    "schedule",
+    [
+        "## Topics covered\n1. Demand\n2. Elasticity\n3. Monopoly",
+        "## UNIT – I Demand (8 hours)\n## UNIT – II Elasticity (6 hours)\n## UNIT-III Monopoly",
+    ],
+)
+def test_reads_the_steps_of_a_syllabus_without_weeks(schedule):
+    rules = "## Course description\nHow markets set prices.\n## Grading\nTwo essays.\n## Attendance"
+
+    proposal = analyze_text(f"# Economics 101\n{rules}\nCome to every class.\n{schedule}")
+
+    assert [topic.title for topic in proposal.topics] == ["Demand", "Elasticity", "Monopoly"]
+
+
+def test_leaves_the_publisher_out_of_a_book_title():
+    citation = "Textbook: Eric Hobsbawm, The Age of Empire, Abacus, 1987."
+
+    assert analyze_text(f"{citation}\n{SYLLABUS}").books[0].title == "The Age of Empire"

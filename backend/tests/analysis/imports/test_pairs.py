@@ -237,3 +237,34 @@ def test_splits_a_lower_case_term_from_its_capitalized_definition():
     entries = [(term.lower(), definition) for term, definition in GLOSSARY]
 
     assert extract_pairs(format_lines("{} {}", entries)) == entries
+
+
+@pytest.mark.parametrize(
+    "answer",
+    [
+        "Answers will vary.",
+        "(Answers may vary)",
+        "Students' own answers",
+        "Visit example.org/updates for the name.",
+    ],
+)
+def test_skips_a_question_with_an_open_answer(answer):
+    rows = [*QUESTIONS, ("Who is your senator?", answer)]
+
+    assert extract_pairs(format_lines("{n}. {0}\n{1}", rows)) == QUESTIONS
+
+
+def test_keeps_the_sample_answer_of_an_open_question():
+    rows = [*QUESTIONS, ("Why did it start?", "Answers will vary. Sample answer: Hunger")]
+
+    assert extract_pairs(format_lines("{n}. {0}\n{1}", rows))[-1] == ("Why did it start?", "Hunger")
+
+
+def test_removes_the_page_reference_after_a_definition():
+    assert extract_pairs(format_lines("{0}: {1} (p. 4{n})", GLOSSARY)) == GLOSSARY
+
+
+def test_reads_a_word_list_that_has_an_example_under_each_entry():
+    text = format_lines("{n}. {0} (n.) – {1}\nThe teacher drew each {0} on the board.", GLOSSARY)
+
+    assert extract_pairs(text) == GLOSSARY

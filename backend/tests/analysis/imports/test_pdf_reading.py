@@ -3,7 +3,7 @@ import pytest
 from reportlab.pdfbase.cidfonts import UnicodeCIDFont
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfgen.canvas import Canvas
-from reportlab.platypus import FrameBreak, Image, Table
+from reportlab.platypus import FrameBreak, Image, Spacer, Table
 
 from tests.analysis.imports.documents import (
     GLOSSARY,
@@ -156,3 +156,43 @@ def test_orders_letters_that_are_drawn_after_their_line(tmp_path, read_files):
     canvas.save()
 
     assert read_files(tmp_path / "notes.pdf").text.count("el niño: the little boy next door") == 5
+
+
+def test_adds_no_colon_to_a_numbered_term_that_has_a_separator(read_lines):
+    entries = [f"1. <b>{term}</b> (n.) – {meaning}" for term, meaning in VOCABULARY]
+
+    assert read_lines(map_paragraphs(entries))[0] == "1. el perro (n.) – dog"
+
+
+def test_adds_no_colon_to_a_bold_term_that_wraps_in_its_cell(read_lines):
+    rows = [(f"<b>{term} definition</b>", meaning) for term, meaning in GLOSSARY]
+
+    lines = read_lines([create_table(rows, [70, 380], is_ruled=True)])
+
+    assert lines == [f"{term} definition\t{meaning}" for term, meaning in GLOSSARY]
+
+
+@pytest.mark.parametrize(
+    "second_line", ["<b>yield</b> the income from a bond", "<i>The tariff raised prices.</i>"]
+)
+def test_ends_an_unpunctuated_entry_at_a_change_of_style(read_lines, second_line):
+    entry = (
+        "<b>tariff</b> a tax that a government charges on goods that enter the country from abroad"
+    )
+
+    assert len(read_lines([create_paragraph(f"{entry}<br/>{second_line}")])) == 2
+
+
+def test_joins_a_number_that_closes_a_parenthesis_to_its_paragraph(read_lines):
+    assert read_lines([create_paragraph(f"{PROSE} (p.<br/>15)")]) == [f"{PROSE} (p. 15)"]
+
+
+def test_keeps_a_chapter_heading_at_the_top_of_every_page(read_lines):
+    pages = [
+        [create_paragraph(f"Chapter {number}", "Heading3"), Spacer(0, 20), *create_pages(1)]
+        for number in (1, 2, 3)
+    ]
+
+    lines = read_lines([part for page in pages for part in page])
+
+    assert lines[::2] == ["# Chapter 1", "# Chapter 2", "# Chapter 3"]

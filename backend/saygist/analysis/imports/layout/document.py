@@ -137,7 +137,8 @@ def _get_unseparated_term(paragraph: Paragraph) -> str | None:
     words = paragraph.lines[0].words
     marker_count = 1 if LIST_MARKER.fullmatch(words[0].text) else 0
     styles = [style for style, _ in groupby(word.style for word in words[marker_count:])]
-    if len(styles) < 2 or starts_entry(paragraph.text):
+    entry = paragraph.text.partition(" ")[2] if marker_count else paragraph.text
+    if len(styles) < 2 or paragraph.lines[0].is_table_row or starts_entry(entry):
         return None
     term_length = len(list(takewhile(lambda word: word.style is styles[0], words[marker_count:])))
     is_two_part_line = len(styles) == 2 and len(words) <= 8 and not paragraph.text.endswith(".")

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from itertools import pairwise
 
-from saygist.analysis.imports.layout.geometry import Line
+from saygist.analysis.imports.layout.geometry import FontStyle, Line
 from saygist.analysis.imports.patterns import (
     LIST_MARKER,
     SENTENCE_END,
@@ -13,6 +13,7 @@ from saygist.analysis.imports.patterns import (
     starts_entry,
     starts_item,
 )
+from saygist.analysis.text.stop_words import FUNCTION_WORDS
 
 
 @dataclass
@@ -48,8 +49,11 @@ def _continues_paragraph(
     paragraph: Paragraph, line: Line, line_spacing: float, size_tolerance: float
 ) -> bool:
     first, previous = paragraph.lines[0], paragraph.lines[-1]
-    if line.is_table_row or previous.is_table_row or "\t" in line.text or starts_item(line.text):
+    if line.is_table_row or previous.is_table_row or "\t" in line.text:
         return False
+    closes_parenthesis = previous.text.count("(") > previous.text.count(")") and ")" in line.text
+    if starts_item(line.text):
+        return closes_parenthesis and line.text.count(")") > line.text.count("(")
     if abs(line.size - previous.size) > size_tolerance * previous.size:
         return False
     is_mid_sentence = line.text[0].islower() and not SENTENCE_END.search(previous.text)
@@ -67,8 +71,10 @@ def _continues_paragraph(
         return is_cut_off and is_mid_sentence
     if previous.is_bold != line.is_bold:
         return is_cut_off and (is_mid_sentence or keeps_style or previous.text[-1] in "-–—")
-    if previous.text.count("(") > previous.text.count(")") and ")" in line.text:
+    if closes_parenthesis:
         return True
+    if _starts_styled_part(paragraph, line, is_indented):
+        return False
     if SENTENCE_END.search(previous.text):
         return _is_full(previous, line) and not _starts_after_sentence(paragraph, line)
     width_share = (previous.right - previous.left) / max(previous.column_right - previous.left, 1)
@@ -83,6 +89,18 @@ def _starts_next_entry(paragraph: Paragraph, line: Line) -> bool:
         return False
     is_same_case = line.text[0].islower() == paragraph.text[0].islower()
     return starts_entry(paragraph.text) and is_same_case
+
+
+def _starts_styled_part(paragraph: Paragraph, line: Line, is_indented: bool) -> bool:
+    """Whether the next bold term, or an italic example, follows an entry that has a bold term."""
+    last_word = paragraph.lines[-1].words[-1]
+    has_bold_term = any(word.is_bold for word in paragraph.lines[0].words[:2])
+    is_unfinished = last_word.text in FUNCTION_WORDS or last_word.text[-1] in ",-"
+    if not has_bold_term or is_unfinished or last_word.style is line.words[0].style:
+        return False
+    is_italic = all(word.style is FontStyle.ITALIC for word in line.words)
+    is_example = is_italic and line.text[0].isupper() and len(line.words) >= 3
+    return is_example or (line.words[0].is_bold and not is_indented)
 
 
 def _starts_after_sentence(paragraph: Paragraph, line: Line) -> bool:

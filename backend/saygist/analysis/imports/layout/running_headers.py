@@ -17,7 +17,7 @@ def remove_running_headers(
 ) -> list[list[Row]]:
     candidates = [
         {
-            index: _create_signatures(rows[index], page, page_index)
+            index: _create_signatures(rows[index], page, page_index, body_size)
             for index in _find_margin_rows(page, rows)
         }
         for page_index, (page, rows) in enumerate(pages)
@@ -86,11 +86,15 @@ def _find_margin_rows(page: PageLayout, rows: list[Row]) -> list[int]:
     return found
 
 
-def _create_signatures(row: Row, page: PageLayout, page_index: int) -> set[Hashable]:
+def _create_signatures(
+    row: Row, page: PageLayout, page_index: int, body_size: float
+) -> set[Hashable]:
     """A running row repeats its text, or ends in a number that advances with the page."""
     position = round(row[0].baseline / page.height * (4 if page.is_recognized else 50))
     text = _get_text(row)
-    signatures: set[Hashable] = {(position, re.sub(r"\d+", "0", text))}
+    # Headings such as "Chapter 2" and "Chapter 3" differ only in their digits.
+    is_heading = len(row) == 1 and row[0].size >= 1.14 * body_size and not page.is_recognized
+    signatures: set[Hashable] = {(position, text if is_heading else re.sub(r"\d+", "0", text))}
     if 1 < len(row) <= 3:
         signatures |= {(position, fragment.text) for fragment in row if len(fragment.words) >= 3}
         signatures |= {

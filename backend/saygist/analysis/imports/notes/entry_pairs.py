@@ -70,6 +70,9 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
     has_entry_headings = sum(
         bool(blocks[index].level and split) for (index, _), split in zip(lines, splits, strict=True)
     ) > max(body_count, 3)
+    entry_indexes = used | {
+        index for (index, _), split in zip(lines, splits, strict=True) if split.keys() & accepted
+    }
     for (index, _), split in zip(lines, splits, strict=True):
         name = next((name for name in accepted if name in split), None)
         if name is None or (blocks[index].level and not has_entry_headings):
@@ -77,7 +80,9 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
         is_rare = counts[name] < max(0.1 * counts[accepted[0]], 2)
         if is_rare and not blocks[index].marker and count_words(split[name][1]) > 12:
             continue
-        if pair := create_pair(*split[name], PairKind.ENTRY, [index]):
+        has_example = index + 1 not in entry_indexes and _is_example(blocks, index + 1)
+        indexes = [index, index + 1] if has_example else [index]
+        if pair := create_pair(*split[name], PairKind.ENTRY, indexes):
             yield pair
 
 
@@ -178,6 +183,15 @@ def _can_be_term(term: str, masked_term: str) -> bool:
         and not _NOT_A_TERM.fullmatch(term)
         and not re.search(r"[a-z]{4}\. [A-Z]", term)
     )
+
+
+def _is_example(blocks: list[Block], index: int) -> bool:
+    """Whether `blocks[index]` is a short sentence that uses the first word of the entry above."""
+    if index == len(blocks) or blocks[index].level or count_words(blocks[index].text) > 25:
+        return False
+    word = re.search(r"(?!(?:the|to) )\b[^\W\d]{3,5}", blocks[index - 1].text.lower())
+    sentence = blocks[index].text.lower()
+    return word is not None and word[0][:4] in sentence and bool(SENTENCE_END.search(sentence))
 
 
 def _starts_bullet_list(blocks: list[Block]) -> bool:

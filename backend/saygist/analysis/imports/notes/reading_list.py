@@ -9,11 +9,10 @@ from saygist.analysis.imports.notes.titles import READING_HEADING, clean_heading
 from saygist.content.models import Category
 
 _MAX_BOOK_COUNT = 8
-_NOTE = "From the reading list in your notes."
 _NAME = r"[A-ZÀ-Þ][\w'’.-]*+"
 _AUTHOR = rf"(?P<author>{_NAME}(?:,? (?:and |& |van |von |de )?{_NAME}){{0,9}}(?:,? et al\.?)?)"
 _TITLE = r"(?P<title>[A-Z][^.“”\"()]{3,120}?)"
-_TITLE_END = r"(?:\.|,? \(|, (?:\d|[A-Z][\w ]+ (?:Press|edition)|\w+ ed)|$)"
+_TITLE_END = r"(?:\.|,? \(|, (?:\d|[A-Z][\w &-]+(?: Press| edition|, \d{4})|\w+ ed)|$)"
 _CITATIONS = [
     re.compile(rf"{_AUTHOR},? \(?(?:19|20)\d\d[a-z]?\)?[.,:]? {_TITLE}{_TITLE_END}"),
     re.compile(rf"[“\"]?{_TITLE}[”\"]?(?: \([^()]*\))?(?:, \w+ ed\w*\.?)?,? by {_AUTHOR}"),
@@ -63,7 +62,7 @@ def _parse_citation(text: str) -> RecommendedBook | None:
 
 
 def _create_book(title: str, author: str) -> RecommendedBook:
-    return RecommendedBook(title=title, author=author, note=_NOTE, source=BookSource.NOTES)
+    return RecommendedBook(title=title, author=author, note="", source=BookSource.NOTES)
 
 
 def complete_books(

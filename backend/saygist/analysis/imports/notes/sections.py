@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 from enum import Enum, auto
-from itertools import pairwise
+from itertools import pairwise, takewhile
 from statistics import fmean, median
 
 from saygist.analysis.imports.notes.blocks import Block
@@ -22,6 +22,11 @@ _MIN_SECTION_WORD_COUNT = 15
 _CHUNK_WORD_COUNT = 400
 _UNIT_HEADER = re.compile(r"(?:week|wk|unit|module|lecture|lesson|session|class|day)", re.I)
 _TOPIC_HEADER = re.compile(r"topics?|themes?|subjects?|titles?|content", re.I)
+_TOPIC_LIST_HEADING = re.compile(
+    r"(?:(?:course|tentative|list of) )*(?:topics(?: covered| to be covered)?|course content"
+    r"|course outline|topical outline):?",
+    re.I,
+)
 _SKIPPED_HEADER = re.compile(r"reading|due|homework|assignment|date", re.I)
 
 
@@ -51,6 +56,9 @@ def divide_notes(blocks: list[Block]) -> tuple[list[Section], Division]:
         match_count = sum(str(section.title).casefold() in titles for section in by_heading)
         sections = by_heading if match_count >= len(schedule) / 2 else schedule
         return _limit_count(sections), Division.UNITS
+    # Topics that have sections of their own are the contents list of other notes.
+    if len(topics := _read_topic_list(blocks)) >= max(_MIN_UNIT_COUNT, len(by_heading) + 2):
+        return _limit_count(topics), Division.UNITS
     if len(by_heading) >= 2:
         return _limit_count(by_heading), Division.HEADINGS
     return _divide_by_length(blocks), Division.LENGTH
@@ -122,6 +130,21 @@ def _read_schedule(blocks: list[Block]) -> list[Section]:
         texts = [cell for label, cell in labelled if not _SKIPPED_HEADER.search(label)]
         if is_unit and texts:
             sections.append(_create_titled_section(texts[0], list(map(Block, texts[1:]))))
+    return [section for section in sections if not is_administrative(str(section.title))]
+
+
+def _read_topic_list(blocks: list[Block]) -> list[Section]:
+    """Reads the list under a heading such as "Topics covered", in notes that have course rules."""
+    start = next((i for i, b in enumerate(blocks) if _TOPIC_LIST_HEADING.fullmatch(b.text)), None)
+    if start is None or sum(is_administrative(b.text) for b in blocks if b.level) < 3:
+        return []
+    items = list(takewhile(lambda block: block.marker, blocks[start + 1 :]))
+    sections: list[Section] = []
+    for item in items:
+        if item.marker == items[0].marker or (item.number and items[0].number) or not sections:
+            sections.append(_create_titled_section(item.text, []))
+        else:
+            sections[-1].blocks.append(item)
     return [section for section in sections if not is_administrative(str(section.title))]
 
 

@@ -12,7 +12,8 @@ from saygist.analysis.imports.patterns import (
 
 MAX_TITLE_LENGTH = 90
 UNIT_LABEL = re.compile(
-    r"(?:week|wk|unit|module|chapter|ch|lecture|lesson|part|session|day|topic|class)s?\.? ?"
+    r"(?:week|wk|unit|module|chapter|ch|lecture|lesson|part|session|day|topic|class)s?\.?"
+    r" ?(?:[-–—] ?)?"
     r"(?:\d{1,2}(?:[-–&]\d{1,2})?|[IVX]{1,4}|one|two|three|four|five|six|seven|eight|nine|ten)\b",
     re.I,
 )
@@ -24,6 +25,7 @@ DATE = re.compile(
     re.I,
 )
 _DATED_PREFIX = re.compile(r"(?:\w+ ){1,2}\d{1,2}/\d{1,2}(?:/\d{2,4})? ?[-–—:] (?=\w)")
+_DURATION = re.compile(r" [(\[]\d+ ?(?:hours?|hrs?|lectures?|weeks?|periods?)\.?[)\]]$", re.I)
 _WORKSHEET_LABEL = re.compile(r"vocab\w*|word list|key terms|glossary|test bank|worksheet", re.I)
 _FORM_LINE = re.compile(r"(?:name|date):.*(?:date|period|class):", re.I)
 _SECTION_NUMBER = re.compile(r"(?:\d{1,2}(?:\.\d{1,2})*\.?|[IVX]{1,4}\.?(?= [A-Z])|[A-H][.:])\s+")
@@ -73,8 +75,8 @@ def is_structural(heading: str) -> bool:
 
 
 def clean_heading(heading: str) -> str:
-    """Removes the numbering and date, and turns capitals into sentence case."""
-    text = _DATED_PREFIX.sub("", heading.strip())
+    """Removes the numbering, date and duration, and turns capitals into sentence case."""
+    text = _DURATION.sub("", _DATED_PREFIX.sub("", heading.strip()))
     for prefix in (UNIT_LABEL, _SECTION_NUMBER, DATE):
         if (match := prefix.match(text)) and (rest := text[match.end() :].lstrip(" .,:–—-\t")):
             is_one_phrase = prefix is not _SECTION_NUMBER and rest[0].islower()
