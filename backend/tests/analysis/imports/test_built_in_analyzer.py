@@ -214,3 +214,23 @@ def test_leaves_the_publisher_out_of_a_book_title():
     citation = "Textbook: Eric Hobsbawm, The Age of Empire, Abacus, 1987."
 
     assert analyze_text(f"{citation}\n{SYLLABUS}").books[0].title == "The Age of Empire"
+
+
+def test_reads_the_lecture_column_of_a_dated_schedule_as_steps():
+    titles = ["Plate tectonics", "Minerals", "Volcanoes", "Earthquakes", "Glaciers"]
+    rows = [f"Mon Jan {day}\t{title}\tProblem set" for day, title in enumerate(titles, 6)]
+    text = "\n".join(["# Earth Science 110", "Date\tLecture\tDue", *rows])
+
+    proposal = BuiltInAnalyzer().analyze_notes(text)
+
+    assert [topic.title for topic in proposal.topics] == titles
+
+
+def test_reads_the_numbered_chapters_of_a_short_book_as_steps():
+    titles = ["Plate tectonics", "Minerals", "Volcanoes", "Earthquakes"]
+    paragraph = "Heat from the mantle slowly changes the rocks of the crust. " * 5
+    chapters = [f"## {n}. {title}\n{paragraph}\n{paragraph}" for n, title in enumerate(titles, 1)]
+
+    proposal = BuiltInAnalyzer().analyze_notes("\n".join(["# The Earth", *chapters]))
+
+    assert [topic.title for topic in proposal.topics] == titles

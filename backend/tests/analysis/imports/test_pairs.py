@@ -239,25 +239,29 @@ def test_splits_a_lower_case_term_from_its_capitalized_definition():
     assert extract_pairs(format_lines("{} {}", entries)) == entries
 
 
-@pytest.mark.parametrize(
-    "answer",
-    [
-        "Answers will vary.",
-        "(Answers may vary)",
-        "Students' own answers",
-        "Visit example.org/updates for the name.",
-    ],
-)
-def test_skips_a_question_with_an_open_answer(answer):
-    rows = [*QUESTIONS, ("Who is your senator?", answer)]
+def test_keeps_a_question_with_an_open_answer():
+    rows = [*QUESTIONS, ("Who is your senator?", "Answers will vary.")]
 
-    assert extract_pairs(format_lines("{n}. {0}\n{1}", rows)) == QUESTIONS
+    assert extract_pairs(format_lines("{n}. {0}\n{1}", rows)) == rows
 
 
-def test_keeps_the_sample_answer_of_an_open_question():
-    rows = [*QUESTIONS, ("Why did it start?", "Answers will vary. Sample answer: Hunger")]
+def test_reads_terms_that_end_in_a_full_stop_below_index_letters():
+    assert extract_pairs(format_lines("{0[0]}\n{0}. {1}", GLOSSARY)) == GLOSSARY
 
-    assert extract_pairs(format_lines("{n}. {0}\n{1}", rows))[-1] == ("Why did it start?", "Hunger")
+
+def test_ignores_reading_and_part_of_speech_columns_without_a_header():
+    rows = [
+        ("今天", "jīntiān", "n.", "today"),
+        ("喜欢", "xǐhuan", "v.", "to like"),
+        ("老师", "lǎoshī", "n.", "teacher"),
+        ("跳舞", "tiàowǔ", "v.", "to dance"),
+        ("周末", "zhōumò", "n.", "weekend"),
+        ("电影", "diànyǐng", "n.", "movie"),
+    ]
+
+    pairs = extract_pairs("\n".join(map("\t".join, rows)))
+
+    assert pairs == [(row[0], row[3]) for row in rows]
 
 
 def test_removes_the_page_reference_after_a_definition():

@@ -196,3 +196,11 @@ def test_keeps_a_chapter_heading_at_the_top_of_every_page(read_lines):
     lines = read_lines([part for page in pages for part in page])
 
     assert lines[::2] == ["# Chapter 1", "# Chapter 2", "# Chapter 3"]
+
+
+def test_separates_bold_terms_below_index_letters(read_lines):
+    entries = [part for term, text in GLOSSARY for part in (term[0], f"<b>{term}.</b> {text}")]
+
+    lines = read_lines([create_paragraph("Glossary", "Title"), *map_paragraphs(entries)])
+
+    assert [line for line in lines if ":" in line] == [f"{term}: {text}" for term, text in GLOSSARY]

@@ -126,7 +126,8 @@ def _get_heading_style(paragraph: Paragraph, body_size: float) -> _Style | None:
 def _separate_styled_terms(paragraphs: list[Paragraph]) -> None:
     """Inserts a colon after the terms of a glossary that only a font style sets apart."""
     terms = [(p, term) for p in paragraphs if (term := _get_unseparated_term(p))]
-    page_counts = Counter(paragraph.page_index for paragraph in paragraphs)
+    # A paragraph of one character is an index letter.
+    page_counts = Counter(p.page_index for p in paragraphs if len(p.text) > 1)
     term_counts = Counter(paragraph.page_index for paragraph, _ in terms)
     for paragraph, term in terms:
         if term_counts[paragraph.page_index] >= max(2, page_counts[paragraph.page_index] / 2):

@@ -53,7 +53,7 @@ def classify_notes(
         _CURRICULUM_TITLE.search(title or "") is not None
         or any(_SYLLABUS_HEADING.fullmatch(block.text) for block in blocks)
     )
-    has_chapters = _has_chapters(sections) and not _is_paper(blocks, sections)
+    has_chapters = _has_chapters(blocks, sections) and not _is_paper(blocks, sections)
     is_program = division is Division.HEADINGS and (is_curriculum or has_chapters)
     return Classification.PROGRAM if is_program else Classification.TOPIC
 
@@ -83,10 +83,11 @@ def _is_paper(blocks: list[Block], sections: list[Section]) -> bool:
     return has_abstract + sum(bool(_PAPER_HEADING.fullmatch(str(s.title))) for s in sections) >= 3
 
 
-def _has_chapters(sections: list[Section]) -> bool:
+def _has_chapters(blocks: list[Block], sections: list[Section]) -> bool:
     sizes = [section.word_count for section in sections]
+    is_numbered = sum(bool(block.level and block.number) for block in blocks) >= len(sections)
     return (
         (len(sections) >= 4 or (len(sections) == 3 and sum(sizes) >= 2 * _MIN_PROGRAM_WORD_COUNT))
-        and sum(sizes) >= _MIN_PROGRAM_WORD_COUNT
+        and (is_numbered or sum(sizes) >= _MIN_PROGRAM_WORD_COUNT)
         and median(sizes) >= _MIN_STEP_WORD_COUNT
     )

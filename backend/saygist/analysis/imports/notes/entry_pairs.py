@@ -35,6 +35,7 @@ _SEPARATORS = {
     "part_of_speech": re.compile(
         r"\s\(?(?:(?:[nvmf]|adj|adv|prep)\.\)?|(?:n|v|adj|adv|noun|verb|adjective)\))\s"
     ),
+    "full_stop": re.compile(r"(?<=[\w)]{2})\. (?=[A-Z])"),
     "acronym": re.compile(r"(?<=[A-Z0-9][A-Z]) (?=[A-Z][a-z])"),
     "capital": re.compile(r"(?<=[a-z]) (?=[A-Z][a-z]* [a-z])"),
     "parenthesis": re.compile(r"\s\((?=[^()]+\)$)"),
@@ -159,6 +160,8 @@ def _split_entry(text: str) -> dict[str, tuple[str, str]]:
             meaning = meaning[:-1]
         is_short_line = count_words(text) <= 7 and not SENTENCE_END.search(text)
         if name in ("parenthesis", "slash", "hyphen", "comma") and not is_short_line:
+            continue
+        if name == "full_stop" and (count_words(term) > 4 or not SENTENCE_END.search(meaning)):
             continue
         if name == "capital" and not _starts_definition(term, meaning):
             continue

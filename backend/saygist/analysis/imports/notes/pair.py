@@ -17,12 +17,6 @@ _TRAILING_PART_OF_SPEECH = re.compile(rf"\s\((?:{_PART}\.|n|v|adj|adv|noun|verb|
 _SOURCE_LINK = re.compile(r"\s?[;.] ?\(?(?:Sources?|Link|Read more)\)?\.?$|\s\(?https?://\S+$")
 _TRAILING_EXAMPLE = re.compile(r"(?<=\w)\.? \([A-Z][^()]{20,}[.!?]\)$|\s(?:Example|Ex): .*")
 _PAGE_REFERENCE = re.compile(r" \((?:pp?\.|pages?|ch\.|chapter) ?\d[\d ,–-]*\)\.?$", re.I)
-_OPEN_ANSWER = re.compile(
-    r"\W*(?:(?:students?['’]? )?(?:answers?|responses?) (?:will|may|can) vary"
-    r"|(?:students?['’]?s? |your )?own answers?\W*$|visit [\w.]+\.[a-z]{2,}\S* for )",
-    re.I,
-)
-_SAMPLE_ANSWER = re.compile(r"\b(?:sample|possible|example) (?:answer|response)s?: (.+)", re.I)
 _NUMBERED_SENSE = re.compile(r"(?:^|\s)\d[.)]\s")
 _FOOTNOTE_MARK = re.compile(r"(?<=[\w?.)])\s?[*†‡]{1,3}$")
 _ANSWER_BLANK = re.compile(r"(?<=[.?]) ?_{3,}$|^_{2,} ?\d+[.)] ")
@@ -50,7 +44,7 @@ class Pair:
 def create_pair(
     question: str, answer: str, kind: PairKind, block_indexes: list[int]
 ) -> Pair | None:
-    """Returns None when a side is empty, or the answer is open-ended or is not in the text."""
+    """Returns None when either side is empty, or the answer leads to something not in the text."""
     question = _FOOTNOTE_MARK.sub("", " ".join(question.split())).rstrip(" :=–—")
     question = _ANSWER_BLANK.sub("", question)
     question = _TRAILING_PART_OF_SPEECH.sub("", question)
@@ -69,9 +63,6 @@ def create_pair(
 def _clean_answer(answer: str) -> str:
     if label := _LEADING_PART_OF_SPEECH.match(answer):
         answer = answer[label.end() :]
-    if _OPEN_ANSWER.match(answer):
-        sample = _SAMPLE_ANSWER.search(answer)
-        answer = sample[1] if sample else ""
     answer = _PAGE_REFERENCE.sub("", answer)
     answer = _SOURCE_LINK.sub("." if answer.endswith(".") else "", answer)
     answer = _TRAILING_EXAMPLE.sub("", answer)

@@ -150,6 +150,8 @@ def _read_topic_list(blocks: list[Block]) -> list[Section]:
 
 def _is_schedule_start(cells: list[str]) -> bool:
     has_topic = any(_TOPIC_HEADER.search(cell) for cell in cells if count_words(cell) <= 3)
+    # Beside a date column, a column such as "Lecture" holds the topics.
+    has_topic |= cells[0].casefold() == "date" and any(map(_UNIT_HEADER.fullmatch, cells[1:]))
     has_unit = _UNIT_HEADER.match(cells[0]) or cells[0].casefold() in ("date", "dates", "#")
     return bool(has_unit and has_topic) or (len(cells) > 2 and bool(UNIT_LABEL.match(cells[0])))
 

@@ -39,6 +39,9 @@ _PROMPT_HEADER = re.compile(
     re.I,
 )
 _ARTICLE = re.compile(r"d(?:er|ie|as|e)|het|el|l[aeo]s?|l['’]|il|gli|une?|[oa]s?|en|ett")
+_PART_OF_SPEECH = re.compile(
+    r"\(?(?:[nv]|v[it]|adj|adv|prep|conj|pron|interj|noun|verb|adjective|adverb)\.?\)?", re.I
+)
 _NUMERIC = re.compile(r"[\W\d]*\d[\W\d]*")
 _PRONUNCIATION = re.compile(r"^[\[/].*[\]/]$|[ˈˌːəɪʊʃʒŋāǎēěīǐōǒūǔ]")
 
@@ -100,6 +103,7 @@ def _choose_columns(header: list[str], columns: list[list[str]]) -> list[tuple[i
     if len(indexes) > 2:
         indexes = [index for index in indexes if not _is_row_number(columns[index])]
         indexes = [index for index in indexes if not _is_article_column(columns[index])]
+        indexes = [i for i in indexes if _measure_share(_PART_OF_SPEECH, columns[i]) < 0.7]
     if len(indexes) < 2 or _is_data_sheet([columns[index] for index in indexes]):
         return []
     if all(fmean(map(starts_entry, columns[index])) > 0.6 for index in indexes):
