@@ -18,7 +18,7 @@ from saygist.analysis.imports.notes.reading_list import complete_books, extract_
 from saygist.analysis.imports.notes.sections import Division, Section, divide_notes
 from saygist.analysis.imports.notes.sentences import Sentence
 from saygist.analysis.imports.notes.titles import clean_heading, find_title_index, is_structural
-from saygist.analysis.imports.notes.topics import SAMPLE_LENGTH, build_topic
+from saygist.analysis.imports.notes.topics import SAMPLE_LENGTH, build_named_topic, build_topic
 from saygist.content.models import Category, TopicContent
 
 _MIN_STEP_SAMPLE_LENGTH = 4000
@@ -114,7 +114,9 @@ def _build_step(
     if title and program_title and is_structural(title):
         title = f"{program_title}: {title.lower()}"
     topic = build_topic(title, section.blocks, sample_length)
-    return topic or build_topic(title, [Block(title or "")])
+    if topic or not title:
+        return topic
+    return build_topic(title, [Block(title)]) or build_named_topic(title)
 
 
 def _number_repeated_titles(topics: list[TopicContent]) -> None:

@@ -108,6 +108,17 @@ def test_reads_steps_from_a_schedule_table():
     assert titles == ["Supply and demand", "Elasticity", "Monopoly"]
 
 
+def test_keeps_a_step_whose_title_is_a_general_word():
+    text = (
+        "# Introduction to psychology\nThe class meets on Tuesdays and Thursdays.\n"
+        "Week\tTopic\n1\tSensation\n2\tMotivation\n3\tPersonality"
+    )
+
+    titles = [topic.title for topic in analyze_text(text).topics]
+
+    assert titles == ["Sensation", "Motivation", "Personality"]
+
+
 def test_lists_the_books_but_not_the_articles_of_a_reading_list():
     books = [book for book in analyze_text(SYLLABUS).books if book.source is BookSource.NOTES]
 

@@ -57,6 +57,19 @@ def build_topic(
     )
 
 
+def build_named_topic(title: str) -> TopicContent:
+    """Builds a step from a `title` of general words, such as "Motivation", and nothing else."""
+    keywords = [Keyword(term=title, weight=1)]
+    return TopicContent(
+        title=title,
+        category=Category.OTHER,
+        difficulty=1,
+        guide_questions=write_guide_questions(title, [], title, keywords),
+        keywords=keywords,
+        reference_summary=title,
+    )
+
+
 def _compose_title(sentences: list[Sentence], phrases: list[KeyPhrase]) -> str:
     names = [clean_heading(sentence.text) for sentence in sentences if sentence.is_heading]
     if not 1 <= len(names) <= 3:
