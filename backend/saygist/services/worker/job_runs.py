@@ -56,8 +56,7 @@ def _build_claim_statement(model: type[JobRow]) -> sa.Executable:
             run_count=model.run_count + 1,
             heartbeat_at=sa.func.now(),
         )
-        .returning(model)
-        .execution_options(synchronize_session=False)
+        .returning(*model.__table__.columns)
     )
 
 
@@ -143,10 +142,11 @@ def run_job(
     execute: Callable[[JobRun[JobT]], None],
 ) -> None:
     """Does nothing unless the row is queued. `execute` must write a final status."""
-    with context.database.autocommit() as db:
-        job: JobT | None = db.scalar(_build_claim_statement(model), {"job_id": job_id})
-    if job is None:
+    with context.database.engine.connect() as connection:
+        row = connection.execute(_build_claim_statement(model), {"job_id": job_id}).first()
+    if row is None:
         return
+    job = model(**row._asdict())
     with structlog.contextvars.bound_contextvars(
         job_table=model.__tablename__, job_id=str(job_id), user_id=str(job.user_id)
     ):
