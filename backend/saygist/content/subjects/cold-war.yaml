@@ -2,91 +2,6 @@ id: cold-war
 title: The Cold War
 searchPhrases: [cold war history, USA versus USSR, Soviet Union, Soviet history, communism versus capitalism, postwar history, the superpowers, history of communism, East versus West]
 topics:
-  - id: t211
-    title: The Russian Revolution
-    category: history
-    difficulty: 3
-    prerequisiteIds: []
-    relatedIds: [t212, t271, t204]
-    guideQuestions:
-      - Who ruled Russia before, and why were people so unhappy?
-      - What happened early in the year, and why did the new leaders fail?
-      - Who seized power that autumn, and what did they promise?
-      - What struggle followed, and what state came out of it?
-    keywords:
-      - {term: tsar, weight: 3, aliases: [czar, Nicholas, Romanov, emperor]}
-      - {term: peasant, weight: 2, aliases: [worker]}
-      - {term: First World War, weight: 2, aliases: [World War One, Great War, WW1, world war]}
-      - {term: bread, weight: 2, aliases: [hunger, shortage, starve, hungry]}
-      - {term: Provisional Government, weight: 2, aliases: [temporary government, abdicate, Kerensky]}
-      - {term: Lenin, weight: 3, aliases: [Lennon]}
-      - {term: Bolshevik, weight: 3, aliases: [communist, Marxist, communism]}
-      - {term: civil war, weight: 2, aliases: [Red Army, Whites]}
-      - {term: Soviet Union, weight: 2, aliases: [USSR]}
-    referenceSummary: >-
-      The Russian Revolution was really two revolutions in 1917. Tsar Nicholas the Second held
-      almost total power over poor peasants and workers, and the First World War brought millions of
-      casualties and shortages of bread. In February, strikes and mutinies in the capital forced him
-      to abdicate. A Provisional Government took over, but it kept fighting the war and delayed land
-      reform. Lenin and his Bolsheviks promised peace, land and bread, and in October they seized
-      power. They left the war, shut down the elected assembly and shot the royal family. After
-      winning a brutal civil war, they founded the Soviet Union in 1922, a one-party communist state
-      that would shape the whole century.
-    rubric:
-      keyPoints:
-        - label: Poverty and war undermined the tsar
-          wordings:
-            - autocracy and wartime losses caused mass discontent
-            - peasants and workers were poor and hungry
-            - the First World War was going terribly
-            - people were fed up with Tsar Nicholas
-          followUpQuestion: Why did people turn on the tsar?
-        - label: The tsar fell in February 1917
-          wordings:
-            - the February Revolution installed a Provisional Government
-            - strikes and mutinies made the tsar step down
-            - a temporary government took over but stayed in the war
-            - soldiers joined the bread protests and he abdicated
-          followUpQuestion: What happened in February?
-        - label: Lenin's Bolsheviks seized power in October
-          wordings:
-            - the Bolsheviks overthrew the Provisional Government in October 1917
-            - Lenin promised peace land and bread
-            - the communists took the Winter Palace
-            - Lenin's party grabbed control in a second revolution
-          followUpQuestion: How did Lenin win support?
-        - label: Civil war produced the Soviet Union
-          wordings:
-            - victory in the civil war led to the USSR in 1922
-            - the Reds beat the Whites
-            - Russia became the first communist state
-            - they killed the royal family and set up one-party rule
-          followUpQuestion: What came out of it?
-      misconceptions:
-        - wordings:
-            - Lenin overthrew the tsar
-            - the Bolsheviks toppled the tsar in October
-            - the tsar was still ruling when Lenin struck
-            - the communists kicked the tsar off the throne
-            - Lenin and the Bolsheviks forced the tsar to abdicate
-          correction: The tsar fell months earlier, and the Bolsheviks overthrew the Provisional Government.
-        - wordings:
-            - Stalin led the revolution
-            - Karl Marx led the uprising
-            - Stalin took charge in 1917
-            - the Bolsheviks were led by Stalin
-          correction: Lenin and Trotsky led it, Marx was long dead, and Stalin rose in the 1920s.
-        - wordings:
-            - the Bolsheviks were elected by a majority
-            - most Russians voted for Lenin
-            - the communists won a free election
-          correction: They won about a quarter of the vote and then closed the elected assembly.
-        - wordings:
-            - the revolution happened in the Second World War
-            - the revolution was in the 1940s
-            - the tsar fell after World War Two
-          correction: Both revolutions took place in 1917, during the First World War.
-    searchPhrases: [Lenin, Bolsheviks, October Revolution, 1917, fall of the Romanovs, how Russia became communist, last tsar]
   - id: t212
     title: How the Cold War began
     category: history
@@ -525,6 +440,91 @@ topics:
             - Tet boosted American support for the war
           correction: Tet was a communist offensive that failed militarily but weakened American support for the war.
     searchPhrases: [why did America lose in Vietnam, Viet Cong, domino theory, fall of Saigon, Tet Offensive, Ho Chi Minh, anti-war movement]
+  - id: t211
+    title: The Russian Revolution
+    category: history
+    difficulty: 3
+    prerequisiteIds: []
+    relatedIds: [t212, t271, t204]
+    guideQuestions:
+      - Who ruled Russia before, and why were people so unhappy?
+      - What happened early in the year, and why did the new leaders fail?
+      - Who seized power that autumn, and what did they promise?
+      - What struggle followed, and what state came out of it?
+    keywords:
+      - {term: tsar, weight: 3, aliases: [czar, Nicholas, Romanov, emperor]}
+      - {term: peasant, weight: 2, aliases: [worker]}
+      - {term: First World War, weight: 2, aliases: [World War One, Great War, WW1, world war]}
+      - {term: bread, weight: 2, aliases: [hunger, shortage, starve, hungry]}
+      - {term: Provisional Government, weight: 2, aliases: [temporary government, abdicate, Kerensky]}
+      - {term: Lenin, weight: 3, aliases: [Lennon]}
+      - {term: Bolshevik, weight: 3, aliases: [communist, Marxist, communism]}
+      - {term: civil war, weight: 2, aliases: [Red Army, Whites]}
+      - {term: Soviet Union, weight: 2, aliases: [USSR]}
+    referenceSummary: >-
+      The Russian Revolution was really two revolutions in 1917. Tsar Nicholas the Second held
+      almost total power over poor peasants and workers, and the First World War brought millions of
+      casualties and shortages of bread. In February, strikes and mutinies in the capital forced him
+      to abdicate. A Provisional Government took over, but it kept fighting the war and delayed land
+      reform. Lenin and his Bolsheviks promised peace, land and bread, and in October they seized
+      power. They left the war, shut down the elected assembly and shot the royal family. After
+      winning a brutal civil war, they founded the Soviet Union in 1922, a one-party communist state
+      that would shape the whole century.
+    rubric:
+      keyPoints:
+        - label: Poverty and war undermined the tsar
+          wordings:
+            - autocracy and wartime losses caused mass discontent
+            - peasants and workers were poor and hungry
+            - the First World War was going terribly
+            - people were fed up with Tsar Nicholas
+          followUpQuestion: Why did people turn on the tsar?
+        - label: The tsar fell in February 1917
+          wordings:
+            - the February Revolution installed a Provisional Government
+            - strikes and mutinies made the tsar step down
+            - a temporary government took over but stayed in the war
+            - soldiers joined the bread protests and he abdicated
+          followUpQuestion: What happened in February?
+        - label: Lenin's Bolsheviks seized power in October
+          wordings:
+            - the Bolsheviks overthrew the Provisional Government in October 1917
+            - Lenin promised peace land and bread
+            - the communists took the Winter Palace
+            - Lenin's party grabbed control in a second revolution
+          followUpQuestion: How did Lenin win support?
+        - label: Civil war produced the Soviet Union
+          wordings:
+            - victory in the civil war led to the USSR in 1922
+            - the Reds beat the Whites
+            - Russia became the first communist state
+            - they killed the royal family and set up one-party rule
+          followUpQuestion: What came out of it?
+      misconceptions:
+        - wordings:
+            - Lenin overthrew the tsar
+            - the Bolsheviks toppled the tsar in October
+            - the tsar was still ruling when Lenin struck
+            - the communists kicked the tsar off the throne
+            - Lenin and the Bolsheviks forced the tsar to abdicate
+          correction: The tsar fell months earlier, and the Bolsheviks overthrew the Provisional Government.
+        - wordings:
+            - Stalin led the revolution
+            - Karl Marx led the uprising
+            - Stalin took charge in 1917
+            - the Bolsheviks were led by Stalin
+          correction: Lenin and Trotsky led it, Marx was long dead, and Stalin rose in the 1920s.
+        - wordings:
+            - the Bolsheviks were elected by a majority
+            - most Russians voted for Lenin
+            - the communists won a free election
+          correction: They won about a quarter of the vote and then closed the elected assembly.
+        - wordings:
+            - the revolution happened in the Second World War
+            - the revolution was in the 1940s
+            - the tsar fell after World War Two
+          correction: Both revolutions took place in 1917, during the First World War.
+    searchPhrases: [Lenin, Bolsheviks, October Revolution, 1917, fall of the Romanovs, how Russia became communist, last tsar]
   - id: t217
     title: Why the Soviet Union collapsed
     category: history
