@@ -5,7 +5,7 @@ import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
+import { SheetButton } from './SheetButton';
 
 interface ConfirmRequest extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
@@ -38,12 +38,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
         <BottomSheet isVisible title={request.title} onClose={() => settleRequest(false)}>
           <AppText color="textSecondary">{request.message}</AppText>
           <View style={layout.tightStack}>
-            <Button
+            <SheetButton
               label={request.confirmLabel}
               variant={request.isDestructive ? 'danger' : 'primary'}
               onPress={() => settleRequest(true)}
             />
-            <Button
+            <SheetButton
               label={request.cancelLabel ?? t('common.cancel')}
               variant="plain"
               onPress={() => settleRequest(false)}

@@ -6,8 +6,14 @@ import { spacing } from '../../styles/theme';
 /** A field passes its view while it has focus, and null when it loses focus. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
 
+interface ContentScrollViewProps {
+  /** The height of the system bar that the content scrolls behind. */
+  bottomInset?: number;
+  children: ReactNode;
+}
+
 /** Keeps the focused field in view when the keyboard shrinks the viewport or the content grows. */
-export function ContentScrollView({ children }: { children: ReactNode }) {
+export function ContentScrollView({ bottomInset = 0, children }: ContentScrollViewProps) {
   const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const fieldRef = useRef<View>(null);
@@ -36,7 +42,10 @@ export function ContentScrollView({ children }: { children: ReactNode }) {
     <View ref={viewportRef} onLayout={revealFocusedField} style={[layout.grow, layout.shrink]}>
       <ScrollView
         ref={scrollViewRef}
-        contentContainerStyle={layout.screenContent}
+        contentContainerStyle={[
+          layout.screenContent,
+          { paddingBottom: layout.screenContent.paddingBottom + bottomInset },
+        ]}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={revealFocusedField}
         onScroll={({ nativeEvent }) => {

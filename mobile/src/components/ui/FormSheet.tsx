@@ -18,7 +18,7 @@ export function FormSheet({ title, submitButton, onClose, children }: FormSheetP
   return (
     <BottomSheet isVisible isScrollable={false} title={title} onClose={onClose}>
       <ContentScrollView>{children}</ContentScrollView>
-      <View style={[styles.footer, { paddingTop: 0 }]}>{submitButton}</View>
+      <View style={[styles.footer, styles.sheetFooter]}>{submitButton}</View>
     </BottomSheet>
   );
 }

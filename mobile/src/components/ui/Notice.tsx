@@ -3,7 +3,7 @@ import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/ui/Notice.styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Pill } from './Pill';
 
 export interface NoticeAction {
   label: string;
@@ -33,11 +33,7 @@ export function Notice({ message, tone = 'neutral', icon, actions = [] }: Notice
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map(({ label, onPress }) => (
-              <Touchable key={label} label={label} onPress={onPress}>
-                <AppText variant="captionStrong" style={styles.actionLabel}>
-                  {label}
-                </AppText>
-              </Touchable>
+              <Pill key={label} label={label} onPress={onPress} />
             ))}
           </View>
         )}

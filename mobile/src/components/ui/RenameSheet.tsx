@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { MAX_TITLE_LENGTH } from '../../domain/imports/importDraft';
 import { t } from '../../locales/i18n';
-import { Button } from './Button';
 import { FormSheet } from './FormSheet';
+import { SheetButton } from './SheetButton';
 import { TextField } from './TextField';
 
 interface RenameSheetProps {
@@ -37,7 +37,7 @@ export function RenameSheet({
   return (
     <FormSheet
       submitButton={
-        <Button label={t('common.done')} isDisabled={title === ''} onPress={saveAndClose} />
+        <SheetButton label={t('common.done')} isDisabled={title === ''} onPress={saveAndClose} />
       }
       title={heading}
       onClose={saveAndClose}

@@ -26,13 +26,19 @@ function ScreenFrame({ variant, header, footer, isScrollable = true, children }:
   const { isDark } = useTheme();
   const isFocused = useIsFocused();
   const bottomInset = variant === 'tab' ? 0 : insets.bottom;
+  const scrolledInset = isScrollable && !footer ? bottomInset : 0;
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: bottomInset - scrolledInset },
+      ]}
+    >
       {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {header}
         {isScrollable ? (
-          <ContentScrollView>{children}</ContentScrollView>
+          <ContentScrollView bottomInset={scrolledInset}>{children}</ContentScrollView>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}

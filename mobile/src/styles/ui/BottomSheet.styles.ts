@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { createStyles, radii, sizes, spacing } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  closing: { pointerEvents: 'none' },
   dismissArea: { flexGrow: 1, minHeight: sizes.touchTarget },
   sheet: {
     flexShrink: 1,

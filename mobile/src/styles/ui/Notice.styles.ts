@@ -8,9 +8,8 @@ export const useStyles = createStyles(({ colors }) => ({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.md,
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.xs,
   },
-  actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -17,4 +17,5 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  sheetFooter: { paddingTop: 0 },
 }));
