@@ -37,5 +37,6 @@ class AudioRecorder {
 
 export const prepareToRecordAsync = jest.fn();
 export const setAudioModeAsync = jest.fn();
+export const setIsAudioActiveAsync = jest.fn();
 export const AudioModule = { AudioRecorder };
 export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a', ios: {}, android: {} } };

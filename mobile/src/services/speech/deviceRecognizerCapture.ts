@@ -4,18 +4,16 @@ import {
   type ExpoSpeechRecognitionOptions,
 } from 'expo-speech-recognition';
 import type { StoredFile } from '../../domain/types';
+import { logWarning } from '../logging';
 import { type CaptureSource, LEVEL_INTERVAL_MS, type RecorderDependencies } from './captureTracker';
 import { type Recognition, startRecognition } from './deviceRecognition';
 import type { RecognizerSupport } from './deviceRecognizerSupport';
 import { createTranscriptAccumulator } from './transcriptAccumulator';
 import { encodeWav, extractPcm, WAV_MIME_TYPE, WAV_SAMPLE_RATE } from './wav';
-import { logWarning } from '../logging';
 
 /** Android reports `busy` when a run starts before the previous one is released. */
 const RESTART_DELAY_MS = 100;
 const MAX_CONSECUTIVE_FAILURES = 2;
-/** The limit that Apple documents for `contextualStrings`. */
-const MAX_VOCABULARY_SIZE = 100;
 
 export interface RecognizerCaptureOptions extends RecognizerSupport {
   vocabulary: string[];
@@ -38,7 +36,7 @@ function buildRecognitionOptions({
     addsPunctuation: true,
     iosTaskHint: 'dictation',
     requiresOnDeviceRecognition: support === 'onDevice',
-    contextualStrings: vocabulary.slice(0, MAX_VOCABULARY_SIZE),
+    contextualStrings: vocabulary,
     volumeChangeEventOptions: { enabled: true, intervalMillis: LEVEL_INTERVAL_MS },
     recordingOptions: {
       persist: recognizer.supportsRecording(),

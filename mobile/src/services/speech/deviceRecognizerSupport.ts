@@ -1,6 +1,6 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
-import type { PermissionStatus, TranscriptionSupport } from './speechRecorder';
 import { logWarning } from '../logging';
+import type { PermissionStatus, TranscriptionSupport } from './speechRecorder';
 
 const DEFAULT_LOCALE = 'en-US';
 
