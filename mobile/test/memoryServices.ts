@@ -7,7 +7,7 @@ export function createMemoryStorage() {
   const values = new Map<string, string>();
   const storage = {
     values,
-    isFull: false,
+    isFull: false as boolean,
     getAllKeys: async () => [...values.keys()],
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null] as const),
     async multiSet(entries) {
@@ -36,7 +36,7 @@ export function createMemoryFileStore(): FileStore & { bytesByName: Map<string, 
   const bytesByName = new Map<string, ArrayBuffer>();
   return {
     bytesByName,
-    copyFrom: async (_, name) => void bytesByName.set(name, new ArrayBuffer(1)),
+    moveFrom: async (_, name) => void bytesByName.set(name, new ArrayBuffer(1)),
     writeBytes: async (name, bytes) => void bytesByName.set(name, bytes),
     async readBytes(name) {
       const bytes = bytesByName.get(name);

@@ -12,7 +12,7 @@ function revokeObjectUrl(name: string): void {
 }
 
 export const browserFileStore: FileStore = {
-  async copyFrom(sourceUri, name) {
+  async moveFrom(sourceUri, name) {
     const response = await fetch(sourceUri);
     await browserFileStore.writeBytes(name, await response.arrayBuffer());
   },

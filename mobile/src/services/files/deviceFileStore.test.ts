@@ -24,13 +24,25 @@ it('keeps files in the document directory, which the system never purges', async
 it('copies identical bytes from a content:// URI', async () => {
   const uri = 'content://com.android.providers.downloads.documents/document/msf%3A42';
   createSource(uri);
-  await files.copyFrom(uri, 'notes.pdf');
+  await files.moveFrom(uri, 'notes.pdf');
   expect(await readBytes('notes.pdf')).toEqual([...BYTES]);
 });
 
-it('replaces a file of the same name when copying', async () => {
+it('keeps the document behind a content:// URI', async () => {
+  const source = createSource('content://com.android.providers.downloads.documents/document/7');
+  await files.moveFrom(source.uri, 'document.pdf');
+  expect(source.exists).toBe(true);
+});
+
+it('deletes a temporary source file', async () => {
+  const source = createSource(`${Paths.cache.uri}picked.jpg`);
+  await files.moveFrom(source.uri, 'picked.jpg');
+  expect(source.exists).toBe(false);
+});
+
+it('replaces a file of the same name when moving', async () => {
   await files.writeBytes('page.jpg', new ArrayBuffer(1));
-  await files.copyFrom(createSource(`${Paths.cache.uri}page.jpg`).uri, 'page.jpg');
+  await files.moveFrom(createSource(`${Paths.cache.uri}page.jpg`).uri, 'page.jpg');
   expect(await readBytes('page.jpg')).toEqual([...BYTES]);
 });
 

@@ -14,8 +14,11 @@ function prepareDestination(name: string): File {
 }
 
 export const deviceFileStore: FileStore = {
-  async copyFrom(sourceUri, name) {
-    await new File(sourceUri).copy(prepareDestination(name), { overwrite: true });
+  async moveFrom(sourceUri, name) {
+    const source = new File(sourceUri);
+    await source.copy(prepareDestination(name), { overwrite: true });
+    // A `content://` URI is the user's own document.
+    if (sourceUri.startsWith('file://')) source.delete();
   },
   readBytes: async (name) => getFile(name).arrayBuffer(),
   async writeBytes(name, bytes) {

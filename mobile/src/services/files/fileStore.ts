@@ -2,8 +2,8 @@ import { logWarning } from '../logging';
 
 /** Private files that outlive the process, addressed by name. */
 export interface FileStore {
-  /** Copies the file at `sourceUri`, such as a picker's or a recorder's, into the store. */
-  copyFrom(sourceUri: string, name: string): Promise<void>;
+  /** Moves a picker's or a recorder's temporary file into the store, replacing any `name`. */
+  moveFrom(sourceUri: string, name: string): Promise<void>;
   readBytes(name: string): Promise<ArrayBuffer>;
   writeBytes(name: string, bytes: ArrayBuffer): Promise<void>;
   /** Returns a URI for players and images, or null when the file does not exist. */

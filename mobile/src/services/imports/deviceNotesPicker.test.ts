@@ -27,8 +27,8 @@ function buildResult(width: number, height: number): imagePicker.ImagePickerResu
 
 function createPicker() {
   const files = createMemoryFileStore();
-  const copyFrom = jest.spyOn(files, 'copyFrom');
-  return { copyFrom, picker: createDeviceNotesPicker({ files, createId: createTestId }) };
+  const moveFrom = jest.spyOn(files, 'moveFrom');
+  return { moveFrom, picker: createDeviceNotesPicker({ files, createId: createTestId }) };
 }
 
 beforeEach(() => {
@@ -40,13 +40,22 @@ beforeEach(() => {
 });
 
 test('stores a large photo with its longer side downscaled', async () => {
-  const { picker, copyFrom } = createPicker();
+  const { picker, moveFrom } = createPicker();
   mockPicker.launchImageLibraryAsync.mockResolvedValue(buildResult(3024, 4032));
 
   const [photo] = await picker.choosePhotos(20);
 
   expect(mockContext.resize).toHaveBeenCalledWith({ height: 2500 });
-  expect(copyFrom).toHaveBeenCalledWith('file:///downscaled.jpg', photo!.name);
+  expect(moveFrom).toHaveBeenLastCalledWith('file:///downscaled.jpg', photo!.name);
+});
+
+test('removes the original of a downscaled photo from the cache', async () => {
+  const { picker, moveFrom } = createPicker();
+  mockPicker.launchImageLibraryAsync.mockResolvedValue(buildResult(3024, 4032));
+
+  const [photo] = await picker.choosePhotos(20);
+
+  expect(moveFrom).toHaveBeenCalledWith('file:///original.heic', photo!.name);
 });
 
 test('does not enlarge a small photo', async () => {
@@ -58,13 +67,13 @@ test('does not enlarge a small photo', async () => {
 });
 
 test('keeps the original of a photo that the phone cannot decode', async () => {
-  const { picker, copyFrom } = createPicker();
+  const { picker, moveFrom } = createPicker();
   mockPicker.launchImageLibraryAsync.mockResolvedValue(buildResult(0, 0));
   mockContext.renderAsync.mockRejectedValue(new Error('Could not load the image.'));
 
   const [photo] = await picker.choosePhotos(20);
 
-  expect(copyFrom).toHaveBeenCalledWith('file:///original.heic', photo!.name);
+  expect(moveFrom).toHaveBeenLastCalledWith('file:///original.heic', photo!.name);
 });
 
 test('does not open the camera without permission', async () => {
@@ -82,12 +91,12 @@ test('stores the pending camera result', async () => {
 });
 
 test('copies a PDF from a content URI without converting it', async () => {
-  const { picker, copyFrom } = createPicker();
+  const { picker, moveFrom } = createPicker();
   const asset = { uri: 'content://documents/7', name: 'unit 4.pdf', size: 9, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
 
   const pdf = await picker.choosePdf();
 
   expect(pdf).toMatchObject({ displayName: 'unit 4.pdf', byteCount: 9 });
-  expect(copyFrom).toHaveBeenCalledWith('content://documents/7', pdf!.name);
+  expect(moveFrom).toHaveBeenCalledWith('content://documents/7', pdf!.name);
 });

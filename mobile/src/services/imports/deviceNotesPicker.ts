@@ -44,12 +44,14 @@ export function createDeviceNotesPicker({
 }): NotesPicker {
   async function storePhoto(asset: ImagePickerAsset): Promise<StoredFile> {
     // Android 9 and older cannot decode HEIC. The server reads it, or names what is wrong.
-    const uri = await downscalePhoto(asset).catch((error: unknown) => {
+    const downscaledUri = await downscalePhoto(asset).catch((error: unknown) => {
       logWarning('Downscaling a photo failed, so the original is kept.', error);
-      return asset.uri;
+      return null;
     });
     const photo = { name: `${createId()}.jpg`, mimeType: 'image/jpeg' };
-    await files.copyFrom(uri, photo.name);
+    // The original is moved in either case, so that no copy of the notes stays in the cache.
+    await files.moveFrom(asset.uri, photo.name);
+    if (downscaledUri) await files.moveFrom(downscaledUri, photo.name);
     return photo;
   }
 
@@ -87,7 +89,7 @@ export function createDeviceNotesPicker({
       const asset = assets?.[0];
       if (!asset) return null;
       const name = `${createId()}.pdf`;
-      await files.copyFrom(asset.uri, name);
+      await files.moveFrom(asset.uri, name);
       const byteCount = asset.size ?? (await files.readBytes(name)).byteLength;
       return { name, mimeType: PDF_MIME_TYPE, displayName: asset.name, byteCount };
     },

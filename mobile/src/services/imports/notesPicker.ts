@@ -7,7 +7,6 @@ export type FormPart = Blob | { uri: string; name: string; type: string };
 /** Every file that it returns is already in the file store. Cancelling returns no file. */
 export interface NotesPicker {
   takePhoto(): Promise<StoredFile[] | 'denied'>;
-  /** Some Android pickers ignore `maxCount`, so the result can be longer. */
   choosePhotos(maxCount: number): Promise<StoredFile[]>;
   choosePdf(): Promise<PickedPdf | null>;
   /** Returns, once, the result of a picker behind which Android killed the app. */

@@ -1,5 +1,4 @@
 import { AudioModule, RecordingPresets } from 'expo-audio';
-import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import {
   type CaptureListener,
@@ -62,8 +61,7 @@ export async function startAudioCapture(
       }
       if (!uri || isFileLost) return { transcript: null, audio: null };
       const name = `${createId()}.m4a`;
-      await files.copyFrom(uri, name);
-      new File(uri).delete();
+      await files.moveFrom(uri, name);
       return { transcript: null, audio: { name, mimeType: 'audio/mp4' } };
     },
   };
