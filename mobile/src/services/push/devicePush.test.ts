@@ -75,6 +75,19 @@ test('delivers the tap that launched the app', async () => {
   expect(listener.mock.calls).toEqual([['plan']]);
 });
 
+test('does not repeat the launch tap for a later subscriber', async () => {
+  const { push, notification } = await scheduleReminder();
+  mockNotifee.getInitialNotification.mockResolvedValue({ notification });
+  push.subscribeToTaps(jest.fn());
+  await jest.runAllTimersAsync();
+  const listener = jest.fn();
+
+  push.subscribeToTaps(listener);
+  await jest.runAllTimersAsync();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('delivers a background tap that preceded the subscription', async () => {
   const { push, notification } = await scheduleReminder();
   const [handleEvent] = mockNotifee.onBackgroundEvent.mock.lastCall;

@@ -74,9 +74,18 @@ function buildNotification(timeMs: number, { id, ...content }: NotificationConte
 /** Call it while the entry module loads: Android delivers background taps before any render. */
 export function createDevicePush({ clock }: { clock: Clock }): Push {
   const taps = createTapChannel();
+  let hasReadLaunchTap = false;
 
   function publishTap({ type, detail }: Event): void {
     if (type === EventType.PRESS) taps.publish(getTarget(detail.notification));
+  }
+
+  /** Android reports the launch notification on every call, for as long as its activity exists. */
+  async function publishLaunchTap(): Promise<void> {
+    if (hasReadLaunchTap) return;
+    hasReadLaunchTap = true;
+    const initial = await notifee.getInitialNotification();
+    if (initial) taps.publish(getTarget(initial.notification));
   }
 
   notifee.onBackgroundEvent(async (event) => publishTap(event));
@@ -124,10 +133,9 @@ export function createDevicePush({ clock }: { clock: Clock }): Push {
     },
 
     subscribeToTaps(listener) {
-      notifee.getInitialNotification().then(
-        (initial) => initial && taps.publish(getTarget(initial.notification)),
-        (error: unknown) => logWarning('Reading the launch notification failed.', error),
-      );
+      publishLaunchTap().catch((error: unknown) => {
+        logWarning('Reading the launch notification failed.', error);
+      });
       return taps.subscribe(listener);
     },
   };
