@@ -45,6 +45,16 @@ test('a renewal in flight does not store its token after signing out', async () 
   expect(await tokenStorage.getToken()).toBeNull();
 });
 
+test('opens the stored data without a token when the token is unreadable', async () => {
+  const { device } = await arrangeUnsentSession();
+  jest.spyOn(device.services.tokenStorage, 'getToken').mockRejectedValue(new Error('Keystore.'));
+
+  const { credentials, history } = await device.openAccount();
+
+  expect(credentials.getState().token).toBeNull();
+  expect(history.getState().sessions).toHaveLength(1);
+});
+
 test('a recreated Android activity gets the stores that are already loaded', async () => {
   const { services } = createTestDevice();
 

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { User } from '../domain/types';
 import { createApi } from '../services/api/createApi';
 import type { Api, ServerConfig } from '../services/api/generated';
+import { logWarning } from '../services/logging';
 import { openPartition, type Partition } from '../services/storage/partition';
 import type { Services } from '../services/types';
 import { createAccount, type Account } from './account';
@@ -68,6 +69,16 @@ export async function openAccount(
   return account;
 }
 
+/** An unreadable token counts as expired, because a keystore failure can be permanent. */
+async function readToken({ tokenStorage }: Services): Promise<string | null> {
+  try {
+    return await tokenStorage.getToken();
+  } catch (error) {
+    logWarning('Reading the stored token failed.', error);
+    return null;
+  }
+}
+
 /** Reads the stored state. It makes no request, so the app starts equally fast offline. */
 export async function loadAppStore(services: Services): Promise<AppStore> {
   const runtime = createStore<RuntimeState>(() => ({
@@ -78,7 +89,7 @@ export async function loadAppStore(services: Services): Promise<AppStore> {
   }));
   const [partition, token] = await Promise.all([
     openMonitoredPartition({ services, runtime }, 'device'),
-    services.tokenStorage.getToken(),
+    readToken(services),
   ]);
   const device = createPersistedStore<DeviceState>(partition, 'state', {
     theme: 'system',

@@ -1,6 +1,6 @@
 import { createSingleFlight } from '../async/singleFlight';
-import type { KeyValueStorage } from './keyValueStorage';
 import { logWarning } from '../logging';
+import type { KeyValueStorage } from './keyValueStorage';
 
 /** Stored with every value. A change of format raises it and migrates older values here. */
 const FORMAT_VERSION = 1;
