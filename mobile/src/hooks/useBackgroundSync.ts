@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { logWarning } from '../services/logging';
 import { renewToken } from '../store/authActions';
 import { countUnsentItems, subscribeToOutbox } from '../store/sync/outbox';
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useApp';
 import { useForeground } from './useForeground';
-import { logWarning } from '../services/logging';
 
 /** Lets the screen that follows a change appear before any request starts. */
 const SEND_DELAY_MS = 1000;
@@ -16,16 +16,18 @@ export function useBackgroundSync(): void {
   const account = useAccount();
   const isOnline = useIsOnline();
   const hasToken = useStore(account.credentials, ({ token }) => token !== null);
+  const canSync = isOnline && hasToken;
 
-  useForeground(() => void account.sync.run());
+  useForeground(() => void account.sync.run(), { isEnabled: canSync });
+  // The user may have freed the space that a failed write needs.
+  useForeground(() => void account.partition.flush());
 
   useEffect(() => {
-    if (!isOnline || !hasToken) return;
+    if (!canSync) return;
     const { outbox, sync } = account;
     const hasUnsentWork = () =>
       countUnsentItems(outbox) > 0 || outbox.scores.getState().entries.length > 0;
 
-    void sync.run();
     renewToken(account).catch((error: unknown) => logWarning('Token renewal failed.', error));
 
     let sendTimeout: ReturnType<typeof setTimeout> | undefined;
@@ -42,5 +44,5 @@ export function useBackgroundSync(): void {
       clearTimeout(sendTimeout);
       clearInterval(retryInterval);
     };
-  }, [account, hasToken, isOnline]);
+  }, [account, canSync]);
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { logWarning } from '../services/logging';
 import { useServices } from './useApp';
 
 export function useIsStoreAvailable(): boolean {
@@ -7,7 +8,7 @@ export function useIsStoreAvailable(): boolean {
   useEffect(() => {
     billing.getPlans().then(
       (plans) => setIsAvailable(plans.length > 0),
-      () => setIsAvailable(false),
+      (error: unknown) => logWarning('Loading the billing plans failed.', error),
     );
   }, [billing]);
   return isAvailable;
