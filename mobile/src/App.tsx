@@ -26,6 +26,9 @@ function LoadedApp({ app }: { app: AppStore }) {
     () => app.services.network.subscribe((isOnline) => app.runtime.setState({ isOnline })),
     [app],
   );
+  useEffect(() => {
+    app.services.setColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
+  }, [app, themePreference]);
   useForeground(
     () => {
       refreshServerConfig(app).catch((error: unknown) => {

@@ -69,6 +69,7 @@ export function createTestDevice({
     TimePicker: TestTimePicker,
     random: () => 0,
     openSystemSettings: jest.fn(async () => {}),
+    setColorScheme: jest.fn(),
   } satisfies Services;
 
   /** Loads the stored account, as a launch of the app does, after signing in if needed. */

@@ -106,6 +106,8 @@ export function createBrowserServices(): Services {
     answerRecognizer: isScripted ? controls.answerRecognizer : browserAnswerRecognizer,
     textRecognizer: { recognizeText: () => Promise.resolve(null) },
     TimePicker: BrowserTimePicker,
+    // The preview has no system views.
+    setColorScheme: () => undefined,
     openSystemSettings() {
       controls.systemSettingsOpenCount += 1;
       showToast('A phone opens its settings here. Use the browser’s site settings.');

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { createHouseAds } from './ads/houseAds';
 import { unavailableBilling } from './billing/unavailableBilling';
 import type { Clock } from './clock/clock';
@@ -33,5 +33,6 @@ export function createDeviceServices(apiUrl: string, clock: Clock): Omit<Service
     ads: createHouseAds(random),
     push: createDevicePush({ clock }),
     openSystemSettings: () => Linking.openSettings(),
+    setColorScheme: Appearance.setColorScheme,
   };
 }

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 import type { Ads } from './ads/ads';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
@@ -46,4 +47,6 @@ export interface Services {
   /** Returns a number in [0, 1). */
   random: () => number;
   openSystemSettings: () => Promise<void>;
+  /** Themes the keyboard, pickers and other system views. `unspecified` follows the system. */
+  setColorScheme: (scheme: NonNullable<ColorSchemeName>) => void;
 }
