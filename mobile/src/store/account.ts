@@ -29,7 +29,7 @@ export interface ProfileState {
   isSetupComplete: boolean;
   /** The device's time zone that the user chose not to switch to. */
   declinedTimeZone: string | null;
-  /** The sessions whose medal has had its moment on Result. */
+  /** The sessions whose medal animation Result has already played. */
   celebratedSessionIds: string[];
 }
 
@@ -83,6 +83,7 @@ export function createAccount(
       listQueues(outbox).some((queue) => queue.findEntry(sessionId)),
     ),
     plan: createPlanStore(partition, (id) => isDeletion(outbox.records.findEntry(id)?.task)),
+    drafts: createDraftStores(partition),
   };
   const account: Account = {
     ...data,
@@ -92,7 +93,6 @@ export function createAccount(
       assignment: null,
       category: null,
     }),
-    drafts: createDraftStores(partition),
     sync: createSync(data),
     scoring: createStore(() => ({ awaitedSessionIds: [] as string[] })),
   };

@@ -1,5 +1,6 @@
 import {
   addRecording,
+  canRecord,
   finishStudy,
   resumeFailedSession,
   startSession,
@@ -38,8 +39,12 @@ export function finishPracticeStudy(account: Account): void {
 
 export function savePracticeRecording(account: Account, recording: Recording): void {
   const { activeSession } = account.practice.getState();
-  if (activeSession) replaceActiveSession(account, addRecording(activeSession, recording));
-  else discardFile(account.services.files, recording.audio);
+  // A capture can finish after its session was cancelled or replaced.
+  if (activeSession && canRecord(activeSession)) {
+    replaceActiveSession(account, addRecording(activeSession, recording));
+  } else {
+    discardFile(account.services.files, recording.audio);
+  }
 }
 
 export function resumeFailedPractice(

@@ -4,8 +4,9 @@ import { isRunFinished, listResults, type TestRun } from '../domain/tests/testRu
 import type { MemorizationTest } from '../domain/types';
 import type { Account } from './account';
 import { saveTestAttempt } from './planActions';
+import { removeTestRuns } from './testRunStore';
 
-function setRun(account: Account, testId: string, run: TestRun | undefined): void {
+function setRun(account: Account, testId: string, run: TestRun): void {
   account.drafts.testRuns.setState(({ runByTestId }) => ({
     runByTestId: { ...runByTestId, [testId]: run },
   }));
@@ -29,7 +30,7 @@ function updateRun(account: Account, testId: string, update: (run: TestRun) => T
 }
 
 export function clearRun(account: Account, testId: string): void {
-  setRun(account, testId, undefined);
+  removeTestRuns(account.drafts.testRuns, new Set([testId]));
 }
 
 /** Without `itemIndexes`, the items are chosen from the earlier attempts. */

@@ -1,9 +1,13 @@
 import type { Changes } from '../../services/api/generated';
 import type { Account } from '../account';
 import { applyServerUser } from '../profileActions';
+import { removeTestRuns } from '../testRunStore';
 import { listQueues } from './outbox';
 
-type LocalData = Pick<Account, 'profile' | 'history' | 'sessionCache' | 'plan' | 'outbox'>;
+type LocalData = Pick<
+  Account,
+  'profile' | 'history' | 'sessionCache' | 'plan' | 'drafts' | 'outbox'
+>;
 
 /** Removes the resources and any unsent work on them. */
 export function removeLocalRecords(data: LocalData, ids: ReadonlySet<string>): void {
@@ -12,6 +16,7 @@ export function removeLocalRecords(data: LocalData, ids: ReadonlySet<string>): v
   data.history.removeSessions(ids);
   data.sessionCache.removeEntries(ids);
   data.plan.removeRecords(ids);
+  removeTestRuns(data.drafts.testRuns, ids);
 }
 
 export function applyChanges(data: LocalData, changes: Changes): void {

@@ -1,10 +1,12 @@
 import { buildSession, buildSummary } from '../../../test/factories';
+import { buildMemorizationTest } from '../../../test/importFactories';
 import { PASSING_TRANSCRIPT, submitExplanation } from '../../../test/practiceSteps';
 import { buildErrorReply } from '../../../test/stubServer';
 import { createTestDevice, type TestDevice } from '../../../test/testDevice';
 import { summarizeSession } from '../../domain/progress/sessionSummary';
 import { updateUser } from '../profileActions';
 import { discardRejectedWork, fetchSession } from '../sessionActions';
+import { startRound } from '../testRunActions';
 import { applyChanges } from './applyChanges';
 import { countUnsentItems, findRejection } from './outbox';
 
@@ -167,6 +169,17 @@ test('removes a deleted session and its recording from the phone', async () => {
 
   expect(account.history.getState().sessions).toEqual([]);
   expect(device.services.files.bytesByName.size).toBe(0);
+});
+
+test('removes the unfinished round of a deleted test', async () => {
+  const { server, account } = await arrangeAccount();
+  const deletedTest = buildMemorizationTest();
+  startRound(account, deletedTest, false);
+  server.changes = { deletions: [{ kind: 'test', id: deletedTest.id }] };
+
+  await account.sync.run();
+
+  expect(account.drafts.testRuns.getState().runByTestId).toEqual({});
 });
 
 test('keeps an unsent setting when older data is pulled', async () => {

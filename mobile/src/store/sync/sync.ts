@@ -23,27 +23,27 @@ export interface Sync extends StoreApi<SyncState> {
   sendScoreRequests(): Promise<void>;
 }
 
-type SyncedData = Omit<Account, 'services' | 'practice' | 'drafts' | 'sync' | 'scoring'>;
+type SyncedData = Omit<Account, 'services' | 'practice' | 'sync' | 'scoring'>;
 
 export function createSync(data: SyncedData): Sync {
   const { api, credentials, outbox, partition } = data;
-  const position = createPersistedStore<{ cursor: number | null }>(partition, 'syncPosition', {
+  const cursorStore = createPersistedStore<{ cursor: number | null }>(partition, 'syncPosition', {
     cursor: null,
   });
-  if (partition.unreadableKeys.length > 0) position.setState({ cursor: null });
+  if (partition.unreadableKeys.length > 0) cursorStore.setState({ cursor: null });
   const store = createStore<SyncState>(() => ({
     isServerReachable: null,
     isDelayed: false,
-    hasPulled: position.getState().cursor !== null,
+    hasPulled: cursorStore.getState().cursor !== null,
   }));
 
   const pullChanges = createSingleFlight(async () => {
     let hasMore = true;
     while (hasMore) {
-      const cursor = position.getState().cursor;
+      const cursor = cursorStore.getState().cursor;
       const { data: changes } = await api.getChanges({ query: { cursor: cursor ?? 0 } });
       applyChanges(data, changes);
-      if (changes.cursor !== cursor) position.setState({ cursor: changes.cursor });
+      if (changes.cursor !== cursor) cursorStore.setState({ cursor: changes.cursor });
       hasMore = changes.hasMore;
     }
     store.setState({ hasPulled: true, isServerReachable: true });
