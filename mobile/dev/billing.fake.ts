@@ -1,8 +1,8 @@
+import { MS_PER_DAY } from '../src/domain/time/localDate';
 import type { Billing, BillingPlan, Entitlement } from '../src/services/billing/billing';
 import type { Clock } from '../src/services/clock/clock';
 import { showToast } from '../src/services/feedback/toast';
 
-const MS_PER_DAY = 86_400_000;
 const DAY_COUNT_BY_PERIOD = { month: 30, year: 365 };
 const PLANS: BillingPlan[] = [
   { id: 'yearly', period: 'year', price: 39.99, priceLabel: '$39.99' },

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { DeviceTimePicker } from '../src/components/settings/DeviceTimePicker';
+import { MS_PER_DAY } from '../src/domain/time/localDate';
 import { createDeviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/types';
 import { createAdjustableClock } from './adjustableClock';
@@ -18,7 +19,7 @@ export function createPhoneServices(): Services {
 
   void registerDevMenuItems([
     { name: 'Skip 5 minutes', callback: () => clock.advance(5 * MS_PER_MINUTE) },
-    { name: 'Skip a day', callback: () => clock.advance(24 * 60 * MS_PER_MINUTE) },
+    { name: 'Skip a day', callback: () => clock.advance(MS_PER_DAY) },
   ]);
 
   return {

@@ -1,8 +1,8 @@
 import type { MemorizationTest, Program } from '../src/domain/types';
 import type { IdentityProvider, ImportSummary } from '../src/services/api/generated';
 import { createTestId } from './factories';
-
-const CREATED_AT = '2027-01-10T10:00:00.000Z';
+import { buildMemorizationTest } from './importFactories';
+import { buildProgram } from './planFactories';
 
 export function buildImportSummary(overrides: Partial<ImportSummary> = {}): ImportSummary {
   return {
@@ -14,36 +14,24 @@ export function buildImportSummary(overrides: Partial<ImportSummary> = {}): Impo
     fileCount: 1,
     pageCount: 3,
     error: null,
-    createdAt: CREATED_AT,
+    createdAt: '2027-01-10T10:00:00.000Z',
     ...overrides,
   };
 }
 
 export function buildSavedProgram(importId: string | null = null): Program {
-  return {
-    id: createTestId(),
+  return buildProgram({
     title: 'Immunity',
     origin: importId ? 'import' : 'goal',
     importId,
     steps: [{ topicId: 't001', title: 'Vaccines' }],
     books: [],
-    createdAt: CREATED_AT,
-    updatedAt: CREATED_AT,
-  };
+  });
 }
 
 export function buildDerivedTest(importId: string): MemorizationTest {
-  return {
-    id: createTestId(),
-    importId,
-    title: 'Food words',
-    items: [{ q: 'bread', a: 'pan' }],
-    isReversible: true,
-    questionLanguage: null,
-    answerLanguage: null,
-    createdAt: CREATED_AT,
-    updatedAt: CREATED_AT,
-  };
+  const items = [{ q: 'bread', a: 'pan' }];
+  return buildMemorizationTest({ id: createTestId(), importId, title: 'Food words', items });
 }
 
 export function buildProvider(overrides: Partial<IdentityProvider> = {}): IdentityProvider {

@@ -12,11 +12,11 @@ export type Fault = (typeof FAULTS)[number];
 
 const sendToServer = getAdapter('http');
 
-/** The path between the devices and the real server. Each request meets the next listed fault. */
+/** The path between the devices and the real server. Each request gets the next listed fault. */
 export class FaultyConnection {
-  /** How often the server has deleted the history, whether or not the device heard of it. */
+  /** How often the server has deleted the history, whether or not the device received the response. */
   historyDeletionCount = 0;
-  private heldRequests: InternalAxiosRequestConfig[] = [];
+  private delayedRequests: InternalAxiosRequestConfig[] = [];
   private readonly runningRequests = new Set<Promise<unknown>>();
 
   constructor(private faults: (Fault | null)[]) {}
@@ -36,9 +36,9 @@ export class FaultyConnection {
   }
 
   /** Delivers the delayed and duplicated requests, the latest first. */
-  async deliverHeldRequests(): Promise<void> {
-    const requests = this.heldRequests.reverse();
-    this.heldRequests = [];
+  async deliverDelayedRequests(): Promise<void> {
+    const requests = this.delayedRequests.reverse();
+    this.delayedRequests = [];
     for (const config of requests) {
       const { status } = await this.sendRequest({ ...config, validateStatus: null });
       if (status >= 500) throw new Error(`${config.method} ${config.url} returned ${status}.`);
@@ -69,7 +69,7 @@ export class FaultyConnection {
     // later sessions. The app never retries it, so it can only be dropped.
     const isHistoryDeletion = config.url?.endsWith('/me/history');
     if ((fault === 'delay' || fault === 'duplicate') && !isHistoryDeletion)
-      this.heldRequests.push(config);
+      this.delayedRequests.push(config);
     if (fault === 'dropRequest' || fault === 'delay') return null;
     const response = await this.sendRequest(config);
     if (isHistoryDeletion) this.historyDeletionCount += 1;

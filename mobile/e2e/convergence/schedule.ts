@@ -19,7 +19,7 @@ const MS_PER_HOUR = 3_600_000;
 const TIME_ZONES = ['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Auckland'];
 
 /** Two devices of one user, and a record of what the user has done on them. */
-export class Simulation {
+class Simulation {
   readonly connection: FaultyConnection;
   readonly devices: [SimulatedDevice, SimulatedDevice];
   readonly submittedSessionIds = new Set<string>();
@@ -42,14 +42,14 @@ export class Simulation {
   }
 
   /** Ends the faults and syncs until each device has seen the other's changes. */
-  async settle(): Promise<void> {
+  async syncUntilConverged(): Promise<void> {
     this.connection.clearFaults();
     await this.connection.waitUntilIdle();
     for (const device of this.devices) {
       await device.signIn();
       await device.account.sync.run();
     }
-    await this.connection.deliverHeldRequests();
+    await this.connection.deliverDelayedRequests();
     for (const device of this.devices) await device.account.sync.run();
   }
 }
@@ -63,7 +63,7 @@ function selectProgram({ account }: SimulatedDevice, value: number) {
 }
 
 const ACTIONS = {
-  async practise({ account }, value, { submittedSessionIds }) {
+  async submitSession({ account }, value, { submittedSessionIds }) {
     const audio = { name: `${randomUUID()}.wav`, mimeType: 'audio/wav' };
     await account.services.files.writeBytes(audio.name, encodeWav([new Uint8Array(320)]));
     startPractice(account, VACCINES_TOPIC, true);
@@ -115,14 +115,14 @@ const ACTIONS = {
   changeClock: ({ clock }, value) => clock.advance((value - 30) * MS_PER_HOUR),
   switchTimeZone: ({ account }, value) =>
     switchTimeZone(account, TIME_ZONES[value % TIME_ZONES.length]!),
-  deliverHeldRequests: (_, __, { connection }) => connection.deliverHeldRequests(),
+  deliverDelayedRequests: (_, __, { connection }) => connection.deliverDelayedRequests(),
 } satisfies Record<string, Action>;
 
 type ActionName = keyof typeof ACTIONS;
 const FREQUENT_ACTIONS: ActionName[] = [
-  'practise',
-  'practise',
-  'practise',
+  'submitSession',
+  'submitSession',
+  'submitSession',
   'sync',
   'sync',
   'startSync',
@@ -156,6 +156,6 @@ export async function runSchedule(
     await (ACTIONS[action] as Action)(device, value, simulation);
     await device.account.partition.flush();
   }
-  await simulation.settle();
+  await simulation.syncUntilConverged();
   return simulation;
 }

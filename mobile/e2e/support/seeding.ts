@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { STUDY_SECONDS } from '../../src/domain/practice/activeSession';
 import { summarizeSession } from '../../src/domain/progress/sessionSummary';
 import { PASSING_SCORE } from '../../src/domain/scoring/keywordScore';
-import { addDays, getLocalDate } from '../../src/domain/time/localDate';
+import { addDays, getLocalDate, MS_PER_DAY } from '../../src/domain/time/localDate';
 import type { PracticeSessionInput, PracticeSessionSummary, Topic } from '../../src/domain/types';
 import type { ProgramInput } from '../../src/services/api/generated';
 import { buildInDepthScore } from '../../test/factories';
 import { BUNDLED_TOPICS } from './topics';
 import type { TestUser } from './users';
 
-const MS_PER_DAY = 86_400_000;
 const UPLOAD_BATCH_SIZE = 10;
 
 export interface SessionSeed {

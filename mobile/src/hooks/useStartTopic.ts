@@ -6,7 +6,7 @@ import { startPractice } from '../store/practiceActions';
 import { useAccount } from './useAccount';
 import { useConfirm, type Confirm } from './useConfirm';
 
-/** Resolves to true when there is no unfinished session, or the user agrees to give it up. */
+/** Resolves to true when there is no unfinished session, or the user agrees to discard it. */
 export async function confirmSessionReplacement(
   account: Account,
   confirm: Confirm,

@@ -33,7 +33,7 @@ export async function deleteHistory(account: Account): Promise<void> {
   void sync.run();
 }
 
-/** The derived test always goes. The accepted program or topic goes only with `includeAccepted`. */
+/** Deletes the derived test, and with `includeAccepted` also the accepted program or topic. */
 export async function deleteImport(
   account: Account,
   importId: string,

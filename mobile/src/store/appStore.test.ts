@@ -98,7 +98,7 @@ describe('with a corrupt queue', () => {
     return { storage, runtime: app.runtime.getState() };
   }
 
-  test('reports the damage', async () => {
+  test('reports the unreadable data', async () => {
     expect((await relaunchWithCorruptQueue()).runtime.hasUnreadableData).toBe(true);
   });
 

@@ -3,6 +3,7 @@ import {
   ensureAssignment,
   rerollTopic,
   type AssignmentContext,
+  type DailyAssignment,
 } from '../domain/topics/dailyTopic';
 import type { Category } from '../domain/types';
 import type { Account } from './account';
@@ -18,24 +19,28 @@ function getAssignmentContext(account: Account): AssignmentContext {
   };
 }
 
+/** Stores the result of `update` for today's assignment, which is created if it is missing. */
+function updateAssignment(
+  account: Account,
+  update: (assignment: DailyAssignment, context: AssignmentContext) => DailyAssignment,
+): void {
+  const context = getAssignmentContext(account);
+  const stored = account.practice.getState().assignment;
+  const assignment = update(ensureAssignment(stored, context), context);
+  if (assignment !== stored) account.practice.setState({ assignment });
+}
+
 export function ensureDailyTopic(account: Account): void {
-  const { assignment } = account.practice.getState();
-  const ensuredAssignment = ensureAssignment(assignment, getAssignmentContext(account));
-  if (ensuredAssignment !== assignment)
-    account.practice.setState({ assignment: ensuredAssignment });
+  updateAssignment(account, (assignment) => assignment);
 }
 
 export function rerollDailyTopic(account: Account): void {
-  const context = getAssignmentContext(account);
-  const assignment = ensureAssignment(account.practice.getState().assignment, context);
-  account.practice.setState({ assignment: rerollTopic(assignment, context) });
+  updateAssignment(account, rerollTopic);
 }
 
 /** Offers a further topic once today's is done, which is not a reroll. */
 export function assignAnotherTopic(account: Account): void {
-  const context = getAssignmentContext(account);
-  const assignment = ensureAssignment(account.practice.getState().assignment, context);
-  account.practice.setState({ assignment: assignNewTopic(assignment, context) });
+  updateAssignment(account, assignNewTopic);
 }
 
 export function chooseCategory(account: Account, category: Category | null): void {

@@ -5,8 +5,6 @@ import { cancelImport, discardImport } from './importActions';
 import { choosePdf, choosePhotos } from './importSourceActions';
 import { resumeUpload, submitImport } from './importUpload';
 
-jest.mock('../services/logging');
-
 async function submitDraft(pick = choosePhotos) {
   const device = createTestDevice();
   const account = await device.openAccount();

@@ -40,7 +40,7 @@ export function createPlanStore(
   partition: Partition,
   isDeletionQueued: (id: string) => boolean,
 ): PlanStore {
-  // A pull that was already in flight must not bring back a record that was just removed.
+  // A pull that was already in flight must not restore a record that was just removed.
   const removedIds = new Set<string>();
 
   function loadRecords<Kind extends keyof PlanState>(kind: Kind): PlanState[Kind] {

@@ -11,7 +11,7 @@ function getUnsentChanges({ profile, outbox }: ProfileData): UserChanges {
   return task?.kind === 'updateUser' ? task.changes : {};
 }
 
-/** Takes the server's user, with this phone's unsent changes on top. */
+/** Stores `serverUser`, overridden by this phone's unsent changes. */
 export function applyServerUser(data: ProfileData, serverUser: User): void {
   const user = { ...serverUser, ...getUnsentChanges(data) };
   if (JSON.stringify(user) !== JSON.stringify(data.profile.getState().user)) {
@@ -28,7 +28,7 @@ export function updateUser(data: ProfileData, changes: UserChanges): void {
   data.profile.setState({ user: { ...user, ...changes } });
 }
 
-/** Changes the stored time zone, and excuses any date that the switch skips. */
+/** Changes the stored time zone, and adds any date that the switch skips to `skippedDates`. */
 export function switchTimeZone(account: Account, timezone: string): void {
   const { user } = account.profile.getState();
   const skippedDates = getSkippedDates(account.services.clock.now(), user.timezone, timezone);

@@ -83,7 +83,7 @@ export async function fetchSession(account: Account, sessionId: string): Promise
   return session;
 }
 
-/** A reply can arrive after its session was deleted, and must not bring the session back. */
+/** A reply can arrive after its session was deleted, and must not restore the session. */
 function updateSession(account: Account, session: PracticeSession): void {
   if (isInHistory(account, session.id)) storeSession(account, session);
 }

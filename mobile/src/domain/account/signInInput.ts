@@ -1,6 +1,6 @@
 export const SIGN_IN_CODE_LENGTH = 6;
 
-/** Catches typing slips before a request. The server does the full validation. */
+/** Catches typos before a request. The server does the full validation. */
 export function isPlausibleEmail(email: string): boolean {
   return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email.trim());
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { PROPERTY_OPTIONS } from '../../../test/property';
 import { joinTextRows, type RecognizedLine } from './textRows';
 
 function buildLine(text: string, left: number, top: number, angle: number): RecognizedLine {
@@ -25,7 +26,7 @@ test('pairs the cells of a table that was read by column, at any rotation', () =
       ];
       expect(joinTextRows(lines)).toBe('el queso\tcheese\nla leche\tmilk');
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

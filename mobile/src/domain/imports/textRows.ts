@@ -9,7 +9,7 @@ export interface RecognizedLine {
   corners: readonly [Point, Point, Point, Point];
 }
 
-interface PlacedLine {
+interface ProjectedLine {
   text: string;
   left: number;
   middle: number;
@@ -23,7 +23,7 @@ function getTextAngle(lines: readonly RecognizedLine[]): number {
   return Math.atan2(sumAlong('y'), sumAlong('x'));
 }
 
-function placeLine({ text, corners }: RecognizedLine, angle: number): PlacedLine {
+function projectLine({ text, corners }: RecognizedLine, angle: number): ProjectedLine {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const offsets = corners.map(({ x, y }) => y * cos - x * sin);
   const [top, bottom] = [Math.min(...offsets), Math.max(...offsets)];
@@ -33,13 +33,13 @@ function placeLine({ text, corners }: RecognizedLine, angle: number): PlacedLine
 
 /**
  * Returns one line of text for each visual row, with tabs between the lines that share a row. The
- * recognizer reports a table column by column, which would part each term from its meaning.
+ * recognizer reports a table column by column, which would separate each term from its meaning.
  */
 export function joinTextRows(lines: readonly RecognizedLine[]): string {
   const angle = getTextAngle(lines);
-  const placedLines = lines.map((line) => placeLine(line, angle));
-  const rows: PlacedLine[][] = [];
-  for (const line of placedLines.sort((a, b) => a.middle - b.middle)) {
+  const projectedLines = lines.map((line) => projectLine(line, angle));
+  const rows: ProjectedLine[][] = [];
+  for (const line of projectedLines.sort((a, b) => a.middle - b.middle)) {
     const row = rows.at(-1);
     const first = row?.[0];
     if (first && line.middle - first.middle < (first.height + line.height) / 4) row.push(line);

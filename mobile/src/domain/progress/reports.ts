@@ -18,14 +18,14 @@ export interface Report {
 
 function averageScores(scores: readonly InDepthSummary[]): InDepthSummary | null {
   if (scores.length === 0) return null;
-  const average = (key: keyof InDepthSummary) =>
+  const getMean = (key: keyof InDepthSummary) =>
     scores.reduce((sum, score) => sum + score[key], 0) / scores.length;
   return {
-    overall: Math.round(average('overall')),
-    informativeness: average('informativeness'),
-    accuracy: average('accuracy'),
-    structure: average('structure'),
-    delivery: average('delivery'),
+    overall: Math.round(getMean('overall')),
+    informativeness: getMean('informativeness'),
+    accuracy: getMean('accuracy'),
+    structure: getMean('structure'),
+    delivery: getMean('delivery'),
   };
 }
 

@@ -1,8 +1,8 @@
 import { STUDY_SECONDS, type ActiveSession } from '../practice/activeSession';
 import { calculateStreak } from '../progress/streak';
 import { addDays, getLocalDate, type LocalDate } from '../time/localDate';
+import { getZonedTimestamps } from '../time/zonedTime';
 import type { User } from '../types';
-import { getZonedTimestamps } from './timeOfDay';
 
 /** Android allows 50 pending triggers and iOS 64. Each use of the app extends the schedule. */
 const SCHEDULED_DAY_COUNT = 30;

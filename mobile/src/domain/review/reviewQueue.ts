@@ -35,7 +35,7 @@ function listTopicIdsToday({ sessions, today }: QueueContext) {
 }
 
 /** Returns the first `count` schedules whose topic exists, by ascending `getRank`. */
-function takeSchedules(
+function selectSchedules(
   schedules: ReviewSchedule[],
   getRank: (schedule: ReviewSchedule) => number,
   count: number,
@@ -44,16 +44,16 @@ function takeSchedules(
   const ranked = schedules
     .map((schedule) => ({ schedule, rank: getRank(schedule) }))
     .sort((a, b) => a.rank - b.rank || (a.schedule.topicId < b.schedule.topicId ? -1 : 1));
-  const taken = [];
+  const selected = [];
   for (const { schedule } of ranked) {
-    if (taken.length >= count) break;
+    if (selected.length >= count) break;
     const topic = findTopic(schedule.topicId);
-    if (topic) taken.push({ schedule, topic });
+    if (topic) selected.push({ schedule, topic });
   }
-  return taken;
+  return selected;
 }
 
-/** Today's reviews count toward the daily limit, so finishing one does not bring in another. */
+/** Today's reviews count toward the daily limit, so finishing one does not add another. */
 export function buildReviewQueue(
   schedulesByTopicId: SchedulesByTopicId,
   context: QueueContext,
@@ -61,7 +61,7 @@ export function buildReviewQueue(
   const day = getDayNumber(context.today);
   const schedules = [...schedulesByTopicId.values()];
   const { explained, reviewed } = listTopicIdsToday(context);
-  const due = takeSchedules(
+  const due = selectSchedules(
     schedules.filter(({ dueDay, topicId }) => dueDay <= day && !explained.has(topicId)),
     (schedule) => getRetrievability(schedule, day),
     MAX_DAILY_REVIEW_COUNT - reviewed.size,
@@ -77,7 +77,7 @@ export function buildReviewQueue(
   // The fraction orders the topics of one day as that day's queue will.
   const getRank = (schedule: ReviewSchedule) =>
     getNextDay(schedule) + getRetrievability(schedule, getNextDay(schedule));
-  const [next] = takeSchedules(schedules, getRank, 1, context);
+  const [next] = selectSchedules(schedules, getRank, 1, context);
   return {
     due,
     upcoming: next && { topic: next.topic, remainingDays: getNextDay(next.schedule) - day },

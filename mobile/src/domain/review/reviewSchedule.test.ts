@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildSummary, TODAY } from '../../../test/factories';
+import { PROPERTY_OPTIONS } from '../../../test/property';
 import { addDays } from '../time/localDate';
 import type { PracticeSessionSummary } from '../types';
 import { applySessions, type ReviewSchedule } from './reviewSchedule';
@@ -84,6 +85,6 @@ test('a session that syncs late gives the same schedules as a fresh replay', () 
         replaySessions(sessions.map((session) => ({ ...session }))),
       );
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { buildTopic, buildTranscript } from '../../../test/factories';
 import { PROPERTY_OPTIONS } from '../../../test/property';
 import { splitByKeywords } from './highlight';
-import { calculatePercentage, scoreKeywords } from './keywordScore';
+import { scoreKeywords } from './keywordScore';
 
 const { keywords } = buildTopic();
 const ALL_TERMS = 'antibody pathogen memory cell antigen booster';
@@ -44,7 +44,12 @@ test('does not count fillers toward the 40 words', () => {
 });
 
 test('rounds halves up', () => {
-  expect(calculatePercentage(1, 8)).toBe(13);
+  const weighted = [
+    { term: 'antibody', weight: 1, aliases: [] },
+    { term: 'booster', weight: 7, aliases: [] },
+  ];
+
+  expect(scoreKeywords(buildTranscript('antibody'), weighted).score).toBe(13);
 });
 
 test('a further sentence never lowers the score', () => {

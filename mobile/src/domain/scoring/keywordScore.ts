@@ -1,3 +1,4 @@
+import { getRoundedPercentage } from '../percentage';
 import { countWords } from '../text/tokenize';
 import type { Keyword, KeywordScore } from '../types';
 import { findKeywordMatches } from './keywordMatcher';
@@ -5,11 +6,6 @@ import { findKeywordMatches } from './keywordMatcher';
 export const PASSING_SCORE = 60;
 export const MIN_WORD_COUNT = 40;
 export const SHORT_TRANSCRIPT_MAX_SCORE = 40;
-
-/** Returns `part / total` as a percentage with halves rounded up, in integer arithmetic. */
-export function calculatePercentage(part: number, total: number): number {
-  return total === 0 ? 0 : Math.floor((200 * part + total) / (2 * total));
-}
 
 function sumWeights(keywords: readonly Keyword[]): number {
   return keywords.reduce((sum, keyword) => sum + keyword.weight, 0);
@@ -19,7 +15,7 @@ export function scoreKeywords(transcript: string, keywords: readonly Keyword[]):
   const matchedTerms = new Set(findKeywordMatches(transcript, keywords).map(({ term }) => term));
   const covered = keywords.filter(({ term }) => matchedTerms.has(term));
   const missed = keywords.filter(({ term }) => !matchedTerms.has(term));
-  const score = calculatePercentage(sumWeights(covered), sumWeights(keywords));
+  const score = getRoundedPercentage(sumWeights(covered), sumWeights(keywords));
   const isShort = countWords(transcript) < MIN_WORD_COUNT;
   return {
     score: isShort ? Math.min(score, SHORT_TRANSCRIPT_MAX_SCORE) : score,

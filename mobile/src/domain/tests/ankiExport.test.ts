@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildMemorizationTest } from '../../../test/importFactories';
+import { PROPERTY_OPTIONS } from '../../../test/property';
 import { formatAnkiFile, getAnkiFileName } from './ankiExport';
 
 function formatRows(q: string, a: string): string[] {
@@ -28,7 +29,7 @@ test('recovers any text from its row', () => {
     fc.property(text, text, (q, a) => {
       expect(formatRows(q, a).map((row) => row.split('\t').map(decodeField))).toEqual([[q, a]]);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildMemorizationTest } from '../../../test/importFactories';
+import { PROPERTY_OPTIONS } from '../../../test/property';
 import { checkAnswer } from './answerCheck';
 
 function checkWord(given: string, a: string, answerLanguage: string | null = null) {
@@ -161,7 +162,7 @@ test('accepts any answer as it is written', () => {
     fc.property(fc.string({ unit: 'grapheme', minLength: 1 }), (answer) => {
       expect(checkWord(answer, answer)).toBe('correct');
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -171,6 +172,6 @@ test('never accepts a different integer', () => {
       fc.pre(given !== answer);
       expect(checkWord(String(given), String(answer))).toBe('incorrect');
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });

@@ -60,14 +60,14 @@ function countNamedOptions(
 }
 
 function hasDifferentAccents(givenText: string, expectedText: string): boolean {
-  const split = (text: string) =>
+  const splitWords = (text: string) =>
     text
       .normalize('NFC')
       .toLowerCase()
       .match(/\p{L}+/gu) ?? [];
-  const expectedWords: string[] = split(expectedText);
+  const expectedWords: string[] = splitWords(expectedText);
   const foldedWords = expectedWords.map(foldText);
-  return split(givenText).some(
+  return splitWords(givenText).some(
     (word) => !expectedWords.includes(word) && foldedWords.includes(foldText(word)),
   );
 }
@@ -123,9 +123,9 @@ export function checkAnswer(
         .includes(word),
     );
   const isEnglish = getPrimaryLanguage(language ?? 'en') === 'en';
-  const isSlip: WordComparison = (a, b) =>
+  const isMisspelling: WordComparison = (a, b) =>
     (isTypo(a, b) || (isEnglish && differInPlural(a, b))) && !isWordOfTest(a);
-  if (isNamed((a, b) => areSameWord(a, b) || isSlip(a, b))) return 'misspelled';
+  if (isNamed((a, b) => areSameWord(a, b) || isMisspelling(a, b))) return 'misspelled';
 
   if (!isEnglish) return 'incorrect';
   const minTermCount = isVocabulary

@@ -1,4 +1,4 @@
-import { parseNumberWords } from '../text/numberWords';
+import { mergeNumberWords } from '../text/numberWords';
 import { foldText } from '../text/spelling';
 
 const WORD_PATTERN = /\d+(?:[./]\d+)*(?:(?:st|nd|rd|th)\b)?|[\p{L}\p{M}]+|\p{N}+|[<>#]/gu;
@@ -64,17 +64,15 @@ function convertRomanNumeral(words: readonly string[]): readonly string[] {
   return value > 0 && followsName ? [...words.slice(0, -1), String(value)] : words;
 }
 
-function convertNumberWords(words: readonly string[]): string[] {
-  const converted: string[] = [];
-  let nextIndex = 0;
-  words.forEach((word, index) => {
-    if (index < nextIndex) return;
-    const number = parseNumberWords(words, index);
-    nextIndex = number?.endIndex ?? index + 1;
-    const ordinal = ORDINALS.indexOf(word) + 1;
-    converted.push(String(number?.value ?? (ordinal > 0 ? `${ordinal}th` : word)));
-  });
-  return converted
+function convertOrdinal(word: string): string {
+  const value = ORDINALS.indexOf(word) + 1;
+  return value > 0 ? `${value}th` : word;
+}
+
+/** Recognizers also write a decimal partly in digits: "3 point 14". */
+function convertNumbers(words: readonly string[]): string[] {
+  return mergeNumberWords(convertRomanNumeral(words))
+    .map(({ text }) => convertOrdinal(text))
     .join(' ')
     .replace(/(\d) point ((?:\d+(?: |$))+)/g, (_, digit: string, decimals: string) => {
       return `${digit}.${decimals.replace(/ /g, '')} `;
@@ -104,10 +102,7 @@ export function getAnswerWords(text: string, language: string | null): string[] 
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     foldText(text),
   );
-  const words = removeArticles(
-    convertNumberWords(convertRomanNumeral(normalizedText.match(WORD_PATTERN) ?? [])),
-    language,
-  );
+  const words = removeArticles(convertNumbers(normalizedText.match(WORD_PATTERN) ?? []), language);
   // "July 4th" is "July 4", but "fourth" alone is not "four".
   const ordinalSuffix = words.length === 1 ? 'th' : '';
   return words.map((word) => word.replace(/(?<=\d)(?:st|nd|rd|th)$/, ordinalSuffix));

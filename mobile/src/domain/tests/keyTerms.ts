@@ -52,7 +52,7 @@ function hasDifferentNumber(given: readonly string[], expected: readonly string[
   return given.some(isMissingFrom(expected)) && expected.some(isMissingFrom(given));
 }
 
-/** Judges a definition in the user's own words. Repeating the question earns nothing. */
+/** Checks a paraphrased definition. The terms of `question` do not count. */
 export function coversKeyTerms(
   given: readonly string[],
   expected: readonly string[],

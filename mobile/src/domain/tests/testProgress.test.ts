@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildAttempt, buildMemorizationTest } from '../../../test/importFactories';
+import { PROPERTY_OPTIONS } from '../../../test/property';
 import { calculatePercentage, getTestProgress, selectRoundItems } from './testProgress';
 
 const listIndexes = (start: number, end: number) =>
@@ -47,6 +48,6 @@ test('reaches every item in successive correct rounds', () => {
       const indexes = attempts.flatMap(({ results }) => results.map(({ itemIndex }) => itemIndex));
       expect(new Set(indexes).size).toBe(itemCount);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });

@@ -1,4 +1,4 @@
-import { calculatePercentage as calculateShare } from '../scoring/keywordScore';
+import { getRoundedPercentage } from '../percentage';
 import type { MemorizationTest, TestAttempt } from '../types';
 
 export const ROUND_SIZE = 20;
@@ -22,7 +22,7 @@ export interface TestProgress {
 /** Returns the share of correct results, with halves rounded up. */
 export function calculatePercentage(results: readonly { isCorrect: boolean }[]): number {
   const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
-  return calculateShare(correctCount, results.length);
+  return getRoundedPercentage(correctCount, results.length);
 }
 
 /** `attempts` is sorted from oldest to newest. The keys are item indexes. */

@@ -18,7 +18,7 @@ function swapLetters(word: string, index: number): string {
   return word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
 }
 
-/** True when `given` is one slip away from `expected`, and unlikely to be a different word. */
+/** True when `given` is one edit away from `expected`, and unlikely to be a different word. */
 export function isTypo(given: string, expected: string): boolean {
   if (given === expected || expected.length < MIN_TYPO_LENGTH) return false;
   if (given[0] !== expected[0]) return false;

@@ -3,7 +3,7 @@ const UNITS = `zero one two three four five six seven eight nine ten eleven twel
 const DIGITS = UNITS.slice(0, 10);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
-export interface ParsedNumber {
+interface ParsedNumber {
   value: number;
   /** The index of the first word after the number. */
   endIndex: number;
@@ -67,6 +67,22 @@ const parseDecimal: NumberParser = (words, index) => {
   };
 };
 
-/** Parses the English number that starts at `words[index]`, or returns null if none does. */
-export const parseNumberWords: NumberParser = (words, index) =>
-  parseYear(words, index) ?? parseDecimal(words, index);
+/** `endIndex` is exclusive. Both indexes refer to the words that were merged. */
+interface WordSpan {
+  text: string;
+  startIndex: number;
+  endIndex: number;
+}
+
+/** Returns one span for each word, except that the words of an English number become its digits. */
+export function mergeNumberWords(words: readonly string[]): WordSpan[] {
+  const spans: WordSpan[] = [];
+  let startIndex = 0;
+  while (startIndex < words.length) {
+    const number = parseYear(words, startIndex) ?? parseDecimal(words, startIndex);
+    const endIndex = number?.endIndex ?? startIndex + 1;
+    spans.push({ text: String(number?.value ?? words[startIndex]), startIndex, endIndex });
+    startIndex = endIndex;
+  }
+  return spans;
+}

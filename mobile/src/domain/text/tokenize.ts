@@ -1,4 +1,4 @@
-import { parseNumberWords } from './numberWords';
+import { mergeNumberWords } from './numberWords';
 import { foldText } from './spelling';
 
 /** `start` and `end` are offsets into the original text. */
@@ -26,28 +26,18 @@ function normalizeToken(rawText: string): string {
   return WORD_BY_SYMBOL.get(text) ?? text;
 }
 
-function mergeNumberWords(tokens: readonly Token[]): Token[] {
-  const words = tokens.map((token) => token.text);
-  const mergedTokens: Token[] = [];
-  let nextIndex = 0;
-  tokens.forEach((token, index) => {
-    if (index < nextIndex) return;
-    const number = parseNumberWords(words, index);
-    nextIndex = number?.endIndex ?? index + 1;
-    const end = tokens[nextIndex - 1]?.end ?? token.end;
-    mergedTokens.push(number ? { text: String(number.value), start: token.start, end } : token);
-  });
-  return mergedTokens;
-}
-
 /** Splits `text` into folded words, without fillers and possessives, and with numbers as digits. */
 export function tokenizeText(text: string): Token[] {
   const tokens = Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
     text: normalizeToken(match[0]),
     start: match.index,
     end: match.index + match[0].length,
+  })).filter((token) => !FILLER_PATTERN.test(token.text));
+  return mergeNumberWords(tokens.map((token) => token.text)).map((span) => ({
+    text: span.text,
+    start: tokens[span.startIndex]?.start ?? 0,
+    end: tokens[span.endIndex - 1]?.end ?? 0,
   }));
-  return mergeNumberWords(tokens.filter((token) => !FILLER_PATTERN.test(token.text)));
 }
 
 /** Counts the whitespace-separated words of `text`, excluding fillers such as "um". */

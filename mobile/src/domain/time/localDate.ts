@@ -1,7 +1,7 @@
 /** A calendar date as `YYYY-MM-DD`. Such strings sort chronologically. */
 export type LocalDate = string;
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 export function getLocalDate(timestampMs: number, timeZone: string): LocalDate {

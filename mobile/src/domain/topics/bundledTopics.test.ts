@@ -12,7 +12,7 @@ test('every reference summary scores at least 90', () => {
   expect(failingIds).toEqual([]);
 });
 
-test('no title or guiding question gives away a keyword', () => {
+test('no title or guiding question contains a keyword', () => {
   const revealedTerms = topics.flatMap(({ id, title, guideQuestions, keywords }) =>
     [title, ...guideQuestions]
       .flatMap((text) => findKeywordMatches(text, keywords))

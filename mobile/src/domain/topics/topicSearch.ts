@@ -66,7 +66,7 @@ function findMatches(index: readonly SearchEntry[], matchers: readonly WordMatch
   return [...new Set([...byTitle, ...bySubject])].map(({ topic }) => topic);
 }
 
-/** Ignores case and accents. Typos are forgiven only when nothing matches as typed. */
+/** Ignores case and accents. Typos are tolerated only when nothing matches as typed. */
 export function searchTopics(index: readonly SearchEntry[], query: string): Topic[] {
   const allWords = splitWords(query);
   const contentWords = allWords.filter((word) => !IGNORED_WORDS.has(word));

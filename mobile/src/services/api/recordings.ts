@@ -36,7 +36,7 @@ export async function downloadRecording(
   return { name, mimeType, bytes: response.data as unknown as ArrayBuffer };
 }
 
-/** Returns the server's transcript of an uploaded recording, which is empty if none can be had. */
+/** Returns the server's transcript of an uploaded recording, or '' when the audio is unreadable. */
 export async function requestTranscript(api: Api, sessionId: string): Promise<string> {
   try {
     const { data } = await api.transcribeSession({

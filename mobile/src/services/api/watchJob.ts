@@ -16,7 +16,7 @@ const MAX_RECONNECT_DELAY_MS = 8000;
 
 export interface JobListener<Kind extends WatchedJobKind> {
   onUpdate: (job: WatchedJob<Kind>) => void;
-  /** Called once when the server refuses for good, with the HTTP status and its message. */
+  /** Called once when the server refuses permanently, with the HTTP status and its message. */
   onRefusal: (status: number, message: string) => void;
 }
 

@@ -6,7 +6,6 @@ import { createDeviceNotesPicker } from './deviceNotesPicker';
 
 const mockContext = { resize: jest.fn(), renderAsync: jest.fn(), release: jest.fn() };
 
-jest.mock('../logging');
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),

@@ -6,9 +6,11 @@ export const deviceTextRecognizer: TextRecognizer = {
   async recognizeText(uri) {
     const result = await TextRecognition.recognize(uri);
     const lines = result.blocks.flatMap((block) => block.lines);
-    const placedLines = lines.flatMap(({ text, cornerPoints }) =>
+    const boundedLines = lines.flatMap(({ text, cornerPoints }) =>
       cornerPoints ? [{ text, corners: cornerPoints }] : [],
     );
-    return (placedLines.length === lines.length ? joinTextRows(placedLines) : result.text) || null;
+    return (
+      (boundedLines.length === lines.length ? joinTextRows(boundedLines) : result.text) || null
+    );
   },
 };

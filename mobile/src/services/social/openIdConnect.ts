@@ -13,7 +13,7 @@ const REDIRECT_PATH = 'sign-in';
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
 
 /** The requests of expo-auth-session have no timeout of their own. */
-function limitDuration<Result>(request: Promise<Result>): Promise<Result> {
+function applyTimeout<Result>(request: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timeout = setTimeout(
       () => reject(new Error(`The issuer did not reply within ${REQUEST_TIMEOUT_MS} ms.`)),
@@ -34,7 +34,7 @@ export async function requestIdToken(
   const { clientId, responseType, scopes } = provider;
   const isHybridFlow = responseType === 'code id_token';
   const redirectUri = provider.redirectUri ?? makeRedirectUri({ path: REDIRECT_PATH });
-  const discovery = await limitDuration(fetchDiscoveryAsync(provider.issuer.replace(/\/$/, '')));
+  const discovery = await applyTimeout(fetchDiscoveryAsync(provider.issuer.replace(/\/$/, '')));
   const request = new AuthRequest({
     clientId,
     redirectUri,
@@ -59,7 +59,7 @@ export async function requestIdToken(
   const extraParams = { code_verifier: request.codeVerifier ?? '' };
   const { idToken } = isHybridFlow
     ? { idToken: redirectedIdToken }
-    : await limitDuration(
+    : await applyTimeout(
         exchangeCodeAsync({ clientId, redirectUri, code, extraParams }, discovery),
       );
   if (!idToken) throw new Error(`Provider "${provider.id}" returned no ID token.`);

@@ -199,7 +199,6 @@ describe('stop', () => {
   });
 
   it('keeps the transcript when the audio cannot be stored', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     jest.spyOn(deviceFileStore, 'writeBytes').mockRejectedValueOnce(new Error('Disk full.'));
     const capture = await startCapture();
     emitFinal('cells divide');

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { PROPERTY_OPTIONS } from '../../../test/property';
 import { encodeWav, extractPcm } from './wav';
 
 it('preserves the samples of any segments, in order', () => {
@@ -7,7 +8,7 @@ it('preserves the samples of any segments, in order', () => {
       const pcm = extractPcm(new Uint8Array(encodeWav(segments)));
       expect([...pcm]).toEqual(segments.flatMap((segment) => [...segment]));
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

@@ -3,7 +3,7 @@ import type { Partition } from '../../services/storage/partition';
 import { createQueue, type Queue } from './queue';
 import type { RecordTask } from './recordTasks';
 
-/** The work that the server has not taken yet. Each kind has a queue, so none delays another. */
+/** The work that the server has not accepted yet. Each kind has a queue, so none delays another. */
 export interface Outbox {
   records: Queue<RecordTask>;
   recordings: Queue<StoredFile>;

@@ -11,14 +11,14 @@ import type { Partition } from '../../services/storage/partition';
 import { createPersistedStore } from '../persistedStore';
 
 const STATUS_GONE = 410;
-/** The server will refuse the same request again, so retrying it automatically is pointless. */
+/** The server will refuse the same request again, so it is not retried automatically. */
 const REJECTION_STATUSES = new Set([400, 403, 404, 409, 413, 415, 422]);
 
 export interface QueueEntry<Task> {
   /** The id of the resource that the task concerns. A queue holds one entry a resource. */
   id: string;
   task: Task;
-  /** The server's message when it rejected the task for good. */
+  /** The server's message when it rejected the task permanently. */
   rejection: string | null;
 }
 
@@ -37,7 +37,7 @@ interface QueueOptions<Task> {
   isReady: (id: string) => boolean;
 }
 
-/** A persisted queue. A task leaves it only when the server has taken it or deleted its resource. */
+/** A persisted queue. A task leaves it only when the server has accepted it or deleted its resource. */
 export function createQueue<Task>(
   partition: Partition,
   name: string,
@@ -70,8 +70,7 @@ export function createQueue<Task>(
       if (isConnectionError(error) || isUnauthorizedError(error)) throw error;
       logWarning(`Task ${entry.id} of queue "${name}" failed.`, error);
       if (status === STATUS_GONE) removeEntries((other) => other === entry);
-      else if (!status || REJECTION_STATUSES.has(status))
-        rejectEntry(entry, getErrorMessage(error));
+      if (!status || REJECTION_STATUSES.has(status)) rejectEntry(entry, getErrorMessage(error));
       // Any other status, such as 429 or 503, is temporary: the entry stays for the next drain.
     }
   }

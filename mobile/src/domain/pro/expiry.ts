@@ -1,0 +1,9 @@
+import type { User } from '../types';
+
+const RECENT_EXPIRY_MS = 3 * 24 * 60 * 60 * 1000;
+
+export function hasProExpiredRecently({ proExpiresAt }: User, nowMs: number): boolean {
+  if (proExpiresAt === null) return false;
+  const elapsedMs = nowMs - Date.parse(proExpiresAt);
+  return elapsedMs >= 0 && elapsedMs < RECENT_EXPIRY_MS;
+}
