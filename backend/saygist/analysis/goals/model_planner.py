@@ -82,7 +82,7 @@ class ModelPlanner:
     def __init__(self, language_model: LanguageModel) -> None:
         self._language_model = language_model
         self._search = load_goal_search()
-        load_book_index()
+        load_book_index()  # Fills the cache, so that the first goal is not slower.
 
     def plan_goal(self, goal_text: str) -> GoalPlan:
         result = self._search.search_goal(goal_text)

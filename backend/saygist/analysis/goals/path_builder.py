@@ -1,6 +1,6 @@
 """Walks the library's prerequisites into an ordered path."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 
 from saygist.content.models import LibraryTopic, Subject
 
@@ -23,7 +23,7 @@ class PathBuilder:
             self._collect_closure(topic_id)
 
     def build_path(self, target_ids: list[str]) -> list[LibraryTopic]:
-        """Returns the targets with all their prerequisites and the topics that follow on.
+        """Returns the targets after all their prerequisites, and then the topics that follow on.
 
         A later target is left out when its prerequisites would exceed `MAX_STEP_COUNT`.
         """
@@ -32,7 +32,13 @@ class PathBuilder:
             if len(extended_ids := required_ids | self._closures[target_id]) <= MAX_STEP_COUNT:
                 required_ids = extended_ids
         targets = [self._topics[key] for key in target_ids if key in required_ids]
-        return self._sort_topics(self._extend_path(required_ids, targets), required_ids, targets)
+        follow_on_ids = self._extend_path(required_ids, targets) - required_ids
+        subject_ids = {self._subjects[target.id].id for target in targets}
+        # Other subjects' prerequisites open the path, and the closest topic follows the targets.
+        return [
+            *self._sort_topics(required_ids, lambda t: self._subjects[t.id].id in subject_ids),
+            *self._sort_topics(follow_on_ids, lambda t: -self._measure_affinity(t, targets)),
+        ]
 
     def _collect_closure(self, topic_id: str) -> frozenset[str]:
         """Returns `topic_id` with its direct and indirect prerequisites."""
@@ -43,7 +49,7 @@ class PathBuilder:
 
     def _extend_path(self, step_ids: frozenset[str], targets: list[LibraryTopic]) -> frozenset[str]:
         affinities = {
-            topic.id: max(self._measure_affinity(topic, target) for target in targets)
+            topic.id: self._measure_affinity(topic, targets)
             for topic in self._list_neighbours(targets)
         }
 
@@ -67,33 +73,25 @@ class PathBuilder:
             yield from self._subjects[target.id].topics
             yield from (topic for topic in self._topics.values() if target.id in topic.related_ids)
 
-    def _measure_affinity(self, topic: LibraryTopic, target: LibraryTopic) -> int:
-        return (
+    def _measure_affinity(self, topic: LibraryTopic, targets: list[LibraryTopic]) -> int:
+        return max(
             2 * (target.id in topic.prerequisite_ids)
             + 3 * (topic.id in target.related_ids)
             + 2 * (target.id in topic.related_ids)
             + (self._subjects[topic.id] is self._subjects[target.id])
+            for target in targets
         )
 
     def _sort_topics(
-        self, step_ids: frozenset[str], required_ids: frozenset[str], targets: list[LibraryTopic]
+        self, topic_ids: frozenset[str], get_rank: Callable[[LibraryTopic], int]
     ) -> list[LibraryTopic]:
-        """Orders other subjects' prerequisites, then the targets' subjects, then the rest.
-
-        Each topic follows its prerequisites, and a subject keeps its own learning order.
-        """
-        subject_ids = {self._subjects[target.id].id for target in targets}
-
-        def get_priority(topic: LibraryTopic) -> tuple[int, int]:
-            if self._subjects[topic.id].id in subject_ids:
-                return 1, self._order[topic.id]
-            return (0 if topic.id in required_ids else 2), self._order[topic.id]
-
+        """Puts each topic after its prerequisites, then sorts by rank and by library order."""
         path: list[LibraryTopic] = []
-        remaining = {topic_id: self._topics[topic_id] for topic_id in step_ids}
+        remaining = {topic_id: self._topics[topic_id] for topic_id in topic_ids}
         while remaining:
             ready = [
                 t for t in remaining.values() if remaining.keys().isdisjoint(t.prerequisite_ids)
             ]
-            path.append(remaining.pop(min(ready, key=get_priority).id))
+            first = min(ready, key=lambda topic: (get_rank(topic), self._order[topic.id]))
+            path.append(remaining.pop(first.id))
         return path

@@ -31,8 +31,7 @@ def capture_refusal(planner, goal_text):
 def test_a_narrow_goal_starts_with_its_prerequisites(planner):
     titles = list_step_titles(planner.plan_goal("how vaccines work"))
 
-    assert titles[0] == "Bacteria and viruses"
-    assert titles.index("The immune system") < titles.index("How vaccines work")
+    assert titles[:3] == ["Bacteria and viruses", "The immune system", "How vaccines work"]
 
 
 def test_a_basic_goal_continues_with_the_topics_that_build_on_it(planner):
@@ -67,6 +66,7 @@ def test_each_authored_path_is_reachable(planner):
         ("do we have free will", "Free will"),
         ("I want to understand the French Revolution", "The French Revolution"),
         ("economics for beginners", "Economics"),
+        ("how do scammers steal passwords", "Phishing and malware"),
     ],
 )
 def test_understands_everyday_wording(planner, goal_text, expected_title):
