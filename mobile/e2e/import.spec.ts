@@ -1,4 +1,4 @@
-import { countServerFiles, expect, test } from './support';
+import { BUNDLED_TOPICS, countServerFiles, expect, seedProgram, test } from './support';
 import {
   ANALYSIS_TIMEOUT,
   chooseFiles,
@@ -34,6 +34,21 @@ test('acceptance 9: a 3-page vocabulary PDF becomes a test that can be taken fro
   }
 
   await expect(phone.getText('100%')).toBeVisible();
+});
+
+test('Plan scrolls to an accepted test that lies below its programs', async ({
+  browser,
+  phone,
+  createUser,
+}) => {
+  const user = await createUser();
+  for (const start of [0, 4, 8]) await seedProgram(user, BUNDLED_TOPICS.slice(start, start + 4));
+  await phone.open({ user });
+  await submitPdf(phone, await createNotesFile(browser, 'unit-4.pdf', VOCABULARY_HTML));
+
+  await phone.getButton('Add to Plan').click(ANALYSIS_TIMEOUT);
+
+  await expect(phone.getButton(/^Spanish food, 18 items/)).toBeInViewport({ ratio: 1 });
 });
 
 test('a photo is read, corrected and saved as a topic', async ({

@@ -3,16 +3,17 @@ import { GoalForm } from '../components/goal/GoalForm';
 import { GoalPlanning } from '../components/goal/GoalPlanning';
 import { GoalPreview } from '../components/goal/GoalPreview';
 import { useGoalDraft, useGoalUpdates } from '../hooks/goal/useGoalDraft';
+import { useOpenPlanAtItem } from '../hooks/plan/useAddedItem';
 import { useAccount } from '../hooks/useAccount';
 import { t } from '../locales/i18n';
-import type { ScreenProps } from '../navigation/routes';
 import { playHaptic } from '../services/feedback/haptics';
 import { showToast } from '../services/feedback/toast';
 import { saveGoalProgram } from '../store/goalActions';
 import type { GoalDraft } from '../store/goalDraftStore';
 
-export function GoalScreen({ navigation }: ScreenProps<'Goal'>) {
+export function GoalScreen() {
   const account = useAccount();
+  const openPlanAtItem = useOpenPlanAtItem();
   const draft = useGoalDraft();
   // Saving clears the draft, and the preview must stay while the screen animates out.
   const [savedDraft, setSavedDraft] = useState<GoalDraft | null>(null);
@@ -24,8 +25,8 @@ export function GoalScreen({ navigation }: ScreenProps<'Goal'>) {
     setSavedDraft(draft);
     saveGoalProgram(account);
     playHaptic('success');
-    showToast(t('goal.preview.saved'));
-    navigation.popTo('Tabs', { screen: 'Plan' });
+    showToast(t('plan.add.done'));
+    openPlanAtItem(account.plan.getState().programs.at(-1)?.id);
   }
 
   if (outcome.status === 'ready') {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildSummary, createTestId } from '../../test/factories';
+import { buildSummary } from '../../test/factories';
+import { buildMemorizationTest } from '../../test/importFactories';
 import { buildBook, buildProgram, buildUserTopic, STEP_TOPICS } from '../../test/planFactories';
 import { listButtonLabels, openPlanTab } from '../../test/planNavigation';
 import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
@@ -44,6 +45,16 @@ test('shows the current step and the next three', async () => {
   expect(screen.getByLabelText('1 of 6 passed')).toBeOnTheScreen();
 });
 
+test('offers to skip the current step after a failed attempt', async () => {
+  const attempt = buildSummary({ topicId: 't1', keywordScore: 40, isPassed: false });
+  await renderPlan({ programs: [buildProgram()] }, [attempt]);
+
+  await pressButton('Skip this step');
+  await pressButton(/^Do it last/);
+
+  expect(listButtonLabels(/^Step 1,/)).toEqual(['Step 1, Germs, You are here, Start']);
+});
+
 test('opens the Study Timer for a step, with "Ready early" locked', async () => {
   await renderPlan({ programs: [buildProgram()] });
 
@@ -83,20 +94,9 @@ test('lists saved topics, and not the topics of steps', async () => {
 });
 
 test('lists a test in place of the prompt', async () => {
-  const memorizationTest = {
-    id: createTestId(),
-    importId: createTestId(),
-    title: 'Spanish: food',
-    items: [{ q: 'el queso', a: 'cheese' }],
-    questionLanguage: null,
-    answerLanguage: null,
-    createdAt: '2027-01-01T00:00:00.000Z',
-    updatedAt: '2027-01-01T00:00:00.000Z',
-  };
+  await renderPlan({ tests: [buildMemorizationTest()] });
 
-  await renderPlan({ tests: [memorizationTest] });
-
-  expect(screen.getByText('Spanish: food')).toBeOnTheScreen();
+  expect(screen.getByText('Spanish food')).toBeOnTheScreen();
   expect(screen.queryByText('Import notes or set a goal')).toBeNull();
 });
 

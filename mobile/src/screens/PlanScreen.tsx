@@ -5,6 +5,7 @@ import { SyncNotice } from '../components/sync/SyncNotice';
 import { AppText } from '../components/ui/AppText';
 import { Screen } from '../components/ui/Screen';
 import { TabHeader } from '../components/ui/TabHeader';
+import { useScrollToAddedItem } from '../hooks/plan/useAddedItem';
 import { usePlanSections } from '../hooks/plan/usePlanSections';
 import { t } from '../locales/i18n';
 import { layout } from '../styles/layout';
@@ -15,6 +16,7 @@ const INITIAL_ROW_COUNT = 20;
 export function PlanScreen() {
   const styles = useStyles();
   const sections = usePlanSections();
+  const scrollProps = useScrollToAddedItem(sections);
   return (
     <Screen
       variant="tab"
@@ -28,8 +30,9 @@ export function PlanScreen() {
       }
     >
       <SectionList
-        // A new first item, such as a program that was just saved, resets the scroll position.
+        // A new first item, such as a draft or the program just studied, resets the scroll position.
         key={sections[0]?.data[0]?.key}
+        {...scrollProps}
         sections={sections}
         renderItem={({ item }) => (
           <View style={styles.item}>

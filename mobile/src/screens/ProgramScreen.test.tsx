@@ -113,3 +113,53 @@ test('ends a finished program and offers the next goal', async () => {
 
   expect(screen.getByLabelText('What do you want to understand?')).toBeOnTheScreen();
 });
+
+describe('skipping the current step', () => {
+  const twoStepProgram = buildProgram({ steps: buildProgram().steps.slice(0, 2) });
+  const firstStepPass = buildSummary({ topicId: 't1' });
+
+  test('"Do it last" makes the next step current', async () => {
+    await openProgram([], twoStepProgram);
+
+    await pressButton('Skip this step');
+    await pressButton(/^Do it last/);
+
+    expect(listButtonLabels(/^Step \d,/)).toEqual(['Step 1, Germs, You are here', 'Step 2, Cells']);
+  });
+
+  test('"Remove from program" sends the other steps to the server', async () => {
+    const { server } = await openProgram([], twoStepProgram);
+
+    await pressButton('Skip this step');
+    await pressButton(/^Remove from program/);
+    await advanceTime(2000);
+
+    const request = server.requests.find(({ route }) => route.startsWith('PUT /programs/'));
+    expect(request?.body).toMatchObject({ steps: [{ topicId: 't2', title: 'Germs' }] });
+  });
+
+  test('does not offer to postpone the last remaining step', async () => {
+    await openProgram([firstStepPass], twoStepProgram);
+
+    await pressButton('Skip this step');
+
+    expect(listButtonLabels(/^(Do it last|Remove from)/)).toEqual([
+      expect.stringMatching(/^Remove from program/),
+    ]);
+  });
+
+  test('finishes the program when the last remaining step is removed', async () => {
+    await openProgram([firstStepPass], twoStepProgram);
+
+    await pressButton('Skip this step');
+    await pressButton(/^Remove from program/);
+
+    expect(screen.getByText('Program complete')).toBeOnTheScreen();
+  });
+
+  test('is not offered for the only step', async () => {
+    await openProgram([], buildProgram({ steps: twoStepProgram.steps.slice(0, 1) }));
+
+    expect(listButtonLabels(/ step/)).toEqual(['Start step 1']);
+  });
+});

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ProgramAction } from '../components/plan/ProgramAction';
+import { ProgramActions } from '../components/plan/ProgramActions';
 import { ProgramDetails } from '../components/plan/ProgramDetails';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -7,39 +7,24 @@ import { IconButton } from '../components/ui/IconButton';
 import { RenameSheet } from '../components/ui/RenameSheet';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
-import type { Program } from '../domain/types';
+import { useProgramDeletion } from '../hooks/plan/useProgramDeletion';
 import { useProgramProgress } from '../hooks/plan/usePrograms';
 import { useAccount } from '../hooks/useAccount';
-import { useConfirm } from '../hooks/useConfirm';
 import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
-import { showToast } from '../services/feedback/toast';
-import { deleteProgram, saveProgram } from '../store/planActions';
+import { saveProgram } from '../store/planActions';
 
 export function ProgramScreen({ navigation, route }: ScreenProps<'Program'>) {
   const account = useAccount();
-  const confirm = useConfirm();
+  const deleteAfterConfirmation = useProgramDeletion(navigation.goBack);
   const [isRenaming, setIsRenaming] = useState(false);
   const progress = useProgramProgress().find(
     ({ program }) => program.id === route.params.programId,
   );
 
-  async function deleteAfterConfirmation({ id, title }: Program): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('plan.program.deleteTitle'),
-      message: t('plan.program.deleteMessage', { title }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigation.goBack();
-    deleteProgram(account, id);
-    showToast(t('plan.program.deleted'));
-  }
-
   if (!progress) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={<ScreenHeader title={t('plan.program.title')} />}>
         <EmptyState
           icon="map-outline"
           title={t('plan.program.missing.title')}
@@ -54,7 +39,7 @@ export function ProgramScreen({ navigation, route }: ScreenProps<'Program'>) {
     );
   }
 
-  const { program, remainingSteps } = progress;
+  const { program } = progress;
   const renameButton = (
     <IconButton
       icon="create-outline"
@@ -66,7 +51,7 @@ export function ProgramScreen({ navigation, route }: ScreenProps<'Program'>) {
     <Screen
       isScrollable={false}
       header={<ScreenHeader title={t('plan.program.title')} trailing={renameButton} />}
-      footer={<ProgramAction currentStep={remainingSteps[0]} />}
+      footer={<ProgramActions progress={progress} />}
     >
       <ProgramDetails progress={progress} onDelete={() => void deleteAfterConfirmation(program)} />
       {isRenaming && (

@@ -74,7 +74,7 @@ test('deletes a program offline and sends the deletion later', async () => {
   expect(screen.getByText(/Your imports need a connection/)).toBeOnTheScreen();
 
   await pressButton('Delete Immunity');
-  await pressButton('Delete program');
+  await pressButton('Delete');
   server.isReachable = true;
   await advanceTime(2000);
 

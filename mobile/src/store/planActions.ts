@@ -1,3 +1,4 @@
+import { moveItem, removeItem } from '../domain/listEditing';
 import type { MemorizationTest, Program, TestAttempt } from '../domain/types';
 import type { Account } from './account';
 
@@ -12,6 +13,16 @@ export function saveProgram(account: Account, draft: Omit<Program, 'updatedAt'>)
   const program = { ...draft, updatedAt: getUpdateTime(account, stored?.updatedAt) };
   account.outbox.records.enqueue(program.id, { kind: 'saveProgram', program });
   account.plan.mergeRecords({ programs: [program] });
+}
+
+export function moveStepToEnd(account: Account, program: Program, stepIndex: number): void {
+  const steps = moveItem(program.steps, stepIndex, program.steps.length - 1);
+  saveProgram(account, { ...program, steps });
+}
+
+/** Keeps the step's topic and its sessions. The server rejects a program without steps. */
+export function removeStep(account: Account, program: Program, stepIndex: number): void {
+  saveProgram(account, { ...program, steps: removeItem(program.steps, stepIndex) });
 }
 
 /** Removes the user topics of the program's steps too, as the server does. */

@@ -49,7 +49,7 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
   const styles = useStyles();
   const isShort = useIsShort();
   const isOnline = useIsOnline();
-  const edited = useProposal(proposal);
+  const edited = useProposal(job.id, proposal);
   const rebuild = useRebuild();
   const discardImport = useDiscardImport();
   const { accept } = edited;

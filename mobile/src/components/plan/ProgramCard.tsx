@@ -16,6 +16,7 @@ import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Touchable } from '../ui/Touchable';
+import { SkipStepButton } from './SkipStepButton';
 import { StepIcon } from './StepIcon';
 import { StepRow } from './StepRow';
 
@@ -89,11 +90,11 @@ export function ProgramCard({ progress }: { progress: ProgramProgress }) {
             isCurrent={index === 0}
             isFirst={index === 0}
             isLast={index === shownSteps.length - 1}
-            subtitle={index === 0 ? t('plan.step.current') : undefined}
             actionLabel={index === 0 ? actionLabel : undefined}
             onPress={() => startStep(step)}
           />
         ))}
+        {currentStep?.bestScore !== undefined && <SkipStepButton progress={progress} />}
       </View>
       <ProgramBooks books={program.books} />
     </Card>

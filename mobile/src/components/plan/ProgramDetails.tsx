@@ -1,6 +1,5 @@
 import { FlatList, View } from 'react-native';
-import type { ProgramProgress, StepProgress } from '../../domain/plan/programProgress';
-import { getBestScores } from '../../domain/progress/sessionSummary';
+import type { ProgramProgress } from '../../domain/plan/programProgress';
 import { useStartStep } from '../../hooks/plan/useStartStep';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
@@ -22,16 +21,8 @@ interface ProgramDetailsProps {
 export function ProgramDetails({ progress, onDelete }: ProgramDetailsProps) {
   const styles = useStyles();
   const startStep = useStartStep();
-  const { program, steps, sessions } = progress;
+  const { program, steps } = progress;
   const [currentStep] = progress.remainingSteps;
-  const scoreByTopicId = getBestScores(sessions);
-
-  function describeStep(step: StepProgress): string | undefined {
-    const score = scoreByTopicId.get(step.topicId);
-    if (score !== undefined)
-      return t(step.isDone ? 'plan.step.passed' : 'plan.step.attempted', { score });
-    return step === currentStep ? t('plan.step.current') : undefined;
-  }
 
   return (
     <FlatList
@@ -43,7 +34,6 @@ export function ProgramDetails({ progress, onDelete }: ProgramDetailsProps) {
           isCurrent={step === currentStep}
           isFirst={index === 0}
           isLast={index === steps.length - 1}
-          subtitle={describeStep(step)}
           onPress={() => startStep(step)}
         />
       )}

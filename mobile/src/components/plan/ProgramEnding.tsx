@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { ProgramProgress } from '../../domain/plan/programProgress';
-import { getBestScores } from '../../domain/progress/sessionSummary';
 import { useProgramProgress } from '../../hooks/plan/usePrograms';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
@@ -17,7 +16,7 @@ import { StatRow } from '../ui/StatRow';
 export function ProgramEnding({ progress }: { progress: ProgramProgress }) {
   const styles = useStyles();
   const { program, steps, sessions } = progress;
-  const bestScore = Math.max(...getBestScores(sessions).values());
+  const bestScore = Math.max(...steps.map((step) => step.bestScore ?? 0));
   return (
     <Card variant="hero">
       <View style={styles.emblem}>

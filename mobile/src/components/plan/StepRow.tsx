@@ -5,17 +5,21 @@ import { t } from '../../locales/i18n';
 import { useStyles } from '../../styles/plan/StepRow.styles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { ListRow } from '../ui/ListRow';
 
 interface StepRowProps {
   step: StepProgress;
   isCurrent: boolean;
   isFirst: boolean;
   isLast: boolean;
-  subtitle?: string;
-  /** Shown as a pill at the end of the row. */
+  /** Shown as a pill at the end of the row, unless the text is large. */
   actionLabel?: string;
   onPress: () => void;
+}
+
+function describeStep({ bestScore, isDone }: StepProgress, isCurrent: boolean): string | undefined {
+  if (bestScore === undefined) return isCurrent ? t('plan.step.current') : undefined;
+  return t(isDone ? 'plan.step.passed' : 'plan.step.attempted', { score: bestScore });
 }
 
 function StepMarker({ isDone, isCurrent }: { isDone: boolean; isCurrent: boolean }) {
@@ -32,47 +36,38 @@ function StepMarker({ isDone, isCurrent }: { isDone: boolean; isCurrent: boolean
   );
 }
 
+function ActionPill({ label }: { label: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.action}>
+      <AppText variant="bodyStrong" color="onAction">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
 /** One step of a program, connected by a line to the rows above and below it. */
-export function StepRow({
-  step,
-  isCurrent,
-  isFirst,
-  isLast,
-  subtitle,
-  actionLabel,
-  onPress,
-}: StepRowProps) {
+export function StepRow({ step, isCurrent, isFirst, isLast, actionLabel, onPress }: StepRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const subtitle = describeStep(step, isCurrent);
   const name = t('plan.step.label', { number: step.number, title: step.title });
   return (
-    <Touchable
+    <ListRow
+      title={step.title}
+      titleColor={isCurrent || step.isDone ? 'text' : 'textSecondary'}
+      subtitle={subtitle}
       label={[name, subtitle, actionLabel].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <View style={styles.rail}>
-        <View style={[styles.connector, !isFirst && styles.drawnConnector]} />
-        <StepMarker isDone={step.isDone} isCurrent={isCurrent} />
-        <View style={[styles.connector, !isLast && styles.drawnConnector]} />
-      </View>
-      <View style={styles.content}>
-        <View style={[styles.text, isLargeText && styles.fullWidthText]}>
-          <AppText variant={isCurrent ? 'bodyStrong' : 'body'}>{step.title}</AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="textSecondary">
-              {subtitle}
-            </AppText>
-          ) : null}
+      leading={
+        <View style={styles.rail}>
+          <View style={[styles.connector, !isFirst && styles.drawnConnector]} />
+          <StepMarker isDone={step.isDone} isCurrent={isCurrent} />
+          <View style={[styles.connector, !isLast && styles.drawnConnector]} />
         </View>
-        {actionLabel ? (
-          <View style={styles.action}>
-            <AppText variant="bodyStrong" color="onAction">
-              {actionLabel}
-            </AppText>
-          </View>
-        ) : null}
-      </View>
-    </Touchable>
+      }
+      trailing={actionLabel !== undefined && !isLargeText && <ActionPill label={actionLabel} />}
+      onPress={onPress}
+    />
   );
 }

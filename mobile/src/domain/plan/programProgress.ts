@@ -1,10 +1,13 @@
 import type { ProgramStep } from '../../services/api/generated/types.gen';
+import { getBestScores } from '../progress/sessionSummary';
 import type { PracticeSessionSummary, Program } from '../types';
 
 export interface StepProgress extends ProgramStep {
   /** The position in the program, from 1. */
   number: number;
   isDone: boolean;
+  /** Undefined when the step's topic has no scored session. */
+  bestScore: number | undefined;
 }
 
 export interface ProgramProgress {
@@ -34,10 +37,12 @@ export function getProgramProgress(
       firstPassByTopicId.set(session.topicId, session);
     }
   }
+  const bestScoreByTopicId = getBestScores(sessions);
   const steps = program.steps.map((step, index) => ({
     ...step,
     number: index + 1,
     isDone: firstPassByTopicId.has(step.topicId),
+    bestScore: bestScoreByTopicId.get(step.topicId),
   }));
   const remainingSteps = steps.filter(({ isDone }) => !isDone);
   return {

@@ -5,21 +5,29 @@ import type { EditedItem, EditedStep, ImportProposal } from '../../services/api/
 import { playHaptic } from '../../services/feedback/haptics';
 import { showToast } from '../../services/feedback/toast';
 import { acceptImport } from '../../store/importActions';
+import type { PlanState } from '../../store/planStore';
+import { useOpenPlanAtItem } from '../plan/useAddedItem';
 import { useAccount } from '../useAccount';
 import { useAsyncAction } from '../useAsyncAction';
 
+/** A program's topics have its `importId` too, so programs are searched first. */
+function findAcceptedId({ programs, tests, topics }: PlanState, importId: string) {
+  return [...programs, ...tests, ...topics].find((record) => record.importId === importId)?.id;
+}
+
 /** The server's proposal with the user's edits applied. */
-export function useProposal(proposal: ImportProposal) {
+export function useProposal(importId: string, proposal: ImportProposal) {
   const account = useAccount();
   const navigation = useNavigation();
+  const openPlanAtItem = useOpenPlanAtItem();
   const { edits } = account.drafts.import;
   const { title, items, steps, classification } = useStore(edits);
 
   const accept = useAsyncAction(async () => {
     await acceptImport(account);
     playHaptic('success');
-    showToast(t(`imports.preview.accepted.${proposal.classification}`));
-    if (navigation.isFocused()) navigation.navigate('Tabs', { screen: 'Plan' }, { pop: true });
+    showToast(t('plan.add.done'));
+    if (navigation.isFocused()) openPlanAtItem(findAcceptedId(account.plan.getState(), importId));
   });
 
   return {

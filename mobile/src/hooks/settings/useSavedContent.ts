@@ -4,7 +4,8 @@ import type { Program, UserTopic } from '../../domain/types';
 import { t } from '../../locales/i18n';
 import type { ImportSummary } from '../../services/api/generated';
 import { showToast } from '../../services/feedback/toast';
-import { deleteProgram, deleteTopic } from '../../store/planActions';
+import { deleteTopic } from '../../store/planActions';
+import { useProgramDeletion } from '../plan/useProgramDeletion';
 import { useAccount } from '../useAccount';
 import { useConfirm } from '../useConfirm';
 import { useImportList } from './useImportList';
@@ -22,6 +23,7 @@ export function getSavedItemTitle({ kind, record }: SavedItem): string {
 export function useSavedContent() {
   const account = useAccount();
   const confirm = useConfirm();
+  const requestProgramDeletion = useProgramDeletion();
   const importList = useImportList();
   const { programs, topics } = useStore(account.plan);
   const [importToDelete, setImportToDelete] = useState<ImportSummary | null>(null);
@@ -45,15 +47,15 @@ export function useSavedContent() {
 
   async function requestDeletion({ kind, record }: SavedItem): Promise<void> {
     if (kind === 'import') return setImportToDelete(record);
-    const isProgram = kind === 'program';
+    if (kind === 'program') return requestProgramDeletion(record);
     const isConfirmed = await confirm({
       title: t('settings.saved.deleteTitle', { title: record.title }),
-      message: t('settings.saved.programMessage'),
-      confirmLabel: t(isProgram ? 'settings.saved.deleteProgram' : 'settings.saved.deleteTopic'),
+      message: t('settings.saved.topicMessage'),
+      confirmLabel: t('settings.saved.deleteTopic'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    (isProgram ? deleteProgram : deleteTopic)(account, record.id);
+    deleteTopic(account, record.id);
     showToast(t('settings.saved.deleted'));
   }
 

@@ -4,8 +4,13 @@ const MARKER_SIZE = 28;
 const DOT_SIZE = 14;
 
 export const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  rail: { alignSelf: 'stretch', alignItems: 'center', width: MARKER_SIZE },
+  // The negative margin spans the padding of `ListRow`, so that adjacent rails join.
+  rail: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    width: MARKER_SIZE,
+    marginVertical: -spacing.md,
+  },
   connector: { flex: 1, width: 2 },
   drawnConnector: { backgroundColor: colors.track },
   marker: {
@@ -24,16 +29,6 @@ export const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
     borderRadius: radii.full,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  fullWidthText: { flexBasis: '100%' },
   action: {
     minHeight: sizes.touchTarget - spacing.xs,
     justifyContent: 'center',
