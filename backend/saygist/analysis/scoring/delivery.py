@@ -31,6 +31,10 @@ _AMBIGUOUS_FILLER_CONTEXTS = {
     "kind of": parse_words("is was are just it they you like and"),
     "sort of": parse_words("is was are just it they you like and"),
 }
+_FILLER_OPENINGS = _FILLER_WORDS.union(
+    (first for first, _ in _FILLER_PAIRS),
+    (phrase.split()[0] for phrase in _AMBIGUOUS_FILLER_CONTEXTS),
+)
 _WORDS_BEFORE_LITERAL_YOU_KNOW = parse_words("do did if as what when once how let lets")
 
 
@@ -45,11 +49,9 @@ def assess_delivery(explanation: Explanation, tokens: Sequence[Token]) -> Delive
     words = [token.word for token in tokens]
     fillers = _count_fillers(words)
     minutes = max(explanation.duration_sec, 1) / 60
-    spoken_word_count = sum(
-        word.lower() not in HESITATIONS for word in explanation.transcript.split()
-    )
+    spoken_words = [w for w in explanation.transcript.lower().split() if w not in HESITATIONS]
     metrics = DeliveryMetrics(
-        words_per_minute=round_half_up(spoken_word_count / minutes),
+        words_per_minute=round_half_up(len(spoken_words) / minutes),
         filler_count=fillers.total(),
         long_pause_count=explanation.long_pause_count,
         duration_sec=explanation.duration_sec,
@@ -68,19 +70,20 @@ def assess_delivery(explanation: Explanation, tokens: Sequence[Token]) -> Delive
 
 def find_repeated_indexes(words: Sequence[str]) -> set[int]:
     """Returns the indexes of the words in each phrase that was already said."""
-    seen_phrases = set()
+    phrases = zip(*(words[offset:] for offset in range(REPEATED_PHRASE_LENGTH)), strict=False)
+    first_indexes: dict[tuple[str, ...], int] = {}
     indexes: set[int] = set()
-    for start in range(len(words) - REPEATED_PHRASE_LENGTH + 1):
-        phrase = tuple(words[start : start + REPEATED_PHRASE_LENGTH])
-        if phrase in seen_phrases:
+    for start, phrase in enumerate(phrases):
+        if first_indexes.setdefault(phrase, start) < start:
             indexes.update(range(start, start + REPEATED_PHRASE_LENGTH))
-        seen_phrases.add(phrase)
     return indexes
 
 
 def _count_fillers(words: Sequence[str]) -> Counter[str]:
     fillers: Counter[str] = Counter()
     for previous, word, following in zip(["", *words], words, [*words[1:], ""], strict=False):
+        if word not in _FILLER_OPENINGS:
+            continue
         phrase = f"{word} of" if following == "of" else word
         if word in _FILLER_WORDS:
             fillers[word] += 1

@@ -24,7 +24,7 @@ class Wording(NamedTuple):
     weights: Mapping[str, float]
 
     def measure_recall(self, concepts: Iterable[str]) -> float:
-        return sum(self.weights[concept] for concept in concepts) / sum(self.weights.values())
+        return sum([self.weights[concept] for concept in concepts]) / sum(self.weights.values())
 
 
 class FalseClaim(NamedTuple):
@@ -58,7 +58,7 @@ def compile_false_claims(
             * (TRUE_TERM_FACTOR if (term.concept, term.is_negated) in true_polarities else 1)
             for term in passage.terms
         }
-        return Wording(passage, {token.word for token in passage.tokens}, weights)
+        return Wording(passage, set(passage.words), weights)
 
     def compile_claim(misconception: Misconception) -> FalseClaim:
         passages = [parse_topic_text(text) for text in misconception.wordings]

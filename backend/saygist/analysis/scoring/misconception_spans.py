@@ -1,8 +1,8 @@
 """Lists the spans of a transcript that assert something like a wording of a misconception."""
 
 import re
-from collections.abc import Iterator, Sequence
-from itertools import pairwise
+from bisect import bisect
+from collections.abc import Collection, Iterator, Sequence
 from typing import NamedTuple
 
 from saygist.analysis.scoring.false_claims import Wording
@@ -40,12 +40,18 @@ class Span(NamedTuple):
         return self.terms[-1].token_index
 
 
+def list_clause_starts(speech: Passage) -> list[int]:
+    """In a correct contrast, "A is X and B is Y", a span from A to Y must not cross the "and"."""
+    conjunctions = {index for index, word in enumerate(speech.words) if word in _CONJUNCTIONS}
+    return sorted(conjunctions.union(filter(speech.starts_later_sentence, speech.gaps)))
+
+
 def find_asserted_spans(
-    speech: Passage, wording: Wording, statements: StatementIndex
+    speech: Passage, clause_starts: Sequence[int], wording: Wording, statements: StatementIndex
 ) -> list[Span]:
     return [
         span
-        for span in _find_similar_spans(speech, wording)
+        for span in _find_similar_spans(speech, clause_starts, wording)
         if not _follows_true_statement(statements, wording, span)
         and not _substitutes_true_term(statements, wording, span)
         and not _has_opposite_term(speech, wording, span)
@@ -57,7 +63,9 @@ def find_asserted_spans(
 
 def is_complete(wording: Wording, span: Span) -> bool:
     """Tells whether `span` has every term of `wording`, in order."""
-    return contains_sequence(span.terms, (term.concept for term in wording.passage.terms))
+    return len(span.concepts) == len(wording.weights) and contains_sequence(
+        (term.concept for term in span.terms), (term.concept for term in wording.passage.terms)
+    )
 
 
 def list_nearby_terms(speech: Passage, span: Span) -> list[Term]:
@@ -66,32 +74,37 @@ def list_nearby_terms(speech: Passage, span: Span) -> list[Term]:
     return [term for term in speech.terms if start <= term.token_index <= end]
 
 
-def _find_similar_spans(speech: Passage, wording: Wording) -> Iterator[Span]:
+def _find_similar_spans(
+    speech: Passage, clause_starts: Sequence[int], wording: Wording
+) -> Iterator[Span]:
     """Yields, for each matched term, the longest span that starts there within one clause."""
     weights = wording.weights
-    max_token_count = len(wording.passage.tokens) + SPAN_SLACK_TOKEN_COUNT
     hits = [(index, term) for index, term in enumerate(speech.terms) if term.concept in weights]
+    if not _is_similar(wording, {term.concept for _, term in hits}):
+        return
+    max_token_count = len(wording.passage.tokens) + SPAN_SLACK_TOKEN_COUNT
+    # A span may cross a conjunction that the wording has too.
+    limits = [
+        index
+        for index in clause_starts
+        if speech.words[index] not in wording.words or speech.starts_later_sentence(index)
+    ]
+    limits.append(len(speech.tokens))
     for hit_index, (start, first) in enumerate(hits):
+        limit = min(limits[bisect(limits, first.token_index)], first.token_index + max_token_count)
         concepts, end = [first.concept], start
-        for (_, previous), (index, term) in pairwise(hits[hit_index:]):
-            if term.token_index - first.token_index >= max_token_count or _changes_clause(
-                speech, wording, previous, term
-            ):
+        for index, term in hits[hit_index + 1 :]:
+            if term.token_index >= limit:
                 break
             if term.concept not in concepts:
                 concepts.append(term.concept)
                 end = index
-        if len(concepts) > 1 and wording.measure_recall(concepts) >= MIN_RECALL:
+        if _is_similar(wording, concepts):
             yield Span(speech.terms[start : end + 1], concepts)
 
 
-def _changes_clause(speech: Passage, wording: Wording, first: Term, second: Term) -> bool:
-    """In a correct contrast, "A is X and B is Y", the span from A to Y crosses a conjunction."""
-    conjunctions = _CONJUNCTIONS - wording.words
-    return any(
-        speech.tokens[index].word in conjunctions or speech.is_sentence_start(index)
-        for index in range(first.token_index + 1, second.token_index + 1)
-    )
+def _is_similar(wording: Wording, concepts: Collection[str]) -> bool:
+    return len(concepts) > 1 and wording.measure_recall(concepts) >= MIN_RECALL
 
 
 def _follows_true_statement(statements: StatementIndex, wording: Wording, span: Span) -> bool:

@@ -15,6 +15,7 @@ from saygist.analysis.scoring.misconception_spans import (
     Span,
     find_asserted_spans,
     is_complete,
+    list_clause_starts,
     list_nearby_terms,
 )
 from saygist.analysis.scoring.passage import (
@@ -64,9 +65,10 @@ MIN_EVIDENCE = 3.65
 def find_misconceptions(profile: TopicProfile, speech: Passage) -> list[Finding]:
     """Returns the findings with the strongest evidence first."""
     strengths: list[tuple[float, Finding]] = []
+    clause_starts = list_clause_starts(speech)
     for claim in profile.false_claims:
         for wording in claim.wordings:
-            for span in find_asserted_spans(speech, wording, profile.statements):
+            for span in find_asserted_spans(speech, clause_starts, wording, profile.statements):
                 evidence = _measure_evidence(profile, speech, claim, wording, span)
                 finding = Finding(span.first_index, span.last_index, claim.correction)
                 strengths.append((sum(map(mul, evidence, EVIDENCE_WEIGHTS)), finding))

@@ -1,11 +1,10 @@
 """Reduces a text to its terms: the concepts that it mentions, each affirmed or negated."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 from itertools import pairwise
-from typing import NamedTuple
 
 from saygist.analysis.scoring.lexicon import DECREASE, INCREASE, get_concept
 from saygist.analysis.text.stop_words import HESITATIONS, NEGATIONS, STOP_WORDS, parse_words
@@ -17,6 +16,7 @@ _QUALIFIERS = parse_words(
 )
 _IGNORED_WORDS = (STOP_WORDS - _QUALIFIERS) | {"instead", "rather"}
 _DIRECTIONS = {"up": INCREASE, "down": DECREASE}
+_AMBIGUOUS_WORDS = {*_DIRECTIONS, "mean"}
 _MOTION_VERBS = parse_words(
     """
     go goes going went gone push pushes pushed pushing drive drives drove driving bid bids
@@ -50,7 +50,8 @@ _CLAUSE_PUNCTUATION = frozenset(".!?;:,—()\n")
 Pair = tuple[str, str]
 
 
-class Term(NamedTuple):
+@dataclass(slots=True)
+class Term:
     """`is_negation_head` marks the first term that a negation covers."""
 
     concept: str
@@ -61,26 +62,25 @@ class Term(NamedTuple):
 
 @dataclass(frozen=True, slots=True)
 class Passage:
-    """`tokens` excludes hesitations and immediately repeated words."""
+    """`tokens` and their `words` exclude hesitations and immediately repeated words.
+
+    `gaps` maps a token index to the text before that token, unless it is a single space.
+    """
 
     text: str
     tokens: Sequence[Token]
+    words: Sequence[str]
+    gaps: Mapping[int, str]
     terms: Sequence[Term]
 
     def has_punctuation_before(self, token_index: int) -> bool:
-        return _has_punctuation_before(self.text, self.tokens, token_index)
+        return _has_punctuation(self.gaps.get(token_index, ""))
 
-    def is_sentence_start(self, token_index: int) -> bool:
-        """Is true at both ends of the text, and only there when it has no punctuation."""
-        return not 0 < token_index < len(self.tokens) or not _SENTENCE_PUNCTUATION.isdisjoint(
-            self.get_gap_before(token_index)
-        )
-
-    def get_gap_before(self, token_index: int) -> str:
-        return self.text[self.tokens[token_index - 1].end : self.tokens[token_index].start]
+    def starts_later_sentence(self, token_index: int) -> bool:
+        return not _SENTENCE_PUNCTUATION.isdisjoint(self.gaps.get(token_index, ""))
 
     def join_words(self, start_index: int, end_index: int) -> str:
-        return " ".join(token.word for token in self.tokens[max(0, start_index) : end_index])
+        return " ".join(self.words[max(0, start_index) : end_index])
 
 
 def parse_passage(text: str) -> Passage:
@@ -100,17 +100,23 @@ def build_passage(text: str, spoken_tokens: Sequence[Token]) -> Passage:
     for token in spoken_tokens:
         if token.word not in HESITATIONS and not (tokens and tokens[-1].word == token.word):
             tokens.append(token)
-    return Passage(text, tuple(tokens), tuple(_extract_terms(text, tokens)))
+    words = [token.word for token in tokens]
+    gaps = {
+        index: gap
+        for index, (previous, token) in enumerate(pairwise(tokens), start=1)
+        if (gap := text[previous.end : token.start]) != " "
+    }
+    return Passage(text, tuple(tokens), words, gaps, tuple(_extract_terms(tokens, words, gaps)))
 
 
 def collect_concepts(terms: Iterable[Term]) -> set[str]:
     return {term.concept for term in terms}
 
 
-def contains_sequence(terms: Iterable[Term], concepts: Iterable[str]) -> bool:
-    """Tells whether `terms` has all of `concepts` in that order, with or without gaps."""
-    remaining_concepts = (term.concept for term in terms)
-    return all(concept in remaining_concepts for concept in concepts)
+def contains_sequence(concepts: Iterable[str], sequence: Iterable[str]) -> bool:
+    """Tells whether `concepts` has all of `sequence` in that order, with or without gaps."""
+    remaining_concepts = iter(concepts)
+    return all(concept in remaining_concepts for concept in sequence)
 
 
 def collect_word_pairs(tokens: Sequence[Token]) -> set[Pair]:
@@ -126,20 +132,19 @@ def collect_term_pairs(terms: Sequence[Term]) -> set[Pair]:
     return pairs
 
 
-def _has_punctuation_before(text: str, tokens: Sequence[Token], index: int) -> bool:
-    return index > 0 and not _CLAUSE_PUNCTUATION.isdisjoint(
-        text[tokens[index - 1].end : tokens[index].start]
-    )
+def _has_punctuation(gap: str) -> bool:
+    return not _CLAUSE_PUNCTUATION.isdisjoint(gap)
 
 
-def _extract_terms(text: str, tokens: Sequence[Token]) -> list[Term]:
-    words = [token.word for token in tokens]
+def _extract_terms(
+    tokens: Sequence[Token], words: list[str], gaps: Mapping[int, str]
+) -> list[Term]:
     terms = []
     scope_term_count, is_head = 0, False
     for index, word in enumerate(words):
         if scope_term_count and (
             _ends_negation_scope(words, index, scope_term_count)
-            or _has_punctuation_before(text, tokens, index)
+            or _has_punctuation(gaps.get(index, ""))
         ):
             scope_term_count = 0
         if word in NEGATIONS:
@@ -148,11 +153,15 @@ def _extract_terms(text: str, tokens: Sequence[Token]) -> list[Term]:
             scope_term_count, is_head = _NEGATION_SCOPE_TERM_COUNT, False
         elif scope_term_count > _NEGATION_SCOPE_TERM_COUNT and word in _DENIAL_WORDS:
             continue
-        elif word not in _IGNORED_WORDS or _is_content_word_in_context(words, index):
+        elif word not in _IGNORED_WORDS or (
+            word in _AMBIGUOUS_WORDS and _is_content_word_in_context(words, index)
+        ):
             concept = _DIRECTIONS.get(word) or get_concept(tokens[index].stem)
-            is_negated = scope_term_count > 0
-            terms.append(Term(concept, index, is_negated, is_negated and is_head))
-            scope_term_count, is_head = max(0, scope_term_count - 1), False
+            if scope_term_count:
+                terms.append(Term(concept, index, is_negated=True, is_negation_head=is_head))
+                scope_term_count, is_head = scope_term_count - 1, False
+            else:
+                terms.append(Term(concept, index))
     return terms
 
 
@@ -164,7 +173,7 @@ def _is_content_word_in_context(words: Sequence[str], index: int) -> bool:
     """Tells whether the stop word at `index` is a direction ("goes up") or the noun "mean"."""
     if words[index] in _DIRECTIONS:
         return not _MOTION_VERBS.isdisjoint(words[max(0, index - _MOTION_VERB_DISTANCE) : index])
-    return words[index] == "mean" and index > 0 and words[index - 1] == "the"
+    return index > 0 and words[index - 1] == "the"
 
 
 def _ends_negation_scope(words: Sequence[str], index: int, scope_term_count: int) -> bool:

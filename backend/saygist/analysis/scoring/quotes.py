@@ -18,13 +18,7 @@ _LEADING_WORDS = parse_words("and but so because then okay ok well yeah basicall
 class QuoteExtractor:
     def __init__(self, speech: Passage, word_order: WordOrderModel) -> None:
         self._speech = speech
-        gap_ratings = enumerate(word_order.rate_gaps(speech.tokens), start=1)
-        # The log odds that a clause starts at each token index. The last is the end of the text.
-        self.boundary_ratings = [
-            SENTENCE_RATING,
-            *(_rate_boundary(speech, index, rating) for index, rating in gap_ratings),
-            SENTENCE_RATING,
-        ]
+        self.boundary_ratings = _rate_boundaries(speech, word_order)
 
     def extract_quote(self, first_index: int, last_index: int) -> str:
         """Returns the exact text of the clauses around the tokens `first_index` to `last_index`."""
@@ -45,12 +39,18 @@ class QuoteExtractor:
         return indexes[ratings.index(max(ratings))]
 
 
-def _rate_boundary(speech: Passage, index: int, word_order_rating: float) -> float:
-    if gap_parts := speech.get_gap_before(index).split():
-        if speech.is_sentence_start(index):
-            return SENTENCE_RATING
-        if speech.has_punctuation_before(index):
-            return PUNCTUATION_RATING
-        if not HESITATIONS.isdisjoint(gap_parts):
-            word_order_rating += HESITATION_RATING_BONUS
-    return min(PUNCTUATION_RATING, word_order_rating)
+def _rate_boundaries(speech: Passage, word_order: WordOrderModel) -> list[float]:
+    """Returns the log odds that a clause starts at each token index, and at the end of the text."""
+    gap_ratings = [
+        rating if rating < PUNCTUATION_RATING else PUNCTUATION_RATING
+        for rating in word_order.rate_gaps(speech.words)
+    ]
+    ratings = [SENTENCE_RATING, *gap_ratings, SENTENCE_RATING]
+    for index, gap in speech.gaps.items():
+        if speech.starts_later_sentence(index):
+            ratings[index] = SENTENCE_RATING
+        elif speech.has_punctuation_before(index):
+            ratings[index] = PUNCTUATION_RATING
+        elif not HESITATIONS.isdisjoint(gap.split()):
+            ratings[index] = min(PUNCTUATION_RATING, ratings[index] + HESITATION_RATING_BONUS)
+    return ratings

@@ -30,8 +30,8 @@ def measure_reference_coverage(title: Passage, reference: Passage, answer: Passa
             return POLARITY_MISMATCH_CREDIT
         return _rate_closest_spelling(reference.tokens[term.token_index].stem, answer_stems)
 
-    stop_words = {token.word for token in reference.tokens} & STOP_WORDS
-    matched_stop_words = stop_words & {token.word for token in answer.tokens}
+    stop_words = STOP_WORDS.intersection(reference.words)
+    matched_stop_words = stop_words.intersection(answer.words)
     total_weight = STOP_WORD_WEIGHT * len(stop_words)
     matched_weight = STOP_WORD_WEIGHT * len(matched_stop_words)
     for concept, term in {term.concept: term for term in reference.terms}.items():

@@ -1,6 +1,7 @@
 """Repairs a transcript's misheard words, and finds the parts that explain nothing."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from itertools import takewhile
 from operator import eq
 
@@ -31,7 +32,9 @@ def repair_tokens(profile: TopicProfile, tokens: Sequence[Token]) -> list[Token]
     topic_stems = profile.stems
     repaired: list[Token] = []
     for token in tokens:
-        if repaired and (joined := _join_tokens(repaired[-1], token, topic_stems)):
+        if token.word in STOP_WORDS:
+            repaired.append(token)
+        elif repaired and (joined := _join_tokens(repaired[-1], token, topic_stems)):
             repaired[-1] = joined
         elif _is_unknown(token, topic_stems, profile.corpus) and (
             match := process.extractOne(
@@ -41,7 +44,7 @@ def repair_tokens(profile: TopicProfile, tokens: Sequence[Token]) -> list[Token]
                 score_cutoff=MIN_REPAIR_SIMILARITY,
             )
         ):
-            repaired.append(token._replace(stem=match[0]))
+            repaired.append(replace(token, stem=match[0]))
         else:
             repaired.append(token)
     return repaired
@@ -49,7 +52,7 @@ def repair_tokens(profile: TopicProfile, tokens: Sequence[Token]) -> list[Token]
 
 def _join_tokens(first: Token, second: Token, topic_stems: set[str]) -> Token | None:
     word = first.word + second.word
-    if len(word) < MIN_JOINED_WORD_LENGTH or first.word in STOP_WORDS or second.word in STOP_WORDS:
+    if len(word) < MIN_JOINED_WORD_LENGTH or first.word in STOP_WORDS:
         return None
     is_joinable = first.word + second.stem in topic_stems and not (
         first.stem in topic_stems and second.stem in topic_stems
@@ -68,26 +71,29 @@ def _is_unknown(token: Token, topic_stems: set[str], corpus: Corpus) -> bool:
 
 def find_unoriginal_indexes(profile: TopicProfile, speech: Passage) -> set[int]:
     """Returns the indexes of the tokens that repeat an earlier phrase or a guiding question."""
-    words = [token.word for token in speech.tokens]
+    words = speech.words
+    text = " ".join(words)
     indexes = find_repeated_indexes(words)
     for question in profile.guide_questions:
-        question_words = [token.word for token in question.tokens]
-        length = min(QUESTION_PHRASE_LENGTH, len(question_words))
+        opening = question.words[:QUESTION_PHRASE_LENGTH]
         # A question is recognised by its opening, since an answer can share its other words.
-        for start in (i for i, word in enumerate(words) if word in question_words[:1]):
-            shared_count = len(list(takewhile(bool, map(eq, words[start:], question_words))))
-            if shared_count >= length:
+        if " ".join(opening) not in text:
+            continue
+        for start in range(len(words)):
+            following_words = words[start : start + len(question.words)]
+            shared_count = sum(takewhile(bool, map(eq, following_words, question.words)))
+            if shared_count >= len(opening):
                 indexes.update(range(start, start + shared_count))
     return indexes
 
 
 def measure_coherence(corpus: Corpus, speech: Passage) -> float:
     """Returns 1 for sentences, and 0 for a list of words or words in a random order."""
-    tokens = speech.tokens
-    if len(tokens) < MIN_JUDGED_TOKEN_COUNT:
+    words = speech.words
+    if len(words) < MIN_JUDGED_TOKEN_COUNT:
         return 1.0
-    function_word_share = sum(token.word in FUNCTION_WORDS for token in tokens) / len(tokens)
-    fluency = corpus.word_order.measure_fluency(tokens)
+    function_word_share = len([word for word in words if word in FUNCTION_WORDS]) / len(words)
+    fluency = corpus.word_order.measure_fluency(words)
     prose_factor = scale_between(
         function_word_share, LIST_FUNCTION_WORD_SHARE, PROSE_FUNCTION_WORD_SHARE
     )

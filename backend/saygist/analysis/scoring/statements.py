@@ -31,10 +31,14 @@ class StatementIndex:
         self.passages = [statement.passage for statement in statements]
         self.occurrences: dict[str, list[Occurrence]] = {}
         self._following_concepts: dict[str, list[str]] = {}
+        self._affirmations: dict[str, list[list[str]]] = {}
         for statement in statements:
             for index, term in enumerate(statement.passage.terms):
                 occurrence = Occurrence(term, index, statement)
                 self.occurrences.setdefault(term.concept, []).append(occurrence)
+            affirmed = [term.concept for term in statement.passage.terms if not term.is_negated]
+            for concept in set(affirmed):
+                self._affirmations.setdefault(concept, []).append(affirmed)
             for first, second in collect_term_pairs(statement.passage.terms):
                 self._following_concepts.setdefault(first, []).append(second)
 
@@ -45,8 +49,8 @@ class StatementIndex:
     def has_sequence(self, concepts: Sequence[str]) -> bool:
         """Tells whether one statement affirms all of `concepts`, in that order."""
         return any(
-            contains_sequence((term for term in item.terms if not term.is_negated), concepts)
-            for item in self.occurrences.get(concepts[0], ())
+            concepts[-1] in affirmed and contains_sequence(affirmed, concepts)
+            for affirmed in self._affirmations.get(concepts[0], ())
         )
 
     def measure_best_match(

@@ -4,7 +4,7 @@ import math
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import combinations
+from itertools import combinations, islice
 
 from saygist.analysis.scoring.arithmetic import STRUCTURE_WEIGHT
 from saygist.analysis.scoring.key_points import KeyPointMatch
@@ -51,8 +51,9 @@ class StructureAssessment:
 def assess_structure(
     profile: TopicProfile, speech: Passage, matches: Sequence[KeyPointMatch]
 ) -> StructureAssessment:
-    words = [token.word for token in speech.tokens]
+    words = speech.words
     text = " ".join(words)
+    causal_links = list(islice(_CAUSAL_LINK.finditer(text), FULL_CAUSAL_LINK_COUNT))
     conveyed = [match for match in matches if match.is_conveyed]
     first_label = escape_markdown(conveyed[0].key_point.label) if conveyed else ""
     # Each criterion is its maximum points, the share earned and the advice for the remainder.
@@ -71,7 +72,7 @@ def assess_structure(
         ),
         (
             2.0,
-            min(1, len(_CAUSAL_LINK.findall(text)) / FULL_CAUSAL_LINK_COUNT),
+            len(causal_links) / FULL_CAUSAL_LINK_COUNT,
             "**Say why, not just what.** Link your points with “because” or “which means”.",
         ),
         (

@@ -4,11 +4,10 @@ import math
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from functools import lru_cache
-from itertools import pairwise
+from itertools import pairwise, repeat
 
 from saygist.analysis.scoring.passage import Passage
 from saygist.analysis.text.stop_words import FUNCTION_WORDS
-from saygist.analysis.text.tokens import Token
 
 _SUFFIXES = ("ing", "ed", "ly", "s")
 _PAIR_COUNT_SMOOTHING = 1.0
@@ -25,10 +24,10 @@ class WordOrderModel:
         self._context_counts: Counter[Context] = Counter()
         self._boundary_counts: Counter[Context] = Counter()
         for passage in passages:
-            word_classes = _classify_tokens(passage.tokens)
+            word_classes = _classify_words(passage.words)
             self._class_counts.update(word_classes)
             self._pair_counts.update(pairwise(word_classes))
-            for index, (left, right) in enumerate(_describe_gaps(passage.tokens), start=1):
+            for index, (left, right) in enumerate(_describe_gaps(passage.words), start=1):
                 contexts = [(), *_list_contexts(left), *_list_contexts(right)]
                 self._context_counts.update(contexts)
                 if passage.has_punctuation_before(index):
@@ -38,20 +37,20 @@ class WordOrderModel:
         self._rate_pair = lru_cache(maxsize=20_000)(self._compute_pair_rating)
         self._rate_side = lru_cache(maxsize=20_000)(self._compute_side_rating)
 
-    def measure_fluency(self, tokens: Sequence[Token]) -> float:
+    def measure_fluency(self, words: Sequence[str]) -> float:
         """Returns the mean pointwise mutual information of adjacent word classes.
 
         It is positive for English sentences and negative for words in a random order.
         """
-        pairs = pairwise(_classify_tokens(tokens))
-        return sum(map(self._rate_pair, pairs)) / max(1, len(tokens) - 1)
+        pairs = pairwise(_classify_words(words))
+        return sum(map(self._rate_pair, pairs)) / max(1, len(words) - 1)
 
-    def rate_gaps(self, tokens: Sequence[Token]) -> list[float]:
-        """Returns the naive Bayes log odds that punctuation belongs between each two tokens."""
+    def rate_gaps(self, words: Sequence[str]) -> list[float]:
+        """Returns the naive Bayes log odds that punctuation belongs between each two words."""
         prior_rating = _compute_log_odds(self._boundary_prior)
         return [
             self._rate_side(left) + self._rate_side(right) - prior_rating
-            for left, right in _describe_gaps(tokens)
+            for left, right in _describe_gaps(words)
         ]
 
     def _compute_pair_rating(self, pair: tuple[str, str]) -> float:
@@ -75,13 +74,12 @@ def _compute_log_odds(probability: float) -> float:
     return math.log(probability / (1 - probability))
 
 
-def _describe_gaps(tokens: Sequence[Token]) -> list[tuple[Context, Context]]:
+def _describe_gaps(words: Sequence[str]) -> Iterable[tuple[Context, Context]]:
     """Describes each side of each gap by the nearest word's class and one further detail."""
-    classes = [*_classify_tokens(tokens), ""]
-    return [
-        (("left", classes[index], token.word), ("right", classes[index + 1], classes[index + 2]))
-        for index, token in enumerate(tokens[:-1])
-    ]
+    classes = [*_classify_words(words), ""]
+    left_sides = zip(repeat("left"), classes, words)
+    right_sides = zip(repeat("right"), classes[1:], classes[2:])
+    return zip(left_sides, right_sides, strict=False)
 
 
 def _list_contexts(side: Context) -> list[Context]:
@@ -89,8 +87,8 @@ def _list_contexts(side: Context) -> list[Context]:
     return [side[:-1], side]
 
 
-def _classify_tokens(tokens: Sequence[Token]) -> list[str]:
-    return [_classify_word(token.word) for token in tokens]
+def _classify_words(words: Sequence[str]) -> list[str]:
+    return list(map(_classify_word, words))
 
 
 @lru_cache(maxsize=100_000)

@@ -1,7 +1,7 @@
 """Reads numbers as people say them: "seventeen eighty nine", "4.5 billion", "a hundred"."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from decimal import Decimal
 
 _UNITS = """
@@ -26,13 +26,14 @@ _NUMERAL = re.compile(r"([0-9]{1,15}(?:\.[0-9]{1,9})?)s?")
 _CENTURY_RANGE = range(10, 21)
 
 
-def read_number(words: Sequence[str], start_index: int) -> tuple[str, int] | None:
-    """Returns the digits and the end index of the number at `start_index`, or None."""
-    word = words[start_index]
-    if word not in _NUMBER_WORDS and not (word[0].isdigit() and _NUMERAL.fullmatch(word)):
-        return None
-    value, end_index = _read_year(words, start_index) or _read_quantity(words, start_index)
-    return f"{Decimal(value).normalize():f}", end_index
+def find_numbers(words: Sequence[str]) -> Iterator[tuple[str, int, int]]:
+    """Yields the digits, the start index and the end index of each number in `words`."""
+    end_index = 0
+    for index, word in enumerate(words):
+        is_number = word in _NUMBER_WORDS or (word[0].isdigit() and _NUMERAL.fullmatch(word))
+        if is_number and index >= end_index:
+            value, end_index = _read_year(words, index) or _read_quantity(words, index)
+            yield f"{Decimal(value).normalize():f}", index, end_index
 
 
 def _get_word(words: Sequence[str], index: int) -> str:

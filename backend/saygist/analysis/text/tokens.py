@@ -2,10 +2,10 @@
 
 import re
 import unicodedata
+from dataclasses import dataclass
 from functools import lru_cache
-from typing import NamedTuple
 
-from saygist.analysis.text.spoken_numbers import read_number
+from saygist.analysis.text.spoken_numbers import find_numbers
 from saygist.analysis.text.stems import stem_word
 from saygist.analysis.text.stop_words import STOP_WORDS
 
@@ -19,7 +19,8 @@ _PRONOUNS_BEFORE_IS = frozenset(["it", "that", "there", "here", "what", "who", "
 _EXPANSIONS = {"cannot": ("can", "not"), "%": ("percent",), "thats": ("that", "is")}
 
 
-class Token(NamedTuple):
+@dataclass(slots=True)
+class Token:
     """`word` is in lower case, without accents; a number is in digits, however it was written.
 
     `start` and `end` are offsets into the text. The parts of a contraction share their offsets.
@@ -32,19 +33,16 @@ class Token(NamedTuple):
 
 
 def tokenize_text(text: str) -> list[Token]:
-    words: list[str] = []
-    spans: list[tuple[int, int]] = []
-    for match in _WORD.finditer(text):
-        for word in _normalize_word(match[0]):
-            words.append(word)
-            spans.append(match.span())
-
-    tokens = []
-    index = 0
-    while index < len(words):
-        word, end_index = read_number(words, index) or (words[index], index + 1)
-        tokens.append(Token(word, stem_word(word), spans[index][0], spans[end_index - 1][1]))
-        index = end_index
+    tokens = [
+        Token(word, stem_word(word), match.start(), match.end())
+        for match in _WORD.finditer(text)
+        for word in _normalize_word(match[0])
+    ]
+    numbers = list(find_numbers([token.word for token in tokens]))
+    # From the end, so that a replacement does not shift the indexes of the others.
+    for digits, start_index, end_index in reversed(numbers):
+        number = Token(digits, digits, tokens[start_index].start, tokens[end_index - 1].end)
+        tokens[start_index:end_index] = [number]
     return tokens
 
 
