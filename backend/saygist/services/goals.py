@@ -7,7 +7,7 @@ from saygist.database.accounts import UserRow
 from saygist.database.plan import GoalRow
 from saygist.errors import ConflictError, DeletedError, NotFoundError, UnauthorizedError
 from saygist.schemas.goals import Goal, GoalInput
-from saygist.schemas.jobs import JobKind, JobStatus
+from saygist.schemas.jobs import JobKind
 from saygist.services import jobs
 from saygist.services.context import Context
 
@@ -20,38 +20,27 @@ SELECT_GOAL = (
 )
 
 
-async def _find_goal(context: Context, user_id: UUID, goal_id: UUID) -> Goal | None:
+async def get_goal(context: Context, user_id: UUID, goal_id: UUID) -> Goal:
     async with context.database.engine.connect() as connection:
         result = await connection.execute(SELECT_GOAL, {"user_id": user_id, "goal_id": goal_id})
     row = result.first()
     if row is None:
         raise UnauthorizedError
-    if row.id is None:
-        return None
     if row.user_id != user_id:
         raise NotFoundError
     return Goal.model_validate(row._asdict())
 
 
-async def get_goal(context: Context, user_id: UUID, goal_id: UUID) -> Goal:
-    goal = await _find_goal(context, user_id, goal_id)
-    if goal is None:
-        raise NotFoundError
-    return goal
-
-
 async def _start_goal(context: Context, user_id: UUID, request: GoalInput) -> bool:
-    stored_goal = await _find_goal(context, user_id, request.id)
-    if stored_goal and stored_goal.status is not JobStatus.FAILED:
-        if stored_goal.text != request.text:
-            raise ConflictError("That goal was already sent with different words.")
-        return False
     try:
-        return await jobs.start_job(
+        is_started = await jobs.start_job(
             context, JobKind.GOAL, user_id, request.id, text=request.text, nearest_subjects=[]
         )
     except DeletedError as error:  # A goal's only parent is its user.
         raise UnauthorizedError from error
+    if not is_started and (await get_goal(context, user_id, request.id)).text != request.text:
+        raise ConflictError("That goal was already sent with different words.")
+    return is_started
 
 
 async def create_goal(context: Context, user_id: UUID, request: GoalInput) -> Goal:

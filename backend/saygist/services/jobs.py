@@ -9,10 +9,11 @@ from typing import Protocol, TypeVar
 from uuid import UUID
 
 import sqlalchemy as sa
+from redis import RedisError
 from sqlalchemy.dialects.postgresql import insert
 
 from saygist.database.base import JobRow, build_queued_job_values
-from saygist.errors import DeletedError
+from saygist.errors import DeletedError, QuotaExceededError
 from saygist.schemas.jobs import JobKind, JobStatus
 from saygist.services.context import Context
 from saygist.services.job_queue import JOB_MODELS
@@ -67,9 +68,8 @@ async def start_job(
 ) -> bool:
     """Inserts a job or queues a failed one again, and sends it. It is atomic, so it needs no lock.
 
-    Returns False when a concurrent request has already started the job.
+    Returns False, and consumes no quota, when the job has already been started.
     """
-    await consume_quota(context, kind, user_id)
     values = build_queued_job_values() | inputs
     statement = _build_upsert_statement(kind, tuple(values))
     try:
@@ -77,12 +77,23 @@ async def start_job(
             result = await connection.execute(
                 statement, values | {"id": job_id, "user_id": user_id}
             )
-    except sa.exc.IntegrityError as error:  # The session or the user was deleted after it was read.
+    except sa.exc.IntegrityError as error:  # The session or the user has been deleted.
         raise DeletedError from error
     if result.rowcount == 0:
         return False
+    try:
+        await consume_quota(context, kind, user_id)
+    except (QuotaExceededError, RedisError):  # A refused job must not be left for recovery to run.
+        await _delete_job(context, kind, job_id)
+        raise
     await asyncio.to_thread(context.job_queue.send_job, kind, job_id)
     return True
+
+
+async def _delete_job(context: Context, kind: JobKind, job_id: UUID) -> None:
+    model = JOB_MODELS[kind]
+    async with context.database.engine.connect() as connection:
+        await connection.execute(sa.delete(model).where(model.id == job_id))
 
 
 async def _wait_for_change(changed: asyncio.Event, timeout_seconds: float) -> None:

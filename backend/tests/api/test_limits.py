@@ -120,6 +120,16 @@ def test_daily_quota_refuses_only_new_jobs_of_that_user(user, other_user, create
     assert other_user.use_client(client).create_goal()["status"] == "ready"
 
 
+def test_goal_over_the_quota_is_not_stored(user, create_client):
+    limited_user = user.use_client(create_client(daily_goal_quota=1))
+    limited_user.create_goal()
+    goal_id = create_id()
+
+    limited_user.post("/goals", json={"id": goal_id, "text": "how tides work"})
+
+    assert limited_user.get(f"/goals/{goal_id}").status_code == 404
+
+
 def test_import_over_the_quota_stores_no_file(user, worker, create_client):
     limited_user = user.use_client(create_client(daily_import_quota=1))
     limited_user.create_import()

@@ -24,6 +24,13 @@ def test_job_is_refused_as_unavailable_without_redis(user_without_redis):
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
 
 
+def test_job_refused_without_redis_starts_on_the_next_request(user, user_without_redis):
+    body = {"id": create_id(), "text": "how tides work"}
+    user_without_redis.post("/goals", json=body)
+
+    assert user.post("/goals", json=body).json()["status"] == "ready"
+
+
 def test_session_is_saved_without_redis(user_without_redis):
     session_id = user_without_redis.create_session()
 

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 import structlog
@@ -14,7 +15,7 @@ logger = structlog.get_logger()
 
 
 class WorkerContext:
-    """Every connection opens on first use, so a forked worker process shares none."""
+    """Every connection and thread starts on first use, so a forked worker process shares none."""
 
     def __init__(self, settings: Settings, engines: Engines) -> None:
         self.settings = settings
@@ -22,6 +23,7 @@ class WorkerContext:
         self.database = SyncDatabase(settings)
         self.files = FileStore(settings.file_directory)
         self.job_queue = JobQueue(settings)
+        self.heartbeat_executor = ThreadPoolExecutor()
         self._redis = Redis.from_url(settings.redis_url, **REDIS_OPTIONS)
 
     def publish_job_event(self, job_id: UUID) -> None:

@@ -25,6 +25,9 @@ INTERNAL_ERROR = JobError(
     code=ErrorCode.INTERNAL_ERROR, message="Something went wrong on our side. Please try again."
 )
 
+# A claim that a database crash loses leaves the row queued, which recovery sends again.
+SKIP_COMMIT_FLUSH = sa.text("set_config('synchronous_commit', 'off', true) = 'off'")
+
 JobT = TypeVar("JobT", bound=JobRow)
 
 logger = structlog.get_logger()
@@ -50,6 +53,7 @@ def _build_claim_statement(model: type[JobRow]) -> sa.Executable:
     return (
         sa.update(model)
         .where(model.id == sa.bindparam("job_id"), model.job_status == JobStatus.QUEUED)
+        .where(SKIP_COMMIT_FLUSH)
         .values(
             job_status=JobStatus.RUNNING,
             run_id=sa.func.gen_random_uuid(),
@@ -101,7 +105,7 @@ class JobRun(Generic[JobT]):
     @contextmanager
     def keep_heartbeat(self) -> Iterator[None]:
         is_stopped = threading.Event()
-        threading.Thread(target=self._write_heartbeats, args=(is_stopped,), daemon=True).start()
+        self.context.heartbeat_executor.submit(self._write_heartbeats, is_stopped)
         try:
             yield
         finally:
