@@ -123,7 +123,7 @@ test('acceptance 6: a scorer timeout gives Pro a keyword score labelled fallback
 
   await phone.completePractice();
 
-  await expect(phone.getText('Keyword score · fallback')).toBeVisible();
+  await expect(phone.getText('Fallback')).toBeVisible();
   await expect(getScoreRing(phone)).toBeVisible();
 });
 

@@ -51,10 +51,10 @@ test('an in-depth score requested offline replaces the fallback on reconnection'
   await phone.open({ user: await createUser({ proDays: 30 }), topics });
   await phone.goOffline();
   await phone.completePractice();
-  await expect(phone.getText('Keyword score · fallback')).toBeVisible();
+  await expect(phone.getText('Fallback')).toBeVisible();
 
   await phone.goOnline();
 
   await expect(phone.getText('Key points')).toBeVisible({ timeout: 30_000 });
-  await expect(phone.getText('Keyword score · fallback')).toBeHidden();
+  await expect(phone.getText('Fallback')).toBeHidden();
 });

@@ -1,4 +1,5 @@
 import type { Topic } from '../../src/domain/types';
+import type { ServerConfig } from '../../src/services/api/generated';
 import {
   BUNDLED_TOPICS,
   expect,
@@ -70,6 +71,7 @@ test('a Pro session', async ({ page, phone, createUser, takeScreenshot }) => {
   await phone.pressButton('Start studying');
   await phone.finishStudy();
   await phone.recordExplanation(MISTAKEN_TRANSCRIPT);
+  await takeScreenshot('record-pro-recorded');
   await page.route('**/score', async (route) => {
     await takeScreenshot('result-pro-loading');
     await route.continue();
@@ -183,6 +185,24 @@ test('transcription on the server', async ({ page, phone, createUser, takeScreen
   await phone.goOnline();
   await expect(phone.getButton('Record again')).toBeVisible({ timeout: 60_000 });
   await takeScreenshot('result-no-words');
+  await phone.pressButton('Close');
+  await takeScreenshot('today-no-words');
+});
+
+test('no way to transcribe', async ({ page, phone, createUser, takeScreenshot }) => {
+  await page.route('**/config', async (route) => {
+    const config = (await (await route.fetch()).json()) as ServerConfig;
+    await route.fulfill({ json: { ...config, isTranscriptionAvailable: false } });
+  });
+  await phone.open({
+    user: await createUser(),
+    dailyTopic,
+    scripts: { recorder: { support: 'none' } },
+  });
+  await phone.pressButton('Start studying');
+  await phone.finishStudy();
+  await expect(phone.getButton('Open settings')).toBeVisible();
+  await takeScreenshot('record-no-transcription');
 });
 
 test('the longest content', async ({ phone, createUser, takeScreenshot }) => {
@@ -190,10 +210,11 @@ test('the longest content', async ({ phone, createUser, takeScreenshot }) => {
     ...findLongestTopic(({ referenceSummary }) => referenceSummary),
     title: findLongestTopic(({ title }) => title).title,
     guideQuestions: findLongestTopic(({ guideQuestions }) => guideQuestions.join()).guideQuestions,
+    relatedIds: [VACCINES_TOPIC.id],
   };
   await phone.open({
     user: await createUser(),
-    topics: [topic, VACCINES_TOPIC],
+    topics: [topic, { ...VACCINES_TOPIC, title: topic.title }],
     dailyTopic: topic,
   });
   await takeScreenshot('today-longest');

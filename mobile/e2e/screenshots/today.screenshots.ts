@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { expect, getTopic, seedSessions, seedStreak, test, VACCINES_TOPIC } from '../support';
 
 test('Today with notices', async ({ page, phone, createUser, takeScreenshot }) => {
   await phone.open({ user: await createUser({ timezone: 'America/Argentina/Buenos_Aires' }) });
@@ -27,4 +27,58 @@ test('a new phone before its first pull', async ({ page, phone, createUser, take
     { times: 1 },
   );
   await phone.open({ user: await createUser() });
+});
+
+test('Today after Pro has ended', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser({ proDays: -1 });
+  await seedStreak(user, 6);
+  await phone.open({ user, dailyTopic: VACCINES_TOPIC });
+  await expect(phone.getButton('Renew Pro')).toBeVisible();
+  await takeScreenshot('today-pro-ended');
+});
+
+test('Today with earlier results', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser();
+  await seedSessions(user, [
+    { daysAgo: 0, topic: getTopic('t002'), score: 45 },
+    { daysAgo: 0, topic: getTopic('t100') },
+  ]);
+  await phone.open({ user, dailyTopic: VACCINES_TOPIC });
+  await takeScreenshot('today-earlier-results');
+});
+
+test('Today with work that is not backed up', async ({
+  page,
+  phone,
+  createUser,
+  takeScreenshot,
+}) => {
+  await phone.open({ user: await createUser(), dailyTopic: VACCINES_TOPIC });
+  await page.route('**/sessions/*', (route) => route.abort());
+  await phone.completePractice();
+  await phone.pressButton('Close');
+  await expect(phone.getButton('Back up now')).toBeVisible({ timeout: 60_000 });
+  await takeScreenshot('today-unreachable');
+
+  await page.route('**/sessions/*', (route) =>
+    route.fulfill({
+      status: 422,
+      json: { code: 'invalid_request', message: 'Some of the data isn’t valid.' },
+    }),
+  );
+  await phone.pressButton('Back up now');
+  await expect(phone.getButton('Stop trying')).toBeVisible();
+  await takeScreenshot('today-rejected');
+});
+
+test('Today on a full phone', async ({ page, phone, createUser, takeScreenshot }) => {
+  await phone.open({ user: await createUser(), dailyTopic: VACCINES_TOPIC });
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage quota is exceeded.');
+    };
+  });
+  await phone.pressButton('New random topic · 3 left');
+  await expect(phone.getText(/^This phone can’t save/)).toBeVisible();
+  await takeScreenshot('today-storage-full');
 });

@@ -61,7 +61,6 @@ test('says that the store is unavailable', async () => {
 test('loads the plans again after a failure', async () => {
   const { services } = await openPaywall();
   await pressButton('Close');
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   jest.spyOn(services.billing, 'getPlans').mockRejectedValueOnce(new Error('Timeout.'));
   await pressButton('See Pro plans');
 

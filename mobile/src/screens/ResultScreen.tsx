@@ -1,12 +1,12 @@
 import { Interstitial } from '../components/result/Interstitial';
 import { NextTopicCard } from '../components/result/NextTopicCard';
+import { ResultSkeleton } from '../components/result/ResultSkeleton';
 import { ScoredResult } from '../components/result/ScoredResult';
 import { FailedResult, TranscribingResult } from '../components/result/UnscoredResult';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { Skeleton } from '../components/ui/Skeleton';
 import { useInterstitial } from '../hooks/result/useInterstitial';
 import { useSessionDetails } from '../hooks/result/useSessionDetails';
 import { useIsPro } from '../hooks/useAccount';
@@ -41,9 +41,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>) {
   if (!entry || interstitial.isLoading) {
     return (
       <Screen header={header}>
-        <Skeleton height={142} />
-        <Skeleton height={72} />
-        <Skeleton height={220} />
+        <ResultSkeleton />
       </Screen>
     );
   }

@@ -47,3 +47,13 @@ test('saves the chosen reminder time', async () => {
     body: { reminderTime: '07:30', remindersOn: true },
   });
 });
+
+test('says that reminders are off when the phone refuses notifications', async () => {
+  const { services } = await openSetup();
+  jest.spyOn(services.push, 'register').mockResolvedValue(false);
+  await pressButton('Not now');
+
+  await pressButton('Remind me');
+
+  expect(screen.getByText(/^Reminders are off/)).toBeOnTheScreen();
+});

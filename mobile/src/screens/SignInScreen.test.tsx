@@ -54,7 +54,7 @@ describe('e-mail sign-in', () => {
 
     await sendCode('learner@example');
 
-    expect(screen.getByText('That doesn’t look like an e-mail address.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter an address like you@example.com.')).toBeOnTheScreen();
   });
 
   test('keeps the address when the request times out after 8 s', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildProUser, buildSummary, buildTopic, buildUser } from '../../test/factories';
+import { arrangeRecordedState, submitExplanation } from '../../test/practiceSteps';
 import { advanceTime, pressButton, relaunchApp, renderApp, skipTime } from '../../test/renderApp';
 
 const topics = ['First', 'Second', 'Third', 'Fourth', 'Fifth'].map((title, index) =>
@@ -74,4 +75,92 @@ test('stores the time zone of the phone when the user accepts the switch', async
     route: 'PATCH /me',
     body: { timezone: 'Europe/Berlin', skippedDates: [] },
   });
+});
+
+test('shows no streak while a new phone waits for its history', async () => {
+  await renderApp({
+    arrange: (_, { server }) => server.handle('GET /changes', () => new Promise(() => {})),
+  });
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByText('0-day streak')).not.toBeOnTheScreen();
+});
+
+test('opens the result of another topic that was explained today', async () => {
+  await renderApp({
+    topics,
+    arrange: (_, { server }) => {
+      server.changes = {
+        sessions: [buildSummary({ topicId: 't4', topicTitle: 'Fifth', keywordScore: 80 })],
+      };
+    },
+  });
+
+  await pressButton('Fifth, You passed with 80');
+
+  expect(screen.getByRole('heading', { name: 'Fifth' })).toBeOnTheScreen();
+});
+
+test('offers to record again, without studying, when no words were heard', async () => {
+  await renderApp({
+    arrange(account, device) {
+      arrangeRecordedState(account, device, null);
+      device.server.handle('POST /sessions/*/transcription', () => ({ body: { transcript: '' } }));
+    },
+  });
+  await pressButton('Review and submit');
+  await pressButton('Submit');
+  await pressButton('Close');
+
+  await pressButton('Record again');
+
+  expect(screen.getByText('Take 1 of 3')).toBeOnTheScreen();
+});
+
+test('counts a session and its recording as one session that waits for a connection', async () => {
+  await renderApp({
+    arrange(account, device) {
+      device.setOnline(false);
+      void submitExplanation(account, device);
+      void submitExplanation(account, device);
+    },
+  });
+
+  expect(screen.getByText(/^2 sessions are saved on this phone/)).toBeOnTheScreen();
+});
+
+describe('after Pro has ended', () => {
+  function openToday(proExpiresAt: string, isStoreAvailable = true) {
+    return renderApp({
+      user: buildUser({ proExpiresAt }),
+      arrange: (_, { services }) => (services.billing.script.isStoreAvailable = isStoreAvailable),
+    });
+  }
+
+  test('leads to the Paywall', async () => {
+    await openToday('2027-01-13T12:00:00.000Z');
+
+    await pressButton('Renew Pro');
+
+    expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeOnTheScreen();
+  });
+
+  test('offers no renewal when the store is unavailable', async () => {
+    await openToday('2027-01-13T12:00:00.000Z', false);
+
+    expect(screen.getByText(/Your results and streak are kept/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Renew Pro' })).not.toBeOnTheScreen();
+  });
+
+  test('stops saying so after three days', async () => {
+    await openToday('2027-01-12T11:00:00.000Z');
+
+    expect(screen.queryByText(/Your Pro has ended/)).not.toBeOnTheScreen();
+  });
+});
+
+test('does not say that Pro has ended while it is active', async () => {
+  await renderApp({ user: buildProUser({ proExpiresAt: '2027-01-16T12:00:00.000Z' }) });
+
+  expect(screen.queryByText(/Your Pro has ended/)).not.toBeOnTheScreen();
 });

@@ -82,6 +82,7 @@ function CodeStep({ form }: { form: EmailCodeForm }) {
       />
       <TextField
         label={t('onboarding.code.label')}
+        placeholder={t('onboarding.code.placeholder')}
         value={form.code}
         error={form.fieldError}
         onChangeText={form.changeCode}

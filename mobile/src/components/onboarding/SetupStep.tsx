@@ -6,6 +6,7 @@ import { useStyles } from '../../styles/onboarding/SetupStep.styles';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { Ripples } from '../ui/Ripples';
 import { Screen } from '../ui/Screen';
@@ -57,7 +58,9 @@ export function SetupStep({
         </>
       }
     >
-      {!isShort && (
+      {isShort ? (
+        <IconTile icon={icon} color="accent" size={48} />
+      ) : (
         <Card variant="hero" style={styles.illustration}>
           <View style={styles.ripples}>
             <Ripples size={400}>

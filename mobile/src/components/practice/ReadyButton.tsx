@@ -1,9 +1,5 @@
-import {
-  getSecondsUntilReady,
-  getStudiedSeconds,
-  STUDY_SECONDS,
-  type ActiveSession,
-} from '../../domain/practice/activeSession';
+import { getSecondsUntilReady, type ActiveSession } from '../../domain/practice/activeSession';
+import { useIsStudyTimeUp } from '../../hooks/practice/useIsStudyTimeUp';
 import { useClockValue } from '../../hooks/useClockValue';
 import { formatDuration } from '../../locales/format';
 import { t } from '../../locales/i18n';
@@ -11,10 +7,7 @@ import { Button } from '../ui/Button';
 
 export function ReadyButton({ session, onPress }: { session: ActiveSession; onPress: () => void }) {
   const lockedSeconds = useClockValue((nowMs) => getSecondsUntilReady(session, nowMs), 250);
-  const isTimeUp = useClockValue(
-    (nowMs) => getStudiedSeconds(session, nowMs) === STUDY_SECONDS,
-    250,
-  );
+  const isTimeUp = useIsStudyTimeUp(session);
   const isLocked = lockedSeconds > 0;
   const unlockedLabel = t(isTimeUp ? 'practice.study.ready' : 'practice.study.readyEarly');
   return (

@@ -18,7 +18,10 @@ export function RecordingPreview({ recording: { audio, durationSec } }: { record
         color="success"
       />
       {audio && (
-        <PlaybackButton durationSec={durationSec} loadUri={() => files.getUri(audio.name)} />
+        <PlaybackButton
+          idleText={t('practice.record.listen')}
+          loadUri={() => files.getUri(audio.name)}
+        />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { ActiveSession } from '../../domain/practice/activeSession';
+import { useIsStudyTimeUp } from '../../hooks/practice/useIsStudyTimeUp';
 import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
@@ -13,6 +14,8 @@ const COMPACT_TIMER_SIZE = 112;
 export function StudyOverview({ session }: { session: ActiveSession }) {
   const styles = useStyles();
   const isShort = useIsShort();
+  const isTimeUp = useIsStudyTimeUp(session);
+  const hintKey = session.isReview ? 'reviewHint' : 'hint';
   const align = isShort ? undefined : 'center';
   return (
     <View style={layout.tightStack}>
@@ -30,7 +33,7 @@ export function StudyOverview({ session }: { session: ActiveSession }) {
         </AppText>
       </View>
       <AppText variant="caption" color="textSecondary" align={align}>
-        {t(session.isReview ? 'practice.study.reviewHint' : 'practice.study.hint')}
+        {t(`practice.study.${isTimeUp ? 'timeUpHint' : hintKey}`)}
       </AppText>
     </View>
   );

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import {
   getStudiedSeconds,
   STUDY_SECONDS,
@@ -6,6 +7,7 @@ import {
 import { useClockValue } from '../../hooks/useClockValue';
 import { formatDuration } from '../../locales/format';
 import { t } from '../../locales/i18n';
+import { playHaptic } from '../../services/feedback/haptics';
 import { TimerRing } from './TimerRing';
 
 export function StudyTimer({ session, size }: { session: ActiveSession; size?: number }) {
@@ -13,13 +15,21 @@ export function StudyTimer({ session, size }: { session: ActiveSession; size?: n
     (nowMs) => STUDY_SECONDS - getStudiedSeconds(session, nowMs),
     250,
   );
+  const isTimeUp = remainingSeconds === 0;
+  const wasTimeUpRef = useRef(isTimeUp);
+
+  useEffect(() => {
+    if (isTimeUp && !wasTimeUpRef.current) playHaptic('impact');
+    wasTimeUpRef.current = isTimeUp;
+  }, [isTimeUp]);
+
   return (
     <TimerRing
-      progress={remainingSeconds / STUDY_SECONDS}
+      progress={isTimeUp ? 1 : remainingSeconds / STUDY_SECONDS}
       value={formatDuration(remainingSeconds)}
-      caption={t(remainingSeconds > 0 ? 'practice.study.left' : 'practice.study.timeUp')}
+      caption={t(isTimeUp ? 'practice.study.timeUp' : 'practice.study.left')}
       label={t('practice.study.timerLabel', { count: Math.ceil(remainingSeconds / 60) })}
-      color="action"
+      color={isTimeUp ? 'success' : 'action'}
       size={size}
     />
   );

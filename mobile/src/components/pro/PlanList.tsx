@@ -5,10 +5,11 @@ import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/pro/Paywall.styles';
 import { PLAN_OPTION_HEIGHT } from '../../styles/pro/PlanOption.styles';
+import { radii } from '../../styles/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 import { PlanOption } from './PlanOption';
 
 export function PlanList({ store, isDisabled }: { store: Plans; isDisabled: boolean }) {
@@ -16,10 +17,10 @@ export function PlanList({ store, isDisabled }: { store: Plans; isDisabled: bool
   const { plans, selectedPlan, status } = store;
   if (status === 'loading') {
     return (
-      <View aria-busy aria-label={t('common.loading')} style={layout.stack}>
-        <Skeleton height={PLAN_OPTION_HEIGHT} />
-        <Skeleton height={PLAN_OPTION_HEIGHT} />
-      </View>
+      <SkeletonGroup>
+        <Skeleton height={PLAN_OPTION_HEIGHT} radius={radii.md} />
+        <Skeleton height={PLAN_OPTION_HEIGHT} radius={radii.md} />
+      </SkeletonGroup>
     );
   }
   if (status !== 'ready') {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { Subscription } from '../../hooks/pro/useSubscription';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useIsStoreAvailable } from '../../hooks/useIsStoreAvailable';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
@@ -19,6 +20,7 @@ export function ProStatus({ subscription }: { subscription: Subscription }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isStoreAvailable = useIsStoreAvailable();
+  const isShort = useIsShort();
   const { managing, statusText } = subscription;
   return (
     <Screen
@@ -35,8 +37,8 @@ export function ProStatus({ subscription }: { subscription: Subscription }) {
       }
     >
       <View style={styles.emblem}>
-        <Ripples size={200}>
-          <Icon name="sparkles" size={34} color="streak" />
+        <Ripples size={isShort ? 96 : 200}>
+          <Icon name="sparkles" size={isShort ? 20 : 34} color="streak" />
         </Ripples>
       </View>
       <View style={layout.tightStack}>

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import {
   findMedalEarnedBy,
@@ -7,8 +6,10 @@ import {
   getNextTier,
   PASS_COUNT_BY_TIER,
   type Medal,
+  type MedalCell,
+  type MedalTier,
 } from '../../domain/progress/medals';
-import type { PracticeSession, PracticeSessionSummary } from '../../domain/types';
+import type { PracticeSession } from '../../domain/types';
 import { useAccount, useSessions } from '../../hooks/useAccount';
 import { useStreak } from '../../hooks/useStreak';
 import { t } from '../../locales/i18n';
@@ -16,11 +17,12 @@ import { formatCellName, formatMedalName } from '../../locales/medalText';
 import { playHaptic } from '../../services/feedback/haptics';
 import { useStyles } from '../../styles/result/Achievement.styles';
 import { motion } from '../../styles/theme';
-import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { MedalImage } from '../ui/MedalImage';
+import { Ring } from '../ui/Ring';
 
 /** The medal lands, after the score has counted up, only the first time that it is shown. */
 function EarnedMedal({ medal }: { medal: Medal }) {
@@ -46,56 +48,58 @@ function EarnedMedal({ medal }: { medal: Medal }) {
   );
 }
 
-/** Returns undefined when the session did not pass or its cell already has gold. */
-function describeMedalProgress(
-  sessions: readonly PracticeSessionSummary[],
-  session: PracticeSession,
-) {
-  const cell = getMedalCell(sessions, session.category, session.difficulty);
-  const tier = getNextTier(cell);
-  if (!session.isPassed || !tier) return undefined;
-  return t('result.medalProgress', {
-    count: PASS_COUNT_BY_TIER[tier] - cell.passes.length,
-    tier: t(`medals.tier.${tier}`),
-    cell: formatCellName(cell),
-  });
+function MedalCard({ medal }: { medal: Medal }) {
+  const styles = useStyles();
+  const passes = t('medals.passes', { count: PASS_COUNT_BY_TIER[medal.tier] });
+  return (
+    <Card variant="warning" style={styles.medalCard}>
+      <ListRow
+        leading={<EarnedMedal medal={medal} />}
+        title={formatMedalName(medal.tier)}
+        subtitle={`${formatCellName(medal)}\n${passes}`}
+      />
+    </Card>
+  );
 }
 
-/** Shows the medal that the session earned and, directly after Submit, the streak. */
+function MedalProgressRow({ cell, tier }: { cell: MedalCell; tier: MedalTier }) {
+  const requiredCount = PASS_COUNT_BY_TIER[tier];
+  return (
+    <ListRow
+      leading={
+        <Ring progress={cell.passes.length / requiredCount} size={40} strokeWidth={3} isRevealed>
+          <MedalImage tier={tier} size={26} />
+        </Ring>
+      }
+      title={t('result.medalProgress', {
+        count: requiredCount - cell.passes.length,
+        tier: t(`medals.tier.${tier}`),
+      })}
+      subtitle={formatCellName(cell)}
+    />
+  );
+}
+
+/** Shows the medal that the session earned and, directly after Submit, the progress that it made. */
 export function Achievement({ session, isNew }: { session: PracticeSession; isNew: boolean }) {
-  const styles = useStyles();
   const { current } = useStreak();
   const sessions = useSessions();
   const medal = findMedalEarnedBy(sessions, session);
-  const streakText = t('result.streak', { count: current });
-
-  if (medal) {
-    const passes = t('medals.passes', { count: PASS_COUNT_BY_TIER[medal.tier] });
-    return (
-      <Card variant="warning" style={styles.medalCard}>
-        <ListRow
-          leading={<EarnedMedal medal={medal} />}
-          title={formatMedalName(medal.tier)}
-          subtitle={`${formatCellName(medal)} · ${passes}`}
-          trailing={
-            isNew && (
-              <View accessible aria-label={streakText}>
-                <Badge icon="flame" tone="warning" label={String(current)} />
-              </View>
-            )
-          }
-        />
-      </Card>
-    );
-  }
-  if (!isNew) return null;
+  const cell = getMedalCell(sessions, session.category, session.difficulty);
+  const nextTier = session.isPassed && !medal ? getNextTier(cell) : undefined;
   return (
-    <Card variant="list">
-      <ListRow
-        leading={<IconTile icon="flame" color="streak" />}
-        title={streakText}
-        subtitle={describeMedalProgress(sessions, session) ?? t('result.streakKept')}
-      />
-    </Card>
+    <>
+      {medal && <MedalCard medal={medal} />}
+      {isNew && (
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="flame" color="streak" />}
+            title={t('result.streak', { count: current })}
+            subtitle={t('result.streakKept')}
+          />
+          {nextTier && <MedalProgressRow cell={cell} tier={nextTier} />}
+        </ListCard>
+      )}
+    </>
   );
 }

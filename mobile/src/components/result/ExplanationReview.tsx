@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { calculateWordsPerMinute } from '../../domain/practice/delivery';
 import type { Topic } from '../../domain/types';
 import { useAccount } from '../../hooks/useAccount';
+import { formatDuration } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { loadRecordingUri } from '../../store/sessionActions';
 import type { CachedSession } from '../../store/sessionCacheStore';
@@ -37,7 +38,7 @@ export function ExplanationReview({ entry: { session, audio }, topic }: Explanat
         trailing={
           (audio ?? session.hasRecording) && (
             <PlaybackButton
-              durationSec={durationSec}
+              idleText={formatDuration(durationSec)}
               loadUri={() => loadRecordingUri(account, session)}
             />
           )

@@ -7,8 +7,10 @@ import {
 import { countWords } from '../../domain/text/tokenize';
 import type { KeywordScore } from '../../domain/types';
 import { t } from '../../locales/i18n';
+import { layout } from '../../styles/layout';
 import { MIN_TEXT_WIDTH, useStyles } from '../../styles/result/ScoreCard.styles';
 import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { ScoreRing } from './ScoreRing';
@@ -38,7 +40,7 @@ export function KeywordScoreCard({ keywordScore, transcript, isFallback }: Keywo
         <ScoreRing score={score} />
         <View style={[styles.verdict, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="overline" color="textSecondary">
-            {t(isFallback ? 'result.fallbackScore' : 'result.keywordScore')}
+            {t('result.keywordScore')}
           </AppText>
           <AppText role="heading" variant="heading">
             {getVerdict(score)}
@@ -50,6 +52,11 @@ export function KeywordScoreCard({ keywordScore, transcript, isFallback }: Keywo
             <AppText variant="caption" color="textSecondary">
               {t('result.passMark')}
             </AppText>
+          )}
+          {isFallback && (
+            <View style={layout.wrap}>
+              <Badge label={t('result.fallback.label')} />
+            </View>
           )}
         </View>
       </Card>

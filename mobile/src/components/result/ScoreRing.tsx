@@ -7,16 +7,16 @@ import { motion, tabularDigits } from '../../styles/theme';
 import { AppText } from '../ui/AppText';
 import { Ring } from '../ui/Ring';
 
-const COUNT_STEP_COUNT = 20;
+const FRAME_COUNT = 20;
 
 function CountingScore({ score, isCompact }: { score: number; isCompact: boolean }) {
-  const [step, setStep] = useState(useReducedMotion() ? COUNT_STEP_COUNT : 0);
+  const [step, setStep] = useState(useReducedMotion() ? FRAME_COUNT : 0);
   useEffect(() => {
-    if (step === COUNT_STEP_COUNT) return;
-    const timeout = setTimeout(() => setStep(step + 1), motion.revealDurationMs / COUNT_STEP_COUNT);
+    if (step === FRAME_COUNT) return;
+    const timeout = setTimeout(() => setStep(step + 1), motion.revealDurationMs / FRAME_COUNT);
     return () => clearTimeout(timeout);
   }, [step]);
-  const easedProgress = 1 - (1 - step / COUNT_STEP_COUNT) ** 3;
+  const easedProgress = 1 - (1 - step / FRAME_COUNT) ** 3;
   return (
     <AppText
       variant={isCompact ? 'title' : 'score'}

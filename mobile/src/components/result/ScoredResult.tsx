@@ -11,7 +11,6 @@ import { SessionComparison } from '../review/SessionComparison';
 import { StorageNotice } from '../sync/StorageNotice';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
-import { Skeleton } from '../ui/Skeleton';
 import { Achievement } from './Achievement';
 import { ExplanationReview } from './ExplanationReview';
 import { FallbackNotice } from './FallbackNotice';
@@ -21,6 +20,7 @@ import { KeywordLists } from './KeywordLists';
 import { KeywordScoreCard } from './KeywordScoreCard';
 import { PriorityFeedback } from './PriorityFeedback';
 import { ProUpsell } from './ProUpsell';
+import { FeedbackSkeleton } from './ResultSkeleton';
 
 interface ScoredResultProps {
   entry: CachedSession;
@@ -49,8 +49,7 @@ export function ScoredResult({ entry, keywordScore, isNew }: ScoredResultProps) 
         <AppText role="status" color="textSecondary" align="center">
           {t('result.inDepth.waiting')}
         </AppText>
-        <Skeleton height={120} />
-        <Skeleton height={180} />
+        <FeedbackSkeleton />
       </>
     );
   }

@@ -1,41 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import type { PracticeSession } from '../../domain/types';
-import { useAccount, useTopic } from '../../hooks/useAccount';
+import { useRecordAgain } from '../../hooks/result/useRecordAgain';
+import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useApp';
-import { useConfirm } from '../../hooks/useConfirm';
-import { confirmSessionReplacement, useOpenActiveSession } from '../../hooks/useStartTopic';
 import { t } from '../../locales/i18n';
-import { resumeFailedPractice } from '../../store/practiceActions';
 import { useTheme } from '../../styles/theme';
 import { SyncNotice } from '../sync/SyncNotice';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 export function FailedResult({ session }: { session: PracticeSession }) {
-  const account = useAccount();
-  const confirm = useConfirm();
-  const openActiveSession = useOpenActiveSession();
-  const topic = useTopic(session.topicId);
-
-  async function recordAgain(): Promise<void> {
-    if (!topic || !(await confirmSessionReplacement(account, confirm))) return;
-    resumeFailedPractice(account, topic, session);
-    openActiveSession();
-  }
-
+  const recordAgain = useRecordAgain(session);
   return (
     <EmptyState
       icon="ear-outline"
       title={t('result.failed.title')}
       message={t('result.failed.message')}
     >
-      {topic && <Button label={t('result.failed.action')} onPress={() => void recordAgain()} />}
+      {recordAgain && <Button label={t('result.failed.action')} onPress={recordAgain} />}
     </EmptyState>
   );
 }
 
 export function TranscribingResult() {
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const isUnreachable = useStore(useAccount().sync, (state) => state.isServerReachable === false);
@@ -54,7 +44,9 @@ export function TranscribingResult() {
           icon="cloud-upload-outline"
           title={t('result.transcribing.offlineTitle')}
           message={t('result.transcribing.offlineMessage')}
-        />
+        >
+          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+        </EmptyState>
       )}
       <SyncNotice isBlockingOnly={!isOnline || !isUnreachable} />
     </>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { useUnsentSessionCount } from '../../hooks/sync/useUnsentSessionCount';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useApp';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -51,6 +52,7 @@ export function SyncNotice({ isBlockingOnly = false }: SyncNoticeProps) {
   const isTokenExpired = useStore(credentials, ({ token }) => token === null);
   const isDelayed = useStore(sync, (state) => state.isDelayed);
   const unsentCount = useOutbox(countUnsentItems);
+  const sessionCount = useUnsentSessionCount();
   const rejection = useOutbox(findRejection);
 
   if (isTokenExpired) {
@@ -63,7 +65,9 @@ export function SyncNotice({ isBlockingOnly = false }: SyncNoticeProps) {
     return (
       <Notice
         icon="cloud-upload-outline"
-        message={t('sync.waiting', { count: unsentCount })}
+        message={
+          sessionCount > 0 ? t('sync.waitingSessions', { count: sessionCount }) : t('sync.waiting')
+        }
         actions={isOnline ? [{ label: t('sync.sendNow'), onPress: () => void sync.run() }] : []}
       />
     );

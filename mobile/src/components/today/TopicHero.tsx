@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import type { Topic } from '../../domain/types';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDifficulty } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
+import { motion } from '../../styles/theme';
 import { useStyles } from '../../styles/today/TopicHero.styles';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -39,14 +41,18 @@ export function TopicHero({ topic, overline, details, children }: TopicHeroProps
           icon="speedometer-outline"
         />
       </View>
-      <View style={layout.tightStack}>
+      <Animated.View
+        key={topic.id}
+        entering={FadeIn.duration(motion.durationMs)}
+        style={layout.tightStack}
+      >
         <AppText variant="overline" color="textSecondary">
           {overline}
         </AppText>
         <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} testID="hero-topic-title">
           {topic.title}
         </AppText>
-      </View>
+      </Animated.View>
       <View style={styles.details}>
         {details.map(({ icon, text }) => (
           <View key={icon} style={styles.detail}>

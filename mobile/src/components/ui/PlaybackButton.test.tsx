@@ -18,7 +18,7 @@ beforeEach(() => jest.clearAllMocks());
 
 test('does not play a recording that arrives after the screen has closed', async () => {
   const loadUri = () => new Promise<string>((resolve) => setTimeout(resolve, 100, 'file:///a.wav'));
-  render(<PlaybackButton durationSec={40} loadUri={loadUri} />);
+  render(<PlaybackButton idleText="0:40" loadUri={loadUri} />);
   await pressButton(/^Play/);
 
   screen.unmount();
@@ -33,7 +33,7 @@ test('pauses when another screen covers it', () => {
     .spyOn(mockAudio, 'useAudioPlayerStatus')
     .mockReturnValueOnce({ playing: true, currentTime: 5 } as audio.AudioStatus);
 
-  render(<PlaybackButton durationSec={40} loadUri={async () => null} />);
+  render(<PlaybackButton idleText="0:40" loadUri={async () => null} />);
 
   expect(player.pause).toHaveBeenCalled();
 });

@@ -14,12 +14,13 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface PlaybackButtonProps {
-  durationSec: number;
+  /** Shown while nothing plays. */
+  idleText: string;
   /** Called on the first play. Resolves to null when the recording does not exist. */
   loadUri: () => Promise<string | null>;
 }
 
-export function PlaybackButton({ durationSec, loadUri }: PlaybackButtonProps) {
+export function PlaybackButton({ idleText, loadUri }: PlaybackButtonProps) {
   const styles = useStyles();
   const player = useAudioPlayer();
   const status = useAudioPlayerStatus(player);
@@ -67,7 +68,7 @@ export function PlaybackButton({ durationSec, loadUri }: PlaybackButtonProps) {
         <Icon name={status.playing ? 'pause' : 'play'} size={15} />
       )}
       <AppText variant="captionStrong">
-        {formatDuration(status.playing ? status.currentTime : durationSec)}
+        {status.playing ? formatDuration(status.currentTime) : idleText}
       </AppText>
     </Touchable>
   );

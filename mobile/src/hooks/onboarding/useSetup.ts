@@ -33,7 +33,11 @@ export function useSetup() {
     setStep('reminder');
   }
 
-  const enableReminders = useAsyncAction(async () => finishSetup(await push.register()));
+  const enableReminders = useAsyncAction(async () => {
+    const isAllowed = await push.register();
+    if (!isAllowed) showToast(t('onboarding.reminder.refused'));
+    finishSetup(isAllowed);
+  });
 
   return {
     step,

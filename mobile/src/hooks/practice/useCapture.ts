@@ -10,11 +10,11 @@ import { getSubjectVocabulary } from '../../domain/topics/vocabulary';
 import type { Topic } from '../../domain/types';
 import { playHaptic } from '../../services/feedback/haptics';
 import { discardFile } from '../../services/files/fileStore';
+import { logWarning } from '../../services/logging';
 import type { ActiveCapture } from '../../services/speech/speechRecorder';
 import { savePracticeRecording } from '../../store/practiceActions';
 import { useAccount } from '../useAccount';
 import { useIsOnline } from '../useApp';
-import { logWarning } from '../../services/logging';
 
 const LIMIT_CHECK_INTERVAL_MS = 100;
 

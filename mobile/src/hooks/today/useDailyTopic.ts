@@ -1,5 +1,6 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { listDayResults } from '../../domain/progress/dayResults';
 import { getAssignedTopicId, MAX_REROLL_COUNT } from '../../domain/topics/dailyTopic';
 import { ensureDailyTopic } from '../../store/dailyTopicActions';
 import { useAccount, useIsPro, useSessions, useToday, useTopic } from '../useAccount';
@@ -22,16 +23,16 @@ export function useDailyTopic() {
     if (canChoose) ensureDailyTopic(account);
   }, [account, canChoose, category, today]);
 
-  const todaySessions = useMemo(
-    () => sessions.filter(({ localDate, state }) => localDate === today && state !== 'failed'),
-    [sessions, today],
-  );
+  const results = useMemo(() => listDayResults(sessions, today), [sessions, today]);
 
   return {
     topic,
     category,
     remainingRerollCount: MAX_REROLL_COUNT - (assignment?.rerollCount ?? 0),
-    hasPractisedToday: todaySessions.length > 0,
-    finishedSession: todaySessions.filter(({ topicId }) => topicId === topic?.id).at(-1),
+    results,
+    hasPractisedToday: results.some(({ state }) => state !== 'failed'),
+    finishedSession: results.find(({ topicId }) => topicId === topic?.id),
   };
 }
+
+export type DailyTopic = ReturnType<typeof useDailyTopic>;

@@ -6,9 +6,10 @@ export const useStyles = createStyles(() => ({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.lg,
     marginVertical: -spacing.md,
   },
-  emblem: { height: 190, alignItems: 'center', justifyContent: 'center' },
+  emblem: { alignItems: 'center', marginVertical: -spacing.sm },
 }));

@@ -1,5 +1,5 @@
 import { createStyles, spacing } from '../theme';
 
 export const useStyles = createStyles(() => ({
-  medalCard: { paddingVertical: spacing.xs, paddingRight: spacing.sm },
+  medalCard: { paddingVertical: spacing.xs },
 }));
