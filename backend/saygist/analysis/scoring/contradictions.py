@@ -28,7 +28,13 @@ def find_contradictions(profile: TopicProfile, speech: Passage) -> Iterator[Find
     occurrences = profile.statements.occurrences
     for index, term in enumerate(speech.terms):
         same = occurrences.get(term.concept, [])
-        conflicts = [item for item in same if _is_negated(term, item.term)]
+        conflicts = [
+            item
+            for item in same
+            # A negation's scope is uncertain, so only the first term in it counts.
+            if item.term.is_negated != term.is_negated
+            and (term.is_negation_head or item.term.is_negation_head)
+        ]
         if opposite := occurrences.get(OPPOSITES.get(term.concept, "")):
             conflicts += [item for item in opposite if _is_reversed(speech.terms, index, item)]
         if not same and _is_number(term.concept):
@@ -105,13 +111,6 @@ def _is_in_context_clause(speech: Passage, term: Term, context: Sequence[Term]) 
             speech.join_words(*sorted([item.token_index, term.token_index])).split()
         )
         for item in context
-    )
-
-
-def _is_negated(spoken: Term, stated: Term) -> bool:
-    """A negation's scope is uncertain, so only the first term in it counts."""
-    return spoken.is_negated != stated.is_negated and (
-        spoken.is_negation_head or stated.is_negation_head
     )
 
 

@@ -20,7 +20,6 @@ class Wording(NamedTuple):
     """`weights` maps each concept, in order. One that a true statement also uses weighs less."""
 
     passage: Passage
-    words: set[str]
     weights: Mapping[str, float]
 
     def measure_recall(self, concepts: Iterable[str]) -> float:
@@ -58,7 +57,7 @@ def compile_false_claims(
             * (TRUE_TERM_FACTOR if (term.concept, term.is_negated) in true_polarities else 1)
             for term in passage.terms
         }
-        return Wording(passage, set(passage.words), weights)
+        return Wording(passage, weights)
 
     def compile_claim(misconception: Misconception) -> FalseClaim:
         passages = [parse_topic_text(text) for text in misconception.wordings]

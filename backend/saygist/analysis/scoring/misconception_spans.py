@@ -40,25 +40,55 @@ class Span(NamedTuple):
         return self.terms[-1].token_index
 
 
-def list_clause_starts(speech: Passage) -> list[int]:
-    """In a correct contrast, "A is X and B is Y", a span from A to Y must not cross the "and"."""
-    conjunctions = {index for index, word in enumerate(speech.words) if word in _CONJUNCTIONS}
-    return sorted(conjunctions.union(filter(speech.starts_later_sentence, speech.gaps)))
+class SpanFinder:
+    def __init__(self, speech: Passage, statements: StatementIndex) -> None:
+        self._speech = speech
+        self._statements = statements
+        self._concepts = collect_concepts(speech.terms)
+        self._sentence_starts = list(filter(speech.starts_later_sentence, speech.gaps))
+        self._conjunctions = [item for item in enumerate(speech.words) if item[1] in _CONJUNCTIONS]
 
+    def find_asserted_spans(self, wording: Wording) -> list[Span]:
+        if not _is_similar(wording, self._concepts.intersection(wording.weights)):
+            return []
+        speech = self._speech
+        return [
+            span
+            for span in self._find_similar_spans(wording)
+            if not _follows_true_statement(self._statements, wording, span)
+            and not _substitutes_true_term(self._statements, wording, span)
+            and not _has_opposite_term(speech, wording, span)
+            and not _is_hedged(speech, wording, span)
+            and _has_same_polarity(speech, wording, span)
+            and not is_refuted(speech, span.first_index, span.last_index)
+        ]
 
-def find_asserted_spans(
-    speech: Passage, clause_starts: Sequence[int], wording: Wording, statements: StatementIndex
-) -> list[Span]:
-    return [
-        span
-        for span in _find_similar_spans(speech, clause_starts, wording)
-        if not _follows_true_statement(statements, wording, span)
-        and not _substitutes_true_term(statements, wording, span)
-        and not _has_opposite_term(speech, wording, span)
-        and not _is_hedged(speech, wording, span)
-        and _has_same_polarity(speech, wording, span)
-        and not is_refuted(speech, span.first_index, span.last_index)
-    ]
+    def _find_similar_spans(self, wording: Wording) -> Iterator[Span]:
+        """Yields, for each matched term, the longest span that starts there within one clause."""
+        terms, weights = self._speech.terms, wording.weights
+        hits = [(index, term) for index, term in enumerate(terms) if term.concept in weights]
+        max_token_count = len(wording.passage.tokens) + SPAN_SLACK_TOKEN_COUNT
+        clause_ends = self._list_clause_ends(wording)
+        for hit_index, (start, first) in enumerate(hits):
+            clause_end = clause_ends[bisect(clause_ends, first.token_index)]
+            end_token_index = min(clause_end, first.token_index + max_token_count)
+            concepts, end = [first.concept], start
+            for index, term in hits[hit_index + 1 :]:
+                if term.token_index >= end_token_index:
+                    break
+                if term.concept not in concepts:
+                    concepts.append(term.concept)
+                    end = index
+            if _is_similar(wording, concepts):
+                yield Span(terms[start : end + 1], concepts)
+
+    def _list_clause_ends(self, wording: Wording) -> list[int]:
+        """In a correct contrast, "A is X and B is Y", the span from A to Y crosses a conjunction.
+
+        A conjunction that `wording` also has does not end a clause.
+        """
+        indexes = [index for index, word in self._conjunctions if word not in wording.passage.words]
+        return sorted([*indexes, *self._sentence_starts, len(self._speech.tokens)])
 
 
 def is_complete(wording: Wording, span: Span) -> bool:
@@ -72,35 +102,6 @@ def list_nearby_terms(speech: Passage, span: Span) -> list[Term]:
     """Returns the terms of `span` and of its margins."""
     start, end = span.first_index - MARGIN_TOKEN_COUNT, span.last_index + MARGIN_TOKEN_COUNT
     return [term for term in speech.terms if start <= term.token_index <= end]
-
-
-def _find_similar_spans(
-    speech: Passage, clause_starts: Sequence[int], wording: Wording
-) -> Iterator[Span]:
-    """Yields, for each matched term, the longest span that starts there within one clause."""
-    weights = wording.weights
-    hits = [(index, term) for index, term in enumerate(speech.terms) if term.concept in weights]
-    if not _is_similar(wording, {term.concept for _, term in hits}):
-        return
-    max_token_count = len(wording.passage.tokens) + SPAN_SLACK_TOKEN_COUNT
-    # A span may cross a conjunction that the wording has too.
-    limits = [
-        index
-        for index in clause_starts
-        if speech.words[index] not in wording.words or speech.starts_later_sentence(index)
-    ]
-    limits.append(len(speech.tokens))
-    for hit_index, (start, first) in enumerate(hits):
-        limit = min(limits[bisect(limits, first.token_index)], first.token_index + max_token_count)
-        concepts, end = [first.concept], start
-        for index, term in hits[hit_index + 1 :]:
-            if term.token_index >= limit:
-                break
-            if term.concept not in concepts:
-                concepts.append(term.concept)
-                end = index
-        if _is_similar(wording, concepts):
-            yield Span(speech.terms[start : end + 1], concepts)
 
 
 def _is_similar(wording: Wording, concepts: Collection[str]) -> bool:
@@ -132,11 +133,11 @@ def _has_opposite_term(speech: Passage, wording: Wording, span: Span) -> bool:
 
 def _is_hedged(speech: Passage, wording: Wording, span: Span) -> bool:
     text = speech.join_words(span.first_index - HEDGE_MARGIN_TOKEN_COUNT, span.last_index + 1)
-    return not wording.words.issuperset(_HEDGE.findall(text))
+    return any(hedge not in wording.passage.words for hedge in _HEDGE.findall(text))
 
 
 def _has_same_polarity(speech: Passage, wording: Wording, span: Span) -> bool:
-    if NEGATIONS & wording.words:
+    if not NEGATIONS.isdisjoint(wording.passage.words):
         start = span.first_index - NEGATION_MARGIN_TOKEN_COUNT
         end = span.last_index + NEGATION_MARGIN_TOKEN_COUNT + 1
         return not NEGATIONS.isdisjoint(speech.join_words(start, end).split())

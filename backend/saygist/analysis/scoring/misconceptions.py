@@ -13,9 +13,8 @@ from saygist.analysis.scoring.findings import Finding
 from saygist.analysis.scoring.misconception_spans import (
     MARGIN_TOKEN_COUNT,
     Span,
-    find_asserted_spans,
+    SpanFinder,
     is_complete,
-    list_clause_starts,
     list_nearby_terms,
 )
 from saygist.analysis.scoring.passage import (
@@ -65,10 +64,10 @@ MIN_EVIDENCE = 3.65
 def find_misconceptions(profile: TopicProfile, speech: Passage) -> list[Finding]:
     """Returns the findings with the strongest evidence first."""
     strengths: list[tuple[float, Finding]] = []
-    clause_starts = list_clause_starts(speech)
+    span_finder = SpanFinder(speech, profile.statements)
     for claim in profile.false_claims:
         for wording in claim.wordings:
-            for span in find_asserted_spans(speech, clause_starts, wording, profile.statements):
+            for span in span_finder.find_asserted_spans(wording):
                 evidence = _measure_evidence(profile, speech, claim, wording, span)
                 finding = Finding(span.first_index, span.last_index, claim.correction)
                 strengths.append((sum(map(mul, evidence, EVIDENCE_WEIGHTS)), finding))

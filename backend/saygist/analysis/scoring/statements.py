@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass
 from typing import NamedTuple
 
 from saygist.analysis.scoring.passage import Passage, Term, collect_term_pairs, contains_sequence
@@ -14,7 +15,8 @@ class Statement(NamedTuple):
     correction: str
 
 
-class Occurrence(NamedTuple):
+@dataclass(frozen=True, slots=True)
+class Occurrence:
     """`term` is `terms[term_index]` of `statement`."""
 
     term: Term
