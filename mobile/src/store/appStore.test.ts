@@ -89,6 +89,17 @@ test('stores the work held in memory once the store has space again', async () =
   expect(countUnsentItems((await device.openAccount()).outbox)).toBe(2);
 });
 
+test('pulls the whole history again when a stored month is corrupt', async () => {
+  const { account, device, storage } = await arrangeUnsentSession();
+  await account.sync.run();
+  await account.partition.close();
+  storage.values.set(`saygist/users/${device.user.id}/history/2027-01`, '{');
+
+  const { sync } = await device.openAccount();
+
+  expect(sync.getState().hasPulled).toBe(false);
+});
+
 describe('with a corrupt queue', () => {
   async function relaunchWithCorruptQueue() {
     const { device, storage } = await arrangeUnsentSession();

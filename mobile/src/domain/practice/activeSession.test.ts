@@ -1,4 +1,4 @@
-import { buildSession, buildTopic, NOW_MS } from '../../../test/factories';
+import { buildSession, buildTopic, buildTranscript, NOW_MS } from '../../../test/factories';
 import {
   addRecording,
   finishStudy,
@@ -51,6 +51,21 @@ test.each([
   expect(submitSession(recordingState, buildRecording(transcript), NOW_MS, 'UTC').state).toBe(
     expectedState,
   );
+});
+
+test.each([
+  ['antibody pathogen', false],
+  ['antibody pathogen booster', true],
+])('with the keywords "%s" of five, isPassed is %s', (terms, expected) => {
+  const recording = buildRecording(buildTranscript(terms));
+
+  expect(submitSession(recordingState, recording, NOW_MS, 'UTC').isPassed).toBe(expected);
+});
+
+test('dates a submitted session in the given time zone', () => {
+  const session = submitSession(recordingState, buildRecording('a'), NOW_MS, 'Pacific/Auckland');
+
+  expect(session.localDate).toBe('2027-01-16');
 });
 
 test('a failed session resumes at recording, with the failed attempt refunded', () => {

@@ -40,6 +40,12 @@ test('restarts at 1 after a missed day', () => {
   ).toBe(1);
 });
 
+test('keeps the best after a shorter streak', () => {
+  const dates = new Set([...listDatesEndingOn('2027-01-13', 4), '2027-01-15']);
+
+  expect(calculateStreak(dates, '2027-01-15', []).best).toBe(4);
+});
+
 test('counts only scored sessions', () => {
   const sessions = [buildSummary({ state: 'failed' }), buildSummary({ state: 'submitted' })];
 

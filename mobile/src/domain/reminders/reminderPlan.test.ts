@@ -53,6 +53,18 @@ test('follows the clock of the device after travel', () => {
   expect(time).toBe('2027-01-16T00:00:00.000Z');
 });
 
+test('keeps a reminder that falls on the next date of the stored time zone', () => {
+  const context = buildContext('2027-01-15T15:00Z', 'Europe/London');
+
+  const [time] = listFireTimes({
+    ...context,
+    deviceTimeZone: 'America/New_York',
+    activeDates: new Set(['2027-01-15']),
+  });
+
+  expect(time).toBe('2027-01-16T00:00:00.000Z');
+});
+
 test('reports the streak only while it will be intact', () => {
   const context = buildContext('2027-01-15T10:00Z', 'UTC');
 

@@ -61,6 +61,26 @@ test('keeps the schedule when the app is closed', async () => {
   expect(await listNotifications(device)).toHaveLength(30);
 });
 
+test('recreates every reminder at launch, since Android may have dropped the alarms', async () => {
+  const device = await renderApp();
+  await listNotifications(device);
+  device.services.push.calls.length = 0;
+
+  await relaunchApp(device);
+  await listNotifications(device);
+
+  expect(device.services.push.calls).toEqual(Array(30).fill('schedule'));
+});
+
+test('stays on Study when a reminder is tapped', async () => {
+  const device = await renderApp();
+  await pressButton('Start studying');
+
+  act(() => device.services.push.tapNotification('plan'));
+
+  expect(screen.getByText('What goes in?')).toBeOnTheScreen();
+});
+
 test('opens the session from a cold start', async () => {
   await renderApp({
     arrange(account, { services }) {

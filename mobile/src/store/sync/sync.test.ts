@@ -7,7 +7,7 @@ import { summarizeSession } from '../../domain/progress/sessionSummary';
 import { updateUser } from '../profileActions';
 import { discardRejectedWork, fetchSession } from '../sessionActions';
 import { startRound } from '../testRunActions';
-import { applyChanges } from './applyChanges';
+import { applyChanges, removeLocalRecords } from './applyChanges';
 import { countUnsentItems, findRejection } from './outbox';
 
 async function arrangeAccount() {
@@ -71,6 +71,76 @@ test('keeps a rejected session visible without blocking the next one', async () 
 
   expect(findRejection(account.outbox)).toBe('Invalid.');
   expect(countUnsentItems(account.outbox)).toBe(1);
+});
+
+test('does not repeat a rejected request', async () => {
+  const { device, server, account } = await arrangeAccount();
+  server.handle('PATCH /me', () => buildErrorReply(422, 'invalid_request'));
+  updateUser(account, { reminderTime: '07:30' });
+
+  await account.sync.run();
+  await account.sync.run();
+
+  expect(listWrites(device)).toEqual(['PATCH /me']);
+});
+
+test('drops a task whose resource the server has deleted', async () => {
+  const { device, server, account } = await arrangeAccount();
+  const id = await submitExplanation(account, device);
+  server.handle('PUT /sessions/*', () => buildErrorReply(410, 'deleted'));
+
+  await account.sync.run();
+
+  expect(account.outbox.records.findEntry(id)).toBeUndefined();
+});
+
+test('keeps a change that was made while the previous one was in flight', async () => {
+  const { server, account } = await arrangeAccount();
+  updateUser(account, { reminderTime: '07:30' });
+  server.handle('PATCH /me', () => {
+    updateUser(account, { reminderTime: '08:00' });
+    return { status: 204 };
+  });
+
+  await account.outbox.records.drain();
+
+  expect(account.outbox.records.getState().entries).toMatchObject([
+    { task: { changes: { reminderTime: '08:00' } } },
+  ]);
+});
+
+test.each([
+  ['uploads no recording before its session is saved', 'PUT /sessions/*', /recording$/],
+  ['requests no transcript before the upload', 'PUT /sessions/*/recording', /transcription$/],
+])('%s', async (_, failingRoute, dependentRoute) => {
+  const { device, server, account } = await arrangeAccount();
+  server.handle(failingRoute, () => buildErrorReply(503, 'unavailable'));
+  await submitExplanation(account, device, null);
+
+  await account.sync.run();
+
+  expect(listWrites(device)).not.toContainEqual(expect.stringMatching(dependentRoute));
+});
+
+test('pulls every page of changes', async () => {
+  const { server, account } = await arrangeAccount();
+  server.changes = { hasMore: true };
+
+  await account.sync.run();
+
+  expect(server.requests.map(({ route }) => route)).toEqual(['GET /changes', 'GET /changes']);
+});
+
+test('keeps a new token when the server refuses the previous one', async () => {
+  const { server, account } = await arrangeAccount();
+  server.handle('GET /changes', () => {
+    account.credentials.setState({ token: 'renewed' });
+    return buildErrorReply(401, 'unauthorized');
+  });
+
+  await account.sync.run();
+
+  expect(account.credentials.getState().token).toBe('renewed');
 });
 
 test('keeps the queue when the token has expired', async () => {
@@ -169,6 +239,20 @@ test('removes a deleted session and its recording from the phone', async () => {
 
   expect(account.history.getState().sessions).toEqual([]);
   expect(device.services.files.bytesByName.size).toBe(0);
+});
+
+test('does not restore a deleted session from a late response', async () => {
+  const { server, account } = await arrangeAccount();
+  const session = buildSession();
+  account.history.mergeSessions([summarizeSession(session)]);
+  server.handle('GET /sessions/*', () => {
+    removeLocalRecords(account, new Set([session.id]));
+    return { body: session };
+  });
+
+  await fetchSession(account, session.id);
+
+  expect(account.history.getState().sessions).toEqual([]);
 });
 
 test('removes the unfinished round of a deleted test', async () => {
