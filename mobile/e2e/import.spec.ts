@@ -51,6 +51,22 @@ test('Plan scrolls to an accepted test that lies below its programs', async ({
   await expect(phone.getButton(/^Spanish food, 18 items/)).toBeInViewport({ ratio: 1 });
 });
 
+test('the title of a test stays in view when the keyboard shrinks the window', async ({
+  browser,
+  page,
+  phone,
+  createUser,
+}) => {
+  await phone.open({ user: await createUser() });
+  await submitPdf(phone, await createNotesFile(browser, 'unit-4.pdf', VOCABULARY_HTML));
+  const titleField = page.getByRole('textbox', { name: 'Title' });
+  await titleField.click(ANALYSIS_TIMEOUT);
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(titleField).toBeInViewport({ ratio: 1 });
+});
+
 test('a photo is read, corrected and saved as a topic', async ({
   browser,
   page,

@@ -54,6 +54,10 @@ test('test preview', async ({ browser, phone, createUser, takeScreenshot }) => {
   await phone.pressButton('Edit la manzana, apple');
   await takeScreenshot('import-item');
   await phone.pressButton('Save');
+  await phone.pressButton('Add an item');
+  await phone.pressButton('Save');
+  await takeScreenshot('import-item-invalid');
+  await phone.pressButton('Discard item');
   await phone.pressButton(/^Correct the text/);
   await takeScreenshot('import-correction');
   await phone.pressButton('Back');
@@ -82,4 +86,6 @@ test('failure', async ({ browser, phone, createUser, takeScreenshot }) => {
   await submitPdf(phone, await createNotesFile(browser, 'title-page.pdf', '<h1>Geology</h1>'));
   await expect(phone.getButton('Try again')).toBeVisible(ANALYSIS_TIMEOUT);
   await takeScreenshot('import-failed');
+  await phone.pressButton('Discard');
+  await takeScreenshot('import-discard');
 });

@@ -125,6 +125,8 @@ test('Goal with a language model', async ({ page, phone, createUser, takeScreens
   await takeScreenshot('goal-preview-longest');
   await phone.pressButton('Add to Plan');
   await takeScreenshot('plan-longest');
+  await phone.pressButton(/^Why sourdough/);
+  await takeScreenshot('program-longest');
 });
 
 test('Plan and Program', async ({ page, phone, createUser, takeScreenshot }) => {
@@ -171,6 +173,17 @@ test('Plan and Program', async ({ page, phone, createUser, takeScreenshot }) => 
   await takeScreenshot('program-finished');
   await phone.pressButton('Delete program');
   await takeScreenshot('program-delete');
+});
+
+test('a step that was not passed', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser();
+  await seedProgram(user, stepTopics);
+  await seedSessions(user, [{ daysAgo: 0, topic: stepTopics[0], score: 40 }]);
+  await phone.open({ user });
+  await phone.openTab('Plan');
+  await takeScreenshot('plan-step-not-passed');
+  await phone.pressButton('Skip step');
+  await takeScreenshot('plan-skip-sheet');
 });
 
 test('Result of a review', async ({ phone, createUser, takeScreenshot }) => {

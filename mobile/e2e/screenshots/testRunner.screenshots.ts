@@ -32,6 +32,12 @@ test('vocabulary', async ({ browser, phone, createUser, takeScreenshot }) => {
   await takeScreenshot('plan-test');
   await phone.pressButton(/^Spanish food/);
   await takeScreenshot('test-overview');
+  await phone.goOffline();
+  await phone.pressButton('Delete test');
+  await takeScreenshot('test-delete');
+  await phone.pressButton('Delete');
+  await phone.getText(/We couldn’t reach SayGist/).scrollIntoViewIfNeeded();
+  await takeScreenshot('test-delete-offline');
 });
 
 test('long content', async ({ browser, phone, createUser, takeScreenshot }) => {
@@ -48,6 +54,7 @@ test('long content', async ({ browser, phone, createUser, takeScreenshot }) => {
   await phone.open({ user });
   await phone.openTab('Plan');
   await phone.pressButton(/^Astronomy/);
+  await takeScreenshot('test-overview-longest');
   await phone.pressButton('Start test');
   await typeAnswer(phone, 'It is locked by tides');
   await takeScreenshot('test-long-answer');

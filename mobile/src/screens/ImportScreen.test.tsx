@@ -6,6 +6,7 @@ import {
   buildProposal,
   FOOD_ITEMS,
 } from '../../test/importFactories';
+import { openPlanTab } from '../../test/planNavigation';
 import { advanceTime, pressButton, relaunchApp, renderApp } from '../../test/renderApp';
 import { buildErrorReply } from '../../test/stubServer';
 import type { TestDevice } from '../../test/testDevice';
@@ -14,14 +15,9 @@ import type { Import } from '../services/api/generated';
 const PDF = { name: 'pdf', mimeType: 'application/pdf', displayName: 'notes.pdf', byteCount: 9 };
 const TOPIC_PROPOSAL = buildProposal({ classification: 'topic', topics: [buildTopic()] });
 
-async function openPlan(): Promise<void> {
-  fireEvent.press(screen.getByLabelText(/^Plan/));
-  await advanceTime();
-}
-
 async function openEmptyImport(): Promise<TestDevice> {
   const device = await renderApp();
-  await openPlan();
+  await openPlanTab();
   await pressButton('Import notes');
   return device;
 }
@@ -38,7 +34,7 @@ async function openImport(overrides: Partial<Import> = {}): Promise<TestDevice> 
       }));
     },
   });
-  await openPlan();
+  await openPlanTab();
   await pressButton(/^notes\.pdf/);
   return device;
 }
@@ -70,7 +66,7 @@ describe('choosing files', () => {
       await renderApp({
         arrange: (_, { server }) => Object.assign(server.config, { usesLanguageModel }),
       });
-      await openPlan();
+      await openPlanTab();
       await pressButton('Import notes');
 
       await pressButton(/^Choose photos/);
@@ -91,7 +87,7 @@ describe('choosing files', () => {
     expect(services.files.bytesByName.size).toBe(20);
   });
 
-  test('reorders and removes photos', async () => {
+  test('removes the photo that a move has put first', async () => {
     const { services } = await openEmptyImport();
     await pressButton(/^Choose photos/);
     const [firstName] = services.files.bytesByName.keys();
@@ -112,7 +108,7 @@ describe('choosing files', () => {
 
     device.services.notesPicker.script.pendingPhotoCount = 1;
     await relaunchApp(device);
-    await openPlan();
+    await openPlanTab();
 
     expect(screen.getByText('4 photos')).toBeOnTheScreen();
   });
@@ -182,6 +178,24 @@ describe('analysis', () => {
 
     expect(screen.getByText('Working on your notes')).toBeOnTheScreen();
   });
+
+  test('replaces a failed PDF in one tap', async () => {
+    const { services } = await openImport({ ...ANALYZING, status: 'failed' });
+    services.notesPicker.script.pdf = { displayName: 'part.pdf', content: '%PDF-', byteCount: 5 };
+
+    await pressButton('Choose another PDF');
+
+    expect(screen.getByText('part.pdf')).toBeOnTheScreen();
+  });
+
+  test('offers photos when the replacement of a failed PDF is cancelled', async () => {
+    const { services } = await openImport({ ...ANALYZING, status: 'failed' });
+    services.notesPicker.script.pdf = null;
+
+    await pressButton('Choose another PDF');
+
+    expect(screen.getByRole('button', { name: /^Take photos/ })).toBeOnTheScreen();
+  });
 });
 
 describe('preview', () => {
@@ -249,6 +263,46 @@ describe('preview', () => {
     expect(screen.getByText('Your notes as a topic')).toBeOnTheScreen();
   });
 
+  test('selects the tapped type while it rebuilds', async () => {
+    const { server } = await openImport();
+    server.handle('POST /imports/*/rebuild', () => new Promise(() => {}));
+
+    await selectType('Topic');
+
+    expect(screen.getByRole('radio', { name: 'Topic' })).toBeChecked();
+  });
+
+  test('discards a new item that has no answer', async () => {
+    await openImport();
+    await pressButton('Add an item');
+    fireEvent.changeText(screen.getByLabelText('Question'), 'el pan');
+
+    await pressButton('Discard item');
+
+    expect(screen.queryByLabelText('Question')).toBeNull();
+    expect(screen.getByText('3 items')).toBeOnTheScreen();
+  });
+
+  test('going back from the correction returns to the preview', async () => {
+    await openImport();
+    await pressButton(/^Correct the text/);
+
+    await pressButton('Back');
+
+    expect(screen.getByText('This looks like a test')).toBeOnTheScreen();
+  });
+
+  test('asks before going back discards a correction', async () => {
+    await openImport();
+    await pressButton(/^Correct the text/);
+    fireEvent.changeText(screen.getByLabelText('Text of your notes'), 'el pan: bread');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Text of your notes')).toHaveDisplayValue('el pan: bread');
+  });
+
   test('keeps the previous proposal when a change of type fails', async () => {
     const { server } = await openImport();
     const error = { code: 'no_steps', message: 'These notes are too short.' };
@@ -269,7 +323,7 @@ describe('preview', () => {
     await advanceTime();
 
     await relaunchApp(device);
-    await openPlan();
+    await openPlanTab();
     await pressButton(/^notes\.pdf/);
 
     expect(screen.getByLabelText('Text of your notes')).toHaveDisplayValue('el pan: bread');

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildAttempt, buildMemorizationTest } from '../../test/importFactories';
+import { openPlanTab } from '../../test/planNavigation';
 import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
 import type { TestDevice } from '../../test/testDevice';
 import type { TestAttempt } from '../domain/types';
@@ -12,8 +14,7 @@ async function openTest(test = buildMemorizationTest(), testAttempts: TestAttemp
   const device = await renderApp({
     arrange: ({ plan }) => plan.mergeRecords({ tests: [test], testAttempts }),
   });
-  fireEvent.press(screen.getByLabelText(/^Plan/));
-  await advanceTime();
+  await openPlanTab();
   await pressButton(/^Spanish food/);
   return device;
 }
@@ -146,4 +147,53 @@ test('scores only the answered items of a round that is ended early', async () =
   await pressButton(/^End this round/);
 
   expect(screen.getByText('1 of 2 correct')).toBeOnTheScreen();
+});
+
+test('announces the next question to a screen reader', async () => {
+  await startTest();
+
+  await finishRound(['apple']);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Question 2 of 3. el queso',
+  );
+});
+
+test('starts in the direction of the last round', async () => {
+  await openTest(buildMemorizationTest(), [{ ...buildAttempt([0]), isReversed: true }]);
+
+  expect(screen.getByRole('radio', { name: 'Reversed' })).toBeChecked();
+});
+
+test('sends a new name to the server', async () => {
+  const { server } = await openTest();
+
+  await pressButton('Rename test');
+  fireEvent.changeText(screen.getByLabelText('Test name'), 'Unit 4');
+  await pressButton('Done');
+  await advanceTime(1000);
+
+  const request = server.requests.find(({ route }) => route === 'PATCH /tests/test-1');
+  expect(request?.body).toMatchObject({ title: 'Unit 4' });
+});
+
+test('deletes the test with its import', async () => {
+  const { server } = await openTest();
+
+  await pressButton('Delete test');
+  await pressButton('Delete');
+
+  expect(server.requests.map(({ route }) => route)).toContain('DELETE /imports/import-1');
+  expect(screen.getByText('Import notes or set a goal')).toBeOnTheScreen();
+});
+
+test('keeps the test when its deletion cannot reach the server', async () => {
+  const { server } = await openTest();
+  server.isReachable = false;
+
+  await pressButton('Delete test');
+  await pressButton('Delete');
+
+  expect(screen.getByText(/We couldn’t reach SayGist/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start test' })).toBeOnTheScreen();
 });

@@ -1,39 +1,20 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useApp';
 import { t } from '../../locales/i18n';
 import { discardGoalRequest } from '../../store/goalActions';
 import { layout } from '../../styles/layout';
-import { useTheme } from '../../styles/theme';
+import { radii, sizes } from '../../styles/theme';
+import { PhaseList } from '../plan/PhaseList';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Skeleton } from '../ui/Skeleton';
 
-const STAGES = ['sent', 'queued', 'running'] as const;
-
-function StageList({ currentIndex }: { currentIndex: number }) {
-  const { colors } = useTheme();
-  return STAGES.map((stage, index) => (
-    <View key={stage} accessible aria-busy={index === currentIndex} style={layout.row}>
-      {index === currentIndex ? (
-        <ActivityIndicator color={colors.accent} />
-      ) : (
-        <Icon
-          name={index < currentIndex ? 'checkmark-circle' : 'ellipse-outline'}
-          color={index < currentIndex ? 'success' : 'textSecondary'}
-        />
-      )}
-      <AppText color={index === currentIndex ? 'text' : 'textSecondary'} style={layout.fill}>
-        {t(`goal.planning.${stage}`)}
-      </AppText>
-    </View>
-  ));
-}
+const PHASES = ['sent', 'queued', 'running'] as const;
 
 export function GoalPlanning({ text, status }: { text: string; status: 'queued' | 'running' }) {
   const account = useAccount();
@@ -56,13 +37,17 @@ export function GoalPlanning({ text, status }: { text: string; status: 'queued' 
         <AppText role="heading" variant="heading" numberOfLines={4}>
           {text}
         </AppText>
-        <StageList currentIndex={STAGES.indexOf(status)} />
+        <PhaseList
+          phases={PHASES.map((phase) => ({ name: t(`goal.planning.${phase}`) }))}
+          currentIndex={PHASES.indexOf(status)}
+          isPaused={!isOnline}
+        />
       </Card>
       <Notice message={t(isOnline ? 'goal.planning.leave' : 'goal.planning.offline')} />
       <View style={layout.stack}>
-        <Skeleton height={54} />
-        <Skeleton height={54} />
-        <Skeleton height={54} />
+        <Skeleton height={sizes.control} radius={radii.md} />
+        <Skeleton height={sizes.control} radius={radii.md} />
+        <Skeleton height={sizes.control} radius={radii.md} />
       </View>
     </Screen>
   );

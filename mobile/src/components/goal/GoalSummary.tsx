@@ -25,20 +25,20 @@ export function GoalSummary({
   ];
   return (
     <>
-      <Card variant="hero" style={layout.row}>
-        <View style={[layout.fill, layout.tightStack]}>
-          <AppText role="heading" variant="heading">
-            {program.title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
+      <Card variant="hero">
+        <AppText role="heading" variant="heading">
+          {program.title}
+        </AppText>
+        <View style={layout.row}>
+          <AppText variant="caption" color="textSecondary" style={layout.fill}>
             {details.filter(Boolean).join('\n')}
           </AppText>
+          <IconButton
+            icon="create-outline"
+            label={t('plan.program.rename')}
+            onPress={() => setIsRenaming(true)}
+          />
         </View>
-        <IconButton
-          icon="create-outline"
-          label={t('plan.program.rename')}
-          onPress={() => setIsRenaming(true)}
-        />
       </Card>
       {isRenaming && (
         <RenameSheet

@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useApp';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { t } from '../../locales/i18n';
 import type { Import } from '../../services/api/generated';
-import { cancelImport, retryImport } from '../../store/importActions';
+import { cancelImport, discardImport, retryImport } from '../../store/importActions';
 import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -16,19 +16,33 @@ import { ImportFrame } from './ImportFrame';
 import { SourceSummary } from './SourceSummary';
 import { TypePicker } from './TypePicker';
 
-export function ImportFailure({ job }: { job: Import }) {
+interface ImportFailureProps {
+  job: Import;
+  onPickPdf: () => void;
+}
+
+export function ImportFailure({ job, onPickPdf }: ImportFailureProps) {
   const account = useAccount();
   const isOnline = useIsOnline();
-  const discardImport = useDiscardImport();
+  const discardAfterConfirmation = useDiscardImport();
   const rebuild = useRebuild();
   const retry = useAsyncAction(() => retryImport(account));
   const isBusy = retry.isRunning || rebuild.isRunning;
 
+  /** Photos are kept, because only some of them may need replacing. */
+  function changeNotes(): void {
+    if (job.kind === 'photos') return cancelImport(account, job.error?.message);
+    discardImport(account);
+    onPickPdf();
+  }
+
   const footer = (
     <>
       <Button
-        label={t(job.kind === 'pdf' ? 'imports.failure.changePdf' : 'imports.failure.changePhotos')}
-        onPress={() => cancelImport(account, job.error?.message)}
+        label={t(
+          job.kind === 'pdf' ? 'imports.selection.replacePdf' : 'imports.failure.changePhotos',
+        )}
+        onPress={changeNotes}
       />
       <View style={layout.tightRow}>
         <View style={layout.fill}>
@@ -41,7 +55,11 @@ export function ImportFailure({ job }: { job: Import }) {
           />
         </View>
         <View style={layout.fill}>
-          <Button label={t('imports.preview.discard')} variant="plain" onPress={discardImport} />
+          <Button
+            label={t('imports.preview.discard')}
+            variant="plain"
+            onPress={discardAfterConfirmation}
+          />
         </View>
       </View>
     </>
@@ -59,7 +77,7 @@ export function ImportFailure({ job }: { job: Import }) {
       {job.extractedText !== null && (
         <>
           <TypePicker
-            selectedValue={null}
+            selectedValue={rebuild.pendingClassification}
             isDisabled={!isOnline || isBusy}
             onSelect={(classification) => rebuild.run({ classification })}
           />

@@ -3,11 +3,12 @@ import { MAX_TITLE_LENGTH } from '../../domain/imports/importDraft';
 import { useDiscardImport, useRebuild } from '../../hooks/imports/useImportCommands';
 import { useProposal } from '../../hooks/imports/useProposal';
 import { useIsOnline } from '../../hooks/useApp';
-import { useIsShort } from '../../hooks/useIsShort';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../locales/i18n';
 import type { Import, ImportProposal } from '../../services/api/generated';
 import { useStyles } from '../../styles/imports/Preview.styles';
 import { layout } from '../../styles/layout';
+import { FooterActions } from '../plan/FooterActions';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -47,7 +48,7 @@ function ReadingSummary({ job }: { job: Import }) {
 
 export function ImportPreview({ job, proposal }: { job: Import; proposal: ImportProposal }) {
   const styles = useStyles();
-  const isShort = useIsShort();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const edited = useProposal(job.id, proposal);
   const rebuild = useRebuild();
@@ -69,7 +70,7 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
         </AppText>
       </View>
       <TypePicker
-        selectedValue={type}
+        selectedValue={rebuild.pendingClassification ?? type}
         isDisabled={!isOnline || rebuild.isRunning || accept.isRunning}
         onSelect={(classification) => {
           if (classification !== type || job.error) rebuild.run({ classification });
@@ -81,7 +82,7 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
         value={edited.title}
         maxLength={MAX_TITLE_LENGTH}
         error={hasTitle ? null : t('imports.preview.titleRequired')}
-        multiline={proposal.title.length > MAX_SINGLE_LINE_LENGTH}
+        multiline={isLargeText || proposal.title.length > MAX_SINGLE_LINE_LENGTH}
         style={styles.titleInput}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
@@ -91,22 +92,24 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
   );
   const correctionRow = <CorrectionRow extractedText={job.extractedText ?? ''} />;
   const footer = (
-    <View style={isShort ? styles.footerRow : layout.tightStack}>
-      <View style={layout.grow}>
+    <FooterActions
+      primary={
         <Button
           label={t('imports.preview.accept')}
           isDisabled={!isOnline || !hasTitle || rebuild.isRunning}
           isLoading={accept.isRunning}
           onPress={accept.run}
         />
-      </View>
-      <Button
-        label={t('imports.preview.discard')}
-        variant="plain"
-        isDisabled={accept.isRunning}
-        onPress={discardImport}
-      />
-    </View>
+      }
+      secondary={
+        <Button
+          label={t('imports.preview.discard')}
+          variant="plain"
+          isDisabled={accept.isRunning}
+          onPress={discardImport}
+        />
+      }
+    />
   );
 
   function renderContent() {

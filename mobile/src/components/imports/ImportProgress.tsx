@@ -1,4 +1,4 @@
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { getImportProgress, IMPORT_PHASES } from '../../domain/imports/importProgress';
 import { useAccount } from '../../hooks/useAccount';
@@ -9,63 +9,16 @@ import { cancelImport } from '../../store/importActions';
 import { resumeUpload } from '../../store/importUpload';
 import { useStyles } from '../../styles/imports/Progress.styles';
 import { layout } from '../../styles/layout';
-import { useTheme } from '../../styles/theme';
+import { FooterActions } from '../plan/FooterActions';
+import { PhaseList } from '../plan/PhaseList';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { Ring } from '../ui/Ring';
 import { ImportFrame } from './ImportFrame';
 import { SourceSummary } from './SourceSummary';
 
 const RING_HEIGHT_SHARE = 0.17;
-const STATUS_ICON_SIZE = 24;
-const ICON_BY_STATUS = {
-  done: { name: 'checkmark-circle', color: 'success' },
-  paused: { name: 'pause-circle', color: 'warning' },
-  waiting: { name: 'ellipse-outline', color: 'inputBorder' },
-} as const;
-
-type PhaseStatus = keyof typeof ICON_BY_STATUS | 'running';
-
-function PhaseRow({
-  label,
-  status,
-  detail,
-}: {
-  label: string;
-  status: PhaseStatus;
-  detail: string;
-}) {
-  const { colors } = useTheme();
-  return (
-    <View
-      accessible
-      aria-label={status === 'done' ? t('imports.progress.done', { step: label }) : undefined}
-      style={layout.row}
-    >
-      <View style={[layout.center, { width: STATUS_ICON_SIZE, height: STATUS_ICON_SIZE }]}>
-        {status === 'running' ? (
-          <ActivityIndicator aria-hidden color={colors.accent} />
-        ) : (
-          <Icon {...ICON_BY_STATUS[status]} size={STATUS_ICON_SIZE} />
-        )}
-      </View>
-      <AppText
-        variant="bodyStrong"
-        color={status === 'waiting' ? 'textSecondary' : 'text'}
-        style={layout.fill}
-      >
-        {label}
-      </AppText>
-      {status === 'running' && (
-        <AppText variant="caption" color="textSecondary">
-          {detail}
-        </AppText>
-      )}
-    </View>
-  );
-}
 
 export function ImportProgress({ job }: { job: Import | null }) {
   const styles = useStyles();
@@ -84,24 +37,22 @@ export function ImportProgress({ job }: { job: Import | null }) {
     build: '',
   };
 
-  function getPhaseStatus(phaseIndex: number): PhaseStatus {
-    const currentIndex = IMPORT_PHASES.indexOf(phase);
-    if (phaseIndex === currentIndex) return isPaused ? 'paused' : 'running';
-    return phaseIndex < currentIndex ? 'done' : 'waiting';
-  }
-
-  const footer = (
-    <>
-      {isOnline && upload.error !== null && (
-        <Button label={t('common.retry')} onPress={() => void resumeUpload(account)} />
-      )}
-      <Button
-        label={t('imports.progress.cancel')}
-        variant="plain"
-        onPress={() => cancelImport(account)}
-      />
-    </>
+  const cancelButton = (
+    <Button
+      label={t('imports.progress.cancel')}
+      variant="plain"
+      onPress={() => cancelImport(account)}
+    />
   );
+  const footer =
+    isOnline && upload.error !== null ? (
+      <FooterActions
+        primary={<Button label={t('common.retry')} onPress={() => void resumeUpload(account)} />}
+        secondary={cancelButton}
+      />
+    ) : (
+      cancelButton
+    );
 
   return (
     <ImportFrame footer={footer} error={upload.error}>
@@ -123,15 +74,14 @@ export function ImportProgress({ job }: { job: Import | null }) {
         <AppText role="heading" variant="heading" align="center">
           {t(isPaused ? 'imports.progress.paused' : 'imports.progress.heading')}
         </AppText>
-
-        {IMPORT_PHASES.map((name, index) => (
-          <PhaseRow
-            key={name}
-            label={t(`imports.progress.${name}`)}
-            status={getPhaseStatus(index)}
-            detail={detailByPhase[name]}
-          />
-        ))}
+        <PhaseList
+          phases={IMPORT_PHASES.map((name) => ({
+            name: t(`imports.progress.${name}`),
+            detail: detailByPhase[name],
+          }))}
+          currentIndex={IMPORT_PHASES.indexOf(phase)}
+          isPaused={isPaused}
+        />
       </Card>
       <AppText variant="caption" color="textSecondary" align="center">
         {t('imports.progress.leave')}

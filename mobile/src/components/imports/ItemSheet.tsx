@@ -5,6 +5,7 @@ import type { EditedItem } from '../../services/api/generated';
 import { sizes } from '../../styles/theme';
 import { Button } from '../ui/Button';
 import { FormSheet } from '../ui/FormSheet';
+import { SheetButton } from '../ui/SheetButton';
 import { TextField } from '../ui/TextField';
 
 interface ItemSheetProps {
@@ -21,6 +22,9 @@ export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
   const [answer, setAnswer] = useState(item?.a ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [q, a] = [question.trim(), answer.trim()];
+  const isComplete = q !== '' && a !== '';
+  // An incomplete item keeps the sheet in place, to show its errors.
+  const SaveButton = isComplete ? SheetButton : Button;
   const fieldProps = {
     multiline: true,
     style: { minHeight: sizes.control },
@@ -30,7 +34,7 @@ export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
 
   function saveItem(): void {
     setIsSubmitted(true);
-    if (q === '' || a === '') return;
+    if (!isComplete) return;
     if (q !== item?.q || a !== item.a) onSave({ q, a });
     onClose();
   }
@@ -42,7 +46,7 @@ export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
 
   return (
     <FormSheet
-      submitButton={<Button label={t('common.save')} onPress={saveItem} />}
+      submitButton={<SaveButton label={t('common.save')} onPress={saveItem} />}
       title={t(item ? 'imports.item.editTitle' : 'imports.item.add')}
       onClose={q === '' && a === '' ? onClose : saveItem}
     >
@@ -60,9 +64,9 @@ export function ItemSheet({ item, onSave, onRemove, onClose }: ItemSheetProps) {
         error={isSubmitted && a === '' ? t('imports.item.answerRequired') : null}
         onChangeText={setAnswer}
       />
-      {onRemove && (
-        <Button
-          label={t('imports.item.remove')}
+      {(onRemove || !item) && (
+        <SheetButton
+          label={t(item ? 'imports.item.remove' : 'imports.item.discard')}
           icon="trash-outline"
           variant="danger"
           isCompact

@@ -3,12 +3,12 @@ import {
   type ImportSource,
   type PickedPdf,
 } from '../../domain/imports/importDraft';
-import { useNotesSelection, type NotesOrigin } from '../../hooks/imports/useNotesSelection';
+import type { NotesOrigin, NotesSelectionState } from '../../hooks/imports/useNotesSelection';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useApp';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../locales/i18n';
 import { removeSourceFile } from '../../store/importSourceActions';
-import { submitImport } from '../../store/importUpload';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { IconButton } from '../ui/IconButton';
@@ -68,16 +68,25 @@ function AddPhotoButtons({ isDisabled, onPick }: { isDisabled: boolean; onPick: 
   );
 }
 
-export function NotesSelection({ source: { photos, pdf } }: { source: ImportSource }) {
+interface NotesSelectionProps {
+  source: ImportSource;
+  selection: NotesSelectionState;
+}
+
+export function NotesSelection({ source: { photos, pdf }, selection }: NotesSelectionProps) {
   const account = useAccount();
   const isOnline = useIsOnline();
-  const { pickNotes, isPicking, isCameraDenied, problemMessage } = useNotesSelection();
+  const { pickNotes, isPicking, isCameraDenied, problemMessage, submitNotes } = selection;
+  const isLargeText = useIsLargeText();
   const hasPhotos = photos.length > 0;
   const settingsAction = {
     label: t('common.openSettings'),
     onPress: () => void account.services.openSystemSettings(),
   };
 
+  const addPhotoButtons = hasPhotos && (
+    <AddPhotoButtons isDisabled={photos.length >= MAX_PHOTO_COUNT} onPick={pickNotes} />
+  );
   const footer = (
     <>
       {problemMessage !== null && (
@@ -87,16 +96,14 @@ export function NotesSelection({ source: { photos, pdf } }: { source: ImportSour
           actions={isCameraDenied ? [settingsAction] : []}
         />
       )}
-      {hasPhotos && (
-        <AddPhotoButtons isDisabled={photos.length >= MAX_PHOTO_COUNT} onPick={pickNotes} />
-      )}
+      {!isLargeText && addPhotoButtons}
       {(hasPhotos || pdf !== null) && <LanguageModelNote content="notes" />}
       {(hasPhotos || pdf !== null || isPicking) && (
         <Button
           label={t(isPicking ? 'imports.selection.preparing' : 'imports.selection.submit')}
           isLoading={isPicking}
           isDisabled={!isOnline}
-          onPress={() => submitImport(account)}
+          onPress={submitNotes}
         />
       )}
     </>
@@ -106,6 +113,7 @@ export function NotesSelection({ source: { photos, pdf } }: { source: ImportSour
     <ImportFrame footer={footer}>
       {pdf && <ChosenPdf pdf={pdf} onPick={pickNotes} />}
       {hasPhotos && <PhotoGrid photos={photos} />}
+      {isLargeText && addPhotoButtons}
       {!pdf && !hasPhotos && <OriginChoices onPick={pickNotes} />}
     </ImportFrame>
   );

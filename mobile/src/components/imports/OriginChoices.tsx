@@ -22,9 +22,9 @@ function Outcomes() {
   return (
     <View aria-hidden style={styles.outcomes}>
       {listImportTypes().map(({ value, label, icon }) => (
-        <View key={value} style={styles.outcome}>
-          <Icon name={icon} color="accent" />
-          <AppText variant="captionStrong" maxFontSizeMultiplier={1.2}>
+        <View key={value} style={layout.tightRow}>
+          <Icon name={icon} size={18} color="accent" />
+          <AppText variant="captionStrong" color="accent">
             {label}
           </AppText>
         </View>

@@ -12,10 +12,10 @@ import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { MoveButtons } from '../ui/MoveButtons';
 import { Section } from '../ui/Section';
+import { SheetButton } from '../ui/SheetButton';
 import { Touchable } from '../ui/Touchable';
 import { PhotoImage } from './PhotoImage';
 
@@ -83,7 +83,7 @@ export function PhotoGrid({ photos }: { photos: StoredFile[] }) {
         onDragEnd={({ fromIndex, toIndex }) => movePhoto(fromIndex, toIndex)}
       />
       <AppText variant="caption" color="textSecondary">
-        {t('imports.selection.photosHint')}
+        {t('imports.selection.photosHint', { count: photos.length })}
       </AppText>
       {openPhoto && (
         <BottomSheet
@@ -96,13 +96,15 @@ export function PhotoGrid({ photos }: { photos: StoredFile[] }) {
             resizeMode="contain"
             style={{ height: height * ENLARGED_HEIGHT_SHARE }}
           />
-          <MoveButtons
-            layout="grid"
-            index={openIndex}
-            count={photos.length}
-            onMove={(toIndex) => movePhoto(openIndex, toIndex)}
-          />
-          <Button label={t('common.done')} onPress={() => setOpenName(null)} />
+          {photos.length > 1 && (
+            <MoveButtons
+              layout="grid"
+              index={openIndex}
+              count={photos.length}
+              onMove={(toIndex) => movePhoto(openIndex, toIndex)}
+            />
+          )}
+          <SheetButton label={t('common.done')} onPress={() => setOpenName(null)} />
         </BottomSheet>
       )}
     </View>

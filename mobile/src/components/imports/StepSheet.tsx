@@ -1,9 +1,9 @@
 import { moveItem, removeItem } from '../../domain/listEditing';
 import { t } from '../../locales/i18n';
 import type { EditedStep } from '../../services/api/generated';
-import { Button } from '../ui/Button';
 import { MoveButtons } from '../ui/MoveButtons';
 import { RenameSheet } from '../ui/RenameSheet';
+import { SheetButton } from '../ui/SheetButton';
 
 interface StepSheetProps {
   step: EditedStep;
@@ -30,7 +30,7 @@ export function StepSheet({ step, steps, onChange, onClose }: StepSheetProps) {
         onMove={(toIndex) => onChange(moveItem(steps, index, toIndex))}
       />
       {steps.length > 1 && (
-        <Button
+        <SheetButton
           label={t('imports.step.remove')}
           icon="trash-outline"
           variant="danger"

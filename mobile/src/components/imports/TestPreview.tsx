@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { useHeaderFieldScroll } from '../../hooks/imports/useHeaderFieldScroll';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../locales/i18n';
 import type { EditedItem } from '../../services/api/generated';
 import { useStyles } from '../../styles/imports/Preview.styles';
 import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { FocusedFieldContext } from '../ui/ContentScrollView';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
@@ -17,7 +20,8 @@ const MAX_COLUMN_TEXT_LENGTH = 28;
 
 function ItemRow({ item: { q, a }, onPress }: { item: EditedItem; onPress: () => void }) {
   const styles = useStyles();
-  const hasColumns = Math.max(q.length, a.length) <= MAX_COLUMN_TEXT_LENGTH;
+  const isLargeText = useIsLargeText();
+  const hasColumns = !isLargeText && Math.max(q.length, a.length) <= MAX_COLUMN_TEXT_LENGTH;
   const textStyle = hasColumns && layout.fill;
   return (
     <Touchable
@@ -41,12 +45,15 @@ function ItemRow({ item: { q, a }, onPress }: { item: EditedItem; onPress: () =>
 interface TestPreviewProps {
   items: EditedItem[];
   onChange: (items: EditedItem[]) => void;
+  /** Ends with a text field. */
   header: ReactElement;
   footer: ReactElement;
 }
 
 export function TestPreview({ items, onChange, header, footer }: TestPreviewProps) {
   const styles = useStyles();
+  const { listRef, setFocusedField, measureList, measureHeader } =
+    useHeaderFieldScroll<EditedItem>();
   const [isExpanded, setIsExpanded] = useState(false);
   // `items.length` stands for a new item.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -60,12 +67,16 @@ export function TestPreview({ items, onChange, header, footer }: TestPreviewProp
   return (
     <>
       <FlatList
+        ref={listRef}
+        onLayout={measureList}
         data={shownItems}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.screenContent, styles.list]}
+        contentContainerStyle={layout.listContent}
         ListHeaderComponent={
           <View style={styles.listHeader}>
-            {header}
+            <View onLayout={measureHeader} style={styles.listSection}>
+              <FocusedFieldContext value={setFocusedField}>{header}</FocusedFieldContext>
+            </View>
             <Section
               title={t('imports.preview.heading')}
               detail={t('tests.itemCount', { count: items.length })}
@@ -79,7 +90,7 @@ export function TestPreview({ items, onChange, header, footer }: TestPreviewProp
           </View>
         )}
         ListFooterComponent={
-          <View style={styles.listFooter}>
+          <View style={styles.listSection}>
             <View style={[styles.segment, styles.lastSegment, styles.listActions]}>
               {shownItems.length < items.length && (
                 <Button

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { TextInput, View } from 'react-native';
 import { useRebuild } from '../../hooks/imports/useImportCommands';
 import { useAccount } from '../../hooks/useAccount';
@@ -11,6 +12,9 @@ import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
+/** The navigation actions of Android's back button and of iOS's swipe. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 interface TextCorrectionProps {
   text: string;
   extractedText: string | null;
@@ -20,6 +24,7 @@ export function TextCorrection({ text, extractedText }: TextCorrectionProps) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const { correction } = useAccount().drafts.import;
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const rebuild = useRebuild();
   const isChanged = text !== extractedText;
@@ -37,6 +42,11 @@ export function TextCorrection({ text, extractedText }: TextCorrectionProps) {
     if (isConfirmed) correction.setState({ text: null });
   }
 
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) void leaveCorrection();
+    else navigation.dispatch(action);
+  });
+
   const footer = (
     <>
       {rebuild.error && <Notice tone="warning" message={rebuild.error} />}
@@ -51,7 +61,7 @@ export function TextCorrection({ text, extractedText }: TextCorrectionProps) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('imports.correction.open')} onLeave={leaveCorrection} />}
+      header={<ScreenHeader title={t('imports.correction.open')} />}
       footer={footer}
       isScrollable={false}
     >

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import type { ProgramProgress } from '../../domain/plan/programProgress';
 import { useStartStep } from '../../hooks/plan/useStartStep';
 import { useActiveSession } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
-import { layout } from '../../styles/layout';
 import { Button } from '../ui/Button';
+import { FooterActions } from './FooterActions';
 import { SkipStepButton } from './SkipStepButton';
 
 /** Starts or skips the current step, or offers a new goal when the program has none left. */
@@ -19,12 +18,14 @@ export function ProgramActions({ progress }: { progress: ProgramProgress }) {
   }
   const key = currentStep.topicId === activeTopicId ? 'resumeCurrent' : 'startCurrent';
   return (
-    <View style={layout.tightStack}>
-      <Button
-        label={t(`plan.step.${key}`, { number: currentStep.number })}
-        onPress={() => startStep(currentStep)}
-      />
-      <SkipStepButton progress={progress} />
-    </View>
+    <FooterActions
+      primary={
+        <Button
+          label={t(`plan.step.${key}`, { number: currentStep.number })}
+          onPress={() => startStep(currentStep)}
+        />
+      }
+      secondary={<SkipStepButton progress={progress} />}
+    />
   );
 }

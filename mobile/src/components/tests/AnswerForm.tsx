@@ -8,6 +8,7 @@ import { t } from '../../locales/i18n';
 import { setTypedText } from '../../store/testRunActions';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/tests/TestRunner.styles';
+import { FooterActions } from '../plan/FooterActions';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
@@ -84,16 +85,19 @@ export function AnswerForm({ test, run, isAutoFocused, onSubmit, onInputChange }
           </Touchable>
         )}
       </View>
-      <View style={layout.tightRow}>
-        <Button label={t('tests.question.skip')} variant="plain" onPress={() => onSubmit('')} />
-        <View style={layout.fill}>
+      <FooterActions
+        isInline
+        primary={
           <Button
             label={t('tests.question.check')}
             isDisabled={!canCheck}
             onPress={() => onSubmit(run.typedText)}
           />
-        </View>
-      </View>
+        }
+        secondary={
+          <Button label={t('tests.question.skip')} variant="plain" onPress={() => onSubmit('')} />
+        }
+      />
     </>
   );
 }

@@ -1,6 +1,8 @@
+import { View } from 'react-native';
 import { getFlashcard } from '../../domain/tests/testRun';
 import type { MemorizationTest } from '../../domain/types';
 import { t } from '../../locales/i18n';
+import { useStyles } from '../../styles/tests/TestRunner.styles';
 import { Icon } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
@@ -19,6 +21,7 @@ interface AnsweredItemsProps {
 }
 
 export function AnsweredItems({ kind, test, itemIndexes, isReversed }: AnsweredItemsProps) {
+  const styles = useStyles();
   if (itemIndexes.length === 0) return null;
   return (
     <Section title={t(`tests.result.${kind}`)} detail={String(itemIndexes.length)}>
@@ -30,7 +33,11 @@ export function AnsweredItems({ kind, test, itemIndexes, isReversed }: AnsweredI
               key={itemIndex}
               title={question}
               subtitle={answer}
-              leading={<Icon {...ICON_BY_KIND[kind]} size={24} />}
+              leading={
+                <View style={styles.itemIcon}>
+                  <Icon {...ICON_BY_KIND[kind]} size={24} />
+                </View>
+              }
             />
           );
         })}

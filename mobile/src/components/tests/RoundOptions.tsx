@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import type { MemorizationTest } from '../../domain/types';
-import { useSpokenLanguage } from '../../hooks/tests/useSpokenLanguage';
 import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { endRound } from '../../store/testRunActions';
+import { RowIcon } from '../settings/RowIcon';
 import { BottomSheet } from '../ui/BottomSheet';
 import { IconButton } from '../ui/IconButton';
-import { IconTile } from '../ui/IconTile';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { LanguagePicker } from './LanguagePicker';
+import { LanguageRow } from './LanguageRow';
 
 interface RoundOptionsProps {
   test: MemorizationTest;
@@ -18,7 +18,6 @@ interface RoundOptionsProps {
 
 export function RoundOptions({ test, isReversed }: RoundOptionsProps) {
   const account = useAccount();
-  const { language } = useSpokenLanguage(test, isReversed);
   const [page, setPage] = useState<'menu' | 'language' | null>(null);
   return (
     <>
@@ -37,16 +36,16 @@ export function RoundOptions({ test, isReversed }: RoundOptionsProps) {
             <LanguagePicker test={test} isReversed={isReversed} onPicked={() => setPage(null)} />
           ) : (
             <ListCard>
-              <ListRow
-                title={t('tests.language.title')}
-                subtitle={t(`tests.language.names.${language}`)}
-                leading={<IconTile icon="mic-outline" />}
+              <LanguageRow
+                test={test}
+                isReversed={isReversed}
                 onPress={() => setPage('language')}
               />
               <ListRow
                 title={t('tests.question.end')}
                 subtitle={t('tests.question.endDetail')}
-                leading={<IconTile icon="flag-outline" />}
+                leading={<RowIcon icon="flag-outline" />}
+                trailing={false}
                 onPress={() => endRound(account, test.id)}
               />
             </ListCard>

@@ -1,12 +1,12 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { getFlashcard, type TestRun } from '../../domain/tests/testRun';
 import type { MemorizationTest } from '../../domain/types';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import { advanceRun, overrideVerdict, submitAnswer } from '../../store/testRunActions';
-import { layout } from '../../styles/layout';
+import { FooterActions } from '../plan/FooterActions';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -25,30 +25,42 @@ export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestR
   // In a short window the keyboard leaves room for the question only.
   const isQuestionOnly = isShortWindow && input === 'keyboard' && !given;
   const total = run.itemIndexes.length;
+  const number = run.position + 1;
+  const isAnswered = given !== undefined;
+  const canOverride = given?.verdict === 'incorrect' && given.text !== '';
+
+  useEffect(() => {
+    if (isAnswered) return;
+    const announcement = t('tests.question.announcement', { number, total, question });
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [isAnswered, number, question, total]);
 
   const header = (
     <ScreenHeader
-      title={t('tests.question.position', { number: run.position + 1, total })}
+      title={t('tests.question.position', { number, total })}
       leaveAction="close"
       trailing={<RoundOptions test={test} isReversed={run.isReversed} />}
     />
   );
   const footer = given ? (
-    <View style={layout.tightRow}>
-      {given.verdict === 'incorrect' && given.text !== '' && (
-        <Button
-          label={t('tests.feedback.override')}
-          variant="plain"
-          onPress={() => overrideVerdict(account, test.id)}
-        />
-      )}
-      <View style={layout.fill}>
+    <FooterActions
+      isInline
+      primary={
         <Button
           label={t(run.answers.length === total ? 'tests.feedback.finish' : 'tests.feedback.next')}
           onPress={() => advanceRun(account, test.id)}
         />
-      </View>
-    </View>
+      }
+      secondary={
+        canOverride && (
+          <Button
+            label={t('tests.feedback.override')}
+            variant="plain"
+            onPress={() => overrideVerdict(account, test.id)}
+          />
+        )
+      }
+    />
   ) : (
     <AnswerForm
       test={test}
@@ -66,8 +78,8 @@ export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestR
       <QuestionCard
         testTitle={test.title}
         question={question}
-        remainingCount={total - run.position - 1}
-        isAnswered={given !== undefined}
+        remainingCount={total - number}
+        isAnswered={isAnswered}
         isShortWindow={isShortWindow}
         isCompact={isQuestionOnly}
       />

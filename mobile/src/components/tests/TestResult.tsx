@@ -8,6 +8,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { clearRun, startRound } from '../../store/testRunActions';
 import { useStyles } from '../../styles/tests/TestRunner.styles';
+import { FooterActions } from '../plan/FooterActions';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -35,27 +36,27 @@ export function TestResult({ test, run }: { test: MemorizationTest; run: TestRun
     [account, navigation, test.id],
   );
 
-  const footer = (
-    <>
-      {hasNextRound && (
-        <Button
-          label={t('tests.result.nextRound')}
-          onPress={() => startRound(account, test, run.isReversed)}
-        />
-      )}
-      {!hasNextRound && hasMistakes && (
-        <Button
-          label={t('tests.result.repeat', { count: missedIndexes.length })}
-          onPress={() => startRound(account, test, run.isReversed, missedIndexes)}
-        />
-      )}
-      <Button
-        label={t('common.done')}
-        variant={hasNextRound || hasMistakes ? 'plain' : 'primary'}
-        onPress={() => navigation.goBack()}
-      />
-    </>
+  const continueButton = hasNextRound ? (
+    <Button
+      label={t('tests.result.nextRound')}
+      onPress={() => startRound(account, test, run.isReversed)}
+    />
+  ) : (
+    <Button
+      label={t('tests.result.repeat', { count: missedIndexes.length })}
+      onPress={() => startRound(account, test, run.isReversed, missedIndexes)}
+    />
   );
+  const doneProps = { label: t('common.done'), onPress: () => navigation.goBack() };
+  const footer =
+    hasNextRound || hasMistakes ? (
+      <FooterActions
+        primary={continueButton}
+        secondary={<Button {...doneProps} variant="plain" />}
+      />
+    ) : (
+      <Button {...doneProps} />
+    );
 
   return (
     <Screen header={<ScreenHeader title={test.title} leaveAction="close" />} footer={footer}>

@@ -33,7 +33,11 @@ export function TestSummaryCard({ test, progress }: TestSummaryCardProps) {
         <>
           <ProgressBar progress={knownCount / itemCount} color="success" />
           <AppText variant="caption" color="textSecondary">
-            {t('tests.overview.lastRound', { score: lastRoundScore })}
+            {t('tests.overview.lastRound', {
+              known: knownCount,
+              total: itemCount,
+              score: lastRoundScore,
+            })}
           </AppText>
         </>
       )}

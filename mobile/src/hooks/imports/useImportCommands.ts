@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { t } from '../../locales/i18n';
 import type { ImportRebuild } from '../../services/api/generated';
 import { discardImport, rebuildImport } from '../../store/importActions';
@@ -10,7 +11,11 @@ import { useConfirm } from '../useConfirm';
 export function useRebuild() {
   const account = useAccount();
   const confirm = useConfirm();
-  const action = useAsyncAction((rebuild: ImportRebuild) => rebuildImport(account, rebuild));
+  const [lastRebuild, setLastRebuild] = useState<ImportRebuild | null>(null);
+  const action = useAsyncAction((rebuild: ImportRebuild) => {
+    setLastRebuild(rebuild);
+    return rebuildImport(account, rebuild);
+  });
 
   async function confirmRebuild(rebuild: ImportRebuild): Promise<void> {
     const { items, steps } = account.drafts.import.edits.getState();
@@ -24,7 +29,12 @@ export function useRebuild() {
     if (isConfirmed) action.run(rebuild);
   }
 
-  return { ...action, run: (rebuild: ImportRebuild) => void confirmRebuild(rebuild) };
+  return {
+    ...action,
+    /** The type that the running rebuild was asked for. */
+    pendingClassification: (action.isRunning ? lastRebuild?.classification : null) ?? null,
+    run: (rebuild: ImportRebuild) => void confirmRebuild(rebuild),
+  };
 }
 
 export function useDiscardImport(): () => void {

@@ -9,6 +9,7 @@ import {
   takePhoto,
   type SelectionProblem,
 } from '../../store/importSourceActions';
+import { submitImport } from '../../store/importUpload';
 import { useAccount } from '../useAccount';
 import { useAsyncAction } from '../useAsyncAction';
 
@@ -42,5 +43,12 @@ export function useNotesSelection() {
     isPicking: pick.isRunning,
     isCameraDenied: problem === 'cameraDenied',
     problemMessage: pick.error ?? (problem ? describeProblem(problem) : uploadError),
+    submitNotes(): void {
+      setProblem(null);
+      pick.clearError();
+      submitImport(account);
+    },
   };
 }
+
+export type NotesSelectionState = ReturnType<typeof useNotesSelection>;

@@ -1,13 +1,19 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { getTestProgress, type TestProgress } from '../../domain/tests/testProgress';
-import type { MemorizationTest } from '../../domain/types';
+import type { MemorizationTest, TestAttempt } from '../../domain/types';
 import { useAccount } from '../useAccount';
 
+/** Sorted from oldest to newest. */
+export function useTestAttempts(testId: string): TestAttempt[] {
+  return useStore(
+    useAccount().plan,
+    useShallow(({ testAttempts }) => testAttempts.filter((attempt) => attempt.testId === testId)),
+  );
+}
+
 export function useTestProgress(test: MemorizationTest): TestProgress {
-  const testAttempts = useStore(useAccount().plan, (state) => state.testAttempts);
-  return useMemo(() => {
-    const attempts = testAttempts.filter(({ testId }) => testId === test.id);
-    return getTestProgress(test, attempts);
-  }, [test, testAttempts]);
+  const attempts = useTestAttempts(test.id);
+  return useMemo(() => getTestProgress(test, attempts), [attempts, test]);
 }

@@ -2,16 +2,9 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   titleInput: { minHeight: sizes.touchTarget },
-  footerRow: {
-    flexDirection: 'row-reverse',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  // A virtualized list cannot sit inside a card, so each row draws its own segment of one.
-  list: { gap: 0 },
   listHeader: { gap: spacing.lg, paddingBottom: spacing.md },
-  listFooter: { gap: spacing.lg },
+  listSection: { gap: spacing.lg },
+  // A virtualized list cannot sit inside a card, so each row draws its own segment of one.
   segment: {
     paddingHorizontal: spacing.card,
     borderLeftWidth: 1,

@@ -1,15 +1,7 @@
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, spacing } from '../theme';
 
-export const useStyles = createStyles(({ colors }) => ({
-  outcomes: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs },
-  outcome: {
-    flex: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.md,
-    borderRadius: radii.md,
-    backgroundColor: colors.card,
-  },
+export const useStyles = createStyles(() => ({
+  outcomes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xl, paddingTop: spacing.xs },
   privacy: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ export const useStyles = createStyles(({ colors }) => ({
   correctSegment: { backgroundColor: colors.success },
   missedSegment: { backgroundColor: colors.inputBorder },
   summaryCard: { alignItems: 'center', paddingVertical: spacing.xl },
+  itemIcon: { alignSelf: 'flex-start' },
   feedback: { borderRadius: radii.lg, padding: spacing.card, gap: spacing.sm },
   correct: { backgroundColor: colors.successTint },
   incorrect: { backgroundColor: colors.inset },

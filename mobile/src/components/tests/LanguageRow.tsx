@@ -1,0 +1,23 @@
+import type { MemorizationTest } from '../../domain/types';
+import { useSpokenLanguage } from '../../hooks/tests/useSpokenLanguage';
+import { t } from '../../locales/i18n';
+import { RowIcon } from '../settings/RowIcon';
+import { ListRow } from '../ui/ListRow';
+
+interface LanguageRowProps {
+  test: MemorizationTest;
+  isReversed: boolean;
+  onPress: () => void;
+}
+
+export function LanguageRow({ test, isReversed, onPress }: LanguageRowProps) {
+  const { language } = useSpokenLanguage(test, isReversed);
+  return (
+    <ListRow
+      title={t('tests.language.title')}
+      subtitle={t(`tests.language.names.${language}`)}
+      leading={<RowIcon icon="mic-outline" />}
+      onPress={onPress}
+    />
+  );
+}
