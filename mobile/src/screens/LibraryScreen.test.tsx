@@ -51,3 +51,14 @@ test('says when nothing matches', async () => {
 
   expect(screen.getByText('No topics found')).toBeOnTheScreen();
 });
+
+test('carries a search without results into a goal', async () => {
+  await openLibrary();
+  fireEvent.changeText(screen.getByRole('searchbox'), 'zebra stripes');
+  await advanceTime();
+
+  await pressButton('Set a goal');
+
+  const goalField = screen.getByLabelText('What do you want to understand?');
+  expect(goalField).toHaveDisplayValue('zebra stripes');
+});

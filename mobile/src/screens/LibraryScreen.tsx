@@ -1,24 +1,26 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { SectionList } from 'react-native';
 import { LibraryFilters } from '../components/library/LibraryFilters';
+import { NoTopicsFound } from '../components/library/NoTopicsFound';
 import { SearchBar } from '../components/library/SearchBar';
 import { SubjectHeading } from '../components/library/SubjectHeading';
 import { TopicRow } from '../components/library/TopicRow';
-import { groupBySubject } from '../components/library/topicSections';
-import { Button } from '../components/ui/Button';
+import { groupBySubject, type TopicSection } from '../components/library/topicSections';
 import { Divider } from '../components/ui/Divider';
-import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import type { Topic } from '../domain/types';
 import { useLibrary } from '../hooks/library/useLibrary';
 import { useIsPro } from '../hooks/useAccount';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useStartTopic } from '../hooks/useStartTopic';
 import { t } from '../locales/i18n';
-import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
 
-export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
+export function LibraryScreen() {
   const isPro = useIsPro();
+  const isLargeText = useIsLargeText();
+  const listRef = useRef<SectionList<Topic, TopicSection>>(null);
   const startTopic = useStartTopic();
   const { filter, topics, totalCount, bestScoreByTopicId, changeFilter, resetFilter } =
     useLibrary();
@@ -27,24 +29,28 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const sections = useMemo(
     () =>
       isSearching && topics.length > 0
-        ? [{ key: 'results', title: '', data: topics }]
+        ? [{ key: 'results', title: t('library.results'), data: topics }]
         : groupBySubject(topics),
     [isSearching, topics],
   );
+
+  function changeQuery(query: string): void {
+    changeFilter({ query });
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <Screen header={<ScreenHeader title={t('library.title')} />} isScrollable={false}>
       <SearchBar
         label={t('library.search', { count: totalCount })}
         query={filter.query}
-        onChange={(query) => changeFilter({ query })}
+        onChange={changeQuery}
       />
       <SectionList
+        ref={listRef}
         sections={sections}
-        renderSectionHeader={({ section }) =>
-          isSearching ? null : <SubjectHeading title={section.title} />
-        }
-        stickySectionHeadersEnabled
+        renderSectionHeader={({ section }) => <SubjectHeading section={section} />}
+        stickySectionHeadersEnabled={!isLargeText}
         keyExtractor={({ id }) => id}
         renderItem={({ item: topic }) => (
           <TopicRow
@@ -54,22 +60,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           />
         )}
         ListHeaderComponent={
-          <LibraryFilters filter={filter} resultCount={topics.length} onChange={changeFilter} />
+          <LibraryFilters filter={filter} hasResults={topics.length > 0} onChange={changeFilter} />
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title={t('library.noResults.title')}
-            message={t('library.noResults.message')}
-          >
-            <Button label={t('library.noResults.reset')} variant="outline" onPress={resetFilter} />
-            <Button
-              label={t('library.noResults.goal')}
-              variant="plain"
-              onPress={() => navigation.navigate('Goal')}
-            />
-          </EmptyState>
-        }
+        ListEmptyComponent={<NoTopicsFound query={filter.query.trim()} onReset={resetFilter} />}
         ItemSeparatorComponent={Divider}
         contentContainerStyle={layout.listContent}
         keyboardShouldPersistTaps="handled"

@@ -42,7 +42,7 @@ test('a day opens its result, loaded from the server', async () => {
   server.handle('GET /sessions/*', () => ({ body: session }));
 
   await pressButton(/13 January/);
-  await pressButton(/^How vaccines work, 13 Jan/);
+  await pressButton(/^How vaccines work, Health/);
 
   expect(screen.getByText('my earlier words')).toBeOnTheScreen();
 });
@@ -52,7 +52,7 @@ test('a result that is not on the phone says that it needs a connection', async 
   server.isReachable = false;
 
   await pressButton(/13 January/);
-  await pressButton(/^How vaccines work, 13 Jan/);
+  await pressButton(/^How vaccines work, Health/);
 
   expect(screen.getByText('Connect to the internet to load it.')).toBeOnTheScreen();
 });

@@ -31,6 +31,12 @@ test('describes the chart to a screen reader', async () => {
   expect(screen.getByLabelText(/Accuracy went from 4.0 to 9.0/)).toBeOnTheScreen();
 });
 
+test('describes a single week without a trend', async () => {
+  await openReports([buildInDepthSummary('2027-01-14', 9)]);
+
+  expect(screen.getByLabelText(/Accuracy was 9.0/)).toBeOnTheScreen();
+});
+
 test('a longer range includes older sessions', async () => {
   await openReports([buildInDepthSummary('2026-06-01', 4), buildInDepthSummary('2027-01-14', 9)]);
 

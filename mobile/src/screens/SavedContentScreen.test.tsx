@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildDerivedTest,
   buildImportSummary,
   buildSavedProgram,
 } from '../../test/accountFactories';
 import { buildImport } from '../../test/importFactories';
+import { buildUserTopic } from '../../test/planFactories';
 import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
 import { buildErrorReply } from '../../test/stubServer';
 import type { ImportSummary } from '../services/api/generated';
@@ -79,6 +80,26 @@ test('deletes a program offline and sends the deletion later', async () => {
   await advanceTime(2000);
 
   expect(server.requests.map(({ route }) => route)).toContain(`DELETE /programs/${program.id}`);
+});
+
+test('loads the imports when the connection returns', async () => {
+  const device = await openSavedContent(null);
+  act(() => device.setOnline(false));
+  device.server.handle('GET /imports', () => ({ body: [notes] }));
+
+  act(() => device.setOnline(true));
+  await advanceTime();
+
+  expect(screen.getByText('Biology notes')).toBeOnTheScreen();
+});
+
+test('deletes a saved topic', async () => {
+  await openSavedContent([], { topics: [buildUserTopic({ isStandalone: true })] });
+
+  await pressButton('Delete Sourdough');
+  await pressButton('Delete topic');
+
+  expect(screen.getByText('Nothing added yet')).toBeOnTheScreen();
 });
 
 describe('an unfinished import without a draft on this phone', () => {

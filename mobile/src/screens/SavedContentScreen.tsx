@@ -1,4 +1,4 @@
-import { SectionList, View } from 'react-native';
+import { SectionList } from 'react-native';
 import { ImportDeletionSheet } from '../components/settings/ImportDeletionSheet';
 import { SavedItemRow } from '../components/settings/SavedItemRow';
 import { Button } from '../components/ui/Button';
@@ -8,14 +8,14 @@ import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Section } from '../components/ui/Section';
-import { Skeleton } from '../components/ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '../components/ui/Skeleton';
 import { useResumeImport } from '../hooks/imports/useResumeImport';
 import type { useImportList } from '../hooks/settings/useImportList';
 import { useSavedContent } from '../hooks/settings/useSavedContent';
 import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
-import { spacing } from '../styles/theme';
+import { radii, spacing } from '../styles/theme';
 
 const ROW_HEIGHT = 56;
 
@@ -23,10 +23,10 @@ function ImportListStatus({ importList }: { importList: ReturnType<typeof useImp
   return (
     <Section title={t('settings.saved.sections.imports')}>
       {importList.error === null ? (
-        <View aria-busy aria-label={t('common.loading')} style={layout.stack}>
-          <Skeleton height={ROW_HEIGHT} />
-          <Skeleton height={ROW_HEIGHT} />
-        </View>
+        <SkeletonGroup>
+          <Skeleton height={ROW_HEIGHT} radius={radii.md} />
+          <Skeleton height={ROW_HEIGHT} radius={radii.md} />
+        </SkeletonGroup>
       ) : (
         <Notice
           tone="warning"

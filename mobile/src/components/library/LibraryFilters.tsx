@@ -6,18 +6,17 @@ import { useIsPro } from '../../hooks/useAccount';
 import { formatDifficulty } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
-import { AppText } from '../ui/AppText';
 import { CategoryPills } from '../ui/CategoryPills';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 
 interface LibraryFiltersProps {
   filter: LibraryFilter;
-  resultCount: number;
+  hasResults: boolean;
   onChange: (changes: Partial<LibraryFilter>) => void;
 }
 
-export function LibraryFilters({ filter, resultCount, onChange }: LibraryFiltersProps) {
+export function LibraryFilters({ filter, hasResults, onChange }: LibraryFiltersProps) {
   const navigation = useNavigation();
   const isPro = useIsPro();
   return (
@@ -34,17 +33,8 @@ export function LibraryFilters({ filter, resultCount, onChange }: LibraryFilters
             }
           />
         ))}
-        <AppText
-          aria-live="polite"
-          variant="caption"
-          color="textSecondary"
-          align="right"
-          style={layout.grow}
-        >
-          {t('library.count', { count: resultCount })}
-        </AppText>
       </View>
-      {!isPro && resultCount > 0 && (
+      {!isPro && hasResults && (
         <Notice
           icon="lock-closed-outline"
           message={t('library.readOnly')}

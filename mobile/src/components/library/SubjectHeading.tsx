@@ -1,11 +1,14 @@
+import { View } from 'react-native';
+import { t } from '../../locales/i18n';
 import { useStyles } from '../../styles/library/SubjectHeading.styles';
-import { AppText } from '../ui/AppText';
+import { Section } from '../ui/Section';
+import type { TopicSection } from './topicSections';
 
-export function SubjectHeading({ title }: { title: string }) {
+export function SubjectHeading({ section: { title, data } }: { section: TopicSection }) {
   const styles = useStyles();
   return (
-    <AppText role="heading" variant="section" style={styles.heading}>
-      {title}
-    </AppText>
+    <View style={styles.heading}>
+      <Section title={title} detail={t('library.count', { count: data.length })} />
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import {
   type MedalCell,
 } from '../../domain/progress/medals';
 import { DIFFICULTIES } from '../../domain/types';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDifficulty } from '../../locales/format';
 import { t } from '../../locales/i18n';
@@ -16,12 +17,19 @@ import { useStyles } from '../../styles/medals/MedalGrid.styles';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { CategoryIcon } from '../ui/CategoryIcon';
+import { MedalImage } from '../ui/MedalImage';
 import { Ring } from '../ui/Ring';
 import { Touchable } from '../ui/Touchable';
-import { MedalImage } from '../ui/MedalImage';
+
+const MEDAL_SIZE = 42;
+const LARGE_MEDAL_SIZE = 68;
+/** The share of the ring's diameter that an earned medal fills. */
+const MEDAL_SHARE = 0.78;
 
 function MedalButton({ cell, onPress }: { cell: MedalCell; onPress: () => void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const size = isLargeText ? LARGE_MEDAL_SIZE : MEDAL_SIZE;
   const count = cell.passes.length;
   const tier = getMedals(cell).at(-1)?.tier;
   const nextTier = getNextTier(cell);
@@ -32,19 +40,23 @@ function MedalButton({ cell, onPress }: { cell: MedalCell; onPress: () => void }
     progress: required ? t('medals.progress', { count, required }) : t('medals.passes', { count }),
   });
   return (
-    <Touchable label={label} onPress={onPress} style={styles.column}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.column, isLargeText && styles.wideColumn]}
+    >
       {required ? (
-        <Ring progress={count / required} size={42} strokeWidth={2.5}>
+        <Ring progress={count / required} size={size} strokeWidth={2.5}>
           {tier ? (
-            <MedalImage tier={tier} size={33} />
+            <MedalImage tier={tier} size={size * MEDAL_SHARE} />
           ) : (
-            <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            <AppText variant="label" color="textSecondary">
               {count}/{required}
             </AppText>
           )}
         </Ring>
       ) : (
-        <MedalImage tier="gold" size={42} />
+        <MedalImage tier="gold" size={size} />
       )}
     </Touchable>
   );
@@ -58,13 +70,18 @@ interface MedalGridProps {
 export function MedalGrid({ grid, onSelect }: MedalGridProps) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  // With large text, a category's name takes a line of its own above its medals.
+  const isLargeText = useIsLargeText();
   return (
-    <Card style={styles.card}>
+    <Card style={isLargeText ? undefined : styles.card}>
       <View aria-hidden style={styles.row}>
-        <View style={layout.fill} />
         {DIFFICULTIES.map((difficulty) => (
-          <View key={difficulty} style={styles.column}>
-            <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1}>
+          <View key={difficulty} style={[styles.column, isLargeText && styles.wideColumn]}>
+            <AppText
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={isLargeText ? 1.6 : 1}
+            >
               {formatDifficulty(difficulty)}
             </AppText>
           </View>
@@ -72,9 +89,13 @@ export function MedalGrid({ grid, onSelect }: MedalGridProps) {
       </View>
       {grid.map(({ category, cells }) => (
         <View key={category} style={styles.row}>
-          <View aria-hidden style={[layout.fill, layout.tightRow]}>
-            {!isNarrow && <CategoryIcon category={category} size={30} />}
-            <AppText variant="captionStrong" maxFontSizeMultiplier={1.2} style={layout.shrink}>
+          <View aria-hidden style={[layout.tightRow, isLargeText ? styles.wideName : layout.fill]}>
+            {(isLargeText || !isNarrow) && <CategoryIcon category={category} size={30} />}
+            <AppText
+              variant="captionStrong"
+              maxFontSizeMultiplier={isLargeText ? 2 : 1.2}
+              style={layout.shrink}
+            >
               {t(`common.category.${category}`)}
             </AppText>
           </View>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { getOverallScore } from '../../domain/progress/sessionSummary';
 import type { PracticeSessionSummary } from '../../domain/types';
-import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { Badge } from '../ui/Badge';
@@ -16,22 +15,30 @@ interface SessionListSheetProps {
   title: string;
   /** Sorted by submission time. The sheet lists the newest first. */
   sessions: readonly PracticeSessionSummary[];
+  /** Returns the subtitle of a session's row. */
+  describeSession: (session: PracticeSessionSummary) => string;
   header?: ReactElement;
   onClose: () => void;
 }
 
-export function SessionListSheet({ title, sessions, header, onClose }: SessionListSheetProps) {
+export function SessionListSheet({
+  title,
+  sessions,
+  describeSession,
+  header,
+  onClose,
+}: SessionListSheetProps) {
   const navigation = useNavigation();
 
   function renderSession({ item: session }: { item: PracticeSessionSummary }) {
     const score = getOverallScore(session);
-    const date = formatLocalDate(session.localDate, 'd MMM yyyy');
+    const subtitle = describeSession(session);
     return (
       <ListRow
         leading={<CategoryIcon category={session.category} />}
         title={session.topicTitle}
-        subtitle={date}
-        label={`${session.topicTitle}, ${date}, ${t('medals.sessionScore', { score })}`}
+        subtitle={subtitle}
+        label={`${session.topicTitle}, ${subtitle}, ${t('medals.sessionScore', { score })}`}
         trailing={<Badge label={String(score)} tone={session.isPassed ? 'success' : 'neutral'} />}
         onPress={() => {
           onClose();

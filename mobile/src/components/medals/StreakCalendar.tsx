@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   getMonth,
   getMonthWeeks,
@@ -8,11 +8,10 @@ import {
   getWeekDates,
 } from '../../domain/time/calendar';
 import type { LocalDate } from '../../domain/time/localDate';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
-import { useStyles } from '../../styles/medals/StreakCalendar.styles';
+import { MIN_INSET_WIDTH, useStyles } from '../../styles/medals/StreakCalendar.styles';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -64,7 +63,7 @@ function CalendarDay({
 export function StreakCalendar(props: StreakCalendarProps) {
   const { activeDates, today } = props;
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WIDTH;
   const [month, setMonth] = useState(getMonth(today));
   const hasEarlierDates = [...activeDates].some((date) => date < month);
 
@@ -96,6 +95,7 @@ export function StreakCalendar(props: StreakCalendarProps) {
             variant="label"
             color="textSecondary"
             align="center"
+            maxFontSizeMultiplier={1.4}
             style={layout.fill}
           >
             {formatLocalDate(date, 'EEEEE')}

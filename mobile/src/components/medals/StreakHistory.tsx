@@ -4,6 +4,7 @@ import { useSessions, useToday } from '../../hooks/useAccount';
 import { useStreak } from '../../hooks/useStreak';
 import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
+import { formatCellName } from '../../locales/medalText';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
 import { StatRow } from '../ui/StatRow';
@@ -35,6 +36,7 @@ export function StreakHistory() {
           sessions={sessions.filter(
             ({ localDate, state }) => localDate === selectedDate && state === 'scored',
           )}
+          describeSession={formatCellName}
           onClose={() => setSelectedDate(null)}
         />
       )}

@@ -14,6 +14,8 @@ import { AppText } from '../ui/AppText';
 type Dimension = (typeof SCORE_DIMENSIONS)[number];
 
 const GRID_SCORES = [10, 5, 0];
+/** A longer range is labelled with months. */
+const MAX_DATED_WEEK_COUNT = 26;
 /** Each line has its own dash pattern, so that colour is never the only cue. */
 const STROKE_BY_DIMENSION: Record<Dimension, { color: ColorName; dashes?: number[] }> = {
   informativeness: { color: 'text' },
@@ -62,7 +64,8 @@ export function ScoreChart({ weeks }: { weeks: readonly WeekReport[] }) {
     first: weeklyAverages[0]?.[dimension].toFixed(1),
     last: weeklyAverages.at(-1)?.[dimension].toFixed(1),
   }));
-  const trends = dimensions.map((values) => t('reports.trend', values)).join(' ');
+  const trendKey = weeklyAverages.length > 1 ? 'reports.trend' : 'reports.singleWeek';
+  const trends = dimensions.map((values) => t(trendKey, values)).join(' ');
 
   return (
     <View
@@ -110,7 +113,11 @@ export function ScoreChart({ weeks }: { weeks: readonly WeekReport[] }) {
                 color="textSecondary"
                 maxFontSizeMultiplier={1.4}
               >
-                {week && formatLocalDate(week.weekStart, weeks.length > 26 ? 'MMM yyyy' : 'd MMM')}
+                {week &&
+                  formatLocalDate(
+                    week.weekStart,
+                    weeks.length > MAX_DATED_WEEK_COUNT ? 'MMM yyyy' : 'd MMM',
+                  )}
               </AppText>
             ))}
           </View>

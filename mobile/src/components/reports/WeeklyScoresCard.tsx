@@ -4,25 +4,17 @@ import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+import { ChangeBadge } from './ChangeBadge';
 import { ScoreChart } from './ScoreChart';
-
-function ChangeBadge({ points }: { points: number }) {
-  if (points === 0) return <Badge label={t('reports.level')} />;
-  return points > 0 ? (
-    <Badge icon="arrow-up" tone="success" label={t('reports.up', { points })} />
-  ) : (
-    <Badge icon="arrow-down" label={t('reports.down', { points: -points })} />
-  );
-}
 
 export function WeeklyScoresCard({ weeks }: { weeks: readonly WeekReport[] }) {
   const latestIndex = weeks.findLastIndex(({ averages }) => averages !== null);
   const latest = weeks[latestIndex];
-  if (!latest?.averages)
+  if (!latest?.averages) {
     return <Notice icon="stats-chart-outline" message={t('reports.noScores')} />;
+  }
   const previous = weeks[latestIndex - 1]?.averages;
 
   return (
@@ -35,7 +27,12 @@ export function WeeklyScoresCard({ weeks }: { weeks: readonly WeekReport[] }) {
         </AppText>
         <View style={layout.wrap}>
           <AppText variant="score">{latest.averages.overall}</AppText>
-          {previous && <ChangeBadge points={latest.averages.overall - previous.overall} />}
+          {previous && (
+            <ChangeBadge
+              difference={latest.averages.overall - previous.overall}
+              formatLabel={(direction, points) => t(`reports.${direction}`, { points })}
+            />
+          )}
         </View>
       </View>
       <ScoreChart weeks={weeks} />

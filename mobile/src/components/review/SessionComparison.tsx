@@ -12,22 +12,14 @@ import { useSessions } from '../../hooks/useAccount';
 import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
+import { ChangeBadge } from '../reports/ChangeBadge';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { CoverageList } from './CoverageList';
-
-function DifferenceBadge({ difference }: { difference: number }) {
-  const points = Math.abs(difference);
-  if (difference === 0) return <Badge label={t('plan.comparison.same')} />;
-  if (difference < 0)
-    return <Badge icon="arrow-down" label={t('plan.comparison.down', { points })} />;
-  return <Badge tone="success" icon="arrow-up" label={t('plan.comparison.up', { points })} />;
-}
 
 function ScoreChangeRow({ change: { kind, previous, current } }: { change: ScoreChange }) {
   const name = t(`plan.comparison.${kind}`);
@@ -43,7 +35,10 @@ function ScoreChangeRow({ change: { kind, previous, current } }: { change: Score
           {name}
         </AppText>
       </View>
-      <DifferenceBadge difference={current - previous} />
+      <ChangeBadge
+        difference={current - previous}
+        formatLabel={(direction, points) => t(`plan.comparison.${direction}`, { points })}
+      />
     </View>
   );
 }

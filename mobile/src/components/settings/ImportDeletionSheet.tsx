@@ -14,6 +14,7 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+import { SheetButton } from '../ui/SheetButton';
 import { SwitchRow } from './SwitchRow';
 
 interface ImportDeletionSheetProps {
@@ -63,7 +64,7 @@ export function ImportDeletionSheet({ record, onDeleted, onClose }: ImportDeleti
           isLoading={deleting.isRunning}
           onPress={deleting.run}
         />
-        <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
+        <SheetButton label={t('common.cancel')} variant="plain" onPress={onClose} />
       </View>
     </BottomSheet>
   );

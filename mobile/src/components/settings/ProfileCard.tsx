@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getLocalDate } from '../../domain/time/localDate';
 import { useSubscription } from '../../hooks/pro/useSubscription';
 import { useUser } from '../../hooks/useAccount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
@@ -47,13 +48,14 @@ function Avatar({ email }: { email: string }) {
 export function ProfileCard() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { email, createdAt, timezone } = useUser();
   const { isPro, statusText } = useSubscription();
   const month = formatLocalDate(getLocalDate(Date.parse(createdAt), timezone), 'MMMM yyyy');
   return (
     <Card variant="hero" style={styles.card}>
       <View style={layout.row}>
-        <Avatar email={email} />
+        {!isLargeText && <Avatar email={email} />}
         <View style={layout.fill}>
           <EmailAddress email={email} />
           <AppText variant="caption" color="textSecondary">

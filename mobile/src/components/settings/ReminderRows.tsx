@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { formatTimeOfDay } from '../../domain/reminders/timeOfDay';
 import { useReminderSetting } from '../../hooks/reminders/useReminderSetting';
 import { useServices } from '../../hooks/useApp';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../locales/i18n';
 import { Badge } from '../ui/Badge';
 import { BottomSheet } from '../ui/BottomSheet';
-import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
+import { SheetButton } from '../ui/SheetButton';
 import { RowIcon } from './RowIcon';
 import { RowNotice } from './RowNotice';
 import { SwitchRow } from './SwitchRow';
@@ -16,24 +17,29 @@ import { SwitchRow } from './SwitchRow';
 function ReminderTimeRow({ time, onSave }: { time: string; onSave: (time: string) => void }) {
   const { TimePicker } = useServices();
   const [draftTime, setDraftTime] = useState<string | null>(null);
+  const isLargeText = useIsLargeText();
+  const timeText = formatTimeOfDay(time);
   const title = t('reminders.time.label');
   return (
     <>
       <ListRow
         title={title}
-        label={`${title}, ${formatTimeOfDay(time)}`}
+        label={`${title}, ${timeText}`}
+        subtitle={isLargeText ? timeText : undefined}
         leading={<RowIcon icon="time-outline" />}
         trailing={
-          <View>
-            <Badge label={formatTimeOfDay(time)} />
-          </View>
+          isLargeText ? undefined : (
+            <View>
+              <Badge label={timeText} />
+            </View>
+          )
         }
         onPress={() => setDraftTime(time)}
       />
       {draftTime !== null && (
         <BottomSheet isVisible title={title} onClose={() => setDraftTime(null)}>
           <TimePicker time={draftTime} onChange={setDraftTime} />
-          <Button
+          <SheetButton
             label={t('common.save')}
             onPress={() => {
               onSave(draftTime);

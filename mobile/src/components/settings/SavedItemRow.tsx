@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { getLocalDate } from '../../domain/time/localDate';
 import { getSavedItemTitle, type SavedItem } from '../../hooks/settings/useSavedContent';
 import { useUser } from '../../hooks/useAccount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDifficulty, formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import type { ImportSummary } from '../../services/api/generated';
@@ -58,6 +59,7 @@ interface SavedItemRowProps {
 
 export function SavedItemRow({ item, onResumeImport, onDelete }: SavedItemRowProps) {
   const { timezone } = useUser();
+  const isLargeText = useIsLargeText();
   const title = getSavedItemTitle(item);
   const isUnfinishedImport = item.kind === 'import' && item.record.status !== 'accepted';
   return (
@@ -66,7 +68,7 @@ export function SavedItemRow({ item, onResumeImport, onDelete }: SavedItemRowPro
         <ListRow
           title={title}
           subtitle={joinDetails(listDetails(item, timezone))}
-          leading={<SavedItemIcon item={item} />}
+          leading={!isLargeText && <SavedItemIcon item={item} />}
           onPress={isUnfinishedImport ? () => onResumeImport(item.record.id) : undefined}
         />
       </View>

@@ -4,10 +4,12 @@ import { t } from '../../locales/i18n';
 import { getErrorMessage } from '../../services/api/apiError';
 import type { ImportSummary } from '../../services/api/generated';
 import { useAccount } from '../useAccount';
+import { useIsOnline } from '../useApp';
 
-/** Imports live only on the server, so the list loads each time its screen gains focus. */
+/** Imports live only on the server, so the list loads on focus and on reconnection. */
 export function useImportList() {
   const { api } = useAccount();
+  const isOnline = useIsOnline();
   const [imports, setImports] = useState<ImportSummary[] | null>(null);
   const [error, setError] = useState<string | null>(null);
 
@@ -18,7 +20,12 @@ export function useImportList() {
       (cause: unknown) => setError(getErrorMessage(cause, t('settings.saved.offline'))),
     );
   }, [api]);
-  useFocusEffect(loadImports);
+  useFocusEffect(
+    useCallback(() => {
+      if (isOnline) loadImports();
+      else setError(t('settings.saved.offline'));
+    }, [isOnline, loadImports]),
+  );
 
   return {
     imports: imports ?? [],

@@ -1,5 +1,8 @@
 import { createStyles, radii, sizes, spacing } from '../theme';
 
+/** The narrowest window that fits seven touch targets inside the gutters, padding and border. */
+export const MIN_INSET_WIDTH = 7 * sizes.touchTarget + 2 * (spacing.xl + spacing.sm + 1);
+
 export const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, padding: spacing.sm },
   // Seven 44-point targets need the gutters of a 320-point screen.
