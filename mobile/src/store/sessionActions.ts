@@ -10,7 +10,7 @@ import { hasPro } from './profileActions';
 import type { CachedSession } from './sessionCacheStore';
 import { discardRejectedTasks } from './sync/outbox';
 
-export const IN_DEPTH_TIMEOUT_MS = 20_000;
+const IN_DEPTH_TIMEOUT_MS = 20_000;
 
 function storeSession(
   account: Account,

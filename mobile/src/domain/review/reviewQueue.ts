@@ -2,7 +2,7 @@ import { getDayNumber, type LocalDate } from '../time/localDate';
 import type { PracticeSessionSummary, Topic } from '../types';
 import { getRetrievability, type ReviewSchedule, type SchedulesByTopicId } from './reviewSchedule';
 
-export const MAX_DAILY_REVIEW_COUNT = 3;
+const MAX_DAILY_REVIEW_COUNT = 3;
 
 export interface DueReview {
   topic: Topic;

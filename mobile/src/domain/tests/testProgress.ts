@@ -1,7 +1,7 @@
 import { getRoundedPercentage } from '../percentage';
 import type { MemorizationTest, TestAttempt } from '../types';
 
-export const ROUND_SIZE = 20;
+const ROUND_SIZE = 20;
 /** A test of up to this many items runs whole, so that no round is left with only a few. */
 const MAX_SINGLE_ROUND_SIZE = 25;
 
