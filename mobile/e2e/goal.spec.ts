@@ -68,6 +68,12 @@ test('a dragged step keeps its new position after a restart', async ({
   const [first, second, third, ...rest] = await readStepTitles(phone);
   const expectedTitles = [second, third, first, ...rest];
 
+  // The list ignores a drag until it has measured its rows and positioned them absolutely.
+  await page
+    .getByTestId('step-handle-1')
+    .locator('xpath=ancestor::*[contains(@style, "absolute")]')
+    .first()
+    .waitFor();
   await page.getByTestId('step-handle-1').hover();
   const target = (await page.getByTestId('step-handle-3').boundingBox())!;
   await page.mouse.down();
