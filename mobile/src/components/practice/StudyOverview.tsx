@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { ActiveSession } from '../../domain/practice/activeSession';
 import { useIsStudyTimeUp } from '../../hooks/practice/useIsStudyTimeUp';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
@@ -14,20 +15,21 @@ const COMPACT_TIMER_SIZE = 112;
 export function StudyOverview({ session }: { session: ActiveSession }) {
   const styles = useStyles();
   const isShort = useIsShort();
+  const isLargeText = useIsLargeText();
+  const isCompact = isShort && !isLargeText;
   const isTimeUp = useIsStudyTimeUp(session);
   const hintKey = session.isReview ? 'reviewHint' : 'hint';
-  const align = isShort ? undefined : 'center';
+  const align = isCompact ? undefined : 'center';
   return (
     <View style={layout.tightStack}>
-      <View style={[styles.overview, isShort && styles.compact]}>
-        <StudyTimer session={session} size={isShort ? COMPACT_TIMER_SIZE : undefined} />
+      <View style={[styles.overview, isCompact && styles.compact]}>
+        <StudyTimer session={session} size={isCompact ? COMPACT_TIMER_SIZE : undefined} />
         <AppText
           selectable
           role="heading"
-          variant={isShort ? 'section' : 'heading'}
+          variant={isCompact ? 'section' : 'heading'}
           align={align}
-          maxFontSizeMultiplier={1.4}
-          style={isShort && layout.fill}
+          style={isCompact && layout.fill}
         >
           {session.topic.title}
         </AppText>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { usePlans, type Plans } from '../../hooks/pro/usePlans';
 import { usePurchase } from '../../hooks/pro/usePurchase';
 import type { Subscription } from '../../hooks/pro/useSubscription';
+import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import type { BillingPlan } from '../../services/billing/billing';
 import { useStyles } from '../../styles/pro/Paywall.styles';
@@ -55,6 +56,7 @@ function StoreAction({ store: { status, reloadPlans } }: { store: Plans }) {
 
 export function ProOffer({ subscription: { restoring } }: { subscription: Subscription }) {
   const styles = useStyles();
+  const isShort = useIsShort();
   const store = usePlans();
   const purchase = usePurchase();
   return (
@@ -70,7 +72,7 @@ export function ProOffer({ subscription: { restoring } }: { subscription: Subscr
       }
     >
       <View style={styles.offer}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isShort ? 'heading' : 'title'}>
           {t('pro.headline')}
         </AppText>
         <ProBenefits />

@@ -39,7 +39,7 @@ export function InDepthScoreCard({ score }: { score: InDepthScore | null }) {
   const { fontScale } = useWindowDimensions();
   const { isCompact, size, strokeWidth } = useScoreRingLayout();
   return (
-    <Card variant="hero" style={[styles.card, isCompact && styles.compact]}>
+    <Card variant="hero" style={[styles.card, styles.centered, isCompact && styles.compact]}>
       {score ? (
         <ScoreRing
           score={score.overall}

@@ -14,6 +14,7 @@ export function SocialSignInButtons() {
   const { providers, signIn, error, runningProviderId } = useSocialSignIn();
   return (
     <>
+      {error ? <Notice tone="warning" message={error} /> : null}
       {providers.map((provider) => (
         <Button
           key={provider.id}
@@ -24,7 +25,6 @@ export function SocialSignInButtons() {
           onPress={() => signIn(provider)}
         />
       ))}
-      {error ? <Notice tone="warning" message={error} /> : null}
     </>
   );
 }

@@ -16,13 +16,13 @@ export function StreakCard() {
   const { current, best, activeDates } = useStreak();
   return (
     <Card>
-      <View style={layout.tightRow}>
+      <View style={layout.wrap}>
         <Icon
           name={current > 0 ? 'flame' : 'flame-outline'}
           size={24}
           color={current > 0 ? 'streak' : 'textSecondary'}
         />
-        <AppText variant="section" style={layout.fill}>
+        <AppText variant="section" style={layout.grow}>
           {t('today.streak.days', { count: current })}
         </AppText>
         <AppText variant="caption" color="textSecondary">

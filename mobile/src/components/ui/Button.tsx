@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { layout } from '../../styles/layout';
 import type { ColorName } from '../../styles/palettes';
 import { useTheme } from '../../styles/theme';
@@ -37,6 +38,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const labelColor = isDisabled ? 'textSecondary' : LABEL_COLOR_BY_VARIANT[variant];
   return (
     <Touchable
@@ -55,7 +57,7 @@ export function Button({
         <ActivityIndicator color={colors[labelColor]} />
       ) : (
         <>
-          {icon && <Icon name={icon} size={18} color={labelColor} />}
+          {icon && !isLargeText && <Icon name={icon} size={18} color={labelColor} />}
           <AppText
             variant={isCompact || variant === 'plain' ? 'bodyStrong' : 'section'}
             color={labelColor}

@@ -1,4 +1,6 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/ui/Notice.styles';
 import { AppText } from './AppText';
@@ -21,13 +23,17 @@ interface NoticeProps {
 export function Notice({ message, tone = 'neutral', icon, actions = [] }: NoticeProps) {
   const styles = useStyles();
   const isNeutral = tone === 'neutral';
+  const isLargeText = useIsLargeText();
+  useAnnouncement(isNeutral ? null : message);
   return (
     <View role={isNeutral ? undefined : 'alert'} style={[styles.notice, styles[tone]]}>
-      <Icon
-        name={icon ?? (isNeutral ? 'information-circle-outline' : 'alert-circle-outline')}
-        size={18}
-        color={isNeutral ? 'textSecondary' : tone}
-      />
+      {!isLargeText && (
+        <Icon
+          name={icon ?? (isNeutral ? 'information-circle-outline' : 'alert-circle-outline')}
+          size={18}
+          color={isNeutral ? 'textSecondary' : tone}
+        />
+      )}
       <View style={layout.fill}>
         <AppText variant="caption">{message}</AppText>
         {actions.length > 0 && (

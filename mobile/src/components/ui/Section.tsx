@@ -15,8 +15,8 @@ export function Section({ title, detail, trailing, children }: SectionProps) {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <View style={layout.row}>
-        <AppText role="heading" variant="section" style={layout.fill}>
+      <View style={layout.wrap}>
+        <AppText role="heading" variant="section" style={[layout.grow, layout.shrink]}>
           {title}
         </AppText>
         {detail ? (

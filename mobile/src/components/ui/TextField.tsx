@@ -1,5 +1,6 @@
 import { useContext, useEffect, useRef, useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { layout } from '../../styles/layout';
 import { useTheme } from '../../styles/theme';
 import { useStyles } from '../../styles/ui/TextField.styles';
@@ -27,6 +28,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const setFocusedField = useContext(FocusedFieldContext);
   const fieldRef = useRef<View>(null);
+  useAnnouncement(error);
 
   useEffect(() => {
     if (!isFocused) return;
