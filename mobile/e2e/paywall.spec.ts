@@ -1,4 +1,4 @@
-import { expect, test, type Phone } from './support';
+import { expect, test, VACCINES_TOPIC, type Phone } from './support';
 
 const SECONDS_PER_DAY = 86_400;
 
@@ -30,6 +30,19 @@ test('grants Pro after a purchase and ends it at the expiry', async ({
   await expect(phone.getButton('Reports')).toBeHidden();
   await phone.pressButton('Settings');
   await expect(phone.getText(/^Your Pro ended on/)).toBeVisible();
+});
+
+test('scores in depth the result from which Pro was bought', async ({ phone, createUser }) => {
+  await phone.open({ user: await createUser(), dailyTopic: VACCINES_TOPIC });
+  await phone.completePractice();
+  await phone.pressButton(/^See what you got wrong/);
+  await phone.pressButton(/^Subscribe/);
+  await phone.pressButton('Continue');
+  await expect(phone.getButton('Get in-depth feedback')).toBeInViewport();
+
+  await phone.pressButton('Get in-depth feedback');
+
+  await expect(phone.getText('Key points')).toBeVisible({ timeout: 30_000 });
 });
 
 test('restores a purchase', async ({ phone, createUser }) => {

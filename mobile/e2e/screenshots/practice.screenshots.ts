@@ -96,6 +96,15 @@ test('a new medal', async ({ phone, createUser, takeScreenshot }) => {
   await takeScreenshot('result-medal');
 });
 
+test('a result from before Pro', async ({ phone, createUser, takeScreenshot }) => {
+  const user = await createUser({ proDays: 30 });
+  await seedSessions(user, [{ daysAgo: 0, topic: dailyTopic }]);
+  await phone.open({ user, dailyTopic });
+  await phone.pressButton('See your result');
+  await expect(phone.getButton('Get in-depth feedback')).toBeVisible();
+  await takeScreenshot('result-before-pro');
+});
+
 test('a failed in-depth score', async ({ phone, createUser, takeScreenshot }) => {
   const user = await createUser({ proDays: 30 });
   await setScorerMode(user, 'timeout');

@@ -57,8 +57,9 @@ export function ResultScreen({ route }: ScreenProps<'Result'>) {
     );
   }
   const nextTopicCard = <NextTopicCard session={entry.session} />;
+  // The key returns a user who has just bought Pro to the top, where the in-depth score is offered.
   return (
-    <Screen header={header} footer={!isLargeText && nextTopicCard}>
+    <Screen key={String(isPro)} header={header} footer={!isLargeText && nextTopicCard}>
       <ScoredResult entry={entry} keywordScore={keywordScore} isNew={isNew} />
       {isLargeText && nextTopicCard}
     </Screen>

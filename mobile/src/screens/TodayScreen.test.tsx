@@ -43,6 +43,16 @@ test('offers the way back into an unfinished session', async () => {
   expect(screen.getByText('14:00 left to study')).toBeOnTheScreen();
 });
 
+test('says that the study time of an unfinished session is up', async () => {
+  const device = await renderApp({ topics });
+  await pressButton('Start studying');
+  await pressButton('Close');
+
+  await skipTime(device, 15 * 60_000);
+
+  expect(screen.getByText('Your study time is up')).toBeOnTheScreen();
+});
+
 test('lets a Pro user choose the category without using a reroll', async () => {
   await renderApp({ topics, user: buildProUser() });
 

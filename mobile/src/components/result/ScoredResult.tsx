@@ -15,6 +15,7 @@ import { Achievement } from './Achievement';
 import { ExplanationReview } from './ExplanationReview';
 import { FallbackNotice } from './FallbackNotice';
 import { InDepthFeedback } from './InDepthFeedback';
+import { InDepthOffer } from './InDepthOffer';
 import { InDepthScoreCard } from './InDepthScoreCard';
 import { KeywordLists } from './KeywordLists';
 import { KeywordScoreCard } from './KeywordScoreCard';
@@ -66,6 +67,7 @@ export function ScoredResult({ entry, keywordScore, isNew }: ScoredResultProps) 
           isFallback={isFallback}
         />
       )}
+      {isPro && topic && status === 'notRequested' && <InDepthOffer session={session} />}
       {isFallback && <FallbackNotice session={session} isQueued={status === 'queued'} />}
       {session.isPassed && !isScorePassing && (
         <Notice message={t('result.inDepth.passedOnKeywords', { score: keywordScore.score })} />

@@ -15,8 +15,11 @@ function describeProgress(session: ActiveSession, remainingSeconds: number) {
   if (session.recording) {
     return { status: t('today.resume.recorded'), action: t('today.resume.continueSubmitting') };
   }
-  if (session.state === 'recording' || remainingSeconds === 0) {
+  if (session.state === 'recording') {
     return { status: t('today.resume.recording'), action: t('today.resume.continueRecording') };
+  }
+  if (remainingSeconds === 0) {
+    return { status: t('today.resume.timeUp'), action: t('common.continue') };
   }
   return {
     status: t('today.resume.studying', { time: formatDuration(remainingSeconds) }),
