@@ -9,19 +9,20 @@ from saygist.analysis.imports.notes.classification import (
     describe_program,
     describe_test,
 )
-from saygist.analysis.imports.notes.key_phrases import rank_key_phrases
 from saygist.analysis.imports.notes.languages import LANGUAGE_NAMES
+from saygist.analysis.imports.notes.library_steps import complete_steps
 from saygist.analysis.imports.notes.memorization import create_test_proposal
 from saygist.analysis.imports.notes.pair import PairKind
 from saygist.analysis.imports.notes.pairs import PairSet, collect_pairs
 from saygist.analysis.imports.notes.reading_list import complete_books, extract_books
-from saygist.analysis.imports.notes.sections import Division, Section, divide_notes
-from saygist.analysis.imports.notes.sentences import Sentence
-from saygist.analysis.imports.notes.titles import clean_heading, find_title_index, is_structural
-from saygist.analysis.imports.notes.topics import SAMPLE_LENGTH, build_named_topic, build_topic
+from saygist.analysis.imports.notes.section import Section
+from saygist.analysis.imports.notes.sections import Division, divide_notes
+from saygist.analysis.imports.notes.steps import build_steps
+from saygist.analysis.imports.notes.titles import clean_heading, find_title_index
+from saygist.analysis.imports.notes.topics import build_topic
+from saygist.analysis.imports.patterns import count_words
 from saygist.content.models import Category, TopicContent
 
-_MIN_STEP_SAMPLE_LENGTH = 4000
 _CATEGORY_SAMPLE_LENGTH = 6000
 
 
@@ -62,12 +63,10 @@ def _propose_test(title: str | None, pairs: PairSet, text: str) -> ImportProposa
 
 
 def _name_test(pairs: PairSet) -> str:
-    sample = [f"{item.q} {item.a}" for item in pairs.items[:50]]
-    if pairs.kind is PairKind.QUESTION:
-        category = infer_category(" ".join(sample))
-        return "Study questions" if category is Category.OTHER else f"{category.title()} questions"
-    phrases = rank_key_phrases([Sentence(text) for text in sample])
-    return f"{clean_heading(phrases[0].text)} and other terms" if phrases else "Imported test"
+    if pairs.kind is not PairKind.QUESTION and count_words(pairs.items[0].q) <= 4:
+        return f"{clean_heading(pairs.items[0].q)} and other terms"
+    category = infer_category(" ".join(f"{item.q} {item.a}" for item in pairs.items[:50]))
+    return "Study questions" if category is Category.OTHER else f"{category.title()} questions"
 
 
 def _propose_topic(title: str | None, blocks: list[Block]) -> ImportProposal:
@@ -86,44 +85,20 @@ def _propose_topic(title: str | None, blocks: list[Block]) -> ImportProposal:
 def _propose_program(
     title: str | None, blocks: list[Block], sections: list[Section], division: Division
 ) -> ImportProposal:
-    sample_length = max(SAMPLE_LENGTH // max(len(sections), 1), _MIN_STEP_SAMPLE_LENGTH)
-    topics = [
-        topic for section in sections if (topic := _build_step(section, title, sample_length))
-    ]
+    topics = build_steps(sections, title)
     if len(topics) < 2:
         raise create_failure("no_steps")
-    _number_repeated_titles(topics)
     title = title or f"{topics[0].title} and more"
     subject = _describe_subject(title, topics)
     category = infer_category(subject)
-    for topic in topics:
-        topic.category = category
+    steps, library_step_count = complete_steps(topics, category)
     return ImportProposal(
         classification=Classification.PROGRAM,
-        reason=describe_program(len(topics), division),
+        reason=describe_program(len(steps), division, library_step_count),
         title=title,
-        topics=topics,
+        topics=steps,
         books=complete_books(extract_books(blocks), subject, category),
     )
-
-
-def _build_step(
-    section: Section, program_title: str | None, sample_length: int
-) -> TopicContent | None:
-    title = section.title
-    if title and program_title and is_structural(title):
-        title = f"{program_title}: {title.lower()}"
-    topic = build_topic(title, section.blocks, sample_length)
-    if topic or not title:
-        return topic
-    return build_topic(title, [Block(title)]) or build_named_topic(title)
-
-
-def _number_repeated_titles(topics: list[TopicContent]) -> None:
-    titles = [topic.title for topic in topics]
-    for index, topic in enumerate(topics):
-        if titles.count(topic.title) > 1:
-            topic.title += f" ({titles[: index + 1].count(topic.title)})"
 
 
 def _describe_subject(title: str, topics: list[TopicContent]) -> str:

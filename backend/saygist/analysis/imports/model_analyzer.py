@@ -12,7 +12,7 @@ from saygist.analysis.books import BookSource
 from saygist.analysis.imports.contracts import Classification, ImportProposal, QuestionAnswerPair
 from saygist.analysis.imports.failures import check_text_length, create_failure
 from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
-from saygist.analysis.imports.notes.memorization import create_test_proposal
+from saygist.analysis.imports.notes.memorization import create_test_proposal, merge_duplicates
 from saygist.analysis.imports.notes.reading_list import complete_books
 from saygist.analysis.language_model import LanguageModel
 from saygist.camel_model import CamelModel
@@ -98,10 +98,10 @@ class ModelAnalyzer:
         )
         if analysis.classification is Classification.TEST:
             items = analysis.items if len(parts) == 1 else self._request_items(parts)
-            unique = {item.q: QuestionAnswerPair(q=item.q, a=item.a) for item in items}
-            if not unique:
+            pairs = merge_duplicates(QuestionAnswerPair(q=item.q, a=item.a) for item in items)
+            if not pairs:
                 raise create_failure("no_pairs")
-            return create_test_proposal(analysis.title, analysis.reason, [*unique.values()], text)
+            return create_test_proposal(analysis.title, analysis.reason, pairs, text)
         proposal = ImportProposal(
             classification=analysis.classification,
             reason=analysis.reason,
@@ -142,7 +142,7 @@ def _validate_analysis(analysis: NotesAnalysis, classification: Classification |
 
 
 def _convert_topic(topic: _Topic) -> TopicContent:
-    """Drops the keywords that a guiding question gives away."""
+    """Drops the keywords that occur in a guiding question."""
     content = TopicContent.model_validate(topic)
     shown = [get_stems(question) for question in topic.guide_questions]
     content.keywords = [

@@ -4,17 +4,25 @@ import re
 
 BULLETS = "•●○◦▪▫■□❒❑❖▶►▸▹➢➤➔‣⁃∙·◆◇★☆✓✔☐・"
 CJK = "\u3000-\u30ff\u3400-\u9fff\uff00-\uffef"
+CORRECT_MARK = "✓"
 SOFT_HYPHEN = "\xad"
+PHONETIC_LETTERS = "ˈˌːəɪʊʃʒŋɒɔɑɜʌæð"
 RIGHT_TO_LEFT = "\u0590-\u08ff"
 
+CJK_CHARACTER = re.compile(f"[{CJK}]")
+WORD = re.compile(rf"[^\W\d_]{{3}}|[{CJK}]")
+TRANSCRIPTION = rf"[/\[](?=[^/\]]{{0,30}}[{PHONETIC_LETTERS}])[^/\]]{{1,40}}[/\]]"
+OPTION_MARKER = re.compile(r"\(?[a-eA-E][.)]\s*")
 _NUMBER = r"\(?\d{1,3}[.)]|\(?[a-hA-H]\)|[a-h]\.|\(?[ivx]{1,4}[.)]"
 LIST_MARKER = re.compile(
     rf"(?P<bullet>[{BULLETS}]\s*|[-–—*+>](?:\s+|$))"
     rf"|(?P<number>(?:{_NUMBER})(?:\s+|$)|\d{{1,3}}[.)．、](?=[^\W\d]))"
 )
-QUESTION_LABEL = re.compile(r"(?:Q|Ques|(?i:question))\s?\.?\s?\d{0,3}\s?[:.)–-]\s*|Q\d{1,3}\s+")
+QUESTION_LABEL = re.compile(
+    r"Q\.? ?\d{1,3}(?:\s+(?![:.)–-])|$)|(?:Q|Ques|(?i:question))\s?\.?\s?\d{0,3}\s?[:.)–-]\s*"
+)
 ANSWER_LABEL = re.compile(
-    r"(?!answer\.)(?:A(?!-\w)|(?i:ans|(?:correct )?answer|solution))\s?\d{0,3}\s?[:.)–-]"
+    r"(?!answer\.)(?:A(?!-\w)|(?i:ans|(?:correct )?answer|solution))\s?\d{0,3}\s?[:;.)–-]"
     r"(?:\s?[:–-](?=\s))?\s*|(?:→|=>|->)\s*"
 )
 # The delimiters between a term and its meaning, by name, the least ambiguous first.
@@ -32,12 +40,11 @@ SEPARATORS = {
 TWO_SCRIPT_ENTRY = re.compile(
     rf"^[\u0370-\u1dff\u1f00-\u1fff\uac00-\ud7af{CJK}][^A-Za-z]*\s[A-Za-z][ -~]*$"
 )
-SENTENCE_END = re.compile(r"[.!?。！？][\"”’')\]*]*$")
+SENTENCE_END = re.compile(r"[.!?。！？][\"”’')\]]*(?: ?\*+)?$")
 _ENTRY_START = re.compile(
     r"(?:[^\s,.;:]+ ){0,3}[^\s,.;:]+"
     r"(?:\s?[:：=→](?!//)|\s?[-–—]\s|\s\((?:n|v|adj|adv|noun|verb|adjective)\.?\))"
 )
-_CJK_CHARACTER = re.compile(f"[{CJK}]")
 
 
 def starts_entry(text: str) -> bool:
@@ -49,7 +56,7 @@ def share_separator(first: str, second: str) -> bool:
     """Whether both lines have a separator that running text seldom has twice in a row."""
     patterns = [TWO_SCRIPT_ENTRY, *(SEPARATORS[name] for name in ("leader", "arrow", "equals"))]
     return any(pattern.search(first) and pattern.search(second) for pattern in patterns) or any(
-        first.count(dash) == second.count(dash) == 1 for dash in (" - ", " – ", " — ", " / ")
+        first.count(mark) == second.count(mark) == 1 for mark in (" - ", " – ", " — ", " / ", ": ")
     )
 
 
@@ -62,7 +69,7 @@ def count_words(text: str) -> int:
     """Counts two CJK characters as one word, since those scripts have no spaces."""
     if text.isascii():
         return len(text.split())
-    return max(len(text.split()), len(_CJK_CHARACTER.findall(text)) // 2)
+    return max(len(text.split()), len(CJK_CHARACTER.findall(text)) // 2)
 
 
 def join_wrapped_text(first: str, second: str) -> str:
@@ -71,7 +78,7 @@ def join_wrapped_text(first: str, second: str) -> str:
         return first + second
     if first[-1] == "-" and first[-2:-1].isalpha():
         return first[:-1] + SOFT_HYPHEN + second if second[0].islower() else first + second
-    if _CJK_CHARACTER.match(first[-1]) and _CJK_CHARACTER.match(second):
+    if CJK_CHARACTER.match(first[-1]) and CJK_CHARACTER.match(second):
         return first + second
     return f"{first} {second}"
 

@@ -4,12 +4,13 @@ from hypothesis import strategies as st
 
 from saygist.analysis.books import BookSource
 from saygist.analysis.errors import AnalysisError
-from saygist.analysis.imports.built_in_analyzer import BuiltInAnalyzer
 from saygist.analysis.imports.contracts import Classification
 from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
 from saygist.analysis.imports.notes.statement_questions import convert_to_question
+from saygist.content.library import load_topics_by_id
 from saygist.content.models import Category
 from tests.analysis.imports.documents import GLOSSARY, PROSE
+from tests.analysis.imports.notes import analyze_text, format_lines, list_step_titles
 
 NOTES = f"# Photosynthesis\n{PROSE}"
 SYLLABUS = """# Principles of Microeconomics
@@ -31,10 +32,6 @@ FRAGMENTS = [
     *("# ", "## ", "\n", "\n", "\t", ": ", " - ", "? ", ". ", "1. ", "• ", "(", ")", " ", "Q: "),
     *("Answer: ", "Answers\n", "Week 2", "a) ", "水", "дом", "²", "plant cell", "Energy", "1789"),
 ]
-
-
-def analyze_text(text, classification=None):
-    return BuiltInAnalyzer().analyze_notes(text, classification)
 
 
 def write_sections(headings):
@@ -232,7 +229,7 @@ def test_reads_the_lecture_column_of_a_dated_schedule_as_steps():
     rows = [f"Mon Jan {day}\t{title}\tProblem set" for day, title in enumerate(titles, 6)]
     text = "\n".join(["# Earth Science 110", "Date\tLecture\tDue", *rows])
 
-    proposal = BuiltInAnalyzer().analyze_notes(text)
+    proposal = analyze_text(text)
 
     assert [topic.title for topic in proposal.topics] == titles
 
@@ -242,6 +239,77 @@ def test_reads_the_numbered_chapters_of_a_short_book_as_steps():
     paragraph = "Heat from the mantle slowly changes the rocks of the crust. " * 5
     chapters = [f"## {n}. {title}\n{paragraph}\n{paragraph}" for n, title in enumerate(titles, 1)]
 
-    proposal = BuiltInAnalyzer().analyze_notes("\n".join(["# The Earth", *chapters]))
+    proposal = analyze_text("\n".join(["# The Earth", *chapters]))
 
     assert [topic.title for topic in proposal.topics] == titles
+
+
+STEP_TITLES = ["Plate tectonics", "Minerals", "Volcanoes", "Past climates", "Glaciers"]
+
+
+@pytest.mark.parametrize(
+    ("opening", "template"),
+    [
+        ("# Geology revision timetable\nWhen\tWhat to revise", "Mon {n} May\t{}"),
+        ("# Geology revision timetable", "Saturday\t{}"),
+        ("# GEOL 110\nFrom\tPages\tCovered", "2/{n}\t1{n}-20\t{}"),
+        ("# GEOL 110", "September {n} {}\nReading: the handout"),
+        ("# Geology\nWk\tLecture\tLab", "{n}\t{} • Read chapter {n}\tRock samples"),
+        ("# Geology\nTerm\tUnit title", "Autumn {n}\t{}"),
+        ("# Geology", "## Month {n} — {}\nWatch the videos."),
+        ("# Geology", "## Section {n}: {}\nWatch the videos."),
+        ("# Geology course outline\nWe cover these in order, two weeks each.", "{n}. {}"),
+    ],
+)
+def test_reads_the_steps_of_a_schedule(opening, template):
+    rows = [(title,) for title in STEP_TITLES]
+
+    assert list_step_titles(f"{opening}\n{format_lines(template, rows)}") == STEP_TITLES
+
+
+def write_schedule(course_title, step_titles):
+    weeks = format_lines("{n}\t{}", [(title,) for title in step_titles])
+    return f"# {course_title}\nThe class meets on Tuesdays and Thursdays.\nWeek\tTopic\n{weeks}"
+
+
+@pytest.mark.parametrize(
+    "event",
+    ["MIDTERM EXAM (in class)", "Review for final", "Final Exam, 8 am", "Rest day", "No class"],
+)
+def test_leaves_out_a_week_without_teaching(event):
+    assert list_step_titles(write_schedule("Geology", [*STEP_TITLES, event])) == STEP_TITLES
+
+
+def test_keeps_dates_with_years_a_test():
+    rows = [(f"July {day}, 1789", term) for day, (term, _) in enumerate(GLOSSARY, start=1)]
+
+    proposal = analyze_text("# HIST 101\n" + format_lines("{}\t{}", rows))
+
+    assert proposal.classification is Classification.TEST
+
+
+def test_fills_a_step_that_is_only_named_from_the_library():
+    [topic] = [t for t in load_topics_by_id().values() if t.title == "How volcanoes work"]
+
+    step = analyze_text(write_schedule("Geology", STEP_TITLES)).topics[2]
+
+    assert (step.title, step.guide_questions) == ("Volcanoes", topic.guide_questions)
+    assert step.reference_summary == topic.reference_summary
+
+
+def test_says_how_many_steps_come_from_the_library():
+    assert "fills in 2 " in analyze_text(write_schedule("Geology", STEP_TITLES)).reason
+
+
+def test_does_not_fill_a_step_from_another_category():
+    step = analyze_text(write_schedule("Geology", STEP_TITLES)).topics[1]
+
+    assert "vitamin" not in step.reference_summary.lower()
+
+
+def test_prefers_the_text_of_the_notes_to_the_library():
+    text = "# Biology\n" + format_lines(
+        "Week {n}: Photosynthesis{}\n" + PROSE, [("",), (" 2",), (" 3",)]
+    )
+
+    assert analyze_text(text).topics[0].reference_summary == PROSE

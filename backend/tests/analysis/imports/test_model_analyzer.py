@@ -28,7 +28,7 @@ def analyze_text(*replies, text=PROSE, classification=None):
         return analyzer.analyze_notes(text, classification), server
 
 
-def test_drops_a_keyword_that_a_question_gives_away():
+def test_drops_a_keyword_that_occurs_in_a_question():
     proposal, _ = analyze_text(create_reply(topics=[TOPIC]))
 
     assert [keyword.term for keyword in proposal.topics[0].keywords] == ["glucose", "oxygen"]
@@ -78,3 +78,11 @@ def test_sends_every_part_of_a_long_test_within_the_prompt_limit():
     notes = [server.get_request_data(index)["notes"] for index in range(len(server.requests))]
     assert "".join(notes[1:]) == text
     assert max(map(len, notes)) <= MAX_PROMPT_CHARACTER_COUNT
+
+
+def test_accepts_either_answer_of_a_repeated_question():
+    items = [{"q": "el coche", "a": "car"}, {"q": "el coche", "a": "coach"}]
+
+    proposal, _ = analyze_text(create_reply("test", items=items))
+
+    assert [item.a for item in proposal.items] == ["car / coach"]

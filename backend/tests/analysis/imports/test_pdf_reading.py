@@ -17,6 +17,10 @@ from tests.analysis.imports.documents import (
 )
 
 
+def map_paragraphs(texts):
+    return [create_paragraph(text) for text in texts]
+
+
 @pytest.fixture
 def read_lines(tmp_path, read_files):
     def read(flowables, **options):
@@ -143,10 +147,6 @@ def test_stops_when_the_progress_callback_raises(tmp_path, read_files):
         )
 
 
-def map_paragraphs(texts):
-    return [create_paragraph(text) for text in texts]
-
-
 def test_orders_letters_that_are_drawn_after_their_line(tmp_path, read_files):
     canvas = Canvas(str(tmp_path / "notes.pdf"))
     for y in range(700, 500, -40):
@@ -204,3 +204,72 @@ def test_separates_bold_terms_below_index_letters(read_lines):
     lines = read_lines([create_paragraph("Glossary", "Title"), *map_paragraphs(entries)])
 
     assert [line for line in lines if ":" in line] == [f"{term}: {text}" for term, text in GLOSSARY]
+
+
+def test_replaces_the_verb_after_a_bold_term_with_a_colon(read_lines):
+    lines = read_lines(map_paragraphs(f"<b>{term}</b> means {text}" for term, text in VOCABULARY))
+
+    assert lines == [f"{term}: {text}" for term, text in VOCABULARY]
+
+
+def test_marks_the_only_bold_option_as_correct(read_lines):
+    lines = read_lines(map_paragraphs([PROSE, "A. Starch", "<b>B. Glucose</b>", "C. Water"]))
+
+    assert lines[1:] == ["A. Starch", "B. Glucose ✓", "C. Water"]
+
+
+@pytest.mark.parametrize(
+    ("first_row", "expected_line"),
+    [(("Nombre", "Sentido"), "# Nombre\tSentido"), (("el pan", "bread"), "el pan\tbread")],
+)
+def test_marks_a_bold_first_row_as_a_header_if_it_is_capitalized(
+    read_lines, first_row, expected_line
+):
+    rows = [[f"<b>{cell}</b>" for cell in first_row], *VOCABULARY]
+
+    assert read_lines([create_table(rows, [140, 140])])[0] == expected_line
+
+
+def test_separates_the_term_on_each_card_of_a_grid(read_lines):
+    cards = [f"<b>{term}</b><br/>{meaning}" for term, meaning in VOCABULARY]
+    rows = [cards[start : start + 3] for start in range(0, len(cards), 3)]
+
+    lines = read_lines([create_table(rows, [140] * 3, is_ruled=True)])
+
+    assert lines[0] == "el perro: dog\tel gato: cat\tla casa: house"
+
+
+@pytest.mark.parametrize("alignment", ["TOP", "BOTTOM"])
+def test_keeps_the_wrapped_cells_of_a_table_without_padding_whole(read_lines, alignment):
+    table = create_table(GLOSSARY, [90, 230], alignment=alignment)
+    table.setStyle([(side, (0, 0), (-1, -1), 0) for side in ("TOPPADDING", "BOTTOMPADDING")])
+
+    assert read_lines([table]) == ["\t".join(row) for row in GLOSSARY]
+
+
+def test_separates_a_right_aligned_number_from_the_next_cell(read_lines):
+    rows = [("Chapter", "Term", "Meaning"), *(("6", *row) for row in VOCABULARY)]
+    style = [("ALIGN", (0, 1), (0, -1), "RIGHT"), ("LEFTPADDING", (0, 0), (-1, -1), 0)]
+
+    assert read_lines([Table(rows, [70, 90, 90], style=style)]) == list(map("\t".join, rows))
+
+
+def test_joins_question_and_answer_labels_to_their_text(read_lines):
+    rows = [
+        row
+        for number, (term, text) in enumerate(GLOSSARY, start=1)
+        for row in ((f"Q.{number}", f"Define {term}."), ("Ans.", text))
+    ]
+
+    assert read_lines([create_table(rows, [40, 430])]) == list(map(" ".join, rows))
+
+
+@pytest.mark.parametrize(("text", "y"), [("ECON 101 – Fall", 35), ("Sheet1", 800)])
+def test_removes_the_footer_or_default_header_of_a_single_page(tmp_path, read_files, text, y):
+    canvas = Canvas(str(tmp_path / "notes.pdf"))
+    canvas.drawString(72, y, text)
+    for index, (term, meaning) in enumerate(VOCABULARY):
+        canvas.drawString(72, 750 - 16 * index, f"{term}: {meaning}")
+    canvas.save()
+
+    assert text not in read_files(tmp_path / "notes.pdf").text

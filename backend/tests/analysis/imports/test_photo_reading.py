@@ -155,7 +155,7 @@ def test_keeps_the_phones_text_when_the_vision_model_fails(save_image, read_file
 
 @pytest.mark.parametrize(
     ("recognized", "expected"),
-    [("Asystem", "A system"), ("Around", "Around"), ("Abiotic", "Abiotic")],
+    [("Asystem", "A system"), ("ina", "in a"), ("Around", "Around"), ("Abiotic", "Abiotic")],
 )
 def test_separates_an_article_only_from_a_common_word(recognized, expected):
     assert separate_articles(f"{PROSE} {recognized} of") == f"{PROSE} {expected} of"

@@ -6,7 +6,13 @@ from itertools import groupby, pairwise
 from operator import attrgetter
 
 from saygist.analysis.imports.layout.geometry import Fragment, Line, PageLayout, Row, Rule, Word
-from saygist.analysis.imports.patterns import CJK, LIST_MARKER, RIGHT_TO_LEFT
+from saygist.analysis.imports.patterns import (
+    ANSWER_LABEL,
+    CJK,
+    LIST_MARKER,
+    QUESTION_LABEL,
+    RIGHT_TO_LEFT,
+)
 
 # Distances are in multiples of the font size.
 _MAX_WORD_GAP = 0.8
@@ -84,6 +90,13 @@ def _split_at_tab_stops(groups: list[list[Word]]) -> list[list[Word]]:
         for previous, words in pairwise(groups)
         if previous[-1].right < words[0].left
     )
+    # A spreadsheet right-aligns numbers against the next cell, so only its header shows the edge.
+    edge_counts.update(
+        edge
+        for words in groups
+        for previous, word in pairwise(words)
+        if previous.text.isdecimal() and (edge := round(word.left * 2)) in edge_counts
+    )
     tab_stops = {edge for edge, count in edge_counts.items() if count >= 3}
     if not tab_stops:
         return groups
@@ -144,7 +157,7 @@ def _attach_list_markers(row: Row) -> Row:
         marker = result[-1] if result else None
         if (
             marker
-            and LIST_MARKER.fullmatch(marker.text)
+            and (LIST_MARKER.fullmatch(marker.text) or (len(result) == 1 and _is_label(marker)))
             and fragment.left - marker.right < _MAX_MARKER_GAP * fragment.size
             and marker.text != "v."  # A part of speech in a table more often than a numeral.
             and (len(result) == 1 or marker.text not in "-–—")
@@ -155,3 +168,7 @@ def _attach_list_markers(row: Row) -> Row:
             fragment.left = marker.left
         result.append(fragment)
     return result
+
+
+def _is_label(fragment: Fragment) -> bool:
+    return any(pattern.fullmatch(fragment.text) for pattern in (QUESTION_LABEL, ANSWER_LABEL))

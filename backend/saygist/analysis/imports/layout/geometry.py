@@ -70,6 +70,7 @@ class Line:
     column_right: float = 0
     starts_column: bool = False
     is_table_row: bool = False
+    is_table_header: bool = False
 
     @property
     def is_bold(self) -> bool:

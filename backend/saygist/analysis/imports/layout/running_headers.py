@@ -3,12 +3,16 @@
 import re
 from collections import Counter
 from collections.abc import Hashable
+from itertools import pairwise
+from statistics import median
 
 from saygist.analysis.imports.layout.geometry import PageLayout, Row
 
 _MARGIN_SHARE = 0.16
 _MAX_MARGIN_ROW_COUNT = 3
-_BROWSER_STAMP = re.compile(r"(?:https?|file)://|[\d/.-]{6,10},? \d{1,2}:\d\d")
+_FOOTER_SHARE = 0.075
+# The default header of a browser or a spreadsheet program.
+_PRINT_STAMP = re.compile(r"(?:https?|file)://|[\d/.-]{6,10},? \d{1,2}:\d\d|Sheet ?\d+$")
 _PAGE_NUMBER = re.compile(r"\W*(?:page |p\. ?|slide )?\d{1,3}(?: ?(?:/|of) ?\d{1,3})?\W*", re.I)
 
 
@@ -33,7 +37,8 @@ def remove_running_headers(
             for index, signatures in candidate.items()
             if _PAGE_NUMBER.fullmatch(_get_text(rows[index]))
             or (not page.is_recognized and _is_numbered_header(rows, index))
-            or _BROWSER_STAMP.match(_get_text(rows[index]))
+            or (len(pages) == 1 and _is_footer(rows, index, page, body_size))
+            or _PRINT_STAMP.match(_get_text(rows[index]))
             or (
                 any(counts[signature] >= min_count for signature in signatures)
                 and not _is_title(rows, index, page, body_size, is_first_page=not result)
@@ -64,6 +69,16 @@ def _is_numbered_header(rows: list[Row], index: int) -> bool:
     is_distant = abs(neighbor[0].baseline - first.baseline) > 3 * first.size
     is_spread = second.left - first.right > 2.5 * first.size
     return sum(has_number) == 1 and is_spread and (len(neighbor) == 1 or is_distant)
+
+
+def _is_footer(rows: list[Row], index: int, page: PageLayout, body_size: float) -> bool:
+    """Detects the footer of a single page: a row in the bottom margin, apart from the body."""
+    fragment = rows[index][0]
+    if page.is_recognized or index != len(rows) - 1 or index < 2 or fragment.size > 1.1 * body_size:
+        return False
+    *gaps, last_gap = (lower[0].baseline - upper[0].baseline for upper, lower in pairwise(rows))
+    is_in_margin = fragment.baseline > (1 - _FOOTER_SHARE) * page.height
+    return is_in_margin and last_gap > max(2.5 * fragment.size, 1.8 * median(gaps))
 
 
 def _get_text(row: Row) -> str:

@@ -20,14 +20,38 @@ def read_table(rows: list[Row], page: PageLayout) -> list[Line]:
     else:
         breaks = _find_unruled_breaks(rows, grid, boundaries)
     starts = [0, *(index + 1 for index, is_break in enumerate(breaks) if is_break), len(rows)]
-    lines = []
-    for start, end in pairwise(starts):
-        cells = [reduce(join_wrapped_text, column) for column in zip(*grid[start:end], strict=True)]
-        line = create_line(rows[start])
-        line.is_table_row = sum(map(bool, cells)) > 1
-        line.text = "\t".join(cells).rstrip() if line.is_table_row else "".join(cells)
-        lines.append(line)
+    if _is_card_grid(rows, starts):
+        for start in starts[:-1]:
+            grid[start] = [cell and f"{cell.rstrip(':')}:" for cell in grid[start]]
+    lines = [_join_rows(rows[start:end], grid[start:end]) for start, end in pairwise(starts)]
+    _mark_header([line for line in lines if line.is_table_row])
     return lines
+
+
+def _join_rows(rows: list[Row], grid: list[_Cells]) -> Line:
+    cells = [reduce(join_wrapped_text, column) for column in zip(*grid, strict=True)]
+    line = create_line(rows[0])
+    line.is_table_row = sum(map(bool, cells)) > 1
+    line.text = "\t".join(cells).rstrip() if line.is_table_row else "".join(cells)
+    if line.is_table_row:
+        line.words = [word for row in rows for fragment in row for word in fragment.words]
+    return line
+
+
+def _mark_header(lines: list[Line]) -> None:
+    """A table style makes any first row bold, so a row in lower case is not taken for labels."""
+    is_bold = [all(word.is_bold for word in line.words) for line in lines]
+    if is_bold[:2] == [True, False] and fmean(is_bold[1:]) < 0.2:
+        lines[0].is_table_header = not any(cell[:1].islower() for cell in lines[0].text.split("\t"))
+
+
+def _is_card_grid(rows: list[Row], starts: list[int]) -> bool:
+    """Whether every cell is a bold term above its regular meaning."""
+    is_bold = [all(word.is_bold for fragment in row for word in fragment.words) for row in rows]
+    return len(starts) > 2 and all(
+        end - start > 1 and len(rows[start]) > 1 and is_bold[start] and not is_bold[start + 1]
+        for start, end in pairwise(starts)
+    )
 
 
 def count_ruled_rows(rows: list[Row], page: PageLayout) -> int:
@@ -109,6 +133,11 @@ def _find_unruled_breaks(
     first_cells = [cells[0] for cells in grid if cells[0]] or [""]
     has_padding = sum(is_padded) >= 0.3 * len(first_cells)
     is_capitalized = fmean(not cell[:1].islower() for cell in first_cells) >= 0.6
+    if not has_padding and _is_bottom_aligned(rows, grid):
+        return [
+            bool(upper[0]) and not (is_capitalized and lower[0][:1].islower())
+            for upper, lower in pairwise(grid)
+        ]
     breaks = []
     for (upper, lower), is_padded_row in zip(pairwise(grid), is_padded, strict=True):
         is_complete = sum(map(bool, lower)) > 1
@@ -121,6 +150,21 @@ def _find_unruled_breaks(
             is_break = is_break or (is_complete and _is_short(upper))
         breaks.append(is_break)
     return breaks
+
+
+def _is_bottom_aligned(rows: list[Row], grid: list[_Cells]) -> bool:
+    """Whether first cells sit on the last line of their rows, as in a spreadsheet.
+
+    Every line of a wrapped cell but the last is full. So a line without a first cell is full in
+    such a table, while in a top-aligned table the line above it is.
+    """
+    ends = [row[-1].right for row in rows]
+    indexes = [index for index in range(1, len(rows) - 1) if not grid[index][0]]
+    if len(indexes) < 2 or not grid[-1][0]:
+        return False
+    return all(ends[index] > max(ends) - 6 * rows[index][-1].size for index in indexes) and (
+        fmean(ends[index] for index in indexes) > fmean(ends[index - 1] for index in indexes)
+    )
 
 
 def _is_short(cells: _Cells) -> bool:

@@ -8,13 +8,17 @@ from saygist.analysis.imports.notes.blocks import Block
 
 _MIN_ENTRY_COUNT = 3
 _HEADING = re.compile(
-    r"(?:.{0,60}[-–—:(] ?)?(?:answers?(?: sheet)?|solutions?|key)(?: (?:to|for) .{0,40})?[:)]?"
+    r"(?:.{0,60}[-–—:(] ?)?(?:answers?(?: sheet)?|solutions?|key|mark scheme)"
+    r"(?: (?:to|for) .{0,40})?[:)]?"
     r"|.{0,60}\banswer key\b.{0,40}",
     re.I,
 )
 _INLINE_HEADING = re.compile(r"(?:answers|answer key|solutions|key):\s(?=1\D)", re.I)
 _NUMBER = re.compile(r"(?:^|[,;]?\s)(\d{1,3})(?:[.):]\s|\t|\s?[-–=.)]?\s?(?=[A-Za-z]\b))")
-_MATCHING_ROW = re.compile(r"_*\s?(\d{1,2})[.)][\s_]*([^\t]+)\t+([A-Za-z])[.)]\s([^\t]+)")
+_MATCHING_ROW = re.compile(
+    r"(?:_*\s?(?P<answer>[A-Za-z]))?_*\s?(?P<number>\d{1,2})[.)][\s_]*(?P<term>[^\t]+)\t+"
+    r"(?P<letter>[A-Za-z])[.)]\s(?P<meaning>[^\t]+)"
+)
 
 
 @dataclass(frozen=True)
@@ -41,13 +45,13 @@ def find_answer_key(blocks: list[Block]) -> AnswerKey:
 
 
 def resolve_matching_rows(blocks: list[Block]) -> list[Block]:
-    """Puts each numbered term beside its lettered meaning, or drops it if no key names one."""
+    """Pairs each numbered term with the meaning that its blank or the key names, or drops it."""
     rows = {
         index: row
         for index, block in enumerate(blocks)
         if block.is_row and (row := _MATCHING_ROW.fullmatch(block.marked_text))
     }
-    meanings = {row[3].lower(): row[4] for row in rows.values()}
+    meanings = {row["letter"].lower(): row["meaning"] for row in rows.values()}
     if len(meanings) < _MIN_ENTRY_COUNT or "a" not in meanings:
         return blocks
     key = find_answer_key(blocks)
@@ -56,8 +60,11 @@ def resolve_matching_rows(blocks: list[Block]) -> list[Block]:
         if index not in rows:
             is_needed = index not in key.block_indexes or len(key.answers) > len(rows)
             resolved += [block] if is_needed else []
-        elif meaning := meanings.get(key.answers.get(int(rows[index][1]), [""])[0].lower()):
-            resolved.append(Block(f"{rows[index][2]}\t{meaning}"))
+            continue
+        row = rows[index]
+        letter = row["answer"] or key.answers.get(int(row["number"]), [""])[0]
+        if meaning := meanings.get(letter.lower()):
+            resolved.append(Block(f"{row['term']}\t{meaning}"))
     return resolved
 
 

@@ -8,6 +8,7 @@ from itertools import pairwise
 from saygist.analysis.imports.patterns import (
     LIST_MARKER,
     SENTENCE_END,
+    TRANSCRIPTION,
     count_words,
     join_wrapped_text,
     resolve_hyphens,
@@ -32,11 +33,15 @@ _DANGLING_END = re.compile(r"(?:,|\b(?:the|of|and|or|with|by|from|an|is|are|that
 
 @dataclass(frozen=True)
 class Block:
-    """One logical line. `text` has no heading or list marker, and `level` is 0 in body text."""
+    """One logical line. `text` has no heading or list marker, and `level` is 0 in body text.
+
+    `is_header` is set for a table row that starts with `#`.
+    """
 
     text: str
     level: int = 0
     marker: str = ""
+    is_header: bool = False
 
     @property
     def is_row(self) -> bool:
@@ -66,7 +71,9 @@ def parse_blocks(text: str) -> list[Block]:
         for line in _unwrap_lines(lines)
         for start in range(0, len(line), _MAX_LINE_LENGTH)
     ]
-    return [block for block in blocks if any(map(str.isalnum, block.text))]
+    blocks = [block for block in blocks if any(map(str.isalnum, block.text))]
+    has_page_header = len(blocks) > 1 and blocks[0].is_row and blocks[1].level > 0
+    return blocks[1:] if has_page_header and not blocks[0].is_header else blocks
 
 
 def infer_headings(blocks: list[Block]) -> list[Block]:
@@ -140,7 +147,7 @@ def _continues_line(previous: str, line: str) -> bool:
         return False
     if starts_entry(line) or SENTENCE_END.search(previous) or previous.endswith(":"):
         return False
-    if share_separator(previous, line):
+    if share_separator(previous, line) or re.search(TRANSCRIPTION, previous):
         return False
     if _OPEN_QUESTION.fullmatch(previous) and line.endswith("?") and count_words(line) <= 4:
         return True
@@ -149,6 +156,8 @@ def _continues_line(previous: str, line: str) -> bool:
 
 
 def _parse_line(line: str) -> Block:
+    if line.startswith("# ") and "\t" in line:
+        return Block(line[2:], is_header=True)
     level = 0
     if heading := _HEADING.match(line):
         level, line = len(heading[1] or heading[3]), heading[2] or heading[4]

@@ -7,7 +7,8 @@ from saygist.analysis.imports.contracts import Classification
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.pair import PairKind
 from saygist.analysis.imports.notes.pairs import PairSet
-from saygist.analysis.imports.notes.sections import Division, Section
+from saygist.analysis.imports.notes.section import Section
+from saygist.analysis.imports.notes.sections import Division
 
 _MIN_PAIR_COUNT = 4
 _MIN_PAIR_COVERAGE = 0.53
@@ -70,12 +71,15 @@ def describe_test(pairs: PairSet) -> str:
     return f"We found {count} terms with their {meaning}."
 
 
-def describe_program(step_count: int, division: Division) -> str:
-    return {
+def describe_program(step_count: int, division: Division, library_step_count: int) -> str:
+    description = {
         Division.UNITS: f"Your notes lay out a course in {step_count} parts.",
         Division.HEADINGS: f"Your notes have {step_count} sections to explain one at a time.",
         Division.LENGTH: f"We split your notes into {step_count} parts, in their own order.",
     }[division]
+    if library_step_count:
+        return f"{description} Our library fills in {library_step_count} that they only name."
+    return description
 
 
 def _is_paper(blocks: list[Block], sections: list[Section]) -> bool:

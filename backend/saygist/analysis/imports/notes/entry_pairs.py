@@ -1,31 +1,20 @@
-"""Reads pairs from vocabulary lists and glossaries."""
+"""Reads pairs from the one-line entries of vocabulary lists and glossaries."""
 
 import re
 from collections import Counter
 from collections.abc import Iterator
-from statistics import median
 
 from saygist.analysis.imports.notes.blocks import Block
-from saygist.analysis.imports.notes.languages import (
-    LATIN,
-    detect_script,
-    estimate_english_probability,
-)
+from saygist.analysis.imports.notes.entry_lines import NOT_A_TERM, is_example
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
-from saygist.analysis.imports.notes.table_pairs import is_header_row
-from saygist.analysis.imports.patterns import SENTENCE_END, SEPARATORS, count_words, starts_entry
+from saygist.analysis.imports.notes.readings import append_reading
+from saygist.analysis.imports.notes.table_headers import is_table_header
+from saygist.analysis.imports.patterns import SENTENCE_END, SEPARATORS, TRANSCRIPTION, count_words
 from saygist.analysis.text.stop_words import STOP_WORDS
 
 _MAX_TERM_WORD_COUNT = 10
-_MAX_DEFINITION_WORD_COUNT = 90
-_MIN_STACKED_COUNT = 5
 _MIN_WEAK_COUNT = 4
-_MIN_LANGUAGE_CONTRAST = 0.7
-_NOT_A_TERM = re.compile(
-    r"(?:notes?|remarks?|examples?|ex|e\.g\.|tips?|hints?|sources?|see also|directions"
-    r"|instructions|proof|nb|https?|www|slides|q\d+|step \d+|fig(?:ure|\.) \d+|table \d+)",
-    re.I,
-)
+_UNSPACED_DASH = re.compile(r"(?<=[^\W\d]{2})[-–—](?=\w)")
 _BRACKETED = re.compile(r"\([^()]*\)|\[[^\[\]]*\]")
 _SEPARATORS = {
     **SEPARATORS,
@@ -35,6 +24,8 @@ _SEPARATORS = {
     "part_of_speech": re.compile(
         r"\s\(?(?:(?:[nvmf]|adj|adv|prep)\.\)?|(?:n|v|adj|adv|noun|verb|adjective)\))\s"
     ),
+    "year": re.compile(r"(?:(?<=\d{4})|(?<=\d (?:BC|AD|CE))|(?<=\d BCE)) (?!BC|AD|CE)(?=[A-Z])"),
+    "transcription": re.compile(rf"\s(?={TRANSCRIPTION}\s)"),
     "full_stop": re.compile(r"(?<=[\w)]{2})\. (?=[A-Z])"),
     "acronym": re.compile(r"(?<=[A-Z0-9][A-Z]) (?=[A-Z][a-z])"),
     "capital": re.compile(r"(?<=[a-z]) (?=[A-Z][a-z]* [a-z])"),
@@ -52,7 +43,7 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
     lines = [
         (index, text)
         for index, block in enumerate(blocks)
-        if index not in used and not (block.is_row and is_header_row(block.cells))
+        if index not in used and not is_table_header(block)
         for text in _split_side_by_side(block)
     ]
     splits = [_split_entry(text) for _, text in lines]
@@ -74,69 +65,25 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
     entry_indexes = used | {
         index for (index, _), split in zip(lines, splits, strict=True) if split.keys() & accepted
     }
-    for (index, _), split in zip(lines, splits, strict=True):
+    item_indexes = {index for index, block in enumerate(blocks) if block.marker}
+    is_entry_list = len(item_indexes & entry_indexes) >= max(
+        0.6 * len(item_indexes), _MIN_WEAK_COUNT
+    )
+    for (index, text), split in zip(lines, splits, strict=True):
         name = next((name for name in accepted if name in split), None)
+        if name is None and is_entry_list and index in item_indexes:
+            # In a typed list, the spaces around the dash of some items are missing.
+            split = _split_entry(_UNSPACED_DASH.sub(" - ", text, count=1))
+            name = "dash" if "dash" in split and "dash" in accepted else None
         if name is None or (blocks[index].level and not has_entry_headings):
             continue
         is_rare = counts[name] < max(0.1 * counts[accepted[0]], 2)
         if is_rare and not blocks[index].marker and count_words(split[name][1]) > 12:
             continue
-        has_example = index + 1 not in entry_indexes and _is_example(blocks, index + 1)
+        has_example = index + 1 not in entry_indexes and is_example(blocks, index + 1, index)
         indexes = [index, index + 1] if has_example else [index]
-        if pair := create_pair(*split[name], PairKind.ENTRY, indexes):
+        if pair := create_pair(*split[name], PairKind.ENTRY, indexes, name):
             yield pair
-
-
-def extract_stacked_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
-    """Reads glossaries that put each term on a line of its own, above its definition."""
-    indexes = [
-        index
-        for index in range(len(blocks) - 1)
-        if used.isdisjoint((index, index + 1))
-        and _is_term(blocks[index])
-        and _is_definition(blocks[index + 1], blocks[index])
-        and not _starts_bullet_list(blocks[index + 1 : index + 3])
-    ]
-    indexes = [index for index in indexes if index + 1 not in indexes[:2]]  # Skips a title.
-    single = [i for i in indexes if i + 2 == len(blocks) or _is_term(blocks[i + 2])]
-    if len(single) < max(_MIN_STACKED_COUNT, 0.7 * len(indexes)):
-        return
-    if median(count_words(blocks[index + 1].text) for index in single) > 50:
-        return
-    for index in indexes:
-        term, definition = blocks[index].text, blocks[index + 1].text
-        if pair := create_pair(term, definition, PairKind.ENTRY, [index, index + 1]):
-            yield pair
-
-
-def extract_unseparated_pairs(blocks: list[Block]) -> Iterator[Pair]:
-    """Reads a word list that has no separators: the languages alternate, or follow each other."""
-    indexes = list(range(len(blocks)))
-    short_count = sum(count_words(block.text) <= 14 and not block.is_row for block in blocks)
-    if len(blocks) < 12 or short_count < 0.95 * len(blocks):
-        return
-    indexes = indexes[len(indexes) % 2 :]  # The odd line is a title.
-    half = len(indexes) // 2
-    layouts = [(indexes[::2], indexes[1::2]), (indexes[:half], indexes[half:])]
-
-    def measure_contrast(layout: tuple[list[int], list[int]]) -> float:
-        return _measure_language_contrast(*([blocks[i].text for i in side] for side in layout))
-
-    layout = max(layouts, key=measure_contrast)
-    if measure_contrast(layout) < _MIN_LANGUAGE_CONTRAST:
-        return
-    for term, meaning in zip(*layout, strict=True):
-        question, answer = blocks[term].text, blocks[meaning].text
-        if pair := create_pair(question, answer, PairKind.ENTRY, [term, meaning]):
-            yield pair
-
-
-def _measure_language_contrast(terms: list[str], meanings: list[str]) -> float:
-    """Returns 0 when both sides are in one language, up to 1 when they clearly are not."""
-    scripts = [{detect_script(text) for text in side} for side in (terms, meanings)]
-    if scripts != [{LATIN}, {LATIN}]:
-        return float(scripts[0].isdisjoint(scripts[1]))
-    return abs(estimate_english_probability(terms) - estimate_english_probability(meanings))
 
 
 def _split_side_by_side(block: Block) -> list[str]:
@@ -152,10 +99,14 @@ def _split_entry(text: str) -> dict[str, tuple[str, str]]:
     masked = _BRACKETED.sub(lambda match: f"({'x' * (len(match[0]) - 2)})", text[:200])
     splits = {}
     for name, pattern in _SEPARATORS.items():
-        match = pattern.search(text[:200] if name == "part_of_speech" else masked)
+        match = pattern.search(
+            text[:200] if name in ("part_of_speech", "transcription") else masked
+        )
         if not match or text.count("\t") > (name == "tab" or "\t" in match[0]):
             continue
         term, meaning = text[: match.start()].strip(), text[match.end() :].strip()
+        if name == "script":  # The match includes the term's reading in brackets.
+            term = append_reading(term, text[match.start() : match.end()].strip(" ()[]"))
         if name == "parenthesis":
             meaning = meaning[:-1]
         is_short_line = count_words(text) <= 7 and not SENTENCE_END.search(text)
@@ -183,36 +134,6 @@ def _can_be_term(term: str, masked_term: str) -> bool:
     return (
         any(map(str.isalnum, term))
         and count_words(masked_term) <= limit
-        and not _NOT_A_TERM.fullmatch(term)
+        and not NOT_A_TERM.fullmatch(term)
         and not re.search(r"[a-z]{4}\. [A-Z]", term)
-    )
-
-
-def _is_example(blocks: list[Block], index: int) -> bool:
-    """Whether `blocks[index]` is a short sentence that uses the first word of the entry above."""
-    if index == len(blocks) or blocks[index].level or count_words(blocks[index].text) > 25:
-        return False
-    word = re.search(r"(?!(?:the|to) )\b[^\W\d]{3,5}", blocks[index - 1].text.lower())
-    sentence = blocks[index].text.lower()
-    return word is not None and word[0][:4] in sentence and bool(SENTENCE_END.search(sentence))
-
-
-def _starts_bullet_list(blocks: list[Block]) -> bool:
-    return len(blocks) > 1 and bool(blocks[0].marker) and blocks[0].marker == blocks[1].marker
-
-
-def _is_term(block: Block) -> bool:
-    is_entry = starts_entry(block.text) and block.text[-1] not in ":)"
-    is_label = not (block.is_row or is_entry or SENTENCE_END.search(block.text))
-    return is_label and count_words(block.text) <= 6 and not _NOT_A_TERM.fullmatch(block.text[:-1])
-
-
-def _is_definition(block: Block, term: Block) -> bool:
-    word_count = count_words(block.text)
-    is_sentence = word_count > 6 or SENTENCE_END.search(block.text) is not None
-    is_subordinate = bool(term.level) or term.text.endswith(":")
-    return (
-        not (block.level or block.is_row or (block.marker and block.marker == term.marker))
-        and word_count <= _MAX_DEFINITION_WORD_COUNT
-        and (is_sentence or is_subordinate)
     )

@@ -1,4 +1,4 @@
-"""Writes guiding questions that direct the learner's study and give no answer away."""
+"""Writes guiding questions that direct the learner's study and contain no keyword."""
 
 import re
 
@@ -16,7 +16,7 @@ _MAX_COUNT_PER_SOURCE = 2
 _MAX_SUBJECT_WORD_COUNT = 5
 _QUESTION_START = re.compile(r"(?:what|how|why|when|where|which|who|is|are|can|do|does) ", re.I)
 _OPEN_QUESTION = re.compile(r"(?:What|How|Why|In what|Under what|Which) [^:;]+\?")
-_VAGUE_REFERENCE = re.compile(r"\b(?:it|this|these|they|each approach|above|about)\b")
+_VAGUE_REFERENCE = re.compile(r"\b(?:it|this|these|they|each|above|about)\b")
 # Each question is asked when the summary has at least two matches of its pattern.
 _CUED_QUESTIONS = [
     (

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from saygist.analysis.imports.notes.sentences import split_sentences
-from saygist.analysis.imports.patterns import CJK
+from saygist.analysis.imports.patterns import CJK, TRANSCRIPTION
 
 _MAX_ANSWER_LENGTH = 600
 _PART = r"(?:[nvfm]|adj|adv|prep|conj|pron|interj|v[it])"
@@ -14,6 +14,9 @@ _LEADING_PART_OF_SPEECH = re.compile(
     rf"|\((?:{_PART}\.?|noun|verb|adjective|adverb)\)[\s:–-]+)(?:\[[^\]]*\]\s*)?"
 )
 _TRAILING_PART_OF_SPEECH = re.compile(rf"\s\((?:{_PART}\.|n|v|adj|adv|noun|verb|adjective)\)$")
+_LEADING_TRANSCRIPTION = re.compile(rf"^{TRANSCRIPTION}[\s:–-]*")
+# A dictionary puts the part of speech after the transcription.
+_TRAILING_TRANSCRIPTION = re.compile(rf"\s{TRANSCRIPTION}(?:\s\S+){{0,2}}$")
 _SOURCE_LINK = re.compile(r"\s?[;.] ?\(?(?:Sources?|Link|Read more)\)?\.?$|\s\(?https?://\S+$")
 _TRAILING_EXAMPLE = re.compile(r"(?<=\w)\.? \([A-Z][^()]{20,}[.!?]\)$|\s(?:Example|Ex): .*")
 _PAGE_REFERENCE = re.compile(r" \((?:pp?\.|pages?|ch\.|chapter) ?\d[\d ,–-]*\)\.?$", re.I)
@@ -33,21 +36,22 @@ class PairKind(StrEnum):
 
 @dataclass(frozen=True)
 class Pair:
-    """`block_indexes` are the blocks that the pair was read from."""
+    """`block_indexes` are the pair's source blocks. `separator` names that of a one-line entry."""
 
     question: str
     answer: str
     kind: PairKind
     block_indexes: list[int]
+    separator: str = ""
 
 
 def create_pair(
-    question: str, answer: str, kind: PairKind, block_indexes: list[int]
+    question: str, answer: str, kind: PairKind, block_indexes: list[int], separator: str = ""
 ) -> Pair | None:
     """Returns None when either side is empty, or the answer leads to something not in the text."""
     question = _FOOTNOTE_MARK.sub("", " ".join(question.split())).rstrip(" :=–—")
     question = _ANSWER_BLANK.sub("", question)
-    question = _TRAILING_PART_OF_SPEECH.sub("", question)
+    question = clean_term(question)
     if quoted := _QUOTED.fullmatch(question):
         question = quoted[1]
     if romanized := _ROMANIZED_TERM.fullmatch(question):
@@ -57,10 +61,16 @@ def create_pair(
         return None
     if len(question) > _MAX_ANSWER_LENGTH:
         return None
-    return Pair(question, answer, kind, block_indexes)
+    return Pair(question, answer, kind, block_indexes, separator)
+
+
+def clean_term(term: str) -> str:
+    """Removes the phonetic transcription and the part of speech."""
+    return _TRAILING_PART_OF_SPEECH.sub("", _TRAILING_TRANSCRIPTION.sub("", term))
 
 
 def _clean_answer(answer: str) -> str:
+    answer = _LEADING_TRANSCRIPTION.sub("", answer)
     if label := _LEADING_PART_OF_SPEECH.match(answer):
         answer = answer[label.end() :]
     answer = _PAGE_REFERENCE.sub("", answer)

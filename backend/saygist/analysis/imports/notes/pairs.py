@@ -1,34 +1,31 @@
 """Collects the pairs of every layout, and measures how much of the notes they account for."""
 
-import re
 from collections import Counter
 from dataclasses import dataclass
-from itertools import dropwhile
+from functools import partial
+from itertools import pairwise
 from statistics import median
 
 from saygist.analysis.imports.contracts import QuestionAnswerPair
 from saygist.analysis.imports.notes.answer_keys import resolve_matching_rows
 from saygist.analysis.imports.notes.blocks import Block
-from saygist.analysis.imports.notes.entry_pairs import (
-    extract_entry_pairs,
+from saygist.analysis.imports.notes.entry_pairs import extract_entry_pairs
+from saygist.analysis.imports.notes.labels import resolve_labels
+from saygist.analysis.imports.notes.memorization import merge_duplicates
+from saygist.analysis.imports.notes.pair import Pair, PairKind
+from saygist.analysis.imports.notes.question_pairs import extract_question_pairs
+from saygist.analysis.imports.notes.readings import split_reading_entries
+from saygist.analysis.imports.notes.stacked_pairs import (
+    extract_alternating_pairs,
     extract_stacked_pairs,
     extract_unseparated_pairs,
 )
-from saygist.analysis.imports.notes.pair import Pair, PairKind
-from saygist.analysis.imports.notes.question_pairs import extract_question_pairs
-from saygist.analysis.imports.notes.table_pairs import extract_table_pairs, is_header_row
+from saygist.analysis.imports.notes.table_headers import are_column_labels
+from saygist.analysis.imports.notes.table_pairs import extract_table_pairs
 from saygist.analysis.imports.patterns import count_words
-from saygist.analysis.text.stop_words import parse_words
 
-_FIELD_LABEL = re.compile(
-    r"(?:(?P<term>Term|Word|Front)|Definition|Meaning|Back|(?P<annotation>Examples?|Ex|Synonyms?"
-    r"|Antonyms?|(?:Example s|S)entence|Usage|Explanation|Rationale"
-    r"|Pronunciation|Part of speech|See also)):\s*"
-)
-_LONE_QUESTION_LABEL = re.compile(r"(?:Question|Problem) (\d{1,3})[.:]?(?:\s\(?\d+ \w+\)?)?", re.I)
-_INDEX_LETTER = re.compile("[A-Z]")
-_FORM_FIELDS = parse_words("name date class period teacher course author subject topic")
-_MAX_MERGED_ANSWER_LENGTH = 1000
+_MIN_LIST_LENGTH = 5
+_MAX_FRONT_MATTER_LENGTH = 6
 
 
 @dataclass(frozen=True)
@@ -42,10 +39,7 @@ class PairSet:
 
 
 def collect_pairs(blocks: list[Block]) -> PairSet:
-    blocks = _resolve_field_labels(
-        [b for b in blocks if not _INDEX_LETTER.fullmatch(b.marked_text)]
-    )
-    blocks = resolve_matching_rows(_join_question_labels(blocks))
+    blocks = resolve_matching_rows(split_reading_entries(resolve_labels(blocks)))
     questions = list(extract_question_pairs(blocks))
     entries = _extract_lists(blocks, used=set())
     # Phrase lists contain questions, and answers contain colons: the larger reading goes first.
@@ -56,45 +50,39 @@ def collect_pairs(blocks: list[Block]) -> PairSet:
         pairs = entries + [pair for pair in questions if used.isdisjoint(pair.block_indexes)]
     if _measure_coverage(blocks, pairs) < 0.8:
         pairs = list(extract_unseparated_pairs(blocks)) or pairs
+    pairs = max(pairs, extract_alternating_pairs(blocks), key=partial(_measure_coverage, blocks))
     kinds = Counter(pair.kind for pair in pairs)
     kind = kinds.most_common(1)[0][0] if kinds else PairKind.ENTRY
     coverage = _measure_coverage(blocks, pairs)
     if kind is PairKind.QUESTION and kinds[kind] >= 0.8 * len(pairs):
         pairs = [pair for pair in pairs if pair.kind is kind]  # The rest are parts of answers.
     pairs.sort(key=lambda pair: pair.block_indexes[0])
-    pairs = list(dropwhile(lambda pair: pair.question.lower() in _FORM_FIELDS, pairs))
-    if pairs and pairs[0].kind is PairKind.ENTRY and _is_language_header(pairs[0]):
+    pairs = _remove_outliers(pairs)
+    if pairs and pairs[0].kind is PairKind.ENTRY and _is_header_entry(pairs[0]):
         pairs = pairs[1:]
     answer_lengths = [count_words(pair.answer) for pair in pairs] or [0]
-    return PairSet(_merge_duplicates(pairs), kind, coverage, median(answer_lengths))
+    items = merge_duplicates(QuestionAnswerPair(q=pair.question, a=pair.answer) for pair in pairs)
+    return PairSet(items, kind, coverage, median(answer_lengths))
 
 
-def _is_language_header(pair: Pair) -> bool:
+def _remove_outliers(pairs: list[Pair]) -> list[Pair]:
+    """Drops a first or last pair that stands apart in a layout of its own, such as a byline."""
+    if len(pairs) < _MIN_LIST_LENGTH:
+        return pairs
+    layout_counts = Counter((pair.kind, pair.separator) for pair in pairs)
+
+    def is_outlier(pair: Pair, gap: int) -> bool:
+        return gap > 1 and layout_counts[pair.kind, pair.separator] == 1
+
+    gaps = [lower.block_indexes[0] - upper.block_indexes[-1] for upper, lower in pairwise(pairs)]
+    start = 1 if is_outlier(pairs[0], gaps[0]) else 0
+    end = -1 if is_outlier(pairs[-1], gaps[-1]) else None
+    return pairs[start:end]
+
+
+def _is_header_entry(pair: Pair) -> bool:
     labels = [pair.question, pair.answer]
-    return all(count_words(label) == 1 for label in labels) and is_header_row(labels)
-
-
-def _resolve_field_labels(blocks: list[Block]) -> list[Block]:
-    """Reduces an entry with labelled fields to its term and its definition."""
-    resolved = []
-    for block in blocks:
-        label = _FIELD_LABEL.match(block.text)
-        if not label or (block.is_row and is_header_row(block.cells)):
-            resolved.append(block)
-        elif text := "" if label["annotation"] else block.text[label.end() :]:
-            resolved.append(Block(text, level=1 if label["term"] else 0))
-    return resolved
-
-
-def _join_question_labels(blocks: list[Block]) -> list[Block]:
-    """Joins a line such as "Question 3 (2 points)" to the question below it."""
-    joined: list[Block] = []
-    for block in blocks:
-        if joined and (label := _LONE_QUESTION_LABEL.fullmatch(joined[-1].text)):
-            joined[-1] = Block(f"Q{label[1]}: {block.text}")
-        else:
-            joined.append(block)
-    return joined
+    return all(count_words(label) == 1 for label in labels) and are_column_labels(labels)
 
 
 def _extract_lists(blocks: list[Block], used: set[int]) -> list[Pair]:
@@ -115,19 +103,17 @@ def _collect_indexes(pairs: list[Pair]) -> set[int]:
 
 def _measure_coverage(blocks: list[Block], pairs: list[Pair]) -> float:
     used = _collect_indexes(pairs)
-    body = [(i in used, len(b.text)) for i, b in enumerate(blocks) if i in used or not b.level]
+    start = min(used, default=0)
+    # A few short lines above the first pair are the student's name, the date and the title.
+    is_front_matter = start <= _MAX_FRONT_MATTER_LENGTH and all(
+        count_words(block.text) <= 6 and not block.marker for block in blocks[:start]
+    )
+    body = [
+        (index in used, len(block.text))
+        for index, block in enumerate(blocks)
+        if index in used or not (block.level or (is_front_matter and index < start))
+    ]
     if not body:
         return 0
     by_character = sum(length for is_used, length in body if is_used) / sum(n for _, n in body)
     return (by_character + len(used) / len(body)) / 2
-
-
-def _merge_duplicates(pairs: list[Pair]) -> list[QuestionAnswerPair]:
-    """A prompt that occurs twice accepts either answer."""
-    answers: dict[str, list[str]] = {}
-    for pair in pairs:
-        known = answers.setdefault(pair.question, [])
-        is_new = pair.answer.casefold() not in map(str.casefold, known)
-        if is_new and sum(map(len, known)) < _MAX_MERGED_ANSWER_LENGTH:
-            known.append(pair.answer)
-    return [QuestionAnswerPair(q=question, a=" / ".join(a)) for question, a in answers.items()]

@@ -2,15 +2,21 @@
 
 import re
 from collections.abc import Iterator
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from saygist.analysis.imports.notes.answer_keys import find_answer_key
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
-from saygist.analysis.imports.patterns import ANSWER_LABEL, QUESTION_LABEL, count_words
+from saygist.analysis.imports.patterns import (
+    ANSWER_LABEL,
+    OPTION_MARKER,
+    QUESTION_LABEL,
+    count_words,
+)
 
 _MAX_QUESTION_WORD_COUNT = 70
 _MAX_ANSWER_BLOCK_COUNT = 30
+_MIN_REGULAR_COUNT = 5
 _QUESTION_END = re.compile(r"[?？؟][\s*†”\"]*(?:\([^()]{0,40}\))?$|_{3}")
 _COMMAND = re.compile(
     r"(?:^|[.?] )(?:Name|Define|Describe|Explain|List|State|Give|Identify|Compare|Calculate"
@@ -18,11 +24,11 @@ _COMMAND = re.compile(
 )
 _INLINE_LABEL = re.compile(r"\s(?:A:|Ans(?:wer)?\s?[:.–-])\s*")
 _INLINE_BREAK = re.compile(r"(?<=[?？])[\s:–—-]*+(?=\S)(?!\*)|(?<=[a-z]{2}\.) (?=[A-Z\d])")
-_BRACKETED_ANSWER = re.compile(r"(?<=[.?_]) \((?!\d+ (?:marks?|points?|pts))([^()]+)\)$")
+_BRACKETED_ANSWER = re.compile(r"(?<=[.?_]) \(([^()]+)\)$")
+_ANSWER_AFTER_BLANK = re.compile(r"(.*___(?!_)[^.?_]*+[.?]) ([^_]+)")
 _TRAILING_LEAD_IN = re.compile(r"(?<=[.!]) [^.!]{1,60}:$")
 _TEST_BANK_FIELDS = re.compile(r"\s(?:PTS|DIF|REF|OBJ|TOP|MSC|NAT|KEY):.*")
 _REFERS_TO_OPTIONS = re.compile(r"\bof (?:the following|these)\b|\bwhich statement\b", re.I)
-_OPTION_MARKER = re.compile(r"\(?([a-eA-E])[.)]\s*")
 _OPTION_REFERENCE = re.compile(r"\(?([a-eA-E])(?:[.)].*| [-–—] .*)?")
 _CORRECT_MARK = re.compile(r"^[*✓✔]\s?|\s?(?:[*✓✔]|\(correct\))$")
 
@@ -31,9 +37,16 @@ def extract_question_pairs(blocks: list[Block]) -> Iterator[Pair]:
     key = find_answer_key(blocks)
     blocks = [Block("") if i in key.block_indexes else block for i, block in enumerate(blocks)]
     starts = _find_questions(blocks, has_key=bool(key.answers))
-    for start, stop in pairwise([*starts, len(blocks)] if starts else []):
-        question = QUESTION_LABEL.sub("", blocks[start].text, count=1)
-        following = _take_answer_blocks([b for b in blocks[start + 1 : stop] if b.text])
+    spans = list(pairwise([*starts, len(blocks)] if starts else []))
+    answers = [
+        _take_answer_blocks([b for b in blocks[i + 1 : stop] if b.text]) for i, stop in spans
+    ]
+    if len(answers) >= _MIN_REGULAR_COUNT and {len(answer) for answer in answers[:-1]} == {1}:
+        # After one-line answers, further unmarked lines are the closing text of the sheet.
+        answers[-1][1:] = takewhile(_is_marked, answers[-1][1:])
+    for (start, _), following in zip(spans, answers, strict=True):
+        label = QUESTION_LABEL.match(blocks[start].text)
+        question = blocks[start].text[label.end() if label else 0 :]
         question, answer = _read_answer(question, following)
         if entries := key.answers.get(_get_question_number(blocks[start])):
             answer = _resolve_option(entries.pop(0), following)
@@ -54,11 +67,18 @@ def _get_question_number(block: Block) -> int:
 
 def _find_questions(blocks: list[Block], has_key: bool) -> list[int]:
     labelled = [index for index, block in enumerate(blocks) if QUESTION_LABEL.match(block.text)]
+    answered = [
+        index - 1
+        for index, block in enumerate(blocks)
+        if index and not block.level and not block.marker and ANSWER_LABEL.match(block.text)
+    ]
     if len(labelled) >= 3:
-        return labelled
+        # OCR can lose a label, and the answer's label then shows where the question is.
+        return sorted({*labelled, *(index for index in answered if _follows_answer(blocks, index))})
     asking = [index for index, block in enumerate(blocks) if _asks_question(block)]
     numbered = [i for i, block in enumerate(blocks) if block.number and not block.is_row]
-    numbered_asking = set(asking) & set(numbered)
+    with_options = [i for i in numbered if _parse_options(blocks[i + 1 : i + 3])]
+    numbered_asking = {*asking, *with_options} & set(numbered)
     if has_key or len(numbered_asking) >= max(3, len(numbered) / 2):
         # A numbered statement is a question too, unless it is part of a numbered answer.
         return [
@@ -66,11 +86,6 @@ def _find_questions(blocks: list[Block], has_key: bool) -> list[int]:
             for previous, index in pairwise([-2, *numbered])
             if has_key or index in numbered_asking or _follows_in_sequence(blocks, previous, index)
         ]
-    answered = [
-        index - 1
-        for index, block in enumerate(blocks)
-        if index and not block.level and not block.marker and ANSWER_LABEL.match(block.text)
-    ]
     commands = [
         index
         for index, block in enumerate(blocks)
@@ -79,8 +94,18 @@ def _find_questions(blocks: list[Block], has_key: bool) -> list[int]:
     return sorted({*asking, *answered, *commands})
 
 
+def _follows_answer(blocks: list[Block], index: int) -> bool:
+    """Whether `blocks[index]` comes after a labelled answer, or before any label."""
+    if ANSWER_LABEL.match(blocks[index].text):
+        return False
+    for block in reversed(blocks[max(index - _MAX_ANSWER_BLOCK_COUNT, 0) : index]):
+        if ANSWER_LABEL.match(block.text) or QUESTION_LABEL.match(block.text):
+            return not QUESTION_LABEL.match(block.text)
+    return True
+
+
 def _is_command(block: Block) -> bool:
-    is_short_sentence = block.text.endswith(".") and count_words(block.text) <= 20
+    is_short_sentence = block.text.rstrip(" *").endswith(".") and count_words(block.text) <= 20
     return is_short_sentence and not block.marker and _COMMAND.match(block.text) is not None
 
 
@@ -92,6 +117,8 @@ def _follows_in_sequence(blocks: list[Block], previous: int, index: int) -> bool
 def _asks_question(block: Block) -> bool:
     if block.is_row or count_words(block.text.partition("?")[0]) > _MAX_QUESTION_WORD_COUNT:
         return False
+    if " Answer: " in block.text:
+        return True
     if _QUESTION_END.search(block.text):
         is_form_field = ": _" in block.text and block.number is None
         return not is_form_field
@@ -108,17 +135,20 @@ def _take_answer_blocks(blocks: list[Block]) -> list[Block]:
         is_labelled = ANSWER_LABEL.match(block.text) is not None
         ends_list = taken and taken[0].marker and not block.marker
         is_label_line = taken and count_words(block.text) <= 5 and block is blocks[-1]
-        is_marked = block.marker or _OPTION_MARKER.match(block.text)
-        is_subheading = is_label_line and not is_marked and block.text[-1].isalnum()
+        is_subheading = is_label_line and not _is_marked(block) and block.text[-1].isalnum()
         if not is_labelled and (ends_list or is_subheading or (block.level and taken)):
             break
         taken.append(block)
     return [] if taken and taken[0].level and len(blocks) > 1 else taken
 
 
+def _is_marked(block: Block) -> bool:
+    return bool(block.marker or OPTION_MARKER.match(block.text) or ANSWER_LABEL.match(block.text))
+
+
 def _read_answer(question: str, following: list[Block]) -> tuple[str, str]:
     if label := _INLINE_LABEL.search(question):
-        return question[: label.start()], question[label.end() :]
+        return question[: label.start()], _resolve_option(question[label.end() :], following)
     options = _parse_options(following)
     for index, block in enumerate(following):
         if (label := ANSWER_LABEL.match(block.text)) and not (options and block.text[1:2] in ".)"):
@@ -132,6 +162,8 @@ def _read_answer(question: str, following: list[Block]) -> tuple[str, str]:
         return question, _CORRECT_MARK.sub("", marked[0]) if len(marked) == 1 else ""
     if not following and (bracketed := _BRACKETED_ANSWER.search(question)):
         return question[: bracketed.start()], bracketed[1]
+    if not following and (filled := _ANSWER_AFTER_BLANK.fullmatch(question)):
+        return filled[1], filled[2]
     if not _QUESTION_END.search(question) and (inline := _split_inline(question, following)):
         return inline
     return question, _join_blocks(following)
@@ -152,7 +184,7 @@ def _split_inline(text: str, following: list[Block]) -> tuple[str, str] | None:
 def _parse_options(blocks: list[Block]) -> dict[str, str]:
     options: dict[str, str] = {}
     for block in blocks:
-        if _OPTION_MARKER.match(block.marked_text):
+        if OPTION_MARKER.match(block.marked_text):
             parts = re.split(r"(?:^|\s)\(?([a-eA-E])[.)]\s", block.marked_text)
             options |= dict(zip(map(str.lower, parts[1::2]), parts[2::2], strict=True))
     return options if {"a", "b"} <= options.keys() else {}

@@ -10,7 +10,9 @@ from saygist.analysis.imports.patterns import SENTENCE_END, count_words
 
 _MAX_SENTENCE_WORD_COUNT = 70
 _MIN_PROSE_WORD_COUNT = 70
-_ASSIGNMENT = re.compile(r"(?:read(?:ings?)?|due|homework|hw|assignments?|name|date):", re.I)
+_ASSIGNMENT = re.compile(
+    r"(?:read(?:ings?)?|due|homework|hw|assignments?|name|date):|read (?:ch|pp?\b|pages?)", re.I
+)
 _FORMULA_CONTINUATION = re.compile(r"(?:where|with|or|and|for|then|which|such that) ")
 _YEAR = re.compile(r"\d{4}")
 _OVERVIEW_HEADING = re.compile(r"\b(?:abstract|summary|overview|key points|takeaways|recap)$", re.I)
@@ -96,9 +98,11 @@ def _read_block(block: Block, emphasis: float) -> Iterator[Sentence]:
             if term and not index:
                 yield Sentence(f"{term}:", term)
         elif index:
-            yield Sentence(_finish(part), emphasis=emphasis)
+            yield Sentence(_punctuate_sentence(part), emphasis=emphasis)
         else:
-            yield Sentence(_finish(part), term, emphasis * (1.6 if term else 1.25), block.level > 0)
+            yield Sentence(
+                _punctuate_sentence(part), term, emphasis * (1.6 if term else 1.25), block.level > 0
+            )
 
 
 def _render_row(block: Block) -> str:
@@ -124,7 +128,7 @@ def _is_readable(text: str) -> bool:
     return has_long_word and len(words) >= 0.74 * (len(tokens) - neutral_count)
 
 
-def _finish(text: str) -> str:
+def _punctuate_sentence(text: str) -> str:
     text = text.rstrip(" ,;")
     if text.partition(" ")[0].islower():
         text = text[0].upper() + text[1:]

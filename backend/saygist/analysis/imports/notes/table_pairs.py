@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from itertools import groupby, pairwise
+from itertools import pairwise
 from statistics import fmean
 
 from saygist.analysis.imports.notes.blocks import Block
@@ -13,37 +13,25 @@ from saygist.analysis.imports.notes.languages import (
     estimate_english_probability,
 )
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
-from saygist.analysis.imports.patterns import count_words, starts_entry
+from saygist.analysis.imports.notes.readings import (
+    append_reading,
+    find_reading_index,
+    is_pronunciation,
+)
+from saygist.analysis.imports.notes.table_headers import (
+    ANSWER_HEADER,
+    AUXILIARY_HEADER,
+    is_table_header,
+)
+from saygist.analysis.imports.patterns import starts_entry
 
 _MAX_LANGUAGE_CONTRAST = 0.8
-_ANSWER_HEADER = re.compile(
-    r"\b(?:english|meanings?|definitions?|translations?|answers?|descriptions?|explanations?|back"
-    r"|gloss|inglés|anglais|englisch|significado|bedeutung|traduction|перевод)\b|英語|意味|英文"
-    r"|영어|뜻|英语|意思",
-    re.I,
-)
-_AUXILIARY_HEADER = re.compile(
-    r"\b(?:pinyin|r[oō]maji|romani[sz]ation|transliteration|pronunciation|reading|ipa|furigana"
-    r"|examples?|notes?|part of speech|pos|type|gender|level|page|unit|lesson|category|plural)\b"
-    r"|ふりがな|例文|拼音",
-    re.I,
-)
-_PROMPT_HEADER = re.compile(
-    r"^(?:#|no\.?|nr\.?)$|\b(?:terms?|words?|questions?|front|phrases?|vocabulary|concept|name|date"
-    r"|year|event|country|capital|symbol|element|abbreviation|acronym|verb|infinitive|expression"
-    r"|past|participle|present|base form|singular|state|formula|structure|function|author|kana"
-    r"|infinitiv|partizip|nomen|wort|mot|palabra|nouns?|characters?"
-    r"|spanish|french|german|italian|portuguese|russian|japanese|chinese|korean|arabic|hebrew|latin"
-    r"|greek|dutch|hindi|turkish|polish|swedish|kanji|hanzi|español|français|deutsch)\b|日本語|単語"
-    r"|한국어|단어|汉字|中文|生词",
-    re.I,
-)
 _ARTICLE = re.compile(r"d(?:er|ie|as|e)|het|el|l[aeo]s?|l['’]|il|gli|une?|[oa]s?|en|ett")
 _PART_OF_SPEECH = re.compile(
     r"\(?(?:[nv]|v[it]|adj|adv|prep|conj|pron|interj|noun|verb|adjective|adverb)\.?\)?", re.I
 )
 _NUMERIC = re.compile(r"[\W\d]*\d[\W\d]*")
-_PRONUNCIATION = re.compile(r"^[\[/].*[\]/]$|[ˈˌːəɪʊʃʒŋāǎēěīǐōǒūǔ]")
+_LEADING_NUMBER = re.compile(r"^\d{1,4} (?=\S)")
 
 _Row = tuple[int, list[str]]
 
@@ -52,56 +40,66 @@ def extract_table_pairs(blocks: list[Block]) -> Iterator[Pair]:
     for header, rows in _group_tables(blocks):
         columns = [list(column) for column in zip(*(cells for _, cells in rows), strict=True)]
         for prompt_index, answer_index in _choose_columns(header, columns):
-            has_articles = prompt_index > 0 and _is_article_column(columns[prompt_index - 1])
-            for index, cells in rows:
-                # A word with no kanji has only the reading, in the next column.
-                prompt = next(filter(None, cells[prompt_index:answer_index][:2]), "")
-                if has_articles:
-                    prompt = f"{cells[prompt_index - 1]} {prompt}".replace("' ", "'")
-                answer = cells[answer_index]
-                if pair := create_pair(prompt, answer, PairKind.ROW, [index]):
+            prompts = _read_prompts(header, columns, prompt_index, answer_index)
+            for (index, cells), prompt in zip(rows, prompts, strict=True):
+                if pair := create_pair(prompt, cells[answer_index], PairKind.ROW, [index]):
                     yield pair
 
 
-def is_header_row(cells: list[str]) -> bool:
-    patterns = (_ANSWER_HEADER, _AUXILIARY_HEADER, _PROMPT_HEADER)
-    labels = [cell for cell in cells if cell]
-    label_count = sum(
-        count_words(label) <= 4 and any(pattern.search(label) for pattern in patterns)
-        for label in labels
-    )
-    return label_count >= max(len(labels) / 2, min(len(labels), 2))
+def _read_prompts(
+    header: list[str], columns: list[list[str]], prompt_index: int, answer_index: int
+) -> list[str]:
+    """Returns the prompt of each row, with its article and its reading."""
+    prompts = _remove_row_numbers(columns[prompt_index])
+    if prompt_index > 0 and _is_article_column(columns[prompt_index - 1]):
+        nouns = zip(columns[prompt_index - 1], prompts, strict=True)
+        return [f"{article} {noun}".replace("' ", "'") for article, noun in nouns]
+    reading_index = find_reading_index(header, columns, prompt_index, answer_index)
+    if reading_index is None:
+        return prompts
+    return list(map(append_reading, prompts, columns[reading_index]))
+
+
+def _remove_row_numbers(column: list[str]) -> list[str]:
+    """Row numbers that are set close to the next column end up in its cells."""
+    if len(column) < 4 or not _is_row_number([cell.partition(" ")[0] for cell in column]):
+        return column
+    return [_LEADING_NUMBER.sub("", cell) for cell in column]
 
 
 def _group_tables(blocks: list[Block]) -> list[tuple[list[str], list[_Row]]]:
     """A table without a header continues the previous one, if they have the same width."""
     tables: list[tuple[list[str], list[_Row]]] = []
-    for is_row, run in groupby(enumerate(blocks), key=lambda entry: entry[1].is_row):
-        rows = [(index, block.cells) for index, block in run] if is_row else []
-        first_cells = rows[0][1] if rows else []
-        starts = [
-            index
-            for index, (_, cells) in enumerate(rows)
-            if index == 0 or (cells == first_cells and is_header_row(cells))
-        ]
-        for start, end in pairwise([*starts, len(rows)] if rows else []):
-            width = max(len(cells) for _, cells in rows[start:end])
-            part = [
-                (index, cells + [""] * (width - len(cells))) for index, cells in rows[start:end]
-            ]
-            if is_header_row(part[0][1]):
-                tables.append((part[0][1], part[1:]))
-            elif tables and len(tables[-1][0]) == width:
-                tables[-1][1].extend(part)
-            else:
-                tables.append(([""] * width, part))
+    for indexes in _split_tables(blocks):
+        width = max(len(blocks[index].cells) for index in indexes)
+        rows = [(index, (blocks[index].cells + [""] * width)[:width]) for index in indexes]
+        if is_table_header(blocks[indexes[0]]):
+            tables.append((rows[0][1], rows[1:]))
+        elif tables and len(tables[-1][0]) == width:
+            tables[-1][1].extend(rows)
+        else:
+            tables.append(([""] * width, rows))
     return [(header, rows) for header, rows in tables if len(rows) >= 2]
+
+
+def _split_tables(blocks: list[Block]) -> list[list[int]]:
+    """Returns the block indexes of each run of rows. A marked or repeated header starts one."""
+    tables: list[list[int]] = []
+    for index, block in enumerate(blocks):
+        if not block.is_row:
+            continue
+        is_adjacent = bool(tables) and tables[-1][-1] == index - 1
+        is_repeated = is_adjacent and block == blocks[tables[-1][0]] and is_table_header(block)
+        if block.is_header or is_repeated or not is_adjacent:
+            tables.append([])
+        tables[-1].append(index)
+    return tables
 
 
 def _choose_columns(header: list[str], columns: list[list[str]]) -> list[tuple[int, int]]:
     indexes = [index for index, column in enumerate(columns) if fmean(map(bool, column)) >= 0.5]
     if len(indexes) > 2:
-        indexes = [index for index in indexes if not _is_row_number(columns[index])]
+        indexes = [i for i in indexes if not (header[i] == "#" or _is_row_number(columns[i]))]
         indexes = [index for index in indexes if not _is_article_column(columns[index])]
         indexes = [i for i in indexes if _measure_share(_PART_OF_SPEECH, columns[i]) < 0.7]
     if len(indexes) < 2 or _is_data_sheet([columns[index] for index in indexes]):
@@ -110,7 +108,9 @@ def _choose_columns(header: list[str], columns: list[list[str]]) -> list[tuple[i
         return []  # Each cell is a whole entry.
     for width in (2, 3):
         groups = [indexes[start : start + width] for start in range(0, len(indexes), width)]
-        if len(groups) > 1 and all(_repeats(groups[0], g, header, columns) for g in groups[1:]):
+        if len(groups) > 1 and all(
+            _is_parallel_list(groups[0], g, header, columns) for g in groups[1:]
+        ):
             return [_choose_pair(group, header, columns) for group in groups]
     return [_choose_pair(indexes, header, columns)]
 
@@ -138,7 +138,7 @@ def _measure_length(column: list[str]) -> float:
     return fmean(len(cell) for cell in column if cell)
 
 
-def _repeats(
+def _is_parallel_list(
     first: list[int], second: list[int], header: list[str], columns: list[list[str]]
 ) -> bool:
     """Whether the columns `second` are another list of the kind in `first`, set beside it."""
@@ -169,12 +169,11 @@ def _choose_pair(
     def rank_answer(index: int) -> tuple[bool, bool, float]:
         column = columns[index]
         is_translation = prompt_script != LATIN and detect_script(" ".join(column)) == LATIN
-        is_pronunciation = fmean(bool(_PRONUNCIATION.search(cell)) for cell in column) > 0.4
         is_example = _measure_length(column) > 25 and index != candidates[0]
         is_ambiguous = len(candidates) > 1 and not any(header) and not is_example
         return (
-            _ANSWER_HEADER.search(header[index]) is not None,
-            not is_pronunciation and (is_translation or prompt_script == LATIN),
+            ANSWER_HEADER.search(header[index]) is not None,
+            not is_pronunciation(column) and (is_translation or prompt_script == LATIN),
             round(2 * estimate_english_probability(column)) if is_ambiguous else 0,
         )
 
@@ -183,5 +182,5 @@ def _choose_pair(
 
 def _is_auxiliary(label: str, column: list[str]) -> bool:
     """Detects a column of examples, pronunciations or a few repeated labels."""
-    is_labelled = _AUXILIARY_HEADER.search(label) and not _ANSWER_HEADER.search(label)
+    is_labelled = AUXILIARY_HEADER.search(label) and not ANSWER_HEADER.search(label)
     return bool(is_labelled) or (len(column) >= 8 and len(set(column)) <= 0.4 * len(column))

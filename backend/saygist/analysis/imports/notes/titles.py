@@ -1,6 +1,7 @@
 """Finds the title of notes, and recognizes the headings that teach nothing."""
 
 import re
+from itertools import pairwise
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.patterns import (
@@ -9,21 +10,23 @@ from saygist.analysis.imports.patterns import (
     count_words,
     starts_entry,
 )
+from saygist.analysis.text.stop_words import parse_words
 
 MAX_TITLE_LENGTH = 90
 UNIT_LABEL = re.compile(
-    r"(?:week|wk|unit|module|chapter|ch|lecture|lesson|part|session|day|topic|class)s?\.?"
+    r"(?:week|wk|month|unit|module|chapter|ch|lecture|lesson|part|section|session|day|topic|class)s?\.?"
     r" ?(?:[-–—] ?)?"
     r"(?:\d{1,2}(?:[-–&]\d{1,2})?|[IVX]{1,4}|one|two|three|four|five|six|seven|eight|nine|ten)\b",
     re.I,
 )
 _MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?"
 DATE = re.compile(
-    rf"\(?(?:(?:mon|tue|wed|thu|fri)[a-z]*\.?,? )?(?:{_MONTH} \d{{1,4}}(?:st|nd|rd|th)?"
+    rf"\(?(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? )?(?:{_MONTH} \d{{1,4}}(?:st|nd|rd|th)?"
     rf"(?: ?[-–&,] ?\d{{1,4}})?|\d{{1,2}} {_MONTH}(?: \d{{4}})?|\d{{1,2}}/\d{{1,2}}"
     r"(?:/\d{2,4})?)\b\)?",
     re.I,
 )
+_FULL_DATE = re.compile(rf"{DATE.pattern}(?:,? \d{{4}})?", re.I)
 _DATED_PREFIX = re.compile(r"(?:\w+ ){1,2}\d{1,2}/\d{1,2}(?:/\d{2,4})? ?[-–—:] (?=\w)")
 _DURATION = re.compile(r" [(\[]\d+ ?(?:hours?|hrs?|lectures?|weeks?|periods?)\.?[)\]]$", re.I)
 _WORKSHEET_LABEL = re.compile(r"vocab\w*|word list|key terms|glossary|test bank|worksheet", re.I)
@@ -57,16 +60,32 @@ _ADMINISTRATIVE = re.compile(
     r"|preface|about the authors?|wrap(?:ping)?[ -]up|evaluation|exams?|quizzes|projects?)\W*"
     r"|(?:grading|late|attendance|course|class|university|make-?up|collaboration|honou?r) "
     r"(?:polic\w+|work|scale|code).*|academic (?:integrity|honesty).*|.*\baccommodations?\b.*"
-    r"|(?:mid-?term|final)(?: exam\w*| review| projects?| presentations?)?(?: \d)?|exam \d"
-    r"|(?:spring|fall|winter|reading|thanksgiving) (?:break|recess|week)|no class.*|holiday|review"
-    r"|(?:student|project) presentations",
+    r"|what you(?: will|['’]ll) learn|no class.*|reading week",
     re.I,
+)
+# A heading that has an event word, and otherwise only these modifiers, is a week without teaching.
+_EVENT_WORDS = parse_words(
+    """
+    exam exams examination midterm midterms final finals quiz review revision break recess holiday
+    holidays presentations no rest mock past
+    """
+)
+_EVENT_MODIFIERS = parse_words(
+    """
+    and for in of the class classes lecture day week session term half mid unit course student group
+    project projects paper papers practice test due spring summer fall autumn winter reading study
+    thanksgiving easter christmas i ii iii
+    """
 )
 
 
 def is_administrative(heading: str) -> bool:
     heading = clean_heading(heading)
-    return bool(_ADMINISTRATIVE.fullmatch(heading) or READING_HEADING.fullmatch(heading))
+    words = set(re.findall(r"[^\W\d]+", re.split("[(,]", heading)[0].lower()))
+    is_event = not words.isdisjoint(_EVENT_WORDS) and words <= _EVENT_WORDS | _EVENT_MODIFIERS
+    return is_event or bool(
+        _ADMINISTRATIVE.fullmatch(heading) or READING_HEADING.fullmatch(heading)
+    )
 
 
 def is_structural(heading: str) -> bool:
@@ -94,6 +113,8 @@ def clean_heading(heading: str) -> str:
 
 def find_title_index(blocks: list[Block]) -> int | None:
     """The title is the top heading before the body text, or else a short first line."""
+    if (title_index := _find_title_after_date(blocks)) is not None:
+        return title_index
     candidates = []
     for index, block in enumerate(blocks[:8]):
         if _FORM_LINE.match(block.text):
@@ -112,3 +133,14 @@ def find_title_index(blocks: list[Block]) -> int | None:
         if (block.level or is_plain_title) and has_word and not is_label:
             candidates.append(index)
     return min(candidates, key=lambda index: blocks[index].level or 9, default=None)
+
+
+def _find_title_after_date(blocks: list[Block]) -> int | None:
+    """A student's paper opens with their name, teacher, class and date, and then the title."""
+    if any(block.level for block in blocks[:3]):
+        return None
+    for index, (date, title) in enumerate(pairwise(blocks[2:6]), start=3):
+        is_short = count_words(title.text) <= 10 and not (title.marker or title.is_row)
+        if _FULL_DATE.fullmatch(date.text) and is_short and not starts_entry(title.text):
+            return index
+    return None

@@ -41,9 +41,9 @@ def build_topic(
     if not phrases:
         return None
     title = title or _compose_title(sentences, phrases)
-    summary = _summarize(sentences, phrases[:_CENTRAL_PHRASE_COUNT], get_stems(title))
+    summary = _write_summary(sentences, phrases[:_CENTRAL_PHRASE_COUNT], get_stems(title))
     keywords = _choose_keywords(phrases, summary, [title, *find_own_questions(sentences)])
-    # A step that a syllabus only names has nothing but its title to listen for.
+    # A step that a syllabus only names has no keywords outside its title.
     keywords = keywords or _choose_keywords(phrases, summary, [])
     if not keywords:
         return None
@@ -97,7 +97,7 @@ def _sample_blocks(blocks: list[Block], sample_length: int) -> list[Block]:
     return [block for i, block in enumerate(blocks) if i < 3 or block.level or i % stride == 0]
 
 
-def _summarize(sentences: list[Sentence], phrases: list[KeyPhrase], title_stems: Stems) -> str:
+def _write_summary(sentences: list[Sentence], phrases: list[KeyPhrase], title_stems: Stems) -> str:
     """Greedily picks the sentences that add the most key phrases per word, in their own order."""
     candidates = _choose_candidates(sentences)
     weights = {f" {' '.join(phrase.stems)} ": phrase.score for phrase in phrases}
@@ -151,7 +151,7 @@ def _choose_keywords(phrases: list[KeyPhrase], summary: str, shown: list[str]) -
         if not contains_stems(summary_stems, phrase.stems):
             continue
         is_shown = any(contains_stems(stems, phrase.stems) for stems in shown_stems)
-        if not (is_shown or any(_overlap(phrase.stems, other.stems) for other in chosen)):
+        if not (is_shown or any(_share_stems(phrase.stems, other.stems) for other in chosen)):
             chosen.append(phrase)
         if len(chosen) == _MAX_KEYWORD_COUNT:
             break
@@ -161,7 +161,7 @@ def _choose_keywords(phrases: list[KeyPhrase], summary: str, shown: list[str]) -
     ]
 
 
-def _overlap(first: Stems, second: Stems) -> bool:
+def _share_stems(first: Stems, second: Stems) -> bool:
     shared_count = len(set(first) & set(second))
     return shared_count >= min(len(first), len(second), 2)
 

@@ -12,6 +12,7 @@ _UNPRONOUNCEABLE = re.compile(r"^[^aeiouy]{4,}$|[^aeiouy]{6}|(.)\1\1|q[^uai]|^[a
 _MIXED_CASE = re.compile(r"[a-z][A-Z]{2}|[a-z][A-Z].*[a-z][A-Z]")
 _NUMBER = re.compile(r"[$€£]?\d+[a-z%°]{0,3}")
 _JOINED_ARTICLE = re.compile(r"\bA([a-z]{4,})(?= [a-z])")
+_TRAILING_ARTICLE = re.compile(r"\b(as|at|by|in|is|of|on|to|with)a(?= [a-z])")
 _MAX_RARITY = 2
 _MIN_WORD_SHARE = 0.7
 _MIN_LONG_WORD_SHARE = 0.3
@@ -48,10 +49,12 @@ def _is_word(token: str) -> bool:
 
 
 def separate_articles(text: str) -> str:
-    """Restores the space that OCR loses after a capital "A" in English: "Asystem"."""
+    """Restores the space that OCR loses beside the English article "a": "Asystem", "ina"."""
 
     def separate_article(match: re.Match[str]) -> str:
         is_joined = not count_english_uses(match[0].lower())
         return f"A {match[1]}" if is_joined and measure_rarity(match[1]) < _MAX_RARITY else match[0]
 
-    return _JOINED_ARTICLE.sub(separate_article, text) if is_english_prose(text) else text
+    if not is_english_prose(text):
+        return text
+    return _TRAILING_ARTICLE.sub(r"\1 a", _JOINED_ARTICLE.sub(separate_article, text))

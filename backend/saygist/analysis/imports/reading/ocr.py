@@ -8,7 +8,7 @@ import numpy as np
 
 from saygist.analysis.imports.layout.geometry import PageLayout, Word
 from saygist.analysis.imports.notes.languages import is_english_prose
-from saygist.analysis.imports.patterns import CJK
+from saygist.analysis.imports.patterns import CJK_CHARACTER
 from saygist.analysis.imports.reading.files import GrayImage
 from saygist.analysis.imports.reading.gutters import cut_at_gutters
 from saygist.analysis.imports.reading.page_image import (
@@ -34,7 +34,6 @@ _MIN_WORD_CONFIDENCE = 40
 _MISREAD_BULLET = re.compile(r"[e¢°«»©®*+=■.oO0‘\"@]{1,2}")
 _MISREAD_NUMBER = re.compile(r"\d{1,2}, [A-Z]")
 _CJK_SCRIPTS = ("Hangul", "Korean", "Han", "Japanese", "Katakana", "Hiragana")
-_CJK_CHARACTER = re.compile(f"[{CJK}]")
 
 
 @dataclass(frozen=True)
@@ -135,7 +134,7 @@ def _unify_sizes(words: list[Word]) -> list[Word]:
 def _is_substantial(word: RecognizedWord) -> bool:
     """Specks are read as one or two characters, often with high confidence."""
     text = word.word.text
-    return sum(map(str.isalnum, text)) >= 3 or _CJK_CHARACTER.match(text) is not None
+    return sum(map(str.isalnum, text)) >= 3 or CJK_CHARACTER.match(text) is not None
 
 
 def _measure_confidence(words: list[RecognizedWord]) -> float:
