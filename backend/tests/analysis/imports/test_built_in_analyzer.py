@@ -307,6 +307,14 @@ def test_does_not_fill_a_step_from_another_category():
     assert "vitamin" not in step.reference_summary.lower()
 
 
+def test_does_not_fill_a_step_with_a_narrower_topic():
+    titles = ["The Renaissance", "The Reformation", "Empire"]
+
+    assert (
+        "Mongol" not in analyze_text(write_schedule("History", titles)).topics[2].reference_summary
+    )
+
+
 def test_prefers_the_text_of_the_notes_to_the_library():
     text = "# Biology\n" + format_lines(
         "Week {n}: Photosynthesis{}\n" + PROSE, [("",), (" 2",), (" 3",)]

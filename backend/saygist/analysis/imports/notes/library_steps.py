@@ -1,5 +1,6 @@
 """Fills the steps that a syllabus only names with the library's topic of the same name."""
 
+import re
 from functools import cache
 
 from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
@@ -20,28 +21,13 @@ def complete_steps(steps: list[TopicContent], category: Category) -> tuple[list[
     completed = []
     for step in steps:
         is_sparse = count_words(step.reference_summary) <= _MAX_SPARSE_WORD_COUNT
-        topic = _find_topic(step.title, category) if is_sparse else None
+        topic = _index_topics().get((category, _extract_name(step.title))) if is_sparse else None
         if topic and topic.id not in used_ids:
             used_ids.add(topic.id)
             completed.append(_copy_topic(topic, step.title))
         else:
             completed.append(step.model_copy(update={"category": category}))
     return completed, len(used_ids)
-
-
-def _find_topic(title: str, category: Category) -> LibraryTopic | None:
-    """The topic's title may have one more word: "Monopoly" finds "Competition and monopoly"."""
-    name = _extract_name(title)
-    matches = [
-        (len(topic_name - name), topic)
-        for topic, topic_name in _list_topic_names()
-        if topic.category is category and name and name <= topic_name
-    ]
-    extra_count, topic = min(matches, key=lambda match: match[0], default=(0, None))
-    if topic and extra_count <= 1:
-        return topic
-    # A search phrase of one word is often a neighbouring subject, such as "elasticity".
-    return _index_search_phrases().get((category, name)) if len(name) > 1 else None
 
 
 def _copy_topic(topic: LibraryTopic, title: str) -> TopicContent:
@@ -61,14 +47,19 @@ def _extract_name(text: str) -> _Name:
 
 
 @cache
-def _list_topic_names() -> list[tuple[LibraryTopic, _Name]]:
-    return [(topic, _extract_name(topic.title)) for topic in load_topics_by_id().values()]
+def _index_topics() -> dict[tuple[Category, _Name], LibraryTopic]:
+    """A topic's names are its title, each item of a title that is a list, and its longer phrases.
 
-
-@cache
-def _index_search_phrases() -> dict[tuple[Category, _Name], LibraryTopic]:
-    return {
-        (topic.category, _extract_name(phrase)): topic
-        for topic in load_topics_by_id().values()
-        for phrase in topic.search_phrases
-    }
+    A search phrase of one word often names a neighbouring subject, such as "elasticity".
+    """
+    topics = load_topics_by_id().values()
+    names = [
+        *((topic, _extract_name(topic.title), 1) for topic in topics),
+        *((t, _extract_name(item), 1) for t in topics for item in re.split(", | and ", t.title)),
+        *((t, _extract_name(phrase), 2) for t in topics for phrase in t.search_phrases),
+    ]
+    index: dict[tuple[Category, _Name], LibraryTopic] = {}
+    for topic, name, min_length in names:
+        if len(name) >= min_length:
+            index.setdefault((topic.category, name), topic)
+    return index
