@@ -516,6 +516,7 @@ topics:
             - the stock market was the only cause
             - everyone was ruined because everyone owned shares
             - the Wall Street crash was the sole cause
+            - it was all just down to Wall Street
           correction: Few people owned shares, and bank failures and policy mistakes turned the crash into a depression.
         - wordings:
             - the New Deal ended it straight away

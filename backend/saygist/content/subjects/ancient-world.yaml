@@ -161,7 +161,7 @@ topics:
             - Mesopotamia was in Egypt
             - they wrote hieroglyphs on papyrus
             - the cities grew up along the Nile
-            - it lay along the river Nile
+            - it was on the banks of the Nile
           correction: Mesopotamia lay on the Tigris and Euphrates, and its scribes wrote cuneiform on clay.
         - wordings:
             - writing was invented to tell stories
@@ -175,10 +175,10 @@ topics:
             - one king always ruled it all
           correction: It was a region of rival city states and successive empires.
         - wordings:
-            - cuneiform was an alphabet
-            - Hammurabi invented writing
-            - the Sumerians wrote on paper
-          correction: Cuneiform used hundreds of signs pressed into clay, and began long before Hammurabi.
+            - the ziggurats were tombs
+            - ziggurats were graves
+            - a ziggurat was a burial place
+          correction: A ziggurat was a stepped platform for a temple, not a tomb.
     searchPhrases: [Sumerians, Babylon, cradle of civilisation, who invented writing, Code of Hammurabi, cuneiform, ziggurats]
   - id: t178
     title: Ancient Egypt and the pyramids
@@ -602,6 +602,7 @@ topics:
             - the Mayans all died out
             - there are no Maya people left
             - the Maya mysteriously disappeared altogether
+            - the Maya just vanished
           correction: Many cities were abandoned, but millions of Maya people live in the region today.
         - wordings:
             - the Incas lived in Mexico
@@ -610,6 +611,7 @@ topics:
             - the Aztecs lived in Peru
             - the Maya lived in the Andes
             - all three lived at the same time in the same place
+            - they were all the same people
           correction: The Aztecs and Maya lived in and near Mexico, while the Incas ruled the distant Andes.
         - wordings:
             - a few hundred Spaniards won all by themselves

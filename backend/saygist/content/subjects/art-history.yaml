@@ -67,6 +67,7 @@ topics:
             - complementary means similar matching colours
             - blue and green are complementary
             - complementary colours sit side by side on the wheel
+            - complementary just means similar
           correction: Complementary colours lie opposite each other, as blue and orange do.
         - wordings:
             - mixing all the paints makes white
@@ -428,6 +429,7 @@ topics:
             - Van Gogh founded Impressionism
             - Impressionists painted dreams and abstract shapes
             - Van Gogh and Picasso led the movement
+            - Van Gogh started the movement
           correction: The Impressionists painted what they saw; Van Gogh and Picasso belong to later movements.
         - wordings:
             - Impressionism began in Italy
@@ -594,6 +596,7 @@ topics:
             - Bauhaus was the Nazis' favourite style
             - the Nazis founded the Bauhaus
             - Hitler supported the school
+            - the Nazis made it their official style
           correction: The Nazis denounced the school and forced it to close in 1933.
         - wordings:
             - it was about rich decoration and luxury

@@ -69,6 +69,7 @@ topics:
             - it was a direct shooting war between the superpowers
             - America and Russia fought each other on the battlefield
             - American and Soviet troops fought each other directly
+            - they fired nuclear bombs at each other
           correction: They never declared war on each other, and competed mainly through allies and proxies.
         - wordings:
             - nobody died in the Cold War
@@ -76,9 +77,9 @@ topics:
             - it was completely bloodless
           correction: Millions died in related wars, such as those in Korea and Vietnam.
         - wordings:
-            - they were enemies in the Second World War
             - America fought Russia in World War Two
             - they had never been allies
+            - they had always been enemies
           correction: They were allies against Nazi Germany from 1941 to 1945.
         - wordings:
             - the Iron Curtain was an actual curtain of metal
@@ -243,6 +244,7 @@ topics:
             - America gave up nothing
             - the Russians just caved with nothing in return
             - Khrushchev gave in without getting anything back
+            - Kennedy gave up nothing at all
           correction: America pledged not to invade and secretly agreed to remove its missiles from Turkey.
         - wordings:
             - America invaded Cuba during the crisis
@@ -254,6 +256,7 @@ topics:
             - Cuba built the missiles
             - they were Castro's own nuclear weapons
             - Cuba developed the bomb
+            - the Cubans built the missiles themselves
           correction: The missiles were Soviet and stayed under Soviet control.
         - wordings:
             - America put the missiles in Cuba
@@ -507,6 +510,7 @@ topics:
             - the tsar was still ruling when Lenin struck
             - the communists kicked the tsar off the throne
             - Lenin and the Bolsheviks forced the tsar to abdicate
+            - the Bolsheviks overthrew the tsar
           correction: The tsar fell months earlier, and the Bolsheviks overthrew the Provisional Government.
         - wordings:
             - Stalin led the revolution
@@ -594,6 +598,7 @@ topics:
             - his goal was to end communism
             - Gorbachev set out to get rid of communism
             - Gorbachev deliberately dismantled the union
+            - his plan all along was to end the union
           correction: Gorbachev was trying to save the union by reforming it.
         - wordings:
             - it collapsed in 1989
