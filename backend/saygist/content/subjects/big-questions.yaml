@@ -146,6 +146,7 @@ topics:
             - the others believe him straight away
             - they treat him as a hero
             - the prisoners are grateful and follow him outside
+            - when he comes back they all thank him
           correction: They mock him and would kill anyone who tried to free them.
         - wordings:
             - Plato says truth is whatever you perceive
@@ -226,6 +227,8 @@ topics:
             - he really believed a demon controlled him
             - he ended up believing life is all a dream
             - he concluded that nothing can be known
+            - he decided that nothing exists
+            - he ended up a total sceptic
           correction: The doubt was a method, and he believed that he had overcome it.
         - wordings:
             - the cogito proves that his body exists
@@ -316,7 +319,6 @@ topics:
             - Sartre said we are born with a fixed purpose
             - your destiny is already set at birth
             - our meaning is handed to us by nature
-            - essence comes before existence
           correction: Sartre held that we exist first and then define ourselves by choosing.
         - wordings:
             - every existentialist is an atheist
@@ -395,6 +397,7 @@ topics:
             - he thought God once lived and then passed away
             - God is dead was nothing but a boast
             - he meant that people had physically killed God
+            - he meant God was literally alive
           correction: He meant that belief in God had lost its hold, and he saw that as a crisis.
         - wordings:
             - the Übermensch is a physically stronger human
@@ -559,5 +562,6 @@ topics:
             - philosophical zombies eat brains
             - a philosophical zombie behaves differently from us
             - you could easily spot the zombie
+            - the zombie acts differently from us
           correction: A philosophical zombie looks and acts exactly like us and lacks only experience.
     searchPhrases: [what is consciousness, mind body problem, qualia, philosophical zombies, David Chalmers, can machines be conscious, how does the brain create the mind]

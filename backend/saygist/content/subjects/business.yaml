@@ -68,6 +68,7 @@ topics:
             - big sales always mean big profit
             - whatever goes in the till is profit
             - profit is the total money you take from sales
+            - selling more always makes more profit
           correction: Revenue is what comes in; profit is only what remains after every cost.
         - wordings:
             - raising prices always increases profit
@@ -332,6 +333,7 @@ topics:
             - be tough and never give an inch
             - you have to crush the other side
             - whatever you gain they have to lose
+            - you beat them by being aggressive
           correction: Most deals involve several issues, so cooperation can leave both sides better off.
         - wordings:
             - never make the first offer

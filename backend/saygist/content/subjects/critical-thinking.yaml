@@ -470,6 +470,7 @@ topics:
             - pick the shortest answer regardless of evidence
             - choose whatever comes to mind first
             - go with whichever is easiest to understand
+            - pick the one that is easiest to understand
           correction: Simplest means needing the fewest assumptions while still explaining all the evidence.
         - wordings:
             - the razor favours the most detailed explanation

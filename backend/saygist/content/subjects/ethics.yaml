@@ -139,12 +139,14 @@ topics:
             - you are supposed to feel nothing
             - it is about hiding your emotions
             - the goal is to get rid of all emotion
+            - it is about having no emotions at all
           correction: Stoics examine the judgements behind destructive emotions, and they value joy and affection.
         - wordings:
             - Stoics just give up and do nothing
             - it means being passive about injustice
             - a Stoic does not care about anything
             - you just passively accept everything and never act
+            - you just accept everything and never try
           correction: Stoics must act justly and do their best; what they accept is the outcome.
         - wordings:
             - Marcus Aurelius founded Stoicism
@@ -217,6 +219,7 @@ topics:
             - it proves utilitarianism is right
             - all philosophers agree on the solution
             - philosophers agree the right answer is to pull the lever
+            - it proves you should always save the most people
           correction: It is a tool for testing principles, and philosophers still disagree about what it shows.
         - wordings:
             - most people would happily push the man
@@ -467,11 +470,13 @@ topics:
             - the categorical imperative is just the golden rule
             - it only means treat others how you like to be treated
             - it depends on your personal preferences
+            - it is the same as the golden rule
           correction: The golden rule depends on what you happen to want, while Kant asks what any rational being could will.
         - wordings:
             - duty means obeying authority
             - Kant says just follow orders
             - your duty is whatever the government commands
+            - duty means obeying whoever is in charge
           correction: For Kant, moral duty comes from your own reason.
         - wordings:
             - Kant allows white lies
@@ -547,6 +552,7 @@ topics:
             - the veil leads to total equality of wealth
             - Rawls says everybody must be paid the same
             - Rawls concludes that wealth must be shared exactly equally
+            - no inequality is allowed at all
           correction: Rawls permits inequalities that improve the position of the least advantaged.
         - wordings:
             - the veil means people are too ignorant to govern
@@ -562,6 +568,5 @@ topics:
             - Rawls was a utilitarian
             - Rawls says maximise average happiness
             - Rawls would sacrifice the poor for the majority
-            - they would choose the greatest total happiness
           correction: Rawls rejected utilitarianism and gave priority to liberty and the worst off.
     searchPhrases: [John Rawls, A Theory of Justice, what is a fair society, original position, social justice philosophy, political philosophy, is inequality fair]
