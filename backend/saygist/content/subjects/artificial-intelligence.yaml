@@ -80,11 +80,13 @@ topics:
             - computers cannot make mistakes so AI is reliable
             - AI knows everything
             - AI is objective and never wrong
+            - a computer never makes mistakes
           correction: AI makes predictions from imperfect data and can be confidently wrong.
         - wordings:
             - today's AI has general intelligence
             - one AI can already do anything a human can
             - every response is programmed in by hand
+            - programmers script every single answer
           correction: Today's AI learns patterns from data, and still falls short of a person's general ability.
     searchPhrases: [what is AI, AI explained simply, can machines think, narrow versus general AI, what is AGI, examples of AI, introduction to AI]
 
@@ -153,11 +155,14 @@ topics:
             - someone tells it exactly which features make a cat
             - all the answers are coded by hand
             - the programmers code in all the rules by hand
+            - the programmer tells it the rules
+            - someone codes in the whiskers
           correction: People supply the data and the method, and the model finds the rules itself.
         - wordings:
             - it stores every example and looks up the answer
             - the goal is to memorise the training data
             - a perfect training score proves it works
+            - it just saves all the pictures
           correction: The aim is to generalise, which only a test on unseen data can show.
         - wordings:
             - more data always fixes everything
@@ -253,6 +258,7 @@ topics:
             - each neuron memorises a fact
             - it archives the photos
             - it is a lookup table
+            - each neuron stores one fact
           correction: What a network learns is spread across many weights, not filed as separate records.
     searchPhrases: [deep learning, artificial neurons, backpropagation, weights and layers, gradient descent, how image recognition works, neural nets explained]
 
@@ -322,6 +328,7 @@ topics:
             - it copies and pastes from websites
             - it always searches the internet for the answer
             - it retrieves the answer from a stored database of facts
+            - it googles your question
           correction: The model generates text from learned patterns, and searches only when it is given a search tool.
         - wordings:
             - if it sounds confident it must be right
@@ -333,11 +340,13 @@ topics:
             - every message permanently updates the model
             - it rewires its brain during the conversation
             - it learns from every conversation in real time
+            - it retrains itself while you chat
           correction: Its weights stay fixed during a chat; it only uses the conversation as context.
         - wordings:
             - it understands the meaning just like a human
             - it thinks and has its own opinions
             - it knows when it is wrong
+            - it really understands what it is saying
           correction: It predicts likely text from patterns, and it can be wrong without any sign.
     searchPhrases: [how ChatGPT works, what is an LLM, large language models, why AI hallucinates, next word prediction, AI assistants, how does AI write]
 
@@ -598,6 +607,7 @@ topics:
             - attention means the model is consciously concentrating
             - it is aware of what it focuses on
             - it pays attention exactly as a person does
+            - attention means it is consciously focusing
           correction: Attention is a calculation of weighted averages, named by analogy.
         - wordings:
             - engineers write grammar rules for which words to attend to

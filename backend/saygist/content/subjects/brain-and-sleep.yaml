@@ -183,7 +183,7 @@ topics:
             - some messages say go and others say stop
           followUpQuestion: What decides whether the next neuron fires?
       misconceptions:
-        - wordings: [a spark jumps across the gap, neurons are all joined like wires, the electricity leaps over the synapse, neurons touch each other directly, the electrical signal jumps straight across the synapse]
+        - wordings: [a spark jumps across the gap, neurons are all joined like wires, the electricity leaps over the synapse, neurons touch each other directly, the electrical signal jumps straight across the synapse, the neurons touch so the current goes straight through, electricity jumps like a spark]
           correction: At most synapses the cells do not touch, and a chemical carries the message across.
         - wordings: [a stronger stimulus makes a bigger spike, neurons fire harder for more pain, the pulse gets larger with a stronger signal, a stronger stimulus gives a larger action potential]
           correction: Spikes are all or nothing, so strength is signalled by how often and how many neurons fire.
@@ -248,7 +248,7 @@ topics:
           correction: Melatonin rises in darkness and prepares you for sleep, and light suppresses it.
         - wordings: [the body clock is just a habit, without sunlight the rhythm disappears, night owls are simply lazy]
           correction: The clock is built into our cells, runs without daylight and varies with genes and age.
-        - wordings: [the clock resets instantly, jet lag is only tiredness from the flight, one night adjusts you to any time zone]
+        - wordings: [the clock resets instantly, jet lag is only tiredness from the flight, one night adjusts you to any time zone, your clock resets straight away]
           correction: The clock shifts by only about one time zone a day.
         - wordings: [the body clock runs on a twelve hour cycle, the circadian rhythm lasts ninety minutes, the circadian cycle takes a week]
           correction: The circadian rhythm repeats about every 24 hours.
@@ -368,7 +368,7 @@ topics:
             - recalling it fires the same pattern again and strengthens it
           followUpQuestion: Why can a vivid memory be wrong?
       misconceptions:
-        - wordings: [memory works like a video camera, memories are exact recordings, once stored a memory never changes, remembering is like replaying a tape, the brain records everything like a video and plays it back exactly]
+        - wordings: [memory works like a video camera, memories are exact recordings, once stored a memory never changes, remembering is like replaying a tape, the brain records everything like a video and plays it back exactly, you play back an exact copy]
           correction: Memories are rebuilt at each recall and can be distorted.
         - wordings: [each memory is kept in a single cell, all memories stay in one spot, the hippocampus stores everything forever]
           correction: A memory is spread across networks of neurons in many regions.

@@ -67,7 +67,7 @@ topics:
           correction: Bacteria have no nucleus, and neither do your mature red blood cells.
         - wordings: [animal cells have a cell wall, human cells are surrounded by a wall, all cells have walls, every cell has a rigid wall around it]
           correction: Animal cells have a membrane but no cell wall.
-        - wordings: [cells are the same as atoms, cells are smaller than molecules, everything including rocks is made of cells]
+        - wordings: [cells are the same as atoms, cells are smaller than molecules, everything including rocks is made of cells, cells are smaller than atoms]
           correction: Only living things are made of cells, and each cell contains vast numbers of molecules.
         - wordings: [plant cells have no mitochondria, plants have chloroplasts instead of mitochondria, only animal cells contain mitochondria]
           correction: Plant cells have mitochondria as well as chloroplasts.
@@ -193,7 +193,7 @@ topics:
           correction: Most traits, including eye colour and height, involve many genes.
         - wordings: [the parents' genes blend like paint, children are an average of their parents, the two genes melt into one, you get a blend halfway between your parents]
           correction: Genes are passed on as separate units, so a hidden one can reappear unchanged.
-        - wordings: [skills your parents learned are inherited, muscles built in the gym pass to your children, acquired traits get written into your genes]
+        - wordings: [skills your parents learned are inherited, muscles built in the gym pass to your children, acquired traits get written into your genes, if you build muscles your kids inherit them]
           correction: Training and learning do not rewrite the genes in eggs or sperm.
     searchPhrases: [heredity, dominant and recessive genes, Mendel's peas, Punnett squares, why do I look like my parents, eye colour genetics, genetic inheritance]
   - id: t046
@@ -449,6 +449,6 @@ topics:
           correction: Traits such as intelligence involve thousands of genes and cannot be designed this way.
         - wordings: [every edit is passed to your children, treating an adult changes their descendants, all CRISPR changes are inherited, any edit automatically gets passed to future generations]
           correction: Only edits to embryos, eggs, sperm or the cells that make them are inherited.
-        - wordings: [CRISPR is a tiny robot, nanobots do the editing, a laser cuts the gene]
-          correction: An enzyme, steered by a guide RNA, makes the cut.
+        - wordings: [scientists invented it from scratch, it is a completely artificial invention, nothing like it exists in nature]
+          correction: CRISPR was adapted from a natural defence that bacteria use against viruses.
     searchPhrases: [gene editing, genetic engineering, Cas9, designer babies, gene therapy, can we change our DNA, genetically modified organisms]

@@ -144,6 +144,7 @@ topics:
             - freezing stops the molecules dead
             - in a solid the particles don't move
             - in a solid the particles are totally motionless
+            - the particles in ice are completely still
           correction: Particles in a solid keep vibrating about fixed positions.
         - wordings:
             - the molecules themselves expand when heated
@@ -316,6 +317,7 @@ topics:
             - atoms swap protons to bond
             - the nuclei merge together
             - neutrons form the bond
+            - the atoms swap protons
           correction: Bonding involves only electrons and leaves the nuclei unchanged.
         - wordings:
             - the inner electrons do the bonding
@@ -385,6 +387,7 @@ topics:
             - mass is lost when something burns
             - reactions create brand new atoms
             - some of the matter is destroyed so the mass disappears
+            - the atoms are destroyed when it burns
           correction: The same atoms remain, though some may leave as invisible gases.
         - wordings:
             - melting ice is a chemical reaction

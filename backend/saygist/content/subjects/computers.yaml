@@ -75,6 +75,7 @@ topics:
             - RAM and storage are the same thing
             - RAM keeps your documents forever
             - your files stay in RAM when you switch off
+            - RAM is where files are kept permanently
           correction: RAM holds work temporarily, while storage keeps files when the power is off.
         - wordings:
             - the CPU is the whole box
@@ -590,9 +591,9 @@ topics:
             - zipping a file damages it
             - compressing always throws information away
             - every kind of compression loses some data
+            - zipping throws away some of the data
           correction: Lossless compression restores every bit of the original.
         - wordings:
-            - you can keep zipping a file to make it ever smaller
             - every file can be shrunk further
             - compressing twice halves it again
             - zip it again and again and it keeps shrinking

@@ -364,7 +364,7 @@ topics:
             - people used it to store food before fridges
           followUpQuestion: Why does sauerkraut outlast cabbage?
       misconceptions:
-        - wordings: [fermentation needs oxygen, the microbes need plenty of air to ferment, oxygen turns the sugar into alcohol, yeast needs lots of oxygen to make alcohol]
+        - wordings: [fermentation needs oxygen, the microbes need plenty of air to ferment, oxygen turns the sugar into alcohol, yeast needs lots of oxygen to make alcohol, it only works when there is plenty of air]
           correction: Fermentation releases energy from sugar without using oxygen.
         - wordings: [all fermented food is alcoholic, fermentation always makes alcohol, yoghurt is made by yeast, every kind of fermentation produces alcohol]
           correction: Many foods, including yoghurt, are fermented by bacteria that mainly make lactic acid.
@@ -432,6 +432,6 @@ topics:
           correction: Without an emulsifier, the droplets soon merge and separate.
         - wordings: [mayonnaise is thick from whipped air, the egg cooks and thickens mayonnaise, mayonnaise is made with cream]
           correction: Mayonnaise is thick because its oil droplets are packed tightly together.
-        - wordings: [a split sauce is unfixable, splitting is irreversible, curdled mayonnaise is unsalvageable]
+        - wordings: [a split sauce is unfixable, splitting is irreversible, curdled mayonnaise is unsalvageable, once it splits you cannot save it]
           correction: You can usually rescue a split sauce by whisking it slowly into a fresh yolk.
     searchPhrases: [how to make mayonnaise, why oil and water don't mix, why did my sauce split, vinaigrette, hollandaise, what is an emulsifier]

@@ -467,6 +467,7 @@ topics:
             - sea levels rose during the ice age
             - the seas were higher when the ice spread
             - more ice meant higher oceans
+            - the sea level was higher back then
           correction: Ice sheets locked up water, so the sea was about 120 metres lower.
         - wordings:
             - the ice age ended millions of years ago
@@ -535,6 +536,7 @@ topics:
             - carbon 14 measures billions of years
             - we know it from carbon dating
             - scientists use radiocarbon dating on the oldest rocks
+            - we measure the carbon 14 in rocks
           correction: Carbon dating reaches back only about 50,000 years, so rocks need slower clocks such as uranium.
         - wordings:
             - the Earth is only a few thousand years old

@@ -67,6 +67,7 @@ topics:
             - the battery creates electrons
             - the wires are empty until the battery fills them
             - a flat battery has run out of electrons
+            - the battery pours electrons into the empty wire
           correction: The electrons are already in the wires, and the battery only pushes them.
         - wordings:
             - voltage flows through the wire
@@ -366,6 +367,7 @@ topics:
             - water vapour makes it blue
             - the sky mirrors the colour of the sea
             - it is blue because it reflects the water
+            - the blue comes from the ocean
           correction: The colour comes from scattering by air molecules, even over dry deserts.
         - wordings:
             - the air absorbs all the other colours
@@ -525,6 +527,7 @@ topics:
             - generators create free energy from nothing
             - connect the two and you get perpetual motion
             - the generator creates energy out of nothing
+            - the motor and generator would run forever
           correction: Both machines only convert energy, and each loses some as heat.
         - wordings:
             - friction in the generator makes the electricity

@@ -78,6 +78,7 @@ topics:
             - the smoke turns the turbine
             - flames make the electricity directly
             - the steam itself becomes electricity
+            - burning coal gives off electricity directly
           correction: Steam only turns the turbine, and a generator makes the electricity.
         - wordings:
             - nearly all the fuel's energy becomes electricity
@@ -341,6 +342,7 @@ topics:
             - panels convert nearly all the sunlight
             - solar panels are about ninety percent efficient
             - the panels produce alternating current directly
+            - the panels put out alternating current
           correction: A panel turns about a fifth of the light into direct current, which an inverter then converts.
     searchPhrases: [solar power, photovoltaics, solar energy, how does sunlight become electricity, rooftop solar, solar cells]
   - id: t159
@@ -590,6 +592,7 @@ topics:
             - heat pumps can't work below freezing
             - there is no heat in cold air
             - they are useless in winter
+            - heat pumps do not work when it is freezing
           correction: Freezing air still holds heat, and heat pumps can extract it well below zero.
         - wordings:
             - leaving the fridge door open cools the room
