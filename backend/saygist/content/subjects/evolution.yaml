@@ -55,7 +55,7 @@ topics:
             - eventually nearly all the moths are dark
           followUpQuestion: What is the long-term result?
       misconceptions:
-        - wordings: [animals change because they need to, giraffes stretched their necks and passed it on, creatures try to adapt on purpose, they grow the traits they need, animals decide to evolve, giraffes got long necks by stretching for leaves]
+        - wordings: [animals change because they need to, giraffes stretched their necks and passed it on, creatures try to adapt on purpose, they grow the traits they need, animals decide to evolve, giraffes got long necks by stretching for leaves, they mutate in the way they need, nature tries to make animals perfect]
           correction: Variation arises without regard to need, and selection favours what happens to work.
         - wordings: [only the strongest survive, fittest means biggest and toughest, the most aggressive always wins, the big strong ones always survive, fittest means the physically strongest]
           correction: Fitness means leaving more offspring, which may come from camouflage, cooperation or small size.
@@ -125,7 +125,7 @@ topics:
           correction: Only a tiny fraction of living things ever fossilise.
         - wordings: [fossils are only dinosaur bones, a fossil is always the original bone, only animals make fossils, the fossil is the actual bone still preserved]
           correction: Fossils include plants, microbes and footprints, and the original material is often replaced by minerals.
-        - wordings: [the deepest fossils are the youngest, the top layers are the oldest, older fossils lie above newer ones]
+        - wordings: [the deepest fossils are the youngest, the top layers are the oldest, older fossils lie above newer ones, deeper means newer]
           correction: In undisturbed rock, deeper layers are older.
     searchPhrases: [how fossils form, fossil record, how fossils are dated, what palaeontologists do, ammonites and trilobites, ancient life in rocks]
   - id: t052
@@ -185,7 +185,7 @@ topics:
           correction: More than 60 million years separate the last giant dinosaurs from the first humans.
         - wordings: [the blast killed them all instantly, every dinosaur was crushed by the asteroid, they all died on the same day]
           correction: Most probably died in the cold, darkness and famine that followed.
-        - wordings: [dinosaurs left no descendants, crocodiles descend from dinosaurs, modern lizards are dinosaurs, every last dinosaur died and none of their relatives survive]
+        - wordings: [dinosaurs left no descendants, crocodiles descend from dinosaurs, modern lizards are dinosaurs, every last dinosaur died and none of their relatives survive, every single dinosaur was wiped out]
           correction: Birds are the living dinosaurs, while crocodiles and lizards belong to other branches.
         - wordings: [dinosaurs died out thousands of years ago, an ice age killed the dinosaurs, they died out 66 thousand years ago]
           correction: They died out 66 million years ago, after an asteroid impact.
@@ -248,7 +248,7 @@ topics:
           correction: Many transitional fossils are known, including early whales and feathered dinosaurs.
         - wordings: [nobody has ever observed evolution, it is always too slow to see, evolution cannot be tested]
           correction: It has been observed and tested in bacteria, insects, fish and birds.
-        - wordings: [evolution says we came from chimps, monkeys should be gone if we evolved, humans descend from modern apes, humans evolved from chimpanzees]
+        - wordings: [evolution says we came from chimps, monkeys should be gone if we evolved, humans descend from modern apes, humans evolved from chimpanzees, we came from chimps]
           correction: Humans and living apes are separate branches from shared ancestors.
     searchPhrases: [is evolution true, proof of evolution, how do we know evolution happened, common descent, transitional fossils, vestigial organs, is evolution just a theory]
   - id: t054
@@ -435,9 +435,9 @@ topics:
             - these are best guesses and it is still a mystery
           followUpQuestion: How much of this is settled?
       misconceptions:
-        - wordings: [scientists have created life in a lab, Miller and Urey made living cells, the experiment proved exactly how life began, they made life in a test tube, the experiment actually produced living organisms]
+        - wordings: [scientists have created life in a lab, Miller and Urey made living cells, the experiment proved exactly how life began, they made life in a test tube, the experiment actually produced living organisms, Miller and Urey created life]
           correction: Experiments have made building blocks, but never life from scratch.
-        - wordings: [a whole cell appeared by chance at once, lightning zapped a cell into existence, the first life was a complete modern cell]
+        - wordings: [a whole cell appeared by chance at once, lightning zapped a cell into existence, the first life was a complete modern cell, a complete cell popped together by chance]
           correction: The leading ideas involve many small steps, with systems far simpler than any modern cell.
         - wordings: [the early air was full of oxygen, life needed oxygen to start, the first life breathed oxygen, the early atmosphere was rich in oxygen like today]
           correction: The early atmosphere had almost no free oxygen, which came later from photosynthesis.

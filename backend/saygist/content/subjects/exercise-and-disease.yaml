@@ -61,8 +61,8 @@ topics:
           correction: Exercise improves health at any size, with or without weight loss.
         - wordings: [you sweat out toxins, sweating detoxes the body, sweat is fat melting away, a good sweat flushes out poisons]
           correction: Sweat cools you down, while the liver and kidneys deal with toxins.
-        - wordings: [exercise is dangerous for old people, the elderly should just rest, it is too late to start after sixty]
-          correction: Suitable exercise improves strength, balance and health at any age.
+        - wordings: [sit ups melt belly fat, crunches flatten a flabby belly, sit ups target stomach fat]
+          correction: Exercise draws on fat from the whole body, so working one spot does not slim it.
     searchPhrases: [benefits of exercise, how much exercise do I need, is walking enough, why work out, exercise and mental health, physical activity, is sitting bad for you]
   - id: t037
     title: How muscles grow
@@ -118,7 +118,7 @@ topics:
       misconceptions:
         - wordings: [fat turns into muscle, lifting converts your fat to muscle, muscle turns to fat when you stop, your flab gets converted into muscle, training turns your fat cells into muscle]
           correction: Muscle and fat are separate tissues that grow and shrink independently.
-        - wordings: [you have to be sore to grow, no pain means no gain, more soreness means more muscle, if you are not sore the workout did nothing]
+        - wordings: [you have to be sore to grow, no pain means no gain, more soreness means more muscle, if you are not sore the workout did nothing, if you are not sore it did not work]
           correction: Soreness is a poor guide, and muscles can grow without it.
         - wordings: [protein shakes alone make you big, eating protein builds muscle without training, the more protein the more muscle]
           correction: Protein supports growth only up to a point, and training supplies the signal.
@@ -316,8 +316,8 @@ topics:
           correction: A stroke happens in the brain.
         - wordings: [there is always crushing chest pain, only old men have heart attacks, you should wait to see if it passes]
           correction: They can strike women and younger people and may feel mild, so call for help at once.
-        - wordings: [coughing hard stops a heart attack, you can cough your way out of it, sleep it off and see a doctor tomorrow]
-          correction: Coughing or resting cannot clear the blockage, so call an ambulance at once.
+        - wordings: [plaque builds up in your veins, fat clogs the veins, cholesterol blocks your veins]
+          correction: Plaque forms in the arteries, which bring blood to the heart and brain.
     searchPhrases: [heart disease, signs of a stroke, blocked arteries, what causes a heart attack, cardiovascular disease, blood clots, coronary artery disease]
   - id: t041
     title: What cancer is
@@ -377,7 +377,7 @@ topics:
           correction: Benign tumours do not invade or spread and are not cancer.
         - wordings: [cancer is contagious, cancer is a germ that invades you, you can catch cancer from someone]
           correction: Cancer arises from your own cells and is not contagious, although some infections raise the risk.
-        - wordings: [cancer is mostly inherited, you only get it if it runs in the family, it always comes from your parents, most cancers are handed down in families, nearly all cancer is inherited from your parents]
+        - wordings: [cancer is mostly inherited, you only get it if it runs in the family, it always comes from your parents, most cancers are handed down in families, nearly all cancer is inherited from your parents, it is mostly passed down from parents]
           correction: Only about 5 to 10 per cent of cancers are due to an inherited faulty gene.
     searchPhrases: [how cancer starts, tumours, why is cancer hard to cure, how chemotherapy works, oncology, metastasis, what causes cancer]
   - id: t042
@@ -445,6 +445,6 @@ topics:
           correction: Only a controlled trial in people can separate a drug's effect from natural recovery and chance.
         - wordings: [patients choose which group they join, doctors pick who gets the real drug, the sickest get the real medicine, the doctors decide which patients get the placebo]
           correction: Groups are assigned at random, because choosing would bias the result.
-        - wordings: [in a double blind trial the doctors know who gets the drug, only the patients are kept in the dark in a double blind trial, phase one tests whether the drug works]
+        - wordings: [in a double blind trial the doctors know who gets the drug, only the patients are kept in the dark in a double blind trial, phase one tests whether the drug works, double blind means testing twice]
           correction: In a double-blind trial neither patients nor doctors know who gets what, and phase one mainly tests safety.
     searchPhrases: [clinical trials, placebo effect, randomised controlled trial, drug development, FDA approval, double blind study, how do we know a drug works]

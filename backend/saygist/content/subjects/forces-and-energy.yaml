@@ -146,6 +146,7 @@ topics:
             - gravity is caused by the Earth spinning
             - gravity is a kind of magnetism
             - air pressure holds us down
+            - it comes from the Earth spinning
           correction: Gravity comes from mass and needs no spin, magnetism or air.
         - wordings:
             - orbit is beyond gravity
@@ -290,6 +291,7 @@ topics:
             - anything heavy is bound to sink
             - things sink simply because they are heavy
             - floating depends only on how heavy it is
+            - all heavy stuff goes down
           correction: Density decides, so a huge ship floats while a tiny nail sinks.
         - wordings:
             - sinking objects feel no buoyancy
@@ -453,7 +455,9 @@ topics:
             - momentum is the same as energy
             - momentum is a force
             - momentum is mass times acceleration
-          correction: Momentum is mass times velocity, a different quantity from force and energy.
+            - momentum is just how fast it goes
+            - momentum is the same thing as force
+          correction: Momentum is mass times velocity, a different quantity from speed, force and energy.
         - wordings:
             - kinetic energy is conserved in every collision
             - airbags reduce your change in momentum

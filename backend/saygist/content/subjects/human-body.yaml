@@ -71,7 +71,7 @@ topics:
           correction: Blood is always red, and only darker when it carries less oxygen.
         - wordings: [the heart makes blood, the heart cleans the blood, the heart itself adds the oxygen, the heart puts oxygen into the blood]
           correction: The heart only pumps, while bone marrow makes blood cells and the lungs add oxygen.
-        - wordings: [the left side pumps blood to the lungs, the right side pumps to the whole body, the heart has only two chambers in total]
+        - wordings: [the left side pumps blood to the lungs, the right side pumps to the whole body, the heart has only two chambers in total, the left side sends it to the lungs]
           correction: Of the four chambers, the right pair sends blood to the lungs and the left pair supplies the body.
     searchPhrases: [circulatory system, how the heart works, chambers of the heart, arteries and veins, what makes a heartbeat, cardiovascular system, blood circulation]
   - id: t016
@@ -198,12 +198,12 @@ topics:
             - bones act as levers when the biceps tightens
           followUpQuestion: What makes a joint move?
       misconceptions:
-        - wordings: [bones are dead material, bones never change once you are grown, bone is solid lifeless rock, bones are not alive, bones are just dead scaffolding]
+        - wordings: [bones are dead material, bones never change once you are grown, bone is solid lifeless rock, bones are not alive, bones are just dead scaffolding, bones are just dead stuff]
           correction: Bone is living tissue with a blood supply, and it is rebuilt throughout life.
         - wordings: [ligaments attach muscle to bone, tendons join one bone to another bone, tendons and ligaments are the same, ligaments connect your muscles to your bones]
           correction: Ligaments join bone to bone, and tendons join muscle to bone.
-        - wordings: [muscles push the bones, a muscle pushes your arm straight, bones move under their own power]
-          correction: Bones are moved by muscles, which can only pull and so work in opposing pairs.
+        - wordings: [cracking your knuckles gives you arthritis, knuckle cracking causes arthritis, popping knuckles ruins them]
+          correction: The crack comes from a gas bubble in the joint's fluid, and studies have found no link to arthritis.
         - wordings: [the knee is a ball and socket joint, the shoulder is a hinge joint, all joints move the same way]
           correction: The knee is a hinge that bends one way, while the shoulder is a ball and socket.
     searchPhrases: [the skeleton, skeletal system, ligaments and tendons, how knees work, what are bones made of, musculoskeletal system, what is cartilage]
@@ -454,7 +454,7 @@ topics:
           correction: Telomeres shorten with age, and that is only one of several interacting causes.
         - wordings: [we age to make room for the young, we are programmed to die for the good of the species, nature designed death to prevent overpopulation, evolution built in a self destruct timer]
           correction: The leading explanation is that selection is too weak late in life to remove ageing, not that ageing serves a purpose.
-        - wordings: [antioxidant pills stop ageing, supplements reverse ageing, scientists already have a cure for ageing, anti ageing creams turn back the clock, taking antioxidants is proven to slow ageing]
+        - wordings: [antioxidant pills stop ageing, supplements reverse ageing, scientists already have a cure for ageing, anti ageing creams turn back the clock, taking antioxidants is proven to slow ageing, antioxidant supplements stop ageing]
           correction: No supplement or drug has been shown to stop or reverse human ageing.
         - wordings: [lifespan is entirely genetic, lifestyle makes no difference to ageing, your genes fix exactly when you die]
           correction: Genes play a part, but habits such as smoking and exercise also change the pace of ageing.

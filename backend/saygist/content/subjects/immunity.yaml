@@ -132,9 +132,9 @@ topics:
             - clean water and vaccines prevent outbreaks
           followUpQuestion: What can you do to avoid passing an illness on?
       misconceptions:
-        - wordings: [cold weather itself gives you a cold, you catch a cold from wet hair, getting chilly causes the infection, going out without a coat gives you a cold, being cold and wet makes you catch a cold]
+        - wordings: [cold weather itself gives you a cold, you catch a cold from wet hair, getting chilly causes the infection, going out without a coat gives you a cold, being cold and wet makes you catch a cold, being out in the cold gives you a cold]
           correction: Colds are caused by viruses, so cold weather can favour their spread but cannot infect you by itself.
-        - wordings: [you are only contagious when you have symptoms, people who feel fine cannot spread it, you have to look sick to pass it on, you can only spread it once you feel ill]
+        - wordings: [you are only contagious when you have symptoms, people who feel fine cannot spread it, you have to look sick to pass it on, you can only spread it once you feel ill, you only pass it on with symptoms]
           correction: Many infections spread before symptoms start, or from people who never have any.
         - wordings: [mosquitoes spread HIV, you catch HIV from touching someone, malaria spreads by coughing]
           correction: Each germ has its own routes, with malaria carried by mosquitoes and HIV by blood, sex, birth or breast milk.
@@ -194,10 +194,10 @@ topics:
             - some cells stay around so you do not get sick again
           followUpQuestion: What is different the second time you meet a germ?
       misconceptions:
-        - wordings: [red blood cells fight infection, red blood cells attack the germs, red cells make antibodies, red cells hunt down and swallow invaders]
+        - wordings: [red blood cells fight infection, red blood cells attack the germs, red cells make antibodies, red cells hunt down and swallow invaders, red blood cells fight off germs]
           correction: White blood cells fight infection, while red blood cells carry oxygen.
-        - wordings: [the body makes antibiotics, white blood cells release antibiotics, antibodies and antibiotics are the same]
-          correction: Antibodies are proteins your body makes, whereas antibiotics are medicines against bacteria.
+        - wordings: [the body makes antibiotics, white blood cells release antibiotics, antibodies and antibiotics are the same, antibodies eat germs]
+          correction: Antibodies are proteins your body makes to tag germs for its white cells, whereas antibiotics are medicines against bacteria.
         - wordings: [one antibody works against every germ, the same antibodies attack all diseases, after one infection you are immune to everything, one antibody protects you against any infection]
           correction: Each antibody fits a particular antigen, so immunity to one germ rarely protects against unrelated ones.
         - wordings: [megadoses of vitamins supercharge your immunity, supplements make you immune to infection, vitamin pills stop you ever getting sick]
@@ -256,13 +256,13 @@ topics:
             - another dose reminds your body
           followUpQuestion: Why is there a new flu jab every year?
       misconceptions:
-        - wordings: [the vaccine kills the virus when it arrives, the vaccine stays in your blood and attacks the germs itself, vaccines are a medicine that destroys the infection directly, the vaccine itself hunts down and fights off the germs]
-          correction: The vaccine is long gone by then, and your own immune system does the work.
+        - wordings: [the vaccine kills the virus when it arrives, the vaccine stays in your blood and attacks the germs itself, vaccines are a medicine that destroys the infection directly, the vaccine itself hunts down and fights off the germs, they inject you with antibodies]
+          correction: A vaccine only trains your own immune system, which makes the antibodies and does the work.
         - wordings: [the vaccine gives you the disease, the flu jab can give you flu, you are injected with the full strength live disease, you catch the illness from the shot]
           correction: A vaccine holds only a weakened or dead germ, a piece of it or instructions for a piece, which trains your defences without the disease itself.
         - wordings: [mRNA vaccines change your DNA, the vaccine rewrites your genes, the mRNA stays in your cells forever]
           correction: Vaccine mRNA does not alter your DNA, and the body soon breaks it down.
-        - wordings: [vaccines cause autism, the MMR jab makes children autistic, autism is a side effect of vaccination]
+        - wordings: [vaccines cause autism, the MMR jab makes children autistic, autism is a side effect of vaccination, vaccines can cause autism]
           correction: Studies of millions of children have found no link between vaccines and autism.
     searchPhrases: [vaccination, how do jabs protect you, what is in a flu shot, mRNA vaccines, covid vaccine, immunisation, why do we need boosters]
   - id: t005
@@ -391,7 +391,7 @@ topics:
           correction: Only enough people need to be immune for each case to cause fewer than one more.
         - wordings: [the threshold is the same for every disease, half the population is always enough, it is always 70 percent, the same percentage works for every disease]
           correction: The threshold depends on how contagious the disease is, reaching about 95 per cent for measles.
-        - wordings: [unvaccinated people become immune too, immunity rubs off on the people around you, with herd immunity nobody can ever catch it]
+        - wordings: [unvaccinated people become immune too, immunity rubs off on the people around you, with herd immunity nobody can ever catch it, immunity spreads from vaccinated people]
           correction: Unvaccinated people can still catch the disease and are only less likely to meet it.
         - wordings: [herd immunity lasts forever, once you reach it you can stop vaccinating for good, the protection is permanent]
           correction: New births, fading immunity and new variants can all bring a disease back.
@@ -461,7 +461,7 @@ topics:
           correction: In both, the immune system is active but aimed at the wrong target.
         - wordings: [lactose intolerance is an allergy, an intolerance and an allergy are the same, any food that upsets your stomach is an allergy]
           correction: An intolerance is usually a digestive problem, whereas an allergy is an immune reaction.
-        - wordings: [autoimmune diseases are contagious, AIDS is an autoimmune disease, you catch autoimmune disease from other people, you can catch it from someone who has it]
+        - wordings: [autoimmune diseases are contagious, AIDS is an autoimmune disease, you catch autoimmune disease from other people, you can catch it from someone who has it, you can catch an autoimmune disease]
           correction: Autoimmune diseases cannot be caught, and AIDS is an immune deficiency caused by a virus.
         - wordings: [antibiotics cure allergies, antihistamines cure the allergy for good, you treat hay fever with antibiotics]
           correction: Antihistamines only ease the symptoms, and antibiotics do nothing for an allergy.

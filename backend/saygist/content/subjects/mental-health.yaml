@@ -56,13 +56,13 @@ topics:
             - short bursts are fine as long as you get to rest
           followUpQuestion: How can you help your body stand down?
       misconceptions:
-        - wordings: [all stress is bad for you, any stress is harmful, cortisol is a toxin you should eliminate, stress is never good for you, stress is always harmful even in short bursts]
+        - wordings: [all stress is bad for you, any stress is harmful, cortisol is a toxin you should eliminate, stress is never good for you, stress is always harmful even in short bursts, cortisol is a toxin]
           correction: Brief stress is useful and cortisol is essential, with harm coming mainly from stress that persists.
-        - wordings: [stress is only in your head, stress has no physical effects, it is purely mental, stress cannot hurt your body, stress is purely psychological]
+        - wordings: [stress is only in your head, stress has no physical effects, it is purely mental, stress cannot hurt your body, stress is purely psychological, stress does not affect the body]
           correction: Stress causes measurable changes in hormones, the heart and the immune system.
         - wordings: [stress is the main cause of stomach ulcers, ulcers come from worrying, stress alone gives you ulcers]
           correction: Most ulcers are caused by a bacterium or by anti-inflammatory painkillers.
-        - wordings: [stress slows your heart down, adrenaline calms you down, fight or flight speeds up digestion]
+        - wordings: [stress slows your heart down, adrenaline calms you down, fight or flight speeds up digestion, adrenaline slows your heart]
           correction: The stress response quickens the heart and turns digestion down.
     searchPhrases: [fight or flight, cortisol, how to manage stress, burnout, can stress make you ill, chronic stress, feeling overwhelmed]
   - id: t030
@@ -124,13 +124,13 @@ topics:
             - breathing exercises and medicine can calm it
           followUpQuestion: What helps people with an anxiety disorder?
       misconceptions:
-        - wordings: [anxiety is just weakness, anxious people should simply calm down, it is a choice you can snap out of, they just need to get over it]
+        - wordings: [anxiety is just weakness, anxious people should simply calm down, it is a choice you can snap out of, they just need to get over it, it means you are a weak person]
           correction: An anxiety disorder is a health condition and cannot be switched off by will.
         - wordings: [the best cure is avoiding your triggers, staying away from fears makes it go away, avoiding things fixes anxiety, just stay away from whatever scares you, avoiding what makes you anxious is the best treatment]
           correction: Avoidance tends to strengthen anxiety, while gradual exposure reduces it.
         - wordings: [any anxiety is a mental illness, healthy people never feel anxious, anxiety is always harmful, feeling anxious at all means you have a disorder]
           correction: Some anxiety is normal and useful.
-        - wordings: [panic attacks usually kill you, a panic attack is a heart attack, panic makes your heart stop]
+        - wordings: [panic attacks usually kill you, a panic attack is a heart attack, panic makes your heart stop, a panic attack can kill you]
           correction: A panic attack is frightening, but it is an alarm response that passes by itself.
     searchPhrases: [why do I worry so much, panic attacks, anxiety disorder, social anxiety, overthinking, phobias, feeling nervous all the time]
   - id: t031
@@ -187,13 +187,13 @@ topics:
             - most people get better with the right help
           followUpQuestion: What can someone do about it?
       misconceptions:
-        - wordings: [depression is just feeling sad, you can snap out of it, depressed people are lazy or weak, you just need to cheer up, it is only sadness that you can shake off with willpower]
+        - wordings: [depression is just feeling sad, you can snap out of it, depressed people are lazy or weak, you just need to cheer up, it is only sadness that you can shake off with willpower, you can snap out of it by trying]
           correction: Depression is an illness affecting mood, body and thought, and it is not a failure of will.
         - wordings: [it is simply a lack of serotonin, depression is only a chemical imbalance, low serotonin is the proven cause, it happens because your serotonin is too low, it is caused simply by a shortage of serotonin]
           correction: The evidence does not support a simple serotonin shortage, although antidepressants help many people.
-        - wordings: [it always needs a tragic reason, people with good lives cannot be depressed, you only get it after something bad happens]
+        - wordings: [it always needs a tragic reason, people with good lives cannot be depressed, you only get it after something bad happens, something bad always has to happen]
           correction: Depression can affect anyone and may have no obvious trigger.
-        - wordings: [antidepressants work instantly, the pills cure it overnight, antidepressants make you happy right away]
+        - wordings: [antidepressants work instantly, the pills cure it overnight, antidepressants make you happy right away, antidepressants work straight away]
           correction: Antidepressants usually take weeks to help, and they do not suit everyone.
     searchPhrases: [signs of depression, feeling low, clinical depression, sadness or depression, do antidepressants help, support a depressed friend, mood disorders]
   - id: t032
@@ -375,7 +375,7 @@ topics:
       misconceptions:
         - wordings: [CBT is just positive thinking, you tell yourself everything is great, you replace bad thoughts with happy ones, you just think happy thoughts, you swap every negative thought for a positive one]
           correction: CBT aims for accurate, balanced thinking rather than cheerful thinking.
-        - wordings: [it mainly digs into your childhood, the therapist analyses your dreams, it uncovers the unconscious over many years, you lie on a couch and talk about your parents, it focuses on uncovering repressed childhood memories]
+        - wordings: [it mainly digs into your childhood, the therapist analyses your dreams, it uncovers the unconscious over many years, you lie on a couch and talk about your parents, it focuses on uncovering repressed childhood memories, it takes years and years]
           correction: CBT is usually brief and concentrates on present problems.
         - wordings: [you learn to block out bad thoughts, you push negative thoughts away, it teaches you to suppress feelings]
           correction: You learn to notice and examine thoughts, since suppressing them tends to backfire.
@@ -439,7 +439,7 @@ topics:
           correction: Addiction changes the circuits for motivation and control, which makes stopping very hard.
         - wordings: [the brain never recovers, the damage is always permanent, relapse means treatment is useless, your brain is ruined forever, the changes to the brain can never be reversed]
           correction: Many changes ease with time, and many people recover, often after relapses.
-        - wordings: [addiction ends once withdrawal is over, detox cures addiction, it is only physical dependence]
+        - wordings: [addiction ends once withdrawal is over, detox cures addiction, it is only physical dependence, after withdrawal you are cured]
           correction: Learned cravings can last long after withdrawal has passed.
         - wordings: [tolerance means you need less of the drug, the high gets stronger every time, the brain grows more dopamine receptors]
           correction: With tolerance the brain turns down its response, so the same dose does less.
