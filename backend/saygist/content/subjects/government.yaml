@@ -85,6 +85,7 @@ topics:
             - the Romans invented democracy
             - democracy was invented in America
             - ancient Athenians elected a parliament
+            - it was invented by the Americans
           correction: Democracy is usually traced to Athens, where citizens voted on laws in person.
     searchPhrases: [how democracy works, democracy versus dictatorship, why voting matters, direct and representative democracy, free and fair elections, liberal democracy, types of government]
 
@@ -164,6 +165,7 @@ topics:
             - the terms were coined in Britain
             - it is named after being left or right handed
             - the names come from the US Congress
+            - the names come from your writing hand
           correction: The labels come from seating in the French assembly of 1789.
     searchPhrases: [left wing versus right wing, liberal versus conservative, political spectrum, political ideologies, what do conservatives believe, political compass, what is a progressive]
 
@@ -239,6 +241,8 @@ topics:
             - the judiciary writes the laws
             - the legislature interprets the laws
             - Congress is the executive branch
+            - judges write the laws
+            - the executive interprets the law
           correction: The legislature, such as Congress, makes laws, and the judiciary interprets them.
         - wordings:
             - the president is the boss of the other branches
@@ -314,7 +318,8 @@ topics:
             - the winner always has the support of most voters
             - first past the post means first to reach half the votes
             - the winner must get more than fifty percent
-          correction: The winner needs only more votes than any rival, which can be far below half.
+            - the most votes nationally always wins
+          correction: The winner of a seat needs only more votes than any rival, which can be far below half, and the national total decides nothing.
         - wordings:
             - ranked voting lets some people vote twice
             - your second choice counts as an extra vote
@@ -325,6 +330,7 @@ topics:
             - first past the post gives proportional results
             - under first past the post every party gets its fair share
             - seats match each party's share under first past the post
+            - first past the post is good for small parties
           correction: First past the post tends to favour big parties, so seats can differ greatly from vote shares.
         - wordings:
             - proportional representation is winner takes all
@@ -488,6 +494,7 @@ topics:
             - all trials are decided by juries
             - the jury always chooses the sentence
             - the jury decides how long you go to prison
+            - the jury decides the sentence
           correction: Most cases end in a plea, a settlement or a judge's decision, and judges normally set the sentence.
         - wordings:
             - not guilty means proven innocent
@@ -660,6 +667,7 @@ topics:
             - all human rights are absolute with no exceptions
             - free speech means you can say anything at all
             - no right can ever be restricted
+            - they are all absolute
           correction: A few rights are absolute, but most can be limited by law where that is necessary and proportionate.
         - wordings:
             - the Universal Declaration came after the First World War

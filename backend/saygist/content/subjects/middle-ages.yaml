@@ -85,6 +85,8 @@ topics:
             - serfs owned the land they farmed
             - serfs could leave whenever they liked
             - serfs were paid a salary
+            - peasants owned their land
+            - serfs were free to leave
           correction: Serfs held land from a lord in return for labour and dues, and needed permission to leave.
     searchPhrases: [feudal system, lords and peasants, medieval society, serfs, knights and vassals, life on a manor]
   - id: t191
@@ -256,6 +258,7 @@ topics:
             - only silk was traded
             - it carried nothing but silk
             - Marco Polo opened the route
+            - Marco Polo discovered it
           correction: Many goods and ideas moved along it, for over a thousand years before Marco Polo.
         - wordings:
             - silk went from Europe to China
@@ -517,6 +520,7 @@ topics:
             - the Mongols forced everyone to convert
             - the Mongols banned other religions
             - they imposed one religion on the empire
+            - they forced everybody to follow their religion
           correction: The Mongols generally tolerated many faiths.
     searchPhrases: [Genghis Khan, the Mongols, largest land empire, Kublai Khan, Mongol conquests, Pax Mongolica]
   - id: t196
@@ -587,6 +591,7 @@ topics:
             - it was caused by bad air
             - a virus carried by rats
             - the plague was caused by a virus
+            - it was spread by bad smells
           correction: Plague is caused by the bacterium Yersinia pestis.
         - wordings:
             - doctors wore beak masks during the Black Death

@@ -172,12 +172,13 @@ topics:
             - nothing was invented before the Renaissance
             - medieval people were totally ignorant
             - the Middle Ages had no science or learning at all
+            - in the dark ages nobody learned anything
           correction: The Renaissance built on medieval universities, inventions and scholarship.
         - wordings:
-            - Renaissance means revolution
-            - the word means enlightenment
-            - Renaissance means reformation
-          correction: Renaissance is French for rebirth.
+            - Michelangelo painted the Mona Lisa
+            - Leonardo painted the Sistine Chapel
+            - da Vinci did the Sistine ceiling
+          correction: Leonardo painted the Mona Lisa, and Michelangelo the Sistine Chapel ceiling.
     searchPhrases: [Italian Renaissance, Leonardo da Vinci, the Medici, humanism, Florence history, what was the Renaissance]
   - id: t199
     title: The Reformation
@@ -346,6 +347,7 @@ topics:
             - the Enlightenment was a Buddhist awakening
             - it was about meditation and nirvana
             - it was a mystical spiritual revival
+            - it was a spiritual awakening
           correction: The European Enlightenment was a movement for reason, science and reform.
     searchPhrases: [Age of Reason, Voltaire and Rousseau, John Locke, natural rights, social contract, where liberal ideas came from]
   - id: t201
@@ -421,6 +423,7 @@ topics:
             - the Terror just killed the rich
             - it was mainly aristocrats who lost their heads
             - nearly everyone executed was a noble
+            - the guillotine was mostly for nobles
           correction: Most victims of the Terror were commoners.
         - wordings:
             - Napoleon started the revolution
@@ -516,6 +519,7 @@ topics:
             - he inherited the throne
             - Napoleon was a prince
             - he was a Bourbon
+            - he was born royal
           correction: He was born into minor Corsican nobility and seized power in a coup.
     searchPhrases: [Napoleon Bonaparte, Napoleonic Wars, Battle of Waterloo, invasion of Russia 1812, Napoleonic Code, who was Napoleon]
   - id: t203

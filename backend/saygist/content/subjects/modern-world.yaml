@@ -79,6 +79,7 @@ topics:
             - Britain ruled half the world
             - the empire covered most of the planet's land
             - three quarters of the world was British
+            - it covered half the world
           correction: At its peak it held a little under a quarter of the world's land.
         - wordings:
             - the empire was run for the benefit of the colonies
@@ -327,11 +328,13 @@ topics:
             - China became a democracy when it opened up
             - the Communist Party gave up power
             - the reforms brought free elections
+            - after Mao it became a democracy
           correction: The reforms were economic, and China remains a one-party state.
         - wordings:
             - the Cultural Revolution was a festival
             - it was an artistic flowering
             - it was a cultural renaissance
+            - it was a flowering of the arts
           correction: The Cultural Revolution was a violent purge that destroyed much of China's heritage.
         - wordings:
             - Mao was an emperor
@@ -410,6 +413,7 @@ topics:
             - America drew the borders
             - the United States ran the mandates
             - Sykes-Picot was an American plan
+            - the Americans drew the borders
           correction: Britain and France made the deal and held the mandates.
         - wordings:
             - the borders were chosen by referendum
@@ -485,12 +489,14 @@ topics:
             - Jews and Muslims have always been at war
             - this feud has raged since biblical times
             - it is a religious feud going back thousands of years
+            - it is purely about religion
           correction: Religion matters, but this is a modern dispute over land and nationhood that began in the late 1800s.
         - wordings:
             - the land was empty before the Zionists came
             - nobody lived there before Israel
             - Palestine was an uninhabited desert
             - the land was basically uninhabited
+            - the land was empty
           correction: About half a million people, mostly Arabs, lived there when Zionist immigration began.
         - wordings:
             - Jews had no connection to the land
