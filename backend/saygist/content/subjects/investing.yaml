@@ -78,6 +78,7 @@ topics:
             - a low share price means a bargain
             - share prices only ever go up
             - a higher share price means a bigger company
+            - a low share price means it is cheap
           correction: A share's price can fall, and it says little without the number of shares and the profits.
     searchPhrases: [what is a stock, what are dividends, owning part of a company, equities explained, what does a shareholder do, why companies sell shares]
 
@@ -401,6 +402,7 @@ topics:
             - index funds charge high fees
             - most active managers beat the index
             - professionals usually outperform trackers
+            - its fees are higher than active funds
           correction: Index funds are usually cheap, and most active managers trail them after costs.
     searchPhrases: [passive investing, what is an ETF, tracker funds, S&P 500 fund, active versus passive, Vanguard and Bogle, simplest way to invest]
 
@@ -463,6 +465,7 @@ topics:
             - smart people never get caught in bubbles
             - you can always see the crash coming
             - it is easy to predict when it will burst
+            - only stupid people buy in
           correction: Even professionals rarely time the peak, and many are caught in the fall.
         - wordings:
             - any fast price rise is a bubble

@@ -60,6 +60,7 @@ topics:
             - it is the sum of everything you missed
             - you total up all the other options
             - it is the combined value of all the things you gave up
+            - you add up all the other things
           correction: Only the single best alternative counts, because you could not have had them all.
         - wordings:
             - opportunity cost is just the price you pay
@@ -302,7 +303,8 @@ topics:
             - greedy landlords are the only cause
             - building more makes no difference to prices
             - building more homes does nothing to prices
-          correction: Empty homes, foreign buyers and landlords matter in places, but the evidence points mainly to too few homes, and more building eases prices.
+            - we have simply run out of land
+          correction: Land, empty homes, foreign buyers and landlords matter in places, but the evidence points mainly to too few homes, and more building eases prices.
         - wordings:
             - house prices can never fall
             - property always goes up
@@ -394,10 +396,10 @@ topics:
             - capitalist countries have no regulation
           correction: Every capitalist economy relies on the state for law, regulation and public services.
         - wordings:
-            - capitalism is the same as democracy
-            - capitalism guarantees democracy
-            - capitalism means elections
-          correction: Capitalism is an economic system, and has existed under dictatorships as well as democracies.
+            - socialism is the same as communism
+            - socialism is just another word for communism
+            - all socialists are communists
+          correction: Communism is one radical branch of socialism, and many socialists support elections and mixed economies.
     searchPhrases: [capitalism versus socialism, what is communism, Karl Marx and Adam Smith, economic systems, mixed economy, free market versus planned economy, Nordic model]
 
   - id: t272
@@ -475,6 +477,7 @@ topics:
             - markets always fix externalities by themselves
             - polluters automatically pay for the damage
             - the invisible hand takes care of pollution
+            - the market sorts it out by itself
           correction: Unless rules, taxes or bargaining put a price on the harm, polluters have little reason to count it.
     searchPhrases: [market failure, why tax carbon, economics of pollution, spillover effects, Pigouvian tax, who pays for environmental damage, social cost]
 
@@ -552,5 +555,6 @@ topics:
             - the prisoners confer
             - they negotiate beforehand
             - they sign a contract
+            - they talk to each other and agree
           correction: Each chooses without knowing the other's choice and cannot enforce a promise.
     searchPhrases: [Nash equilibrium, tit for tat, why is cooperation hard, strategic thinking, John Nash, arms race logic, what is game theory]

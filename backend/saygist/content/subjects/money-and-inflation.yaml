@@ -73,6 +73,7 @@ topics:
             - notes are valuable because of the paper
             - money needs intrinsic value to work
             - a coin is worth the metal inside it
+            - the paper itself is valuable
           correction: Modern money has value because people trust that others will accept it.
         - wordings:
             - money always keeps its value
@@ -231,6 +232,7 @@ topics:
             - printing money makes everyone richer
             - printing more money has no effect on prices
             - the government could just print its way out of poverty
+            - printing money does not affect prices
           correction: More money without more goods mainly raises prices.
         - wordings:
             - central banks aim for zero inflation
@@ -398,6 +400,7 @@ topics:
             - a falling currency lowers import prices
             - a strong currency makes imports cost more
             - a weaker currency makes imports cheaper
+            - a weak pound makes imports cheaper
           correction: A weaker currency buys less abroad, so imports and foreign holidays cost more.
         - wordings:
             - governments set all exchange rates
@@ -482,6 +485,7 @@ topics:
             - quantitative easing is paid for with taxes
             - it is a government spending programme
             - quantitative easing means cutting taxes
+            - it is paid for with taxpayers' money
           correction: It is a central bank's purchase of assets with newly created money.
     searchPhrases: [what is QE, money printing, central bank bond buying, quantitative tightening, Fed balance sheet, stimulus after 2008]
 
