@@ -74,6 +74,7 @@ topics:
             - you get your own direct wire to the other computer
             - the whole message is sent as a single block
             - all the packets follow the same fixed route
+            - it is sent all in one piece
           correction: Data travels as separate packets over links shared with everyone else.
         - wordings:
             - everything passes through one central computer
@@ -163,6 +164,7 @@ topics:
             - HTTPS proves the website is not a scam
             - a lock icon guarantees an honest site
             - the padlock proves the site is legitimate
+            - with a padlock it cannot be a scam
           correction: The padlock means that the connection is encrypted, and fraudulent sites can have one too.
         - wordings:
             - the browser hosts websites
@@ -322,6 +324,7 @@ topics:
             - it is not stored anywhere physical
             - your photos hover somewhere in the sky
             - your files are not on any physical computer
+            - it is stored on satellites
           correction: Cloud data sits on physical drives in buildings on the ground.
         - wordings:
             - nothing in the cloud can ever be lost

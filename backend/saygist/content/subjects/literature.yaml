@@ -162,6 +162,7 @@ topics:
             - readers only care about nice people
             - you have to like them
             - a character must be likeable for us to care
+            - the protagonist is always the good guy
           correction: Readers need to understand a character, and many great ones are unpleasant.
         - wordings:
             - the best heroes are perfect at everything
@@ -174,6 +175,7 @@ topics:
             - detailed looks make a character deep
             - you just need a long backstory
             - a list of quirks is enough
+            - you just need to describe their looks
           correction: Details matter only when they shape what the character wants and chooses.
         - wordings:
             - a good character never has any goals
@@ -344,11 +346,13 @@ topics:
             - Zeus created the universe
             - Zeus was the first god
             - the gods were morally perfect role models
+            - Zeus created the world
           correction: Zeus belonged to a later generation of gods, and like the others he was far from perfect.
         - wordings:
             - there was one official book of myths
             - Homer invented all the myths
             - the Greeks copied their gods from the Romans
+            - it was all written in one holy book
           correction: The myths grew by word of mouth in many versions, and the Romans later adopted them.
         - wordings:
             - Zeus was god of the sea
@@ -606,10 +610,12 @@ topics:
             - he wrote only for the upper classes
             - the plays were meant for scholars to read
             - ordinary people never saw his plays
+            - his plays were only for the rich
           correction: His plays were popular entertainment, which anyone could stand and watch for a penny.
         - wordings:
             - Shakespeare wrote novels
             - he only wrote tragedies
             - he never wrote any poems
+            - he wrote famous novels
           correction: He wrote comedies, histories, tragedies and poems, but no novels.
     searchPhrases: [William Shakespeare, Hamlet and Macbeth, Romeo and Juliet, understand Shakespeare's plays, why study Shakespeare, Elizabethan theatre, the Bard]

@@ -247,6 +247,7 @@ topics:
             - two inputs can never share an output
             - every output must come from just one input
             - a steeper line has a smaller slope
+            - two inputs can never give the same output
           correction: Different inputs may share an output, and a steeper line has a larger slope.
     searchPhrases: [what is f of x, how to read a graph, y equals mx plus c, slope of a line, plotting coordinates, linear and quadratic functions]
   - id: t151
@@ -497,6 +498,7 @@ topics:
             - a zero derivative means the function is zero
             - the derivative is the height of the graph
             - a high value means a big derivative
+            - it tells you how high the graph is
           correction: The derivative measures steepness, so a curve can be high and flat at once.
         - wordings:
             - the derivative of a constant is one

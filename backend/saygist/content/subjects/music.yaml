@@ -69,6 +69,7 @@ topics:
             - rhythm means how fast the music is
             - rhythm is just another word for tempo
             - rhythm and tempo are the same
+            - tempo is how loud it is
           correction: The beat is the steady pulse, tempo is its speed, and rhythm is the varying pattern over it.
         - wordings:
             - the time signature tells you the speed
@@ -154,6 +155,7 @@ topics:
             - pitch is how loud the sound is
             - bigger vibrations make the pitch higher
             - a stronger vibration gives a higher note
+            - higher notes vibrate more slowly
           correction: Pitch depends on how fast something vibrates, and loudness on how strongly.
         - wordings:
             - all the steps in a major scale are the same size
@@ -161,6 +163,7 @@ topics:
             - there are only seven notes in total
             - every step is a whole tone
             - the notes of a major scale are evenly spaced
+            - there are only eight notes altogether
           correction: There are twelve notes, and a major scale picks seven using a mix of whole and half steps.
         - wordings:
             - minor scales are the black keys
