@@ -120,7 +120,7 @@ topics:
       misconceptions:
         - wordings: [more vitamins are always better, you can never take too many vitamins, big doses are completely harmless, you can't overdose because you just pee out any extra]
           correction: Extra rarely helps, and high doses of vitamin A, vitamin D or iron can be toxic.
-        - wordings: [vitamins are fuel for the body, vitamins contain calories, we burn vitamins for energy, vitamins give you energy like calories do]
+        - wordings: [vitamins are fuel for the body, vitamins contain calories, we burn vitamins for energy, vitamins give you energy like calories do, they give you energy as a fuel]
           correction: Vitamins and minerals contain no usable energy, although some help release it from food.
         - wordings: [vitamin C cures colds, vitamin C stops you catching a cold, orange juice gets rid of flu]
           correction: Vitamin C does not prevent colds in most people and at best shortens them slightly.
@@ -189,7 +189,7 @@ topics:
       misconceptions:
         - wordings: [most nutrients are absorbed in the stomach, the stomach does all the digestion, food goes from the stomach straight into the blood, the stomach soaks up the nutrients, the stomach is where nutrients pass into the blood]
           correction: Most digestion and nearly all absorption of nutrients happen in the small intestine.
-        - wordings: [digestion starts in the stomach, nothing is digested until the stomach, the stomach is the first step, digestion only begins once food reaches the stomach]
+        - wordings: [digestion starts in the stomach, nothing is digested until the stomach, the stomach is the first step, digestion only begins once food reaches the stomach, it all starts when food reaches the stomach]
           correction: Digestion starts in the mouth, with chewing and an enzyme in saliva.
         - wordings: [food falls down by gravity, gravity pulls food through the gut, food just drops into the stomach]
           correction: Waves of muscle contraction push food along, even when you are upside down.
@@ -313,11 +313,11 @@ topics:
       misconceptions:
         - wordings: [insulin raises blood sugar, insulin is released when sugar is low, glucagon lowers blood sugar, insulin pushes your glucose level up]
           correction: Insulin lowers blood sugar and glucagon raises it.
-        - wordings: [the liver makes insulin, insulin comes from the kidneys, the stomach produces insulin, insulin is produced by the liver]
+        - wordings: [the liver makes insulin, insulin comes from the kidneys, the stomach produces insulin, insulin is produced by the liver, the liver pumps out insulin]
           correction: Insulin is made by the pancreas.
         - wordings: [type 1 diabetes comes from eating too much sugar, sweets cause type 1, type 1 is caused by a bad lifestyle]
           correction: Type 1 diabetes is an autoimmune disease and is not caused by eating sugar.
-        - wordings: [insulin is a type of sugar, insulin is an enzyme that digests sugar, insulin is a vitamin]
+        - wordings: [insulin is a type of sugar, insulin is an enzyme that digests sugar, insulin is a vitamin, insulin breaks down the sugar]
           correction: Insulin is a hormone that signals cells to take in glucose.
     searchPhrases: [what is diabetes, how insulin works, glucose spikes, insulin resistance, type 1 and type 2, what does the pancreas do, prediabetes]
   - id: t013
@@ -374,13 +374,13 @@ topics:
             - junk food throws off the balance
           followUpQuestion: How can you look after yours?
       misconceptions:
-        - wordings: [all gut bacteria are harmful, a healthy gut has no bacteria, you should cleanse the bacteria out, all those bacteria are bad and should be killed off]
+        - wordings: [all gut bacteria are harmful, a healthy gut has no bacteria, you should cleanse the bacteria out, all those bacteria are bad and should be killed off, you want to get rid of all the bacteria]
           correction: Most gut microbes are harmless or helpful, and losing them can make you ill.
         - wordings: [most of them live in the stomach, the microbiome is in your stomach, the stomach is full of these bacteria]
           correction: The stomach is too acidic for most microbes, and the great majority live in the large intestine.
         - wordings: [everyone needs probiotic pills, probiotics permanently fix your gut, probiotics are proven to cure depression]
           correction: Probiotics help in a few specific conditions, and most strains pass through without settling.
-        - wordings: [everyone has an identical microbiome, your gut bacteria are fixed for life, nothing can alter your microbiome, your microbiome is set at birth and diet cannot change it]
+        - wordings: [everyone has an identical microbiome, your gut bacteria are fixed for life, nothing can alter your microbiome, your microbiome is set at birth and diet cannot change it, we all have the same bacteria]
           correction: The mix differs between people and shifts with diet, medicines and age.
     searchPhrases: [gut health, good bacteria, do probiotics work, gut brain connection, why fibre matters, gut flora, prebiotics]
   - id: t014
@@ -443,6 +443,6 @@ topics:
           correction: Your liver makes most of it, and saturated fat usually raises it more than cholesterol in food does.
         - wordings: [thin people cannot have high cholesterol, only overweight people get it, you can feel when your cholesterol is high]
           correction: High cholesterol can affect anyone and usually has no symptoms, so it takes a blood test to find.
-        - wordings: [the body has no use for cholesterol, cholesterol is purely a poison, your cholesterol should be zero]
+        - wordings: [the body has no use for cholesterol, cholesterol is purely a poison, your cholesterol should be zero, you want zero cholesterol]
           correction: The body needs cholesterol for cell membranes and some hormones.
     searchPhrases: [good and bad cholesterol, LDL and HDL, is saturated fat bad, are eggs healthy, how to lower cholesterol, statins, healthy fats]

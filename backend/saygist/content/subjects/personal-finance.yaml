@@ -143,6 +143,7 @@ topics:
             - compounding only applies to savings
             - debts do not compound
             - it only works if you start with a lot of money
+            - it works on savings and not on debt
           correction: Compounding works on any amount, and on debts as well as savings.
         - wordings:
             - at ten percent it takes ten years to double
@@ -153,6 +154,7 @@ topics:
             - it makes no difference when you start
             - starting late works out just the same
             - a small rate is pointless however long you wait
+            - it does not matter when you start saving
           correction: Time multiplies the effect, so an early start matters even at a modest rate.
     searchPhrases: [interest on interest, rule of 72, how savings grow, why start saving early, simple versus compound interest, power of compounding]
 
@@ -218,6 +220,7 @@ topics:
             - checking your own score lowers it
             - looking at your credit report hurts your rating
             - you lose points each time you view it
+            - checking your own score makes it drop
           correction: Checking your own score has no effect; only applications for credit leave a mark that counts.
         - wordings:
             - paying the minimum avoids interest

@@ -154,6 +154,8 @@ topics:
             - breaking the rules always ruins a photo
             - always put the person dead centre
             - the subject should always go right in the middle
+            - the main thing has to be dead centre
+            - you must never break the rule of thirds
           correction: Placement is a choice, and both centred and off-centre pictures can work.
         - wordings:
             - an expensive camera gives you good composition
@@ -249,6 +251,7 @@ topics:
             - a high f stop lets in more light
             - f sixteen is wider than f two
             - the higher the f number the wider the aperture
+            - a bigger f number lets in more light
           correction: A lower f-number means a wider opening and more light.
         - wordings:
             - a faster shutter lets in more light
@@ -267,6 +270,7 @@ topics:
             - a wide aperture keeps everything sharp
             - a small aperture blurs the background
             - a low f number gives deep focus
+            - a wide aperture keeps everything in focus
           correction: A wide aperture gives a shallow depth of field, and a narrow one keeps more in focus.
     searchPhrases: [exposure triangle, aperture shutter speed and ISO, shoot in manual mode, why are my photos dark, blurry background, what is an f stop, camera settings]
 
@@ -338,6 +342,8 @@ topics:
             - good lighting removes every shadow
             - just make it as bright as possible
             - harsh noon sunlight is the most flattering
+            - you should get rid of all shadows
+            - the brighter the better
           correction: Quality and direction matter more than quantity, and shadows give shape.
         - wordings:
             - soft light just means dim light
@@ -354,6 +360,7 @@ topics:
             - a small source gives soft light
             - big lights make harsh shadows
             - cloudy days give hard light
+            - a small light gives soft shadows
           correction: Small sources give hard light, and large ones such as a cloudy sky give soft light.
     searchPhrases: [three point lighting, portrait lighting, hard and soft light, golden hour, lighting for video, natural light photography, cinematic lighting]
 
@@ -439,6 +446,7 @@ topics:
             - the producer and director do the same job
             - the director raises the money and does everything
             - the producer tells the actors how to act
+            - the director is the one who raises the money
           correction: The producer runs the money and organisation, while the director leads the creative work.
         - wordings:
             - the movie is finished when filming ends
@@ -532,6 +540,7 @@ topics:
             - a high angle makes a character look powerful
             - filming from above makes people dominant
             - shooting from below makes them seem small
+            - filming from below makes someone look weak
           correction: Looking up at someone usually suggests power, and looking down suggests weakness.
         - wordings:
             - a close up establishes the location
@@ -623,10 +632,10 @@ topics:
             - the actor gave a different performance each time
           correction: The face was the same each time, and the neighbouring image changed how viewers read it.
         - wordings:
-            - faster cutting is always better
-            - good editing should always be flashy
-            - editing means adding special effects
-          correction: Editing is the selection and timing of shots, and it often works best unnoticed.
+            - quick cuts are calming
+            - fast cutting is relaxing
+            - rapid cuts are soothing
+          correction: Quick cuts usually build excitement or tension, while long takes feel calmer.
         - wordings:
             - continuity editing is meant to be noticed
             - a jump cut hides the join

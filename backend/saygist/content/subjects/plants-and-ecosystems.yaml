@@ -384,7 +384,7 @@ topics:
           correction: Corals are animals that host algae and build stony skeletons.
         - wordings: [bleached coral is already dead, bleached coral can never recover, white coral is always dead, once it bleaches it is dead for good]
           correction: Bleached coral is alive but starving, and can recover if the water cools soon enough.
-        - wordings: [bleaching is caused by bleach in the water, acid burns the colour off, sunscreen is the main cause of bleaching]
+        - wordings: [bleaching is caused by bleach in the water, acid burns the colour off, sunscreen is the main cause of bleaching, bleaching mostly happens because the water gets cold]
           correction: Mass bleaching is caused mainly by unusually warm water.
         - wordings: [the algae are parasites that harm the coral, coral gets nothing from its algae, bleaching is when algae invade the coral]
           correction: The algae feed the coral, and bleaching happens when it loses them.
@@ -445,7 +445,7 @@ topics:
       misconceptions:
         - wordings: [volcanoes emit more than humans, the extra carbon dioxide is mostly from volcanoes, human emissions are too small to matter, volcanoes put out far more carbon dioxide than people]
           correction: People emit roughly a hundred times more carbon dioxide than volcanoes do.
-        - wordings: [burning creates new carbon, plants destroy the carbon, carbon disappears when it is used, trees make the carbon vanish]
+        - wordings: [burning creates new carbon, plants destroy the carbon, carbon disappears when it is used, trees make the carbon vanish, burning something destroys the carbon]
           correction: Carbon atoms are only moved between stores, not created or destroyed.
         - wordings: [our breathing causes global warming, people exhaling raises the CO2 level, breathing adds extra carbon to the cycle]
           correction: Breathing returns carbon that plants recently took from the air, so it adds none overall.

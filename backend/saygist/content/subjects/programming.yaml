@@ -75,6 +75,7 @@ topics:
             - programs use common sense
             - the computer guesses what you intended
             - the computer figures out what you meant
+            - it is smart enough to understand what you want
           correction: A computer follows the instructions exactly as written, whatever you intended.
         - wordings:
             - the processor reads Python directly
@@ -159,6 +160,7 @@ topics:
             - variables are fixed forever
             - a variable is an unknown you solve for
             - once you assign a variable its value is fixed
+            - a variable stays that way forever
           correction: A variable holds a known value, which the program can usually replace as it runs.
         - wordings:
             - a function runs as soon as you define it
@@ -242,6 +244,7 @@ topics:
             - an algorithm is the same thing as code
             - you need a computer to run an algorithm
             - an algorithm has to be written in computer code
+            - it is something only computers can do
           correction: An algorithm is a method, which can be written in any language or followed by hand.
         - wordings:
             - an algorithm is an AI that thinks for itself
@@ -605,6 +608,7 @@ topics:
             - recursion is just an infinite loop
             - a recursive function always runs forever
             - recursion never ends by design
+            - it always keeps calling itself forever
           correction: Correct recursion ends because each call moves towards a base case.
         - wordings:
             - recursion is always faster than a loop

@@ -305,7 +305,7 @@ topics:
       misconceptions:
         - wordings: [negative reinforcement is punishment, negative reinforcement reduces a behaviour, scolding is negative reinforcement, negative reinforcement means punishing bad behaviour]
           correction: Negative reinforcement strengthens a behaviour by removing something unpleasant.
-        - wordings: [Pavlov discovered operant conditioning, Skinner rang the bell for dogs, classical conditioning uses rewards and punishments, Pavlov's dogs are an example of operant conditioning]
+        - wordings: [Pavlov discovered operant conditioning, Skinner rang the bell for dogs, classical conditioning uses rewards and punishments, Pavlov's dogs are an example of operant conditioning, Skinner made the dogs drool, Pavlov trained rats to press a lever, classical conditioning is learning from rewards]
           correction: Pavlov studied classical conditioning of reflexes, and Skinner studied operant learning from consequences.
         - wordings: [conditioning only works on animals, humans cannot be conditioned, once conditioned it lasts forever]
           correction: Conditioning shapes people too, and learned responses fade when the pairing or reward stops.
@@ -367,7 +367,7 @@ topics:
       misconceptions:
         - wordings: [only weak people conform, adverts only work on gullible people, intelligent people are immune to pressure, only weak minded or gullible people go along]
           correction: Social influence affects nearly everyone, usually more than they realise.
-        - wordings: [everyone in Asch's study always conformed, nobody resisted the group, people gave in every single time, every participant gave the wrong answer every time]
+        - wordings: [everyone in Asch's study always conformed, nobody resisted the group, people gave in every single time, every participant gave the wrong answer every time, everyone went along every time]
           correction: About a third of answers conformed, and a quarter of participants never did.
         - wordings: [conformity is always bad, all persuasion is manipulation, following others is never sensible]
           correction: Following others is often sensible, and persuasion can rest on honest reasons.
@@ -428,13 +428,13 @@ topics:
             - therapy or a good relationship can make you more secure
           followUpQuestion: Are you stuck with your style?
       misconceptions:
-        - wordings: [your attachment style is fixed for life, you can never change your style, infancy decides all your relationships, your style is set in stone as a baby, whatever style you get as a baby you are stuck with forever]
+        - wordings: [your attachment style is fixed for life, you can never change your style, infancy decides all your relationships, your style is set in stone as a baby, whatever style you get as a baby you are stuck with forever, you are stuck with it and it never changes]
           correction: Early attachment predicts adult patterns only modestly, and they can change.
         - wordings: [only the mother matters, babies can attach to just one person, it is all the mother's fault]
           correction: Children attach to several caregivers, and temperament and circumstances matter too.
-        - wordings: [parents have to be perfect, comforting a baby spoils it, secure children never get upset, picking up a crying baby makes it clingy]
+        - wordings: [parents have to be perfect, comforting a baby spoils it, secure children never get upset, picking up a crying baby makes it clingy, picking them up spoils them]
           correction: Good enough, responsive care builds security, and secure children do get upset but are readily comforted.
-        - wordings: [Freud created attachment theory, attachment theory comes from Piaget, Skinner ran the strange situation]
+        - wordings: [Freud created attachment theory, attachment theory comes from Piaget, Skinner ran the strange situation, Freud came up with it]
           correction: John Bowlby developed the theory, and Mary Ainsworth devised the strange situation.
     searchPhrases: [attachment styles, anxious and avoidant, why am I clingy, Bowlby and Ainsworth, how childhood affects relationships, child development, secure attachment]
   - id: t365
@@ -501,6 +501,7 @@ topics:
             - good speakers are born with a natural talent that cannot be learned
             - you either have the gift or you do not
             - only extroverts can be good speakers
+            - good speakers are just born that way
           correction: Speaking is a skill that improves with practice and feedback, whatever your personality.
         - wordings:
             - 93 percent of communication is nonverbal
