@@ -140,6 +140,7 @@ topics:
             - quantum is just another word for atom
             - quantum means something huge
             - a quantum is a tiny particle like an atom
+            - a quantum is a massive amount of energy
           correction: A quantum is the smallest unit of some quantity, not one particular particle.
         - wordings:
             - brighter light has more energetic photons
@@ -226,6 +227,8 @@ topics:
             - fusion is splitting atoms
             - fission is joining atoms
             - the Sun gets its energy by splitting atoms
+            - fission is sticking small atoms together
+            - the Sun runs on fission
           correction: Fission splits nuclei, while fusion, which powers the Sun, joins them.
         - wordings:
             - fusion makes more long lived waste than fission
@@ -236,6 +239,7 @@ topics:
             - a reactor can explode like an atom bomb
             - power stations can go off like a nuke
             - reactors burn uranium like coal
+            - a reactor can blow up like an atomic bomb
           correction: Reactors release heat by controlled fission, and their design cannot produce a bomb's nuclear explosion.
     searchPhrases: [splitting the atom, how does an atomic bomb work, fusion energy, nuclear energy, Oppenheimer and the bomb, chain reaction, hydrogen bomb]
   - id: t102
@@ -461,6 +465,7 @@ topics:
             - the values were simply decided from the start
             - it is exactly like gloves in two boxes
             - each particle carries hidden instructions
+            - the answers were decided from the start
           correction: Bell tests show correlations stronger than any local, prearranged values could give.
         - wordings:
             - the link gets weaker with distance
@@ -539,6 +544,7 @@ topics:
             - any program runs quicker on one
             - it is just a much faster laptop
             - they run every task faster than a normal computer
+            - they are going to replace our laptops
           correction: They offer an advantage only for particular kinds of problem.
         - wordings:
             - they just try every answer and pick the best
@@ -555,5 +561,6 @@ topics:
             - quantum computers have already broken encryption
             - qubits never make errors
             - they can already crack any password
+            - they can already crack our encryption
           correction: Today's machines are error-prone and far too small to break modern encryption.
     searchPhrases: [quantum computing, what is a qubit, will quantum break encryption, Shor's algorithm, quantum supremacy, quantum chips]

@@ -67,6 +67,7 @@ topics:
             - the Jewish Sabbath is on Sunday
             - Jews rest every Sunday
             - Shabbat falls on a Sunday
+            - their day of rest is Sunday
           correction: The Sabbath runs from sunset on Friday to nightfall on Saturday.
         - wordings:
             - Hanukkah is the holiest Jewish festival
@@ -164,6 +165,7 @@ topics:
             - Easter celebrates the birth of Jesus
             - Christmas marks the resurrection
             - Jesus was born at Easter
+            - at Easter they celebrate his birth
           correction: Christmas celebrates the birth of Jesus, and Easter his resurrection.
     searchPhrases: [what do Christians believe, who was Jesus, the Bible explained, meaning of Easter, Catholic versus Protestant, the Trinity, Christian faith]
 
@@ -239,7 +241,8 @@ topics:
             - Muslims reject Jesus completely
             - Jesus has no place in Islam
             - Islam has nothing in common with Judaism or Christianity
-          correction: Islam honours Jesus, Moses and Abraham as prophets, though it does not consider Jesus divine.
+            - Allah is a different god from the Bible's
+          correction: Muslims worship the God of Abraham and honour Jesus and Moses as prophets, though they do not consider Jesus divine.
         - wordings:
             - most Muslims are Shia
             - Sunnis are the minority
@@ -313,12 +316,15 @@ topics:
             - Hindus hope for endless rebirth
             - the whole point is to come back as something better
             - the ultimate goal is being reborn again and again
+            - the goal is to keep being reborn forever
           correction: The highest goal is moksha, release from rebirth altogether.
         - wordings:
             - Hinduism was founded by one prophet
             - Krishna or Buddha founded Hinduism
             - it has a single holy book
             - it has a single founder and one holy book
+            - it was started by one prophet
+            - the Buddha founded it
           correction: Hinduism has no single founder and many scriptures.
         - wordings:
             - Hindus think cows are their main god
@@ -560,6 +566,7 @@ topics:
             - the Big Bang proves God exists
             - scientists have shown God is not real
             - science has definitively disproved God
+            - evolution proves that God does not exist
           correction: Science bears on particular arguments but has neither proved nor disproved God's existence.
         - wordings:
             - if you cannot disprove God then he must exist

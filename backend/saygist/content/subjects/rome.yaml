@@ -156,6 +156,7 @@ topics:
             - it was a full modern democracy
             - women could vote in Rome
             - every citizen's vote counted equally
+            - everybody could vote including women
           correction: Only male citizens voted, in a system weighted towards the rich.
         - wordings:
             - the people elected senators to represent districts
@@ -250,6 +251,7 @@ topics:
             - the Romans won through sheer numbers
             - they always outnumbered their enemies
             - legionaries fought as individual heroes
+            - they just outnumbered everybody
           correction: The legions were often outnumbered, and won by discipline, formation and supply.
     searchPhrases: [Roman legions, Roman soldiers, why was the Roman army so successful, centurions, Roman military tactics, Roman roads]
   - id: t186
@@ -332,6 +334,7 @@ topics:
             - Caesar was killed in the Colosseum
             - Caesar built the Colosseum
             - Caesar was murdered by gladiators
+            - Caesar died in battle
           correction: Senators killed him in Pompey's theatre complex, over a century before the Colosseum was built.
     searchPhrases: [who was Julius Caesar, Ides of March, crossing the Rubicon, why was Caesar killed, fall of the Roman Republic, Brutus]
   - id: t187
@@ -406,11 +409,13 @@ topics:
             - he declared himself king
             - he openly scrapped the Republic
             - he got rid of the Senate and took the title of king
+            - he openly called himself king
           correction: He kept the Senate and claimed to have restored the Republic.
         - wordings:
             - Augustus was Caesar's biological son
             - Augustus and Julius Caesar were the same man
             - Julius Caesar fathered him
+            - he was Julius Caesar's real son
           correction: He was Caesar's great-nephew, adopted in his will.
         - wordings:
             - Augustus was the second emperor

@@ -242,6 +242,7 @@ topics:
             - with a VPN you are completely invisible
             - deleting cookies makes you untraceable
             - a VPN makes you totally anonymous
+            - clear your cookies and they cannot follow you
           correction: Logins and fingerprinting can still identify you after you hide your address or clear cookies.
         - wordings:
             - cookies are viruses
@@ -406,6 +407,7 @@ topics:
             - the public key unlocks what it locked
             - anyone with the public key can read the message
             - they decrypt it with the same public key
+            - you unlock the message with the public key
           correction: What the public key encrypts can be decrypted only with the matching private key.
         - wordings:
             - you send your private key to the other person
@@ -502,6 +504,7 @@ topics:
             - everything on a blockchain must be true
             - blockchain makes fraud impossible
             - false information cannot get onto the chain
+            - anything written on it has to be true
           correction: It makes entries hard to alter but cannot tell whether claims about the outside world are true.
         - wordings:
             - the data is encrypted so nobody can see it

@@ -221,6 +221,7 @@ topics:
             - our shadow covers part of it each night
             - the dark part of the Moon is the Earth's shadow
             - the Earth casts its shadow on the Moon to make the phases
+            - you get a crescent because the Earth blocks the sunlight
           correction: Phases come from our viewing angle, and the Earth's shadow matters only in a lunar eclipse.
         - wordings:
             - the Moon makes its own light
@@ -312,6 +313,7 @@ topics:
             - the Moon attracts water magnetically
             - the Sun is the main cause of tides
             - the Sun affects tides more than the Moon
+            - the wind pushes the tides
           correction: The main cause is the Moon's gravity, with a smaller part from the Sun's.
         - wordings:
             - neap tides are the biggest
@@ -385,11 +387,13 @@ topics:
             - it runs on nuclear fission
             - helium breaks down into hydrogen
             - its energy comes from splitting atoms apart
+            - it turns helium into hydrogen
           correction: The Sun joins hydrogen nuclei to make helium.
         - wordings:
             - the Sun will explode as a supernova
             - the Sun will become a black hole
             - it will blow up when the fuel ends
+            - one day it will blow up as a supernova
           correction: The Sun is too light for that, and will swell into a red giant and end as a white dwarf.
         - wordings:
             - the Sun is made of lava
@@ -456,6 +460,7 @@ topics:
             - there is no gravity in space
             - they float because gravity does not reach that far
             - up there they are in zero gravity
+            - astronauts float because there is no gravity
           correction: Gravity is what holds them in orbit, and they float because they are falling freely.
         - wordings:
             - satellites need engines running all the time
@@ -467,6 +472,7 @@ topics:
             - higher orbits move faster
             - outer planets travel quicker than inner ones
             - it speeds up as it gets further away
+            - higher satellites have to go faster
           correction: Orbital speed is lower at greater distances.
         - wordings:
             - planets orbit in perfect circles
@@ -544,6 +550,7 @@ topics:
             - the star gets brighter during a transit
             - a transit is a flash of light
             - the planet makes its star brighten as it crosses
+            - the star gets brighter when the planet passes in front
           correction: A transiting planet blocks a little light, so the star dims.
         - wordings:
             - we have only found a handful of exoplanets

@@ -74,6 +74,7 @@ topics:
             - the median is the total divided by the count
             - you add them all up to get the median
             - the mean is the most frequent number
+            - for the median you add them up and divide
           correction: Adding and dividing gives the mean, while the median is the middle of the ordered values.
         - wordings:
             - outliers do not affect the mean
