@@ -67,6 +67,7 @@ topics:
             - you use less energy with a pulley
             - a lever means you do less work overall
             - the machine gives out more energy than you put in
+            - they give you extra energy for free
           correction: Simple machines reduce the force needed, but never the total work.
         - wordings:
             - pushing close to the pivot is easier

@@ -366,6 +366,7 @@ topics:
             - the clocks only appear to differ
             - speed makes the clock malfunction
             - it is only an illusion and no real time is lost
+            - the clocks do not really slow down
           correction: The difference in elapsed time is real and applies to every process, including ageing.
         - wordings:
             - you feel yourself moving in slow motion
@@ -377,11 +378,13 @@ topics:
             - your speed adds on to the speed of light
             - light from a moving train goes faster
             - you add the train's speed to the light's speed
+            - a strong enough engine could go faster than light
           correction: Light has the same speed for every observer, and nothing with mass can reach it.
         - wordings:
             - moving clocks run faster
             - the travelling twin comes back older
             - time speeds up the faster you go
+            - time goes faster when you move quickly
           correction: A moving clock runs slow, so the travelling twin comes back younger.
     searchPhrases: [E equals mc squared, time dilation, twin paradox, why can't we go faster than light, Einstein's theory, is time travel possible]
   - id: t118
@@ -442,6 +445,7 @@ topics:
             - light ignores gravity
             - only things with mass follow the curve
             - light always goes straight because it is massless
+            - light has no mass so gravity does not affect it
           correction: Light follows curved spacetime too, which is why galaxies act as lenses.
         - wordings:
             - time runs faster in stronger gravity
@@ -524,6 +528,7 @@ topics:
             - it is just black dust that blocks light
             - it is ordinary gas too dim to see
             - dark matter is just normal matter that is too dark to see
+            - dark matter is the same as antimatter
           correction: Dark matter is transparent, and evidence shows that it is neither ordinary matter nor antimatter.
         - wordings:
             - dark matter has been captured in a lab

@@ -69,6 +69,7 @@ topics:
             - the Sun boils the ocean
             - evaporation only happens at a hundred degrees
             - water only evaporates when it reaches boiling point
+            - the water has to boil before it rises
           correction: Water evaporates from its surface at ordinary temperatures.
         - wordings:
             - condensation is liquid turning into gas
@@ -218,6 +219,7 @@ topics:
             - the gases trap ultraviolet rays
             - it is caused by the hole in the ozone layer
             - heat gets in through the hole in the ozone
+            - it happens because we damaged the ozone
           correction: The effect involves outgoing infrared and is separate from the ozone hole.
         - wordings:
             - the greenhouse effect is entirely man made
@@ -390,6 +392,7 @@ topics:
             - scientists are evenly split on the cause
             - there is no scientific consensus
             - half of climate scientists disagree
+            - scientists are still split on whether it is us
           correction: Nearly all climate scientists agree that human emissions cause the current warming.
     searchPhrases: [global warming, what causes climate change, is climate change man-made, carbon emissions, net zero, rising sea levels]
   - id: t132
@@ -458,6 +461,7 @@ topics:
             - it happens every year
             - El Niño comes round every single year
             - the trade winds strengthen during El Niño
+            - during El Niño the Pacific gets colder
           correction: It comes every two to seven years, when the trade winds weaken and the eastern Pacific warms.
         - wordings:
             - La Niña is the warm phase
@@ -530,6 +534,8 @@ topics:
             - positive means beneficial
             - positive feedback helps cool things down
             - a positive feedback is a good one that stabilises the climate
+            - positive feedback means it is good for the planet
+            - a positive feedback cools things back down
           correction: Positive means that it amplifies a change, and negative that it dampens one.
         - wordings:
             - at exactly 1.5 degrees everything collapses overnight

@@ -75,6 +75,7 @@ topics:
             - GDP is all the wealth and savings a country owns
             - GDP is the government's bank balance
             - GDP is the total wealth a country has built up
+            - it adds up all the wealth a country owns
           correction: GDP is a flow of production over a period, not the government's income or the nation's stock of wealth.
         - wordings:
             - GDP measures how happy people are
@@ -91,6 +92,7 @@ topics:
             - volunteering counts in GDP
             - GDP subtracts environmental damage
             - it counts unpaid work like childcare at home
+            - the total includes housework
           correction: GDP leaves out unpaid work and makes no deduction for damage to nature.
     searchPhrases: [gross domestic product, what is economic growth, how big is an economy, GDP per capita, real versus nominal GDP, how is the economy measured, national income]
 
@@ -267,6 +269,7 @@ topics:
             - a recession is when prices go up
             - recession is the same as inflation
             - recession means everything gets more expensive
+            - a recession is when prices keep going up
           correction: Rising prices are inflation; a recession is shrinking output, and it often slows inflation.
         - wordings:
             - central banks raise interest rates to end a recession
@@ -361,6 +364,7 @@ topics:
             - comparative advantage means being the best in the world at something
             - a less productive country has nothing to offer
             - a country better at everything gains nothing from trade
+            - if you are better at everything there is no point trading
           correction: What matters is relative cost, so every country has a comparative advantage in something.
         - wordings:
             - free trade makes every single person better off
@@ -548,6 +552,7 @@ topics:
             - the national debt has to be repaid down to zero
             - any deficit means the country is going bankrupt
             - like a family it has to pay off all its debt
+            - all the debt has to be cleared one day
           correction: States can refinance indefinitely so long as the debt stays manageable relative to the economy.
         - wordings:
             - the government can just print money with no consequences

@@ -164,6 +164,7 @@ topics:
             - nearly every soldier died
             - almost nobody came back
             - most men in the trenches were killed
+            - almost everyone who went there died
           correction: Losses were terrible, but most survived, including nearly nine in ten British soldiers.
         - wordings:
             - the front line moved quickly back and forth
