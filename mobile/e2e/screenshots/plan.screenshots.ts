@@ -182,7 +182,7 @@ test('a step that was not passed', async ({ phone, createUser, takeScreenshot })
   await phone.open({ user });
   await phone.openTab('Plan');
   await takeScreenshot('plan-step-not-passed');
-  await phone.pressButton('Skip step');
+  await phone.pressButton(/^Skip step/);
   await takeScreenshot('plan-skip-sheet');
 });
 

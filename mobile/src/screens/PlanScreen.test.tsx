@@ -49,7 +49,7 @@ test('offers to skip the current step after a failed attempt', async () => {
   const attempt = buildSummary({ topicId: 't1', keywordScore: 40, isPassed: false });
   await renderPlan({ programs: [buildProgram()] }, [attempt]);
 
-  await pressButton('Skip step');
+  await pressButton(/^Skip step/);
   await pressButton(/^Do it last/);
 
   expect(listButtonLabels(/^Step 1,/)).toEqual(['Step 1, Germs, You are here, Start']);

@@ -55,7 +55,7 @@ export function PlanScreen() {
         ListEmptyComponent={<EmptyPlanPrompt />}
         stickySectionHeadersEnabled={false}
         initialNumToRender={INITIAL_ROW_COUNT}
-        contentContainerStyle={layout.listContent}
+        contentContainerStyle={[layout.listContent, styles.content]}
       />
     </Screen>
   );

@@ -121,7 +121,7 @@ describe('skipping the current step', () => {
   test('"Do it last" makes the next step current', async () => {
     await openProgram([], twoStepProgram);
 
-    await pressButton('Skip step');
+    await pressButton(/^Skip step/);
     await pressButton(/^Do it last/);
 
     expect(listButtonLabels(/^Step \d,/)).toEqual(['Step 1, Germs, You are here', 'Step 2, Cells']);
@@ -130,7 +130,7 @@ describe('skipping the current step', () => {
   test('"Remove from program" sends the other steps to the server', async () => {
     const { server } = await openProgram([], twoStepProgram);
 
-    await pressButton('Skip step');
+    await pressButton(/^Skip step/);
     await pressButton(/^Remove from program/);
     await advanceTime(2000);
 
@@ -141,7 +141,7 @@ describe('skipping the current step', () => {
   test('does not offer to postpone the last remaining step', async () => {
     await openProgram([firstStepPass], twoStepProgram);
 
-    await pressButton('Skip step');
+    await pressButton(/^Skip step/);
 
     expect(listButtonLabels(/^(Do it last|Remove from)/)).toEqual([
       expect.stringMatching(/^Remove from program/),
@@ -151,10 +151,23 @@ describe('skipping the current step', () => {
   test('finishes the program when the last remaining step is removed', async () => {
     await openProgram([firstStepPass], twoStepProgram);
 
-    await pressButton('Skip step');
+    await pressButton(/^Skip step/);
     await pressButton(/^Remove from program/);
 
     expect(screen.getByText('Program complete')).toBeOnTheScreen();
+  });
+
+  test('ends the reviews of a removed step whose topic was made for the program', async () => {
+    const topic = buildUserTopic();
+    const steps = [{ topicId: topic.id, title: topic.title }, ...twoStepProgram.steps];
+    const attempt = buildSummary({ topicId: topic.id, keywordScore: 40, isPassed: false });
+    await openProgram([attempt], buildProgram({ steps }), [topic]);
+
+    await pressButton(/^Skip step/);
+    await pressButton(/^Remove from program/);
+    await pressButton('Back');
+
+    expect(screen.queryByText(/Sourdough/)).toBeNull();
   });
 
   test('is not offered for the only step', async () => {

@@ -55,6 +55,8 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
   const discardImport = useDiscardImport();
   const { accept } = edited;
   const type = proposal.classification;
+  const selectedType = rebuild.pendingClassification ?? type;
+  const isTypeChosen = edited.isTypeChosen || selectedType !== type;
   const hasTitle = edited.title.trim() !== '';
   const isList = type === 'test' && !rebuild.isRunning;
 
@@ -63,14 +65,14 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
       <ReadingSummary job={job} />
       <View style={layout.tightStack}>
         <AppText role="heading" variant="heading">
-          {t(`imports.preview.${edited.isTypeChosen ? 'chosen' : 'suggested'}.${type}`)}
+          {t(`imports.preview.${isTypeChosen ? 'chosen' : 'suggested'}.${selectedType}`)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {proposal.reason}
+          {rebuild.isRunning ? t('imports.preview.rebuildingDetail') : proposal.reason}
         </AppText>
       </View>
       <TypePicker
-        selectedValue={rebuild.pendingClassification ?? type}
+        selectedValue={selectedType}
         isDisabled={!isOnline || rebuild.isRunning || accept.isRunning}
         onSelect={(classification) => {
           if (classification !== type || job.error) rebuild.run({ classification });

@@ -65,7 +65,7 @@ export function SkipStepButton({ progress }: { progress: ProgramProgress }) {
   return (
     <>
       <Button
-        label={t('plan.skip.action')}
+        label={t('plan.skip.action', { number: step.number })}
         variant="plain"
         onPress={() => setIsSheetVisible(true)}
       />

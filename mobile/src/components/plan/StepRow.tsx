@@ -12,7 +12,7 @@ interface StepRowProps {
   isCurrent: boolean;
   isFirst: boolean;
   isLast: boolean;
-  /** Shown as a pill at the end of the row, unless the text is large. */
+  /** Shown at the end of the row. */
   actionLabel?: string;
   onPress: () => void;
 }
@@ -36,8 +36,11 @@ function StepMarker({ isDone, isCurrent }: { isDone: boolean; isCurrent: boolean
   );
 }
 
-function ActionPill({ label }: { label: string }) {
+function StepAction({ label }: { label: string }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  // A pill would leave large text too little width.
+  if (isLargeText) return <Icon name="chevron-forward" size={18} />;
   return (
     <View style={styles.action}>
       <AppText variant="bodyStrong" color="onAction">
@@ -50,7 +53,6 @@ function ActionPill({ label }: { label: string }) {
 /** One step of a program, connected by a line to the rows above and below it. */
 export function StepRow({ step, isCurrent, isFirst, isLast, actionLabel, onPress }: StepRowProps) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   const subtitle = describeStep(step, isCurrent);
   const name = t('plan.step.label', { number: step.number, title: step.title });
   return (
@@ -66,7 +68,7 @@ export function StepRow({ step, isCurrent, isFirst, isLast, actionLabel, onPress
           <View style={[styles.connector, !isLast && styles.drawnConnector]} />
         </View>
       }
-      trailing={actionLabel !== undefined && !isLargeText && <ActionPill label={actionLabel} />}
+      trailing={actionLabel !== undefined && <StepAction label={actionLabel} />}
       onPress={onPress}
     />
   );

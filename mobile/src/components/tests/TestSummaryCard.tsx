@@ -24,7 +24,7 @@ export function TestSummaryCard({ test, progress }: TestSummaryCardProps) {
           {t('tests.itemCount', { count: itemCount })}
         </AppText>
       </View>
-      <AppText role="heading" variant="title" numberOfLines={4}>
+      <AppText role="heading" variant="heading">
         {test.title}
       </AppText>
       {lastRoundScore === null ? (

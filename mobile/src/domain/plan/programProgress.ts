@@ -22,12 +22,16 @@ export interface ProgramProgress {
   finishingSession: PracticeSessionSummary | undefined;
 }
 
+export function getStepTopicIds(programs: readonly Program[]): Set<string> {
+  return new Set(programs.flatMap(({ steps }) => steps.map(({ topicId }) => topicId)));
+}
+
 /** A step is done when its topic has a passed session. `history` is sorted by submission time. */
 export function getProgramProgress(
   program: Program,
   history: readonly PracticeSessionSummary[],
 ): ProgramProgress {
-  const topicIds = new Set(program.steps.map(({ topicId }) => topicId));
+  const topicIds = getStepTopicIds([program]);
   const sessions = history.filter(
     (session) => topicIds.has(session.topicId) && session.state === 'scored',
   );
@@ -67,7 +71,7 @@ export function listProgramProgress(
   programs: readonly Program[],
   history: readonly PracticeSessionSummary[],
 ): ProgramProgress[] {
-  const topicIds = new Set(programs.flatMap(({ steps }) => steps.map(({ topicId }) => topicId)));
+  const topicIds = getStepTopicIds(programs);
   const sessions =
     topicIds.size === 0 ? [] : history.filter(({ topicId }) => topicIds.has(topicId));
   return programs

@@ -9,7 +9,7 @@ import {
 import { useEffect, useRef } from 'react';
 import type { SectionList } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { motion } from '../../styles/theme';
+import { motion, spacing } from '../../styles/theme';
 import type { PlanItem, PlanSection } from './usePlanSections';
 
 type PlanParamList = { Plan: { addedId?: string } | undefined };
@@ -38,7 +38,12 @@ export function useScrollToAddedItem(sections: PlanSection[]) {
     const timeout = setTimeout(() => {
       // Index 0 of a section is its header, which stays in view above the first row.
       const itemIndex = rowIndex === 0 ? 0 : rowIndex + 1;
-      listRef.current?.scrollToLocation({ sectionIndex, itemIndex, animated: !isMotionReduced });
+      listRef.current?.scrollToLocation({
+        sectionIndex,
+        itemIndex,
+        viewOffset: spacing.sm,
+        animated: !isMotionReduced,
+      });
       navigation.setParams({ addedId: undefined });
     }, motion.durationMs);
     return () => clearTimeout(timeout);

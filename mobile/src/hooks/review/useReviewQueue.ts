@@ -1,12 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { getStepTopicIds } from '../../domain/plan/programProgress';
 import { buildReviewQueue, type ReviewQueue } from '../../domain/review/reviewQueue';
 import {
   applySessions,
   type ReviewSchedule,
   type SchedulesByTopicId,
 } from '../../domain/review/reviewSchedule';
-import type { PracticeSessionSummary } from '../../domain/types';
+import type { PracticeSessionSummary, UserTopic } from '../../domain/types';
+import { usePrograms } from '../plan/usePrograms';
 import { useAccount, useSessions, useToday } from '../useAccount';
 
 /** The number of sessions replayed in one task. */
@@ -50,9 +52,19 @@ function useReplay(): Replay {
   return replay;
 }
 
+/** The user topics that are on Plan, which excludes the topic of a removed step. */
+function usePlannedTopics(): UserTopic[] {
+  const topics = useStore(useAccount().plan, (state) => state.topics);
+  const programs = usePrograms();
+  return useMemo(() => {
+    const stepTopicIds = getStepTopicIds(programs);
+    return topics.filter(({ id, isStandalone }) => isStandalone || stepTopicIds.has(id));
+  }, [programs, topics]);
+}
+
 export function useReviewQueue(): ReviewQueue {
-  const { plan, services } = useAccount();
-  const userTopics = useStore(plan, (state) => state.topics);
+  const { services } = useAccount();
+  const userTopics = usePlannedTopics();
   const { sessions, schedules } = useReplay();
   const today = useToday();
   return useMemo(() => {
