@@ -23,6 +23,7 @@ from saygist.services.rate_limits import RateLimiter
 from saygist.settings import Settings
 
 REDIS_POOL_TIMEOUT_SECONDS = 2
+CANCELLATION_INTERVAL_SECONDS = 0.1
 
 # Failures of PostgreSQL, Redis, the network or the file directory, which a retry can resolve.
 INFRASTRUCTURE_ERRORS: tuple[type[Exception], ...] = (
@@ -63,6 +64,12 @@ class Context:
             pass
 
 
+async def _cancel_task(task: asyncio.Task[None]) -> None:
+    """Repeats the cancellation, which `asyncio.wait_for` in redis-py can discard on Python 3.11."""
+    while task.cancel():
+        await asyncio.wait([task], timeout=CANCELLATION_INTERVAL_SECONDS)
+
+
 @asynccontextmanager
 async def open_context(settings: Settings, services: ApiServices) -> AsyncIterator[Context]:
     redis = Redis.from_pool(
@@ -89,7 +96,6 @@ async def open_context(settings: Settings, services: ApiServices) -> AsyncIterat
     try:
         yield context
     finally:
-        listener.cancel()
-        await asyncio.wait([listener])
+        await _cancel_task(listener)
         await redis.aclose()
         await context.database.engine.dispose()
