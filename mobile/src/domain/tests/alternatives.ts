@@ -1,6 +1,9 @@
 const MAX_SYNONYM_WORD_COUNT = 3;
 const BRACKETED_TEXT = /[([（][^)\]）]*[)\]）]/g;
 const BRACKETED_ABBREVIATION = /\(([A-Z][A-Z\d]+)\)/g;
+/** Kana after a word with kanji. A bracketed する makes a verb of a noun, and is not its reading. */
+const KANA_READING =
+  /^([^(（]*[\u3400-\u9fff][^(（]*)[(（](?!する[)）])([\u3040-\u30ff ]+)[)）]\s*$/;
 /** A glossary entry defines its term first and then elaborates. */
 const FIRST_SENTENCE = /^.{30,}?\p{Ll}{3}\.(?= \p{Lu})/u;
 const LIST_SEPARATOR = /(?<!\d) \/ | \/ (?!\d)|[\n•|／]/;
@@ -19,6 +22,12 @@ function expandGender(text: string): string[] {
   return [text, text.replace(GENDER_SUFFIX, '$1$2'), text.replace(GENDER_SUFFIX, '$1a')];
 }
 
+/** Bracketed kana that are shorter than the word are a particle or an ending. */
+function extractReadings(option: string): string[] {
+  const [, word, kana] = KANA_READING.exec(option) ?? [];
+  return word && kana && kana.length >= word.trim().length ? [kana] : [];
+}
+
 function splitOption(option: string, isVocabulary: boolean): string[] {
   const hasSynonymCommas = isVocabulary && !/ and |[.?!]\s*$/.test(option);
   return expandGender(option)
@@ -29,8 +38,8 @@ function splitOption(option: string, isVocabulary: boolean): string[] {
 
 /**
  * Returns the accepted forms of `answer`, one list for each option that it offers. Bracketed text
- * is optional. A comma separates synonyms only in a vocabulary test; elsewhere it lists required
- * parts.
+ * is optional, and a bracketed abbreviation or kana reading is accepted alone. A comma separates
+ * synonyms only in a vocabulary test; elsewhere it lists required parts.
  */
 export function listAlternatives(answer: string, isVocabulary: boolean): string[][] {
   const maskedAnswer = answer.replace(BRACKETED_TEXT, (text) => text.replace(/ \/ /g, '/'));
@@ -41,6 +50,7 @@ export function listAlternatives(answer: string, isVocabulary: boolean): string[
       option,
       ...splitOption(requiredText, isVocabulary),
       ...(FIRST_SENTENCE.exec(requiredText) ?? []),
+      ...extractReadings(option),
       ...abbreviations.filter((abbreviation) => abbreviation !== undefined),
     ];
     return [...new Set(forms.map((form) => form.trim()))].filter(Boolean);

@@ -42,6 +42,9 @@ test.each([
   ['er', 'er'],
   ['Яблоко', 'яблоко'],
   ['ねこ', '猫 / ねこ'],
+  ['かいはつする', '開発する (かいはつする)'],
+  ['開発する', '開発する (かいはつする)'],
+  ['みず', '水（みず）'],
   ['strasse', 'Straße'],
 ])('accepts "%s" for "%s"', (given, answer) => {
   expect(checkWord(given, answer)).toBe('correct');
@@ -83,6 +86,8 @@ test.each([
   ['not apple', 'apple'],
   ['the', 'the apple'],
   ['かき', 'かぎ'],
+  ['する', '勉強 (する)'],
+  ['な', '静か (な)'],
   ['', 'apple'],
   ['?', 'apple'],
 ])('rejects "%s" for "%s"', (given, answer) => {
