@@ -14,7 +14,7 @@ from saygist.analysis.goals.contracts import GoalNotCoveredError, GoalPlan, Libr
 from saygist.analysis.goals.goal_search import SearchResult, load_goal_search
 from saygist.analysis.goals.path_builder import MAX_STEP_COUNT, MIN_STEP_COUNT
 from saygist.analysis.language_model import LanguageModel
-from saygist.analysis.text.tokens import tokenize_text
+from saygist.analysis.text.phrases import contains_stems, get_stems
 from saygist.camel_model import CamelModel
 from saygist.content.library import load_book_subjects, load_subjects, load_topics_by_id
 from saygist.content.models import Book, Category, Difficulty, Keyword, TopicContent
@@ -152,19 +152,15 @@ def _validate_proposal(proposal: ProposedPlan, offered_titles: dict[str, str]) -
 
 
 def _validate_keywords(topic: TopicContent) -> None:
-    summary = _join_stems(topic.reference_summary)
+    summary = get_stems(topic.reference_summary)
 
     def is_in_summary(keyword: Keyword) -> bool:
-        return any(_join_stems(text) in summary for text in (keyword.term, *keyword.aliases))
+        spellings = (keyword.term, *keyword.aliases)
+        return any(contains_stems(summary, get_stems(text)) for text in spellings)
 
-    if len({_join_stems(keyword.term) for keyword in topic.keywords}) < len(topic.keywords):
+    if len({get_stems(keyword.term) for keyword in topic.keywords}) < len(topic.keywords):
         raise ValueError("keywords repeats a term")
     used_weight = sum(keyword.weight for keyword in topic.keywords if is_in_summary(keyword))
     total_weight = sum(keyword.weight for keyword in topic.keywords)
     if 100 * used_weight < MIN_SUMMARY_KEYWORD_PERCENT * total_weight:
         raise ValueError(f"referenceSummary uses keyword weight {used_weight} of {total_weight}")
-
-
-def _join_stems(text: str) -> str:
-    """The surrounding spaces make a substring test match whole words only."""
-    return f" {' '.join(token.stem for token in tokenize_text(text))} "

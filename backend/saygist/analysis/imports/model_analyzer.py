@@ -11,10 +11,10 @@ from saygist.analysis.book_search import label_books
 from saygist.analysis.books import BookSource
 from saygist.analysis.imports.contracts import Classification, ImportProposal, QuestionAnswerPair
 from saygist.analysis.imports.failures import check_text_length, create_failure
-from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
 from saygist.analysis.imports.notes.memorization import create_test_proposal, merge_duplicates
 from saygist.analysis.imports.notes.reading_list import complete_books
 from saygist.analysis.language_model import LanguageModel
+from saygist.analysis.text.phrases import contains_stems, get_stems
 from saygist.camel_model import CamelModel
 from saygist.content.models import Book, Category, Difficulty, Keyword, TopicContent
 

@@ -5,8 +5,8 @@ from hypothesis import strategies as st
 from saygist.analysis.books import BookSource
 from saygist.analysis.errors import AnalysisError
 from saygist.analysis.imports.contracts import Classification
-from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
 from saygist.analysis.imports.notes.statement_questions import convert_to_question
+from saygist.analysis.text.phrases import contains_stems, get_stems
 from saygist.content.library import load_topics_by_id
 from saygist.content.models import Category
 from tests.analysis.imports.documents import GLOSSARY, PROSE

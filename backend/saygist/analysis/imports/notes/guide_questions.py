@@ -2,11 +2,11 @@
 
 import re
 
-from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
 from saygist.analysis.imports.notes.sentences import Sentence
 from saygist.analysis.imports.notes.statement_questions import convert_to_question
 from saygist.analysis.imports.notes.titles import clean_heading, is_administrative, is_structural
 from saygist.analysis.imports.patterns import count_words
+from saygist.analysis.text.phrases import contains_stems, get_stems
 from saygist.content.models import Keyword
 
 _MAX_QUESTION_COUNT = 4

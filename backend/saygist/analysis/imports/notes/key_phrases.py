@@ -13,11 +13,10 @@ from saygist.analysis.imports.notes.general_words import (
     GENERAL_WORDS,
 )
 from saygist.analysis.imports.notes.sentences import Sentence
+from saygist.analysis.text.phrases import Stems, get_stems
 from saygist.analysis.text.stop_words import STOP_WORDS, parse_words
 from saygist.analysis.text.tokens import Token, tokenize_text
 from saygist.analysis.word_frequency import measure_rarity
-
-Stems = tuple[str, ...]
 
 _MAX_PHRASE_LENGTH = 3
 _MAX_WORD_LENGTH = 30
@@ -68,14 +67,6 @@ def rank_key_phrases(sentences: list[Sentence]) -> list[KeyPhrase]:
         for stems, occurrences in found.items()
     ]
     return sorted(phrases, key=lambda phrase: -phrase.score)
-
-
-def get_stems(text: str) -> Stems:
-    return tuple(token.stem for token in tokenize_text(text))
-
-
-def contains_stems(stems: Stems, phrase: Stems) -> bool:
-    return f" {' '.join(phrase)} " in f" {' '.join(stems)} "
 
 
 def _iterate_phrases(text: str, tokens: list[Token]) -> Iterator[tuple[int, int, float]]:

@@ -3,8 +3,8 @@
 import re
 from functools import cache
 
-from saygist.analysis.imports.notes.key_phrases import contains_stems, get_stems
 from saygist.analysis.imports.patterns import count_words
+from saygist.analysis.text.phrases import contains_stems, get_stems
 from saygist.analysis.text.tokens import extract_content_stems
 from saygist.content.library import load_topics_by_id
 from saygist.content.models import Category, LibraryTopic, TopicContent

@@ -6,16 +6,11 @@ from statistics import fmean
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.guide_questions import find_own_questions, write_guide_questions
-from saygist.analysis.imports.notes.key_phrases import (
-    KeyPhrase,
-    Stems,
-    contains_stems,
-    get_stems,
-    rank_key_phrases,
-)
+from saygist.analysis.imports.notes.key_phrases import KeyPhrase, rank_key_phrases
 from saygist.analysis.imports.notes.sentences import Sentence, extract_sentences
 from saygist.analysis.imports.notes.titles import clean_heading, is_administrative
 from saygist.analysis.imports.patterns import count_words
+from saygist.analysis.text.phrases import Stems, contains_stems, get_stems, join_stems
 from saygist.content.models import Category, Keyword, TopicContent
 
 SAMPLE_LENGTH = 60_000
@@ -100,9 +95,9 @@ def _sample_blocks(blocks: list[Block], sample_length: int) -> list[Block]:
 def _write_summary(sentences: list[Sentence], phrases: list[KeyPhrase], title_stems: Stems) -> str:
     """Greedily picks the sentences that add the most key phrases per word, in their own order."""
     candidates = _choose_candidates(sentences)
-    weights = {f" {' '.join(phrase.stems)} ": phrase.score for phrase in phrases}
-    weights.setdefault(f" {' '.join(title_stems)} ", phrases[0].score)
-    texts = [f" {' '.join(get_stems(sentence.text))} " for sentence in candidates]
+    weights = {join_stems(phrase.stems): phrase.score for phrase in phrases}
+    weights.setdefault(join_stems(title_stems), phrases[0].score)
+    texts = [join_stems(get_stems(sentence.text)) for sentence in candidates]
     contents = [[phrase for phrase in weights if phrase in text] for text in texts]
     lengths = [count_words(sentence.text) for sentence in candidates]
     fluencies = [0.8 ** len(_NOTATION.findall(sentence.text)) for sentence in candidates]
