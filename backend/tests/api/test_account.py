@@ -41,7 +41,7 @@ def test_update_me_rejects_an_invalid_value(user, body):
     assert user.patch("/me", json=body).status_code == 422
 
 
-def test_skipped_dates_of_two_devices_are_united(user):
+def test_skipped_dates_of_two_devices_are_merged(user):
     user.patch("/me", json={"skippedDates": ["2027-03-01"]})
 
     me = user.patch("/me", json={"skippedDates": ["2027-01-01"]}).json()
@@ -83,6 +83,22 @@ def test_deleting_the_history_removes_sessions_and_recordings_only(user, worker)
     assert changes["deletions"] == [{"kind": "session", "id": session_id}]
     assert (changes["sessions"], len(changes["programs"])) == ([], 1)
     assert list_stored_files(worker, user) == []
+
+
+def test_deleting_the_history_keeps_the_sessions_of_another_user(user, other_user):
+    session_id = other_user.create_session()
+
+    user.delete("/me/history").raise_for_status()
+
+    assert other_user.get(f"/sessions/{session_id}").status_code == 200
+
+
+def test_deleting_the_history_clears_the_skipped_dates(user):
+    user.patch("/me", json={"skippedDates": ["2027-03-01"]}).raise_for_status()
+
+    user.delete("/me/history")
+
+    assert user.get_json("/me")["skippedDates"] == []
 
 
 def test_export_contains_the_data_and_files_of_the_user_alone(user, other_user):

@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from saygist.services import changes
-from tests.api.factories import build_keyword_score
+from tests.api.factories import UNTRANSCRIBED, build_keyword_score, build_session
 
 
 def pull_session_ids(user, cursor):
@@ -43,6 +43,34 @@ def test_only_changes_after_the_cursor_are_returned(user):
     session_id = user.create_session()
 
     assert pull_session_ids(user, cursor)[0] == [session_id]
+
+
+def test_session_is_returned_again_once_it_is_scored(user):
+    session_id = user.create_session(**UNTRANSCRIBED)
+    cursor = user.get_changes()["cursor"]
+
+    user.put(f"/sessions/{session_id}", json=build_session())
+
+    assert pull_session_ids(user, cursor)[0] == [session_id]
+
+
+def test_memorization_test_is_returned_again_after_an_update(user):
+    test_id = user.create_test()
+    cursor = user.get_changes()["cursor"]
+
+    user.patch(f"/tests/{test_id}", json={"title": "Renamed"})
+
+    assert [test["title"] for test in user.get_changes(cursor)["tests"]] == ["Renamed"]
+
+
+def test_program_is_returned_again_after_its_import_is_deleted(user):
+    import_id = user.create_import("program")
+    user.accept_import(import_id)
+    cursor = user.get_changes()["cursor"]
+
+    user.delete(f"/imports/{import_id}")
+
+    assert [program["importId"] for program in user.get_changes(cursor)["programs"]] == [None]
 
 
 def test_changes_of_another_user_are_not_returned(user, other_user):

@@ -57,7 +57,7 @@ def test_score_transcripts_accepts_a_topic_id_or_an_inline_topic(tmp_path):
     assert [result["overall"] >= 60 for result in results] == [True, True]
 
 
-def test_score_transcripts_reports_each_bad_line_and_continues(tmp_path):
+def test_score_transcripts_reports_each_invalid_line_and_continues(tmp_path):
     lines = ["{", build_line(), build_line(topicId="absent"), build_line(topicId="t001")]
     path = tmp_path / "lines.jsonl"
     path.write_text("\n".join(lines))
@@ -122,6 +122,14 @@ def test_grant_pro_adds_to_the_remaining_days(user, settings):
 
     expires_at = datetime.fromisoformat(user.get_json("/me")["proExpiresAt"])
     assert round((expires_at - get_current_time()) / timedelta(days=1)) == 20
+
+
+def test_grant_pro_counts_from_now_after_an_expiry(user, settings):
+    user.buy_pro("2020-01-01T00:00:00Z")
+
+    run_command("grant-pro", user.email, "--days", 10, DATABASE_URL=settings.database_url)
+
+    assert user.get_json("/me")["isPro"] is True
 
 
 def test_grant_pro_reports_an_unknown_address(settings):

@@ -54,6 +54,15 @@ def test_failed_goal_is_retried_with_the_same_id(user, engines):
     assert (goal["status"], goal["error"]) == ("ready", None)
 
 
+def test_failed_goal_of_another_user_cannot_be_restarted(user, other_user, engines):
+    engines.planner.plan_goal.side_effect = [AnalysisError("model_timeout", ""), build_plan("")]
+    goal = other_user.create_goal()
+
+    user.post("/goals", json={"id": goal["id"], "text": "how tides work"})
+
+    assert other_user.get_json(f"/goals/{goal['id']}") == goal
+
+
 def test_new_steps_become_topics_only_when_the_program_is_saved(user):
     draft = user.create_goal()["program"]
     topics_before_saving = user.get_changes()["topics"]
@@ -65,9 +74,11 @@ def test_new_steps_become_topics_only_when_the_program_is_saved(user):
 
 
 def test_program_cannot_publish_the_topics_of_another_user(user, other_user):
+    other_user.create_session()  # The feed is empty until its user has a revision.
+
     user.create_program(steps=other_user.create_goal()["program"]["steps"])
 
-    assert user.get_changes()["topics"] == []
+    assert user.get_changes()["topics"] == other_user.get_changes()["topics"] == []
 
 
 def test_saved_program_reaches_other_devices(user):
@@ -103,7 +114,7 @@ def test_deleting_a_program_deletes_its_user_topics(user):
     assert deletions == {("program", program_id), ("topic", draft["topics"][0]["id"])}
 
 
-def test_deletion_that_overtakes_the_creation_wins(user):
+def test_deletion_that_arrives_before_the_creation_wins(user):
     path = f"/programs/{create_id()}"
 
     assert user.delete(path).status_code == 204

@@ -32,6 +32,12 @@ def test_owner_can_download_a_file(user):
     assert (response.content, response.headers["content-type"]) == (PDF_BYTES, "application/pdf")
 
 
+def test_imports_of_another_user_are_not_listed(user, other_user):
+    other_user.create_import()
+
+    assert user.get_json("/imports") == []
+
+
 def test_repeated_upload_stores_one_import(user, worker):
     import_id = create_id()
 
@@ -67,6 +73,10 @@ def test_failed_import_can_be_retried(user, engines):
     assert user.wait_for_import(import_id)["status"] == "ready"
 
 
+def test_retry_does_not_restart_a_finished_import(user):
+    assert user.post(f"/imports/{user.create_import()}/retry").json()["status"] == "ready"
+
+
 def test_failed_import_cannot_be_accepted(user, engines):
     engines.reader.read_notes.side_effect = UNREADABLE_ERROR
 
@@ -91,6 +101,15 @@ def test_failed_rebuild_keeps_the_previous_proposal(user, engines):
 
     assert result["status"] == "failed"
     assert user.accept_import(import_id)["test"]["title"] == "Notes"
+
+
+def test_accepted_import_cannot_be_rebuilt(user):
+    import_id = user.create_import()
+    user.accept_import(import_id)
+
+    response = user.post(f"/imports/{import_id}/rebuild", json={"classification": "topic"})
+
+    assert response.status_code == 409
 
 
 def test_accepted_test_has_the_edited_title_and_items(user):

@@ -35,7 +35,7 @@ def test_progress_and_result_are_sent_as_they_change(user, engines):
         assert wait_until(lambda: websocket.receive_json()["proposal"])["title"] == "Notes"
 
 
-def test_goal_that_outlasts_its_request_is_reported(user, engines, create_client):
+def test_goal_that_finishes_after_its_request_is_reported(user, engines, create_client):
     engines.pause()
     goal = user.use_client(create_client(plan_job_wait_seconds=0.05)).create_goal()
 

@@ -46,6 +46,14 @@ def test_json_body_over_the_limit_is_refused(client):
     assert (response.status_code, response.json()["code"]) == (413, "too_large")
 
 
+def test_edited_import_may_exceed_the_json_limit(user):
+    items = [{"q": "x" * 200, "a": "y" * 200}] * (MAX_JSON_BYTES // 400 + 1)
+
+    response = user.post(f"/imports/{user.create_import()}/accept", json={"items": items})
+
+    assert response.status_code == 200
+
+
 @pytest.mark.parametrize(
     "fields",
     [
@@ -108,16 +116,42 @@ def test_forwarded_address_counts_only_behind_a_trusted_proxy(
     assert statuses == expected_statuses
 
 
-def test_daily_quota_refuses_only_new_jobs_of_that_user(user, other_user, create_client):
-    client = create_client(daily_goal_quota=1)
-    limited_user = user.use_client(client)
-    goal = limited_user.create_goal()
+def test_goal_over_the_quota_is_refused(user, create_client):
+    limited_user = user.use_client(create_client(daily_goal_quota=1))
+    limited_user.create_goal()
 
     response = limited_user.post("/goals", json={"id": create_id(), "text": "how tides work"})
 
     assert (response.status_code, response.json()["code"]) == (429, "quota_exceeded")
+
+
+def test_repeated_request_consumes_no_quota(user, create_client):
+    limited_user = user.use_client(create_client(daily_goal_quota=1))
+    goal = limited_user.create_goal()
+
     assert limited_user.create_goal(goal["id"]) == goal
+
+
+def test_each_user_has_a_separate_quota(user, other_user, create_client):
+    client = create_client(daily_goal_quota=1)
+    user.use_client(client).create_goal()
+
     assert other_user.use_client(client).create_goal()["status"] == "ready"
+
+
+@pytest.mark.parametrize("job_kind", ["score", "transcription"])
+def test_session_job_over_the_quota_is_refused(pro_user, create_client, job_kind):
+    paths = [f"/sessions/{pro_user.create_recorded_session()}/{job_kind}" for _ in range(2)]
+    limited_user = pro_user.use_client(create_client(**{f"daily_{job_kind}_quota": 1}))
+
+    assert [limited_user.post(path).status_code for path in paths] == [200, 429]
+
+
+def test_recording_over_the_quota_is_refused(user, create_client):
+    paths = [f"/sessions/{user.create_session()}/recording" for _ in range(2)]
+    limited_user = user.use_client(create_client(daily_recording_quota=1))
+
+    assert [limited_user.put(path, content=build_wav()).status_code for path in paths] == [204, 429]
 
 
 def test_goal_over_the_quota_is_not_stored(user, create_client):

@@ -8,7 +8,8 @@ from saygist.schemas.jobs import JobKind
 from saygist.services.job_queue import RUN_JOB_TASK_NAME, JobQueue
 from saygist.services.worker.recovery import MAX_RUN_COUNT, recover_stale_jobs
 from saygist.services.worker.sweep import sweep_orphans
-from tests.api.factories import create_id, wait_until
+from tests.api.api_user import request_code, verify_code
+from tests.api.factories import create_email, create_id, wait_until
 from tests.api.storage import execute_sql, list_stored_files, wait_for_idle_worker
 
 
@@ -56,6 +57,27 @@ def test_job_whose_worker_died_is_run_again(user, worker):
     recover_stale_jobs(worker)
 
     assert user.wait_for_import(import_id)["status"] == "ready"
+
+
+def test_job_with_a_recent_heartbeat_keeps_its_run(user, worker, engines):
+    engines.pause()
+    import_id = user.upload_import().json()["id"]
+    wait_until(lambda: engines.reader.read_notes.called)
+
+    recover_stale_jobs(worker)
+    engines.resume()
+    user.wait_for_import(import_id)
+
+    assert engines.reader.read_notes.call_count == 1
+
+
+def test_finished_job_is_not_recovered(user, worker):
+    import_id = user.create_import()
+    make_import_stale(worker, import_id, "ready", run_count=MAX_RUN_COUNT)
+
+    recover_stale_jobs(worker)
+
+    assert user.get_json(f"/imports/{import_id}")["status"] == "ready"
 
 
 def test_job_that_repeatedly_loses_its_worker_fails(user, worker):
@@ -137,6 +159,15 @@ def test_sweep_keeps_a_file_whose_row_may_not_have_committed_yet(user, worker):
     sweep_orphans(worker)
 
     assert path.exists()
+
+
+def test_sweep_keeps_a_valid_sign_in_code(client, inbox, worker):
+    email = create_email()
+    code = request_code(client, inbox, email)
+
+    sweep_orphans(worker)
+
+    assert verify_code(client, email, code).status_code == 200
 
 
 def test_job_that_waits_in_a_backlog_is_not_sent_again(user, worker, monkeypatch):

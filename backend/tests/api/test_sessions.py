@@ -95,6 +95,14 @@ def test_late_duplicate_does_not_restore_a_deleted_session(user):
     assert (response.status_code, response.json()["code"]) == (410, "deleted")
 
 
+def test_deleted_session_is_reported_as_deleted(user):
+    session_id = user.create_session()
+
+    user.delete("/me/history")
+
+    assert user.get(f"/sessions/{session_id}").status_code == 410
+
+
 def test_duplicate_that_waits_behind_a_deletion_does_not_restore_the_session(user, worker):
     session_id = user.create_session()
 

@@ -62,6 +62,20 @@ def test_code_allows_five_attempts(client, inbox, email, wrong_count, expected_s
     assert verify_code(client, email, code).status_code == expected_status
 
 
+def test_new_code_replaces_the_earlier_one(client, inbox, email):
+    request_code(client, inbox, email)
+
+    assert verify_code(client, email, request_code(client, inbox, email)).status_code == 200
+
+
+def test_new_code_restores_the_attempts(client, inbox, email):
+    code = request_code(client, inbox, email)
+    for _ in range(5):
+        verify_code(client, email, get_wrong_code(code))
+
+    assert verify_code(client, email, request_code(client, inbox, email)).status_code == 200
+
+
 def test_concurrent_requests_cannot_exceed_five_attempts(client, inbox, worker, email):
     code = request_code(client, inbox, email)
 

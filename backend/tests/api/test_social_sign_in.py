@@ -9,6 +9,7 @@ from dev.infrastructure import find_free_port
 from tests.api.api_user import request_code
 from tests.api.factories import create_email, create_id
 from tests.api.json_server import serve_json
+from tests.api.storage import execute_sql
 
 NONCE = "a-random-value-from-the-app"
 SIGNING_KEY = rsa.generate_private_key(65537, 2048)
@@ -71,6 +72,13 @@ def test_user_is_identified_by_subject_after_the_address_changes(social_client, 
     assert sign_in(social_client, claims | {"email": create_email()}).json()["user"] == first_user
 
 
+def test_same_subject_at_another_issuer_is_another_user(social_client, claims, user, worker):
+    statement = "INSERT INTO identities VALUES ('another-issuer', :subject, :user_id)"
+    execute_sql(worker, statement, subject=claims["sub"], user_id=user.id)
+
+    assert sign_in(social_client, claims).json()["user"]["id"] != user.id
+
+
 @pytest.mark.parametrize(
     "wrong_claim",
     [{"iss": "http://127.0.0.1/other"}, {"aud": "other"}, {"exp": 1000}, {"nonce": NONCE}],
@@ -82,6 +90,13 @@ def test_wrong_claim_is_refused(social_client, claims, wrong_claim):
     assert (response.status_code, response.json()["code"]) == (401, "invalid_id_token")
 
 
+@pytest.mark.parametrize("claim_name", ["exp", "sub", "nonce"])
+def test_token_without_a_required_claim_is_refused(social_client, claims, claim_name):
+    del claims[claim_name]
+
+    assert sign_in(social_client, claims).status_code == 401
+
+
 @pytest.mark.parametrize(("key", "algorithm"), [(OTHER_KEY, "RS256"), (None, "none")])
 def test_wrong_signature_is_refused(social_client, claims, key, algorithm):
     assert sign_in(social_client, claims, key, algorithm).status_code == 401
@@ -89,6 +104,13 @@ def test_wrong_signature_is_refused(social_client, claims, key, algorithm):
 
 def test_unknown_provider_is_refused(social_client, claims):
     assert sign_in(social_client, claims, providerId="other").status_code == 401
+
+
+def test_sign_ins_per_client_are_limited(create_client, issuer, claims):
+    providers = build_providers(issuer)
+    client = create_client(create_id(), identity_providers=providers, hourly_sign_ins_per_client=1)
+
+    assert [sign_in(client, claims).status_code for _ in range(2)] == [200, 429]
 
 
 def test_existing_account_is_not_linked_without_an_email_code(social_client, claims, user):
@@ -113,7 +135,9 @@ def test_wrong_email_code_does_not_link(social_client, claims, user):
     assert response.json()["code"] == "invalid_code"
 
 
-@pytest.mark.parametrize("claim", [{"email_verified": False}, {"email": None}])
+@pytest.mark.parametrize(
+    "claim", [{"email_verified": False}, {"email_verified": "false"}, {"email": None}]
+)
 def test_unverified_or_missing_address_requires_an_email_code(social_client, claims, claim):
     assert sign_in(social_client, claims | claim).json()["code"] == "email_code_required"
 

@@ -13,8 +13,11 @@ def test_readiness_succeeds_with_every_dependency(client):
     assert client.get("/health/ready").status_code == 204
 
 
-def test_readiness_fails_without_redis_while_liveness_succeeds(user_without_redis):
+def test_readiness_fails_without_redis(user_without_redis):
     assert user_without_redis.get("/health/ready").status_code == 503
+
+
+def test_liveness_succeeds_without_redis(user_without_redis):
     assert user_without_redis.get("/health/live").status_code == 204
 
 

@@ -18,17 +18,40 @@ from tests.analysis.scoring.factories import (
 )
 
 WITHOUT_BOOSTER = " ".join([OPENING, ANTIBODIES, MEMORY, CLOSE])
+LONG_PREAMBLE = (
+    "well okay let me see here i have read about this one for a while now "
+    "and i will try my best to tell you all about it"
+)
 OFF_TOPIC = (
     "so a volcano is a mountain that forms because melted rock rises through the crust "
     "for example etna erupts when the gas pressure builds so in short it is a vent"
 )
 
 
-def test_a_good_explanation_conveys_every_key_point_and_passes():
-    score = score_transcript()
+def test_a_good_explanation_conveys_every_key_point():
+    assert all(point.quote for point in score_transcript().key_points)
 
-    assert all(point.quote for point in score.key_points)
-    assert score.overall >= PASSING_SCORE
+
+def test_a_good_explanation_passes():
+    assert score_transcript().overall >= PASSING_SCORE
+
+
+def test_every_key_point_in_35_words_earns_half_of_informativeness():
+    score = score_transcript(
+        "a vaccine is a weakened or dead pathogen and white blood cells produce antibodies that "
+        "fit it then memory cells remember the germ and beat it faster immunity wears off so you "
+        "need a booster"
+    )
+
+    assert score.informativeness == 5
+
+
+def test_a_guiding_question_read_aloud_conveys_no_key_point():
+    topic = make_topic(guide_questions=["Why do white blood cells produce antibodies?"])
+
+    score = score_transcript(f"{OPENING} why do white blood cells produce antibodies", topic)
+
+    assert score.key_points[1].quote is None
 
 
 def test_a_key_point_quotes_the_clause_that_conveys_it():
@@ -42,11 +65,12 @@ def test_a_missed_key_point_has_no_quote():
     assert score_transcript(WITHOUT_BOOSTER).key_points[3].quote is None
 
 
-def test_the_first_tip_and_the_follow_up_question_name_the_missed_point():
-    score = score_transcript(WITHOUT_BOOSTER)
+def test_the_first_tip_names_the_missed_point():
+    assert "Protection can fade" in score_transcript(WITHOUT_BOOSTER).tips[0]
 
-    assert "Protection can fade" in score.tips[0]
-    assert score.follow_up_question == "Explain: Protection can fade?"
+
+def test_the_follow_up_question_is_that_of_the_missed_point():
+    assert score_transcript(WITHOUT_BOOSTER).follow_up_question == "Explain: Protection can fade?"
 
 
 @pytest.mark.parametrize("misheard", ["anti bodies", "antibodys", "antebodies"])
@@ -87,10 +111,18 @@ def test_missing_content_comes_before_delivery_when_most_points_are_missed():
     assert "Add a missing piece" in score.tips[0]
 
 
-def test_an_explanation_without_an_example_is_told_to_add_one():
-    score = score_transcript(GOOD_TRANSCRIPT.replace("for example with tetanus", "and"))
-
-    assert any("Add an example" in tip for tip in score.tips)
+@pytest.mark.parametrize(
+    ("transcript", "expected_advice"),
+    [
+        (f"{LONG_PREAMBLE} {GOOD_TRANSCRIPT}", "Open with what it is"),
+        (GOOD_TRANSCRIPT.replace(" so ", " and "), "Say why, not just what"),
+        (GOOD_TRANSCRIPT.replace("for example with tetanus", "and"), "Add an example"),
+        (f"{GOOD_TRANSCRIPT} {LONG_PREAMBLE} and some more", "Land the ending"),
+    ],
+    ids=["opening", "causal links", "example", "close"],
+)
+def test_a_missing_element_of_structure_gets_its_tip(transcript, expected_advice):
+    assert any(expected_advice in tip for tip in score_transcript(transcript).tips)
 
 
 def test_a_topic_without_a_rubric_takes_key_points_from_its_summary():
@@ -113,19 +145,29 @@ spoken_texts = st.lists(
     max_size=80,
 ).map(" ".join)
 
+texts = spoken_texts | st.text()
+topics = st.builds(make_topic) | st.builds(make_topic, rubric=st.none(), reference_summary=texts)
+property_settings = settings(derandomize=True, deadline=None)
 
-@settings(derandomize=True, deadline=None)
-@given(spoken_texts | st.text(), st.none() | spoken_texts | st.text())
-def test_any_transcript_gives_exact_quotes_and_two_to_four_tips(transcript, imported_summary):
-    topic = make_topic()
-    if imported_summary is not None:
-        topic = make_topic(rubric=None, reference_summary=imported_summary)
 
+@property_settings
+@given(texts, topics)
+def test_every_quote_is_an_exact_excerpt(transcript, topic):
     score = score_transcript(transcript, topic)
 
     quotes = [item.quote for item in (*score.key_points, *score.misconceptions)]
     assert all(quote is None or (quote and quote in transcript) for quote in quotes)
-    assert 2 <= len(score.tips) <= 4
+
+
+@property_settings
+@given(texts, topics)
+def test_any_transcript_gets_two_to_four_tips(transcript, topic):
+    assert 2 <= len(score_transcript(transcript, topic).tips) <= 4
+
+
+def test_the_overall_score_is_the_weighted_sum_of_the_sub_scores():
+    score = score_transcript(WITHOUT_BOOSTER)
+
     assert score.overall == 3 * (score.informativeness + score.accuracy) + 2 * (
         score.structure + score.delivery
     )

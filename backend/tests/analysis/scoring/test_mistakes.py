@@ -5,12 +5,14 @@ from saygist.content.models import Misconception
 from tests.analysis.scoring.factories import (
     CORRECTION,
     GOOD_TRANSCRIPT,
+    OPENING,
     make_key_point,
     make_topic,
     score_transcript,
 )
 
 MISCONCEPTION = "the vaccine stays in your blood and kills the virus"
+WRONG_YEAR = "jenner tested the smallpox vaccine in 1896"
 
 
 def score_with_claim(claim, topic=None):
@@ -28,11 +30,26 @@ def test_a_misconception_is_quoted_and_corrected():
     assert mistake.certainty is MistakeCertainty.ERROR
 
 
-def test_a_misconception_lowers_accuracy_and_is_the_first_tip():
-    score = score_with_claim(MISCONCEPTION)
+def test_a_misconception_costs_four_points_of_accuracy():
+    assert score_with_claim(MISCONCEPTION).accuracy == score_transcript().accuracy - 4
 
-    assert score.accuracy <= score_transcript().accuracy - 4
-    assert CORRECTION in score.tips[0]
+
+def test_a_misconception_is_the_first_tip():
+    assert CORRECTION in score_with_claim(MISCONCEPTION).tips[0]
+
+
+def test_a_second_mistake_lowers_informativeness():
+    score = score_with_claim(f"{MISCONCEPTION} and {WRONG_YEAR}")
+
+    assert score.informativeness < score_with_claim(MISCONCEPTION).informativeness
+
+
+def test_the_words_of_a_mistake_convey_no_key_point():
+    score = score_transcript(
+        f"{OPENING} and your body does not produce antibodies that fit the germ"
+    )
+
+    assert score.key_points[1].quote is None
 
 
 @pytest.mark.parametrize(
@@ -87,10 +104,27 @@ def test_a_compatible_claim_is_not_flagged(claim):
 def test_a_contradiction_of_imported_notes_is_only_a_doubt():
     topic = make_topic(rubric=None)
 
-    score = score_with_claim("jenner tested the smallpox vaccine in 1896", topic)
+    score = score_with_claim(WRONG_YEAR, topic)
 
     assert [mistake.certainty for mistake in score.misconceptions] == [MistakeCertainty.DOUBT]
     assert any(tip.startswith("**Check this") for tip in score.tips)
+
+
+def test_a_doubt_costs_two_points_of_accuracy():
+    topic = make_topic(rubric=None)
+
+    assert (
+        score_with_claim(WRONG_YEAR, topic).accuracy == score_transcript(topic=topic).accuracy - 2
+    )
+
+
+@pytest.mark.parametrize(("bone_count", "expected_mistake_count"), [(200, 0), (400, 1)])
+def test_a_quantity_may_be_rounded_but_not_doubled(bone_count, expected_mistake_count):
+    topic = make_topic(rubric=None, reference_summary="The adult human skeleton has 206 bones.")
+
+    score = score_with_claim(f"the adult human skeleton has {bone_count} bones", topic)
+
+    assert len(score.misconceptions) == expected_mistake_count
 
 
 @pytest.mark.parametrize(
@@ -129,7 +163,7 @@ def test_a_contradiction_of_imported_notes_is_only_a_doubt():
     ],
     ids=["false term absent", "terms swapped", "two clauses", "predicate denied", "hedged", "mean"],
 )
-def test_a_true_claim_is_told_apart_from_a_similar_misconception(wording, statement, claim):
+def test_a_true_claim_is_distinguished_from_a_similar_misconception(wording, statement, claim):
     topic = make_topic()
     topic.rubric.key_points.append(make_key_point("A further point", statement))
     topic.rubric.misconceptions.append(Misconception(wordings=[wording], correction="Not so."))

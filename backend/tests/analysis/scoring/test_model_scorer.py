@@ -42,11 +42,14 @@ def score_with_judgement(topic=None, **overrides):
         return score_with_server(server, topic)
 
 
-def test_the_model_judges_content_and_delivery_is_measured():
+def test_the_model_judges_the_content():
     score = score_with_judgement()
 
     assert (score.informativeness, score.accuracy, score.structure) == (7, 9, 6)
-    assert score.delivery == score_transcript().delivery
+
+
+def test_delivery_is_measured_without_the_model():
+    assert score_with_judgement(delivery=0).delivery == score_transcript().delivery
 
 
 def test_the_overall_score_comes_from_the_formula():
