@@ -126,6 +126,7 @@ test('Goal with a language model', async ({ page, phone, createUser, takeScreens
   await phone.pressButton('Add to Plan');
   await takeScreenshot('plan-longest');
   await phone.pressButton(/^Why sourdough/);
+  await expect(phone.getText('Added to your Plan')).not.toBeInViewport();
   await takeScreenshot('program-longest');
 });
 
@@ -173,6 +174,19 @@ test('Plan and Program', async ({ page, phone, createUser, takeScreenshot }) => 
   await takeScreenshot('program-finished');
   await phone.pressButton('Delete program');
   await takeScreenshot('program-delete');
+});
+
+test('Plan before the first pull', async ({ page, phone, createUser, takeScreenshot }) => {
+  await page.route(
+    '**/changes*',
+    async (route) => {
+      await phone.openTab('Plan');
+      await takeScreenshot('plan-loading');
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await phone.open({ user: await createUser() });
 });
 
 test('a step that was not passed', async ({ phone, createUser, takeScreenshot }) => {

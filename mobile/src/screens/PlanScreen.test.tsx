@@ -33,6 +33,17 @@ test('prompts a new user to import notes or set a goal', async () => {
   expect(screen.getByText('Import notes or set a goal')).toBeOnTheScreen();
 });
 
+test('shows no prompt until the first pull has finished', async () => {
+  await renderApp({
+    arrange: (_, { server }) => server.handle('GET /changes', () => new Promise(() => {})),
+  });
+
+  await openPlanTab();
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByText('Import notes or set a goal')).toBeNull();
+});
+
 test('shows the current step and the next three', async () => {
   await renderPlan({ programs: [buildProgram()] }, [buildSummary({ topicId: 't1' })]);
 

@@ -1,5 +1,6 @@
 import { SectionList, View } from 'react-native';
-import { AddToPlanButton, EmptyPlanPrompt } from '../components/plan/AddToPlan';
+import { AddToPlanButton } from '../components/plan/AddToPlan';
+import { EmptyPlan } from '../components/plan/EmptyPlan';
 import { PlanItemView } from '../components/plan/PlanItemView';
 import { SyncNotice } from '../components/sync/SyncNotice';
 import { AppText } from '../components/ui/AppText';
@@ -52,7 +53,7 @@ export function PlanScreen() {
             <View />
           </View>
         }
-        ListEmptyComponent={<EmptyPlanPrompt />}
+        ListEmptyComponent={<EmptyPlan />}
         stickySectionHeadersEnabled={false}
         initialNumToRender={INITIAL_ROW_COUNT}
         contentContainerStyle={[layout.listContent, styles.content]}

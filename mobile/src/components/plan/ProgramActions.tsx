@@ -19,6 +19,7 @@ export function ProgramActions({ progress }: { progress: ProgramProgress }) {
   const key = currentStep.topicId === activeTopicId ? 'resumeCurrent' : 'startCurrent';
   return (
     <FooterActions
+      isInline
       primary={
         <Button
           label={t(`plan.step.${key}`, { number: currentStep.number })}
