@@ -68,6 +68,14 @@ test('dates a submitted session in the given time zone', () => {
   expect(session.localDate).toBe('2027-01-16');
 });
 
+test('dates a session that spans midnight by its submission', () => {
+  const submittedAtMs = Date.parse('2027-01-16T00:01:00Z');
+
+  const session = submitSession(recordingState, buildRecording('a'), submittedAtMs, 'UTC');
+
+  expect(session.localDate).toBe('2027-01-16');
+});
+
 test('a failed session resumes at recording, with the failed attempt refunded', () => {
   const failed = buildSession({ state: 'failed', attempts: 3 });
 

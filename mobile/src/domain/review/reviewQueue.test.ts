@@ -23,7 +23,7 @@ const overdueSessions = ['a', 'b', 'c', 'd', 'e'].map((id, index) =>
   buildPastSummary(id, 50 - index),
 );
 
-test('offers three topics after a long break', () => {
+test('offers three topics of five that are overdue', () => {
   expect(listDueIds(overdueSessions)).toEqual(['a', 'b', 'c']);
 });
 

@@ -14,7 +14,7 @@ const topics = [
   buildTopic({ id: 'e', category: 'arts' }),
 ];
 
-function buildDone(topicId: string, daysAgo: number, isReview = false) {
+function buildPastSummary(topicId: string, daysAgo: number, isReview = false) {
   return buildSummary({ topicId, isReview, localDate: addDays(TODAY, -daysAgo) });
 }
 
@@ -27,7 +27,7 @@ describe('chooseRandomTopic', () => {
   test('never chooses a topic done in the last 30 days', () => {
     fc.assert(
       fc.property(fc.nat(30), fc.nat(999), (daysAgo, thousandths) => {
-        expect(chooseId([buildDone('c', daysAgo)], thousandths / 1000)).not.toBe('c');
+        expect(chooseId([buildPastSummary('c', daysAgo)], thousandths / 1000)).not.toBe('c');
       }),
       PROPERTY_OPTIONS,
     );
@@ -40,15 +40,15 @@ describe('chooseRandomTopic', () => {
   });
 
   test('can choose a topic done 31 days ago', () => {
-    expect(chooseId([buildDone('a', 31)])).toBe('a');
+    expect(chooseId([buildPastSummary('a', 31)])).toBe('a');
   });
 
   test('is not affected by reviews', () => {
-    expect(chooseId([buildDone('a', 1, true)])).toBe('a');
+    expect(chooseId([buildPastSummary('a', 1, true)])).toBe('a');
   });
 
   test('takes the least recently done topic when all are excluded', () => {
-    const sessions = ['d', 'a', 'b', 'c', 'e'].map((id, index) => buildDone(id, 9 - index));
+    const sessions = ['d', 'a', 'b', 'c', 'e'].map((id, index) => buildPastSummary(id, 9 - index));
 
     expect(chooseId(sessions)).toBe('d');
   });
@@ -60,15 +60,17 @@ describe('chooseRelatedTopic', () => {
   }
 
   test('takes the first related topic that was not done recently', () => {
-    expect(chooseId([buildDone('e', 3)])).toBe('d');
+    expect(chooseId([buildPastSummary('e', 3)])).toBe('d');
   });
 
   test('falls back to the same category within one level of difficulty', () => {
-    expect(chooseId([buildDone('e', 3), buildDone('d', 2)])).toBe('c');
+    expect(chooseId([buildPastSummary('e', 3), buildPastSummary('d', 2)])).toBe('c');
   });
 
   test('takes the least recently done candidate when all are excluded', () => {
-    expect(chooseId([buildDone('d', 9), buildDone('c', 3), buildDone('e', 2)])).toBe('d');
+    expect(
+      chooseId([buildPastSummary('d', 9), buildPastSummary('c', 3), buildPastSummary('e', 2)]),
+    ).toBe('d');
   });
 });
 
