@@ -6,6 +6,8 @@ export interface ConfirmOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Aborting it closes the dialog, as if the user had cancelled. */
+  signal?: AbortSignal;
 }
 
 /** Resolves to true when the user confirms, and to false when they cancel or dismiss. */

@@ -92,6 +92,16 @@ test('asks before leaving during a recording', async () => {
   expect(screen.getByText('Stop recording?')).toBeOnTheScreen();
 });
 
+test('stops asking about leaving when the recording reaches its limit', async () => {
+  const device = await openRecord();
+  await speakFor(device, 55);
+  await pressButton('Close');
+
+  await skipTime(device, 6000);
+
+  expect(screen.queryByText('Stop recording?')).not.toBeOnTheScreen();
+});
+
 test('disables recording and offers the system settings when the microphone is denied', async () => {
   const device = await openRecord({ permission: 'denied' });
 

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ConfirmContext, type Confirm, type ConfirmOptions } from '../../hooks/useConfirm';
 import { t } from '../../locales/i18n';
@@ -7,29 +7,31 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { SheetButton } from './SheetButton';
 
-interface ConfirmRequest extends ConfirmOptions {
-  resolve: (isConfirmed: boolean) => void;
-}
-
 /** iOS presents one modal at a time, so close any other sheet before asking for confirmation. */
 export function ConfirmProvider({ children }: { children: ReactNode }) {
-  const [request, setRequest] = useState<ConfirmRequest | null>(null);
-  const latestResolveRef = useRef<ConfirmRequest['resolve']>(null);
+  const [request, setRequest] = useState<ConfirmOptions | null>(null);
+  const latestResolveRef = useRef<(isConfirmed: boolean) => void>(null);
   const confirm = useCallback<Confirm>(
     (options) =>
       new Promise((resolve) => {
         // A request that replaces an open one cancels it, so that its caller does not wait forever.
         latestResolveRef.current?.(false);
         latestResolveRef.current = resolve;
-        setRequest({ ...options, resolve });
+        setRequest(options);
       }),
     [],
   );
 
-  function settleRequest(isConfirmed: boolean) {
-    request?.resolve(isConfirmed);
+  const settleRequest = useCallback((isConfirmed: boolean) => {
+    latestResolveRef.current?.(isConfirmed);
     setRequest(null);
-  }
+  }, []);
+
+  useEffect(() => {
+    const cancelRequest = () => settleRequest(false);
+    request?.signal?.addEventListener('abort', cancelRequest);
+    return () => request?.signal?.removeEventListener('abort', cancelRequest);
+  }, [request, settleRequest]);
 
   return (
     <ConfirmContext value={confirm}>
