@@ -26,7 +26,8 @@ export function useReminderSetting() {
 
   return {
     isOn: remindersOn && (permission === null || permission === 'granted'),
-    isBlocked: permission === 'denied',
+    // Android also reports 'denied' for a permission that was never requested.
+    isBlocked: remindersOn && permission === 'denied',
     time: reminderTime,
     error: switching.error,
     setIsOn: switching.run,
