@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { buildProvider } from '../../test/accountFactories';
 import { advanceTime, launchApp, pressButton, renderApp } from '../../test/renderApp';
 import { buildErrorReply } from '../../test/stubServer';
+import { stubSystemBack } from '../../test/systemBack';
 import { createTestDevice } from '../../test/testDevice';
 import { requestIdToken } from '../services/social/openIdConnect';
 
@@ -25,8 +26,8 @@ async function openWelcome(identityProviders = [buildProvider()]) {
 }
 
 async function sendCode(email = EMAIL): Promise<void> {
-  await pressButton('Continue with e-mail');
-  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
+  await pressButton('Continue with email');
+  fireEvent.changeText(screen.getByLabelText('Email'), email);
   await pressButton('Send code');
 }
 
@@ -35,7 +36,7 @@ async function enterCode(code = '123456'): Promise<void> {
   await advanceTime();
 }
 
-describe('e-mail sign-in', () => {
+describe('email sign-in', () => {
   test('submits a pasted code without a further tap', async () => {
     const { server } = await openWelcome();
     await sendCode(` ${EMAIL} `);
@@ -47,6 +48,16 @@ describe('e-mail sign-in', () => {
       body: { email: EMAIL, code: '123456', timezone: 'UTC' },
     });
     expect(screen.getByText(SETUP_TITLE)).toBeOnTheScreen();
+  });
+
+  test('returns from the code to the address on system back', async () => {
+    const pressSystemBack = stubSystemBack();
+    await openWelcome();
+    await sendCode();
+
+    await pressSystemBack();
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
   });
 
   test('refuses a malformed address', async () => {
@@ -70,7 +81,7 @@ describe('e-mail sign-in', () => {
     await advanceTime(1);
 
     expect(screen.getByText(/Signing in needs a connection/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
   });
 
   test('shows the message of a 429 and allows a retry', async () => {

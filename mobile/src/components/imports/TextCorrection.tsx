@@ -1,6 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { TextInput, View } from 'react-native';
 import { useRebuild } from '../../hooks/imports/useImportCommands';
+import { useSystemBack } from '../../hooks/ui/useSystemBack';
 import { useAccount } from '../../hooks/useAccount';
 import { useConfirm } from '../../hooks/useConfirm';
 import { t } from '../../locales/i18n';
@@ -12,9 +12,6 @@ import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
-/** The navigation actions of Android's back button and of iOS's swipe. */
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
 interface TextCorrectionProps {
   text: string;
   extractedText: string | null;
@@ -24,7 +21,6 @@ export function TextCorrection({ text, extractedText }: TextCorrectionProps) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const { correction } = useAccount().drafts.import;
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const rebuild = useRebuild();
   const isChanged = text !== extractedText;
@@ -42,10 +38,7 @@ export function TextCorrection({ text, extractedText }: TextCorrectionProps) {
     if (isConfirmed) correction.setState({ text: null });
   }
 
-  usePreventRemove(true, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) void leaveCorrection();
-    else navigation.dispatch(action);
-  });
+  useSystemBack(() => void leaveCorrection());
 
   const footer = (
     <>

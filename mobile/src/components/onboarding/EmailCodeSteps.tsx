@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { SIGN_IN_CODE_LENGTH } from '../../domain/account/signInInput';
 import type { EmailCodeForm } from '../../hooks/onboarding/useEmailCodeForm';
+import { useSystemBack } from '../../hooks/ui/useSystemBack';
 import { t } from '../../locales/i18n';
 import { useStyles } from '../../styles/onboarding/EmailCodeSteps.styles';
 import { Button } from '../ui/Button';
@@ -61,6 +62,7 @@ function EmailStep({ form, emailMessage, children }: EmailCodeStepsProps) {
 function CodeStep({ form }: { form: EmailCodeForm }) {
   const styles = useStyles();
   const { resendInSeconds: seconds } = form;
+  useSystemBack(form.editEmail);
   return (
     <Screen
       header={<ScreenHeader onLeave={form.editEmail} />}
