@@ -30,8 +30,8 @@ test('the production entry signs a user in and shows a bundled topic', async () 
   const [Root] = jest.mocked(registerRootComponent).mock.lastCall!;
   render(<Root />);
   await advanceTime();
-  await pressButton('Continue with e-mail');
-  fireEvent.changeText(screen.getByLabelText('E-mail'), user.email);
+  await pressButton('Continue with email');
+  fireEvent.changeText(screen.getByLabelText('Email'), user.email);
   await pressButton('Send code');
   fireEvent.changeText(screen.getByLabelText('Six-digit code'), '123456');
   await advanceTime();

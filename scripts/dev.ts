@@ -39,7 +39,7 @@ const server = await startDevServer({
 if (!(await server.isReady)) process.exit(await server.exitCode);
 
 console.log(`Browser preview: http://localhost:${options.port}`);
-console.log('Sign in with any e-mail address. Its code is printed here.');
+console.log('Sign in with any email address. Its code is printed here.');
 const expo = spawn(
   getNodeToolPath('expo'),
   ['start', '--dev-client', '--port', options.port, ...(options.localhost ? ['--localhost'] : [])],

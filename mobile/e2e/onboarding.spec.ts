@@ -1,12 +1,12 @@
 import { createEmail, expect, logInUser, readSignInCode, test, type Phone } from './support';
 
 async function sendCode(phone: Phone, email: string): Promise<void> {
-  await phone.pressButton('Continue with e-mail');
-  await phone.page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await phone.pressButton('Continue with email');
+  await phone.page.getByRole('textbox', { name: 'Email' }).fill(email);
   await phone.pressButton('Send code');
 }
 
-test('signs in with the e-mailed code, sets up and reaches Today', async ({ page, phone }) => {
+test('signs in with the emailed code, sets up and reaches Today', async ({ page, phone }) => {
   const email = createEmail();
   await phone.open({ scripts: { recorder: { permission: 'undetermined' } } });
 
@@ -50,7 +50,7 @@ test('keeps the address when sign-in has no connection', async ({ page, phone })
   await sendCode(phone, email);
 
   await expect(phone.getText(/Signing in needs a connection/)).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(email);
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(email);
   await phone.goOnline();
   await phone.pressButton('Send code');
   await expect(phone.getText('Check your inbox')).toBeVisible();

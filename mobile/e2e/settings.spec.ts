@@ -116,7 +116,7 @@ test('deletes the account from the server and the phone', async ({ page, phone, 
   await phone.pressButton('Delete account');
   await phone.pressButton('Delete my account');
 
-  await expect(phone.getButton('Continue with e-mail')).toBeVisible();
+  await expect(phone.getButton('Continue with email')).toBeVisible();
   expect(await countServerFiles(user)).toBe(0);
   await expect(user.api.getMe()).rejects.toMatchObject({ status: 401 });
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);

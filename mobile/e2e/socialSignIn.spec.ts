@@ -3,7 +3,7 @@ import { expect, readSignInCode, seedStreak, test } from './support';
 const PROVIDER_BUTTON = 'Continue with Local issuer';
 
 // The local issuer's tokens have no address, so the server asks for one.
-test('links an account after an e-mail code, then signs in without one', async ({
+test('links an account after an email code, then signs in without one', async ({
   page,
   phone,
   createPhone,
@@ -17,7 +17,7 @@ test('links an account after an e-mail code, then signs in without one', async (
     page.waitForRequest(/\/token$/, { timeout: 60_000 }),
     phone.pressButton(PROVIDER_BUTTON),
   ]);
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(user.email);
+  await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
   await phone.pressButton('Send code');
   await expect(phone.getText('Check your inbox')).toBeVisible();
   await page.getByLabel('Six-digit code').fill(await readSignInCode(user.email));
@@ -35,12 +35,12 @@ test('links an account after an e-mail code, then signs in without one', async (
   await user.api.deleteMe();
 });
 
-test('offers e-mail when the issuer is unreachable', async ({ page, phone }) => {
+test('offers email when the issuer is unreachable', async ({ page, phone }) => {
   await page.route('**/.well-known/openid-configuration', (route) => route.abort());
   await phone.open();
 
   await phone.pressButton(PROVIDER_BUTTON);
 
   await expect(phone.getText(/That sign-in didn’t work/)).toBeVisible();
-  await expect(phone.getButton('Continue with e-mail')).toBeEnabled();
+  await expect(phone.getButton('Continue with email')).toBeEnabled();
 });

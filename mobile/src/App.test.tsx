@@ -14,7 +14,7 @@ test('offers recovery when the stored state cannot be loaded', async () => {
 
   await pressButton('Back to SayGist');
 
-  expect(screen.getByRole('button', { name: 'Continue with e-mail' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
 });
 
 test('requests the server configuration again on return to the app', async () => {

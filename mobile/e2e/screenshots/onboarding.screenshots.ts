@@ -2,13 +2,13 @@ import { createEmail, expect, readSignInCode, test } from '../support';
 
 test('Welcome, Sign-in and Setup', async ({ page, phone, takeScreenshot }) => {
   const email = createEmail();
-  const emailField = page.getByRole('textbox', { name: 'E-mail' });
+  const emailField = page.getByRole('textbox', { name: 'Email' });
   await phone.open({
     scripts: { recorder: { permission: 'undetermined', support: 'downloadable' } },
   });
   await takeScreenshot('welcome');
 
-  await phone.pressButton('Continue with e-mail');
+  await phone.pressButton('Continue with email');
   await takeScreenshot('sign-in-empty');
   await emailField.fill('learner@example');
   await phone.pressButton('Send code');

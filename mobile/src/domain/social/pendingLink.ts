@@ -1,6 +1,6 @@
 import type { SocialSignIn } from '../../services/api/generated/types.gen';
 
-/** A verified social sign-in that the server accepts only together with an e-mail code. */
+/** A verified social sign-in that the server accepts only together with an email code. */
 export interface PendingLink {
   request: SocialSignIn;
   providerName: string;
