@@ -4,7 +4,8 @@ import type { PendingLink } from '../domain/social/pendingLink';
 
 export type TabParamList = {
   Today: undefined;
-  Plan: undefined;
+  /** `addedId` is the program, test or topic to scroll to. */
+  Plan: { addedId?: string } | undefined;
   Medals: undefined;
 };
 

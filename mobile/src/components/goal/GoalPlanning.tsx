@@ -5,7 +5,7 @@ import { t } from '../../locales/i18n';
 import { discardGoalRequest } from '../../store/goalActions';
 import { layout } from '../../styles/layout';
 import { radii, sizes } from '../../styles/theme';
-import { PhaseList } from '../plan/PhaseList';
+import { PhaseList } from '../ui/PhaseList';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

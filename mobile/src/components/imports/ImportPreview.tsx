@@ -8,7 +8,7 @@ import { t } from '../../locales/i18n';
 import type { Import, ImportProposal } from '../../services/api/generated';
 import { useStyles } from '../../styles/imports/Preview.styles';
 import { layout } from '../../styles/layout';
-import { FooterActions } from '../plan/FooterActions';
+import { FooterActions } from '../ui/FooterActions';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

@@ -4,7 +4,7 @@ import { useStartStep } from '../../hooks/plan/useStartStep';
 import { useActiveSession } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { Button } from '../ui/Button';
-import { FooterActions } from './FooterActions';
+import { FooterActions } from '../ui/FooterActions';
 import { SkipStepButton } from './SkipStepButton';
 
 /** Starts or skips the current step, or offers a new goal when the program has none left. */

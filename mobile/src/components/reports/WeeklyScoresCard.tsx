@@ -6,7 +6,7 @@ import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
-import { ChangeBadge } from './ChangeBadge';
+import { ChangeBadge } from '../ui/ChangeBadge';
 import { ScoreChart } from './ScoreChart';
 
 export function WeeklyScoresCard({ weeks }: { weeks: readonly WeekReport[] }) {

@@ -12,7 +12,7 @@ import { useSessions } from '../../hooks/useAccount';
 import { formatLocalDate } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
-import { ChangeBadge } from '../reports/ChangeBadge';
+import { ChangeBadge } from '../ui/ChangeBadge';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';

@@ -2,7 +2,7 @@ import { useDeletion, useSignOut } from '../../hooks/settings/useAccountActions'
 import { t } from '../../locales/i18n';
 import { ListCard } from '../ui/ListCard';
 import { Section } from '../ui/Section';
-import { ActionRow } from './ActionRow';
+import { ActionRow } from '../ui/ActionRow';
 
 export function AccountSection() {
   const signingOut = useSignOut();

@@ -4,8 +4,8 @@ import { t } from '../../locales/i18n';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { ActionRow } from './ActionRow';
-import { RowIcon } from './RowIcon';
+import { ActionRow } from '../ui/ActionRow';
+import { RowIcon } from '../ui/RowIcon';
 
 export function DataSection() {
   const navigation = useNavigation();

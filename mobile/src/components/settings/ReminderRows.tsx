@@ -10,8 +10,8 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
 import { SheetButton } from '../ui/SheetButton';
-import { RowIcon } from './RowIcon';
-import { RowNotice } from './RowNotice';
+import { RowIcon } from '../ui/RowIcon';
+import { RowNotice } from '../ui/RowNotice';
 import { SwitchRow } from './SwitchRow';
 
 function ReminderTimeRow({ time, onSave }: { time: string; onSave: (time: string) => void }) {

@@ -3,7 +3,7 @@ import { useIsStoreAvailable } from '../../hooks/useIsStoreAvailable';
 import { t } from '../../locales/i18n';
 import { ListCard } from '../ui/ListCard';
 import { Section } from '../ui/Section';
-import { ActionRow } from './ActionRow';
+import { ActionRow } from '../ui/ActionRow';
 
 export function SubscriptionSection() {
   const { isPro, managing, restoring } = useSubscription();

@@ -4,8 +4,8 @@ import { formatTimeZone } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { switchTimeZone } from '../../store/profileActions';
 import { ListRow } from '../ui/ListRow';
-import { RowIcon } from './RowIcon';
-import { RowNotice } from './RowNotice';
+import { RowIcon } from '../ui/RowIcon';
+import { RowNotice } from '../ui/RowNotice';
 
 const TIME_ZONE_CHECK_INTERVAL_MS = 60_000;
 

@@ -8,7 +8,7 @@ import { t } from '../../locales/i18n';
 import { setTypedText } from '../../store/testRunActions';
 import { layout } from '../../styles/layout';
 import { useStyles } from '../../styles/tests/TestRunner.styles';
-import { FooterActions } from '../plan/FooterActions';
+import { FooterActions } from '../ui/FooterActions';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';

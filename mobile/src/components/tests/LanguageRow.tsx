@@ -1,7 +1,7 @@
 import type { MemorizationTest } from '../../domain/types';
 import { useSpokenLanguage } from '../../hooks/tests/useSpokenLanguage';
 import { t } from '../../locales/i18n';
-import { RowIcon } from '../settings/RowIcon';
+import { RowIcon } from '../ui/RowIcon';
 import { ListRow } from '../ui/ListRow';
 
 interface LanguageRowProps {

@@ -3,7 +3,7 @@ import type { MemorizationTest } from '../../domain/types';
 import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { endRound } from '../../store/testRunActions';
-import { RowIcon } from '../settings/RowIcon';
+import { RowIcon } from '../ui/RowIcon';
 import { BottomSheet } from '../ui/BottomSheet';
 import { IconButton } from '../ui/IconButton';
 import { ListCard } from '../ui/ListCard';

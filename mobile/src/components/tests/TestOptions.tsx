@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { MemorizationTest } from '../../domain/types';
 import { useAnkiExport, useTestDeletion } from '../../hooks/tests/useTestActions';
 import { t } from '../../locales/i18n';
-import { ActionRow } from '../settings/ActionRow';
+import { ActionRow } from '../ui/ActionRow';
 import { BottomSheet } from '../ui/BottomSheet';
 import { ListCard } from '../ui/ListCard';
 import { LanguagePicker } from './LanguagePicker';

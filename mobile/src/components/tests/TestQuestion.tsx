@@ -6,7 +6,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
 import { advanceRun, overrideVerdict, submitAnswer } from '../../store/testRunActions';
-import { FooterActions } from '../plan/FooterActions';
+import { FooterActions } from '../ui/FooterActions';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';

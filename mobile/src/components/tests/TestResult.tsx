@@ -8,7 +8,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { clearRun, startRound } from '../../store/testRunActions';
 import { useStyles } from '../../styles/tests/TestRunner.styles';
-import { FooterActions } from '../plan/FooterActions';
+import { FooterActions } from '../ui/FooterActions';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import { useDailyTopic } from '../../hooks/today/useDailyTopic';
 import { useActiveSession } from '../../hooks/useAccount';
-import { UpNextCard } from '../plan/UpNextCard';
+import { PlanShortcuts } from './PlanShortcuts';
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { DailyTopicCard } from './DailyTopicCard';
 import { EarlierResults } from './EarlierResults';
@@ -21,7 +21,7 @@ export function TodayContent() {
         <DailyTopicCard topic={heroTopic} daily={daily} />
       )}
       <StreakCard />
-      <UpNextCard />
+      <PlanShortcuts />
       <EarlierResults sessions={daily.results.filter(({ topicId }) => topicId !== heroTopic.id)} />
     </>
   );

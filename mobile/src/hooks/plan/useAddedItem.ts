@@ -9,10 +9,9 @@ import {
 import { useEffect, useRef } from 'react';
 import type { SectionList } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { TabParamList } from '../../navigation/routes';
 import { motion, spacing } from '../../styles/theme';
 import type { PlanItem, PlanSection } from './usePlanSections';
-
-type PlanParamList = { Plan: { addedId?: string } | undefined };
 
 /** Returns a function that opens Plan at the program, test or topic with the id `addedId`. */
 export function useOpenPlanAtItem(): (addedId: string | undefined) => void {
@@ -23,8 +22,8 @@ export function useOpenPlanAtItem(): (addedId: string | undefined) => void {
 
 /** Returns the props that make Plan's list scroll once to the route's `addedId`. */
 export function useScrollToAddedItem(sections: PlanSection[]) {
-  const navigation = useNavigation<NavigationProp<PlanParamList>>();
-  const addedId = useRoute<RouteProp<PlanParamList>>().params?.addedId;
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Plan'>>();
+  const addedId = useRoute<RouteProp<TabParamList, 'Plan'>>().params?.addedId;
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<SectionList<PlanItem, PlanSection>>(null);

@@ -7,5 +7,7 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.action,
+    // A toast can cover a button.
+    pointerEvents: 'none',
   },
 }));

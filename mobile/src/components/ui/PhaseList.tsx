@@ -2,8 +2,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { useTheme } from '../../styles/theme';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 const STATUS_ICON_SIZE = 24;
 const ICON_BY_STATUS = {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsShort } from '../../hooks/useIsShort';
 import { layout } from '../../styles/layout';
-import { useStyles } from '../../styles/plan/FooterActions.styles';
+import { useStyles } from '../../styles/ui/FooterActions.styles';
 
 interface FooterActionsProps {
   primary: ReactNode;

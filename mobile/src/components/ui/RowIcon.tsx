@@ -1,6 +1,6 @@
 import type { ColorName } from '../../styles/palettes';
-import type { IconName } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 export function RowIcon({ icon, color }: { icon: IconName; color?: ColorName }) {
   return <IconTile icon={icon} color={color} size={36} />;

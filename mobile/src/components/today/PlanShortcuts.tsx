@@ -8,10 +8,10 @@ import { t } from '../../locales/i18n';
 import { ReviewRow } from '../review/ReviewCard';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
-import { StepIcon } from './StepIcon';
+import { StepIcon } from '../plan/StepIcon';
 
 /** The current Plan step and the most urgent review. No topic on Today appears twice. */
-export function UpNextCard() {
+export function PlanShortcuts() {
   const programs = usePrograms();
   const sessions = useSessions();
   const startStep = useStartStep();

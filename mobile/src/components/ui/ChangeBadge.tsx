@@ -1,4 +1,4 @@
-import { Badge } from '../ui/Badge';
+import { Badge } from './Badge';
 
 interface ChangeBadgeProps {
   difference: number;

@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 import type { AsyncAction } from '../../hooks/useAsyncAction';
 import { useTheme } from '../../styles/theme';
-import type { IconName } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
 import { RowIcon } from './RowIcon';
 import { RowNotice } from './RowNotice';
 
