@@ -321,3 +321,16 @@ def test_prefers_the_text_of_the_notes_to_the_library():
     )
 
     assert analyze_text(text).topics[0].reference_summary == PROSE
+
+
+def test_keeps_short_prose_with_colon_lines_a_topic():
+    text = (
+        "biology class - leaves\n"
+        "Leaves are where a plant makes food, and in biology are the usual example of an organ.\n"
+        "Stomata: pores that let gases in and out\n"
+        "Chlorophyll: the green pigment of a leaf\n"
+        "Evidence comes from pale leaves, which lack chlorophyll and make no starch in the light.\n"
+        "Problem - the same pores also lose water"
+    )
+
+    assert analyze_text(text).classification is Classification.TOPIC

@@ -270,3 +270,72 @@ def test_reads_a_list_below_a_very_long_answer_line(line):
     items = analyze_text(text, Classification.TEST).items
 
     assert [(item.q, item.a) for item in items[-len(VOCABULARY) :]] == VOCABULARY
+
+
+def test_reads_a_list_number_whose_full_stop_was_read_as_a_comma():
+    text = format_lines("{n}. {}\t{}", VOCABULARY).replace("4. ", "4, ")
+
+    assert extract_pairs(text) == VOCABULARY
+
+
+@pytest.mark.parametrize(
+    "opening",
+    [
+        pytest.param("Lección 9: La casa", id="title"),
+        pytest.param("# Words\nLevel: A2\nBoard: AQA\n## Nouns", id="cover"),
+        pytest.param("# Words\nLast updated: May 2024", id="revision date"),
+    ],
+)
+def test_makes_no_pair_of_front_matter(opening):
+    assert extract_pairs(f"{opening}\n{format_lines('{} - {}', VOCABULARY)}") == VOCABULARY
+
+
+def test_makes_no_pair_of_short_cover_lines_in_the_layout_of_the_glossary():
+    text = f"# Genetics\nLevel: A2\nBoard: AQA\n## Terms\n{format_lines('{}: {}', GLOSSARY)}"
+
+    assert extract_pairs(text) == GLOSSARY
+
+
+def test_keeps_a_short_first_section_in_a_layout_of_its_own():
+    verbs, nouns = "comer - to eat\nvivir - to live", format_lines("{}\t{}", VOCABULARY)
+
+    assert len(extract_pairs(f"## Verbs\n{verbs}\n## Nouns\n{nouns}")) == len(VOCABULARY) + 2
+
+
+@pytest.mark.parametrize("line", ["Reminder: bring a pencil", "Homework: pages 7 and 8"])
+def test_makes_no_pair_of_class_logistics(line):
+    assert extract_pairs(f"{format_lines('{}: {}', GLOSSARY)}\n{line}") == GLOSSARY
+
+
+@pytest.mark.parametrize("term", ["Synonym", "Sentence", "Meaning"])
+def test_keeps_a_term_that_is_also_the_label_of_a_field(term):
+    rows = [*GLOSSARY, (term, "One of the things that a grammar describes.")]
+
+    assert extract_pairs(format_lines("{}: {}", rows)) == rows
+
+
+def test_reads_a_glossary_with_a_remark_under_each_entry():
+    text = format_lines("• {}: {}\n• see the diagram on page 4{n}", GLOSSARY)
+
+    assert extract_pairs(text) == GLOSSARY
+
+
+@pytest.mark.parametrize("line_break", ["", "la\nventana", "=\nwindow", "window;\nel"])
+def test_reads_a_list_that_is_run_into_a_paragraph(line_break):
+    text = "; ".join(f"{term} = {meaning}" for term, meaning in VOCABULARY)
+
+    assert extract_pairs(text.replace(line_break.replace("\n", " "), line_break)) == VOCABULARY
+
+
+@pytest.mark.parametrize("entries", [VOCABULARY, GLOSSARY[:2] + GLOSSARY[3:7]], ids=["es", "en"])
+def test_reads_a_table_whose_meanings_are_below_their_terms(entries):
+    half = len(entries) // 2
+    rows = [*zip(*entries[:half], strict=True), *zip(*entries[half:], strict=True)]
+
+    assert extract_pairs("\n".join(map("\t".join, rows))) == entries
+
+
+def test_splits_an_unseparated_definition_that_opens_with_a_participle():
+    rows = [("Diploid", "Having two sets of chromosomes."), *GLOSSARY[1:]]
+
+    assert extract_pairs(format_lines("{} {}", rows)) == rows

@@ -3,7 +3,7 @@ import pytest
 from reportlab.pdfbase.cidfonts import UnicodeCIDFont
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfgen.canvas import Canvas
-from reportlab.platypus import FrameBreak, Image, Spacer, Table
+from reportlab.platypus import FrameBreak, Image, PageBreak, Spacer, Table
 
 from tests.analysis.imports.documents import (
     GLOSSARY,
@@ -273,3 +273,48 @@ def test_removes_the_footer_or_default_header_of_a_single_page(tmp_path, read_fi
     canvas.save()
 
     assert text not in read_files(tmp_path / "notes.pdf").text
+
+
+def test_joins_the_lines_of_a_wrapped_slide_title(tmp_path, read_files):
+    canvas = Canvas(str(tmp_path / "slides.pdf"), pagesize=(720, 540))
+    for number in range(1, 4):
+        canvas.setFontSize(40)
+        canvas.drawCentredString(360, 440, f"Module {number}: Understanding")
+        canvas.drawCentredString(360, 392, "customers")
+        canvas.setFontSize(24)
+        canvas.drawString(50, 300, "- A case study")
+        canvas.showPage()
+    canvas.save()
+
+    assert "Module 2: Understanding customers" in read_files(tmp_path / "slides.pdf").text
+
+
+@pytest.mark.parametrize("overflow", ["of a cell.", "of a cell, in a pair or in a longer series."])
+def test_joins_a_tabbed_definition_that_wraps_to_the_margin(tmp_path, read_files, overflow):
+    rows = [GLOSSARY[1], GLOSSARY[2], ("Allele", GLOSSARY[0][1][:-1]), (overflow, ""), GLOSSARY[7]]
+    canvas = Canvas(str(tmp_path / "notes.pdf"))
+    for y, (term, meaning) in zip((740, 718, 696, 682, 660), rows, strict=True):
+        canvas.drawString(40, y, term)
+        canvas.drawString(130, y, meaning)
+    canvas.save()
+
+    assert f"on a chromosome {overflow}" in read_files(tmp_path / "notes.pdf").text
+
+
+def test_does_not_join_the_few_short_lines_of_a_page(read_lines):
+    lines = [
+        "Tuesday, January 26, Life and death in the trenches",
+        "Merriman, Modern Europe, ch. 9",
+    ]
+
+    assert read_lines(map_paragraphs(lines * 2)) == lines * 2
+
+
+def test_joins_a_table_row_that_a_page_break_splits(read_lines):
+    first_page = [*GLOSSARY[1:3], ("Stem", "A cell that can turn into")]
+    second_page = [("cell", "other kinds."), *GLOSSARY[6:]]
+    first, second = (create_table(rows, [80, 390], True) for rows in (first_page, second_page))
+
+    lines = read_lines([first, PageBreak(), second])
+
+    assert lines[2] == "Stem cell\tA cell that can turn into other kinds."

@@ -160,3 +160,75 @@ def test_finds_no_pairs_among_options_without_an_answer():
     sheet = format_multiple_choice("{n}. {0}\nA. {1}\nB. {2}\nC. {3}\nD. Nobody knows.")
 
     assert analyze_text(sheet).items == []
+
+
+OPTIONS = "{n}. {0}\nA. Nobody\nB. {1}\nC. Nothing"
+KEY = "# Answers\n" + format_lines("{n}. B", QUESTIONS)
+
+
+@pytest.mark.parametrize("label", ["## Question {n} of 5\n", "Q{n}. ", "{n}. (2 points) "])
+def test_reads_a_quiz_with_capital_option_letters(label):
+    text = format_lines(label + "{0}\nA. {1}\nB. Nobody\nC. Nothing\nCorrect answer: A", QUESTIONS)
+
+    assert extract_pairs(text) == QUESTIONS
+
+
+def test_does_not_give_the_answers_of_the_key_to_numbered_instructions():
+    instructions = "1. You have 50 minutes.\n2. Choose one answer.\n3. Phones are not allowed."
+
+    assert extract_pairs(f"{instructions}\n{format_lines(OPTIONS, QUESTIONS)}\n{KEY}") == QUESTIONS
+
+
+def test_reads_a_key_after_each_chapter():
+    rows = [(f"Why? {question}", answer) for question, answer in QUESTIONS]
+    chapters = (f"{format_lines(OPTIONS, part)}\n{KEY}" for part in (QUESTIONS, rows))
+
+    assert extract_pairs("\n".join(chapters)) == QUESTIONS + rows
+
+
+@pytest.mark.parametrize("entry", ["B. See section 9. It names them.", "The correct answer is B."])
+def test_reads_a_key_with_explanations(entry):
+    key = format_lines("{n}. " + entry, QUESTIONS)
+    text = f"{format_lines(OPTIONS, QUESTIONS)}\n# Answers and explanations\n{key}"
+
+    assert extract_pairs(text) == QUESTIONS
+
+
+def test_reads_the_answered_copy_that_follows_a_blank_sheet():
+    copies = (format_lines(template, QUESTIONS) for template in (OPTIONS, OPTIONS + "\nAnswer: B"))
+
+    assert extract_pairs("\n# Teacher's copy\n".join(copies)) == QUESTIONS
+
+
+def test_skips_a_question_whose_options_are_missing():
+    text = f"{format_lines(OPTIONS, QUESTIONS)}\n6. Which map shows France?\n{KEY}\n6. B"
+
+    assert extract_pairs(text) == QUESTIONS
+
+
+def test_keeps_both_sentences_of_a_question_that_the_key_answers():
+    rows = [(f"Define {term}. Be brief.", meaning) for term, meaning in GLOSSARY]
+    questions, answers = (format_lines(line, rows) for line in ("{n}. {0}", "{n}. {1}"))
+
+    assert extract_pairs(f"{questions}\n# Answers\n{answers}") == rows
+
+
+def test_pairs_a_matching_exercise_whose_meanings_are_below_its_terms():
+    letters = "abcdefgh"
+    meanings = [(letter, row[1]) for letter, row in zip(letters, GLOSSARY[::-1], strict=True)]
+    lists = [format_lines("____ {n}. {0}", GLOSSARY), format_lines("{}. {}", meanings)]
+    key = format_lines("{n}. {}", letters[::-1])
+
+    assert extract_pairs("\n".join([*lists, "# Answers", key])) == GLOSSARY
+
+
+def test_reads_the_answer_below_a_wrapped_option():
+    text = format_lines("Q{n}. {0}\n(a) {1} (b) McCulloch v.\nMaryland\nAns: (a)", QUESTIONS)
+
+    assert extract_pairs(text) == QUESTIONS
+
+
+def test_reads_clues_with_their_answers_in_parentheses():
+    rows = [(f"Clue for {meaning[:-1].lower()}", term) for term, meaning in GLOSSARY]
+
+    assert extract_pairs(format_lines("{n}. {} ({})", rows)) == rows

@@ -9,9 +9,7 @@ from saygist.analysis.imports.layout.headings import find_heading_levels, measur
 from saygist.analysis.imports.layout.paragraphs import Paragraph, append_paragraphs
 from saygist.analysis.imports.layout.regions import order_lines
 from saygist.analysis.imports.layout.running_headers import remove_running_headers
-from saygist.analysis.imports.patterns import (
-    resolve_hyphens,
-)
+from saygist.analysis.imports.patterns import resolve_hyphens
 
 
 def render_document(pages: list[PageLayout | str]) -> str:
@@ -32,7 +30,7 @@ def _render_layouts(pages: list[PageLayout]) -> str:
     page_rows = remove_running_headers([(page, build_rows(page)) for page in pages], body_size)
     paragraphs: list[Paragraph] = []
     for index, (page, rows) in enumerate(zip(pages, page_rows, strict=True)):
-        append_paragraphs(paragraphs, order_lines(rows, page), index, page.is_recognized)
+        append_paragraphs(paragraphs, order_lines(rows, page), index, page)
     mark_correct_options(paragraphs)
     levels = find_heading_levels(paragraphs, pages, body_size)
     separate_styled_terms([p for index, p in enumerate(paragraphs) if index not in levels])

@@ -1,9 +1,9 @@
 """Joins the wrapped lines of paragraphs, across columns and pages."""
 
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import pairwise, starmap, zip_longest
 
-from saygist.analysis.imports.layout.geometry import FontStyle, Line
+from saygist.analysis.imports.layout.geometry import FontStyle, Line, PageLayout
 from saygist.analysis.imports.patterns import (
     LIST_MARKER,
     SENTENCE_END,
@@ -25,17 +25,56 @@ class Paragraph:
 
 
 def append_paragraphs(
-    paragraphs: list[Paragraph], lines: list[Line], page_index: int, is_recognized: bool
+    paragraphs: list[Paragraph], lines: list[Line], page_index: int, page: PageLayout
 ) -> None:
     line_spacing = _measure_line_spacing(lines)
-    size_tolerance = 0.3 if is_recognized else 0.12
+    size_tolerance = 0.3 if page.is_recognized else 0.12
+    if paragraphs and lines and _is_split_row(paragraphs[-1], lines):
+        cells = zip_longest(
+            paragraphs[-1].text.split("\t"), lines[0].text.split("\t"), fillvalue=""
+        )
+        paragraphs[-1].text = "\t".join(starmap(join_wrapped_text, cells))
+        lines = lines[1:]
     for line in lines:
         last = paragraphs[-1] if paragraphs else None
-        if last and _continues_paragraph(last, line, line_spacing, size_tolerance):
+        is_title = len(lines) > 1 and line is lines[1] and _wraps_slide_title(lines, page)
+        if last and (is_title or _continues_paragraph(last, line, line_spacing, size_tolerance)):
             last.text = join_wrapped_text(last.text, line.text)
             last.lines.append(line)
         else:
-            paragraphs.append(Paragraph(line.text, [line], page_index, is_recognized))
+            paragraphs.append(Paragraph(line.text, [line], page_index, page.is_recognized))
+
+
+def _is_split_row(last: Paragraph, lines: list[Line]) -> bool:
+    """Whether the page's `lines` open with the rest of the table row that `last` began.
+
+    An unfinished cell then continues in lower case, in a column of capitalized cells.
+    """
+    rows = [last.text, *(line.text for line in lines[:2])]
+    if len(rows) < 3 or not all("\t" in row for row in rows):
+        return False
+    return any(
+        count_words(upper) >= 4
+        and not SENTENCE_END.search(upper)
+        and upper[0].isupper()
+        and rest[:1].islower()
+        and lower[:1].isupper()
+        for upper, rest, lower in zip(*(row.split("\t") for row in rows), strict=False)
+    )
+
+
+def _wraps_slide_title(lines: list[Line], page: PageLayout) -> bool:
+    """Whether the first two of `lines` are one large title, too long for the width of the slide."""
+    first, second, *body = lines
+    word = second.words[0]
+    return (
+        page.width > page.height
+        and not (page.is_recognized or first.is_table_row or starts_item(second.text))
+        and abs(first.size - second.size) < 0.5
+        and all(line.size < first.size - 1 for line in body)
+        and 0 < second.baseline - first.baseline < 1.4 * first.size
+        and first.right - first.left + word.right - word.left > 0.7 * page.width
+    )
 
 
 def _measure_line_spacing(lines: list[Line]) -> float:
@@ -49,8 +88,10 @@ def _continues_paragraph(
     paragraph: Paragraph, line: Line, line_spacing: float, size_tolerance: float
 ) -> bool:
     first, previous = paragraph.lines[0], paragraph.lines[-1]
-    if line.is_table_row or previous.is_table_row or "\t" in line.text:
+    if line.is_table_row or "\t" in line.text:
         return False
+    if previous.is_table_row:
+        return _continues_last_cell(previous, line)
     closes_parenthesis = previous.text.count("(") > previous.text.count(")") and ")" in line.text
     if starts_item(line.text):
         return closes_parenthesis and line.text.count(")") > line.text.count("(")
@@ -80,6 +121,14 @@ def _continues_paragraph(
     width_share = (previous.right - previous.left) / max(previous.column_right - previous.left, 1)
     is_prose = count_words(previous.text) >= 7 and width_share > 0.55
     return _is_full(previous, line, is_indented) or (is_mid_sentence and is_prose)
+
+
+def _continues_last_cell(row: Line, line: Line) -> bool:
+    """Text after a tab stop wraps to the left margin, where a long line ends the table."""
+    is_mid_sentence = line.text[0].islower() and not SENTENCE_END.search(row.text)
+    is_long = count_words(row.text.rpartition("\t")[2]) >= 5 and _is_full(row, line)
+    is_adjacent = 0 < line.baseline - row.baseline < 1.5 * line.size
+    return is_mid_sentence and is_long and is_adjacent and not starts_item(line.text)
 
 
 def _starts_next_entry(paragraph: Paragraph, line: Line) -> bool:

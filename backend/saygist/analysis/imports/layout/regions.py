@@ -13,6 +13,7 @@ from saygist.analysis.imports.patterns import LIST_MARKER, count_words, starts_e
 
 _MAX_DEPTH = 20
 _MAX_CANDIDATE_COUNT = 40
+_MIN_MEASURABLE_LINE_COUNT = 6
 
 
 @dataclass(frozen=True)
@@ -33,6 +34,11 @@ class _Gutter:
 def order_lines(rows: list[Row], page: PageLayout) -> list[Line]:
     lines = _read_region(rows, page, depth=0)
     _mark_column(lines)
+    if len(lines) < _MIN_MEASURABLE_LINE_COUNT and not page.is_recognized:
+        # The longest of a few lines need not reach the margin, so the margins are taken as equal.
+        for line in lines:
+            margin = min(other.left for other in lines) + 2 * line.size
+            line.column_right = max(line.column_right, page.width - margin)
     return lines
 
 

@@ -19,6 +19,8 @@ def read_table(rows: list[Row], page: PageLayout) -> list[Line]:
         breaks = _find_ruled_breaks(rows, page)
     else:
         breaks = _find_unruled_breaks(rows, grid, boundaries)
+    if not page.is_recognized:
+        _move_overflow(rows, grid, breaks)
     starts = [0, *(index + 1 for index, is_break in enumerate(breaks) if is_break), len(rows)]
     if _is_card_grid(rows, starts):
         for start in starts[:-1]:
@@ -26,6 +28,20 @@ def read_table(rows: list[Row], page: PageLayout) -> list[Line]:
     lines = [_join_rows(rows[start:end], grid[start:end]) for start, end in pairwise(starts)]
     _mark_header([line for line in lines if line.is_table_row])
     return lines
+
+
+def _move_overflow(rows: list[Row], grid: list[_Cells], breaks: list[bool]) -> None:
+    """Text after a tab stop wraps to the left margin, although it continues the last cell.
+
+    It is drawn after that cell, whereas the second line of a real first cell is drawn before it.
+    """
+    right = max(row[-1].right for row in rows)
+    for index, (upper, lower) in enumerate(pairwise(rows)):
+        word, cells = lower[0].words[0], grid[index + 1]
+        is_full = upper[-1].right + word.right - word.left + word.size > right
+        is_next = lower[0].index == upper[-1].index + 1 and not breaks[index]
+        if is_full and is_next and grid[index][-1] and not any(cells[1:]):
+            cells[0], cells[-1] = "", cells[0]
 
 
 def _join_rows(rows: list[Row], grid: list[_Cells]) -> Line:

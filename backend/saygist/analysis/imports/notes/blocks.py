@@ -17,7 +17,7 @@ from saygist.analysis.imports.patterns import (
     starts_item,
 )
 
-_MAX_LINE_LENGTH = 4000
+MAX_LINE_LENGTH = 4000
 _MAX_WRAPPED_LINE_LENGTH = 130
 _HEADING = re.compile(r"(#{1,6}) +([^\t]+)$|(#{1,6})([A-Z][a-z][^\t]*)$")
 _INVISIBLE = re.compile(r"[\x00-\x08\x0e-\x1f\xad\u200b\u200e\u200f\ufeff\ud800-\udfff]|\*\*")
@@ -27,6 +27,7 @@ _SECTION_NUMBER_TAB = re.compile(r"^(\d+(?:\.\d+)+\.?)\t(?=[^\t]+$)")
 _CONTENTS_ENTRY = re.compile(r"(?:\. ?){5}\s*\d{1,3}(?:\s|$)")
 _OPEN_QUESTION = re.compile(r"\d+[.)] (?:Wh|How )[^?]+")
 _ROMAN_HEADING = re.compile(r"[IVX]{1,4}\. ?(?=[A-Z])")
+_MISREAD_NUMBER = re.compile(r"(\d{1,3}), (?=\D)")
 _OUTLINE_LETTER = re.compile(r"^[A-H]\. ")
 _DANGLING_END = re.compile(r"(?:,|\b(?:the|of|and|or|with|by|from|an|is|are|that|which))$")
 
@@ -64,12 +65,13 @@ class Block:
 def parse_blocks(text: str) -> list[Block]:
     text = unicodedata.normalize("NFC", _INVISIBLE.sub("", "\n".join(text.splitlines())))
     lines = [_normalize_spacing(line) for line in _SPACE.sub(" ", text).split("\n")]
+    lines = _restore_list_numbers(lines)
     if _is_table_of_contents_present(lines):
         lines = [line for line in lines if not _CONTENTS_ENTRY.search(line)]
     blocks = [
-        _parse_line(line[start : start + _MAX_LINE_LENGTH])
+        _parse_line(line[start : start + MAX_LINE_LENGTH])
         for line in _unwrap_lines(lines)
-        for start in range(0, len(line), _MAX_LINE_LENGTH)
+        for start in range(0, len(line), MAX_LINE_LENGTH)
     ]
     blocks = [block for block in blocks if any(map(str.isalnum, block.text))]
     has_page_header = len(blocks) > 1 and blocks[0].is_row and blocks[1].level > 0
@@ -118,6 +120,18 @@ def _normalize_spacing(line: str) -> str:
 
 def _normalize_cells(line: str) -> str:
     return _CELL_GAP.sub("\t", line).replace("  ", " ")
+
+
+def _restore_list_numbers(lines: list[str]) -> list[str]:
+    """OCR reads "4." as "4,". It is a list number where the list has a "3." or a "5."."""
+    first_words = {line.partition(" ")[0] for line in lines}
+
+    def restore_number(line: str) -> str:
+        match = _MISREAD_NUMBER.match(line)
+        is_listed = match and any(f"{int(match[1]) + step}." in first_words for step in (-1, 1))
+        return line.replace(",", ".", 1) if is_listed else line
+
+    return list(map(restore_number, lines))
 
 
 def _is_table_of_contents_present(lines: list[str]) -> bool:

@@ -14,6 +14,7 @@ from saygist.analysis.text.stop_words import STOP_WORDS
 
 _MAX_TERM_WORD_COUNT = 10
 _MIN_WEAK_COUNT = 4
+_MIN_EXAMPLE_COUNT = 3
 _UNSPACED_DASH = re.compile(r"(?<=[^\W\d]{2})[-–—](?=\w)")
 _BRACKETED = re.compile(r"\([^()]*\)|\[[^\[\]]*\]")
 _SEPARATORS = {
@@ -28,7 +29,7 @@ _SEPARATORS = {
     "transcription": re.compile(rf"\s(?={TRANSCRIPTION}\s)"),
     "full_stop": re.compile(r"(?<=[\w)]{2})\. (?=[A-Z])"),
     "acronym": re.compile(r"(?<=[A-Z0-9][A-Z]) (?=[A-Z][a-z])"),
-    "capital": re.compile(r"(?<=[a-z]) (?=[A-Z][a-z]* [a-z])"),
+    "capital": re.compile(r"(?<=[a-z)]) (?=[A-Z][a-z]* [a-z])"),
     "parenthesis": re.compile(r"\s\((?=[^()]+\)$)"),
     "slash": re.compile(r"\s/\s"),
     "hyphen": re.compile(r"(?<=[^\W\d]{2})-(?=[^\W\d]{2})"),
@@ -69,6 +70,7 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
     is_entry_list = len(item_indexes & entry_indexes) >= max(
         0.6 * len(item_indexes), _MIN_WEAK_COUNT
     )
+    example_indexes = _find_examples(blocks, entry_indexes)
     for (index, text), split in zip(lines, splits, strict=True):
         name = next((name for name in accepted if name in split), None)
         if name is None and is_entry_list and index in item_indexes:
@@ -80,10 +82,15 @@ def extract_entry_pairs(blocks: list[Block], used: set[int]) -> Iterator[Pair]:
         is_rare = counts[name] < max(0.1 * counts[accepted[0]], 2)
         if is_rare and not blocks[index].marker and count_words(split[name][1]) > 12:
             continue
-        has_example = index + 1 not in entry_indexes and is_example(blocks, index + 1, index)
-        indexes = [index, index + 1] if has_example else [index]
+        indexes = [index, index + 1] if index + 1 in example_indexes else [index]
         if pair := create_pair(*split[name], PairKind.ENTRY, indexes, name):
             yield pair
+
+
+def _find_examples(blocks: list[Block], entry_indexes: set[int]) -> set[int]:
+    """Prose repeats a term too, so the examples count only if several entries have one."""
+    indexes = {i + 1 for i in entry_indexes if is_example(blocks, i + 1, i)} - entry_indexes
+    return indexes if len(indexes) >= _MIN_EXAMPLE_COUNT else set()
 
 
 def _split_side_by_side(block: Block) -> list[str]:
@@ -124,7 +131,8 @@ def _split_entry(text: str) -> dict[str, tuple[str, str]]:
 def _starts_definition(term: str, meaning: str) -> bool:
     """Whether a capital starts a sentence rather than a name. OCR does not report a bold term."""
     words = term.split()
-    is_name = words[-1][0].isupper() and not meaning.startswith(("A ", "An ", "The "))
+    opening = meaning.partition(" ")[0].lower()
+    is_name = words[-1][0].isupper() and not (opening in STOP_WORDS or opening.endswith("ing"))
     has_stop_word = any(word.lower() in STOP_WORDS for word in (words[0], words[-1]))
     return len(words) <= 3 and meaning.endswith(".") and not (is_name or has_stop_word)
 

@@ -1,20 +1,21 @@
 """Removes and resolves the labels around pairs, so that every reader of pairs sees plain ones."""
 
 import re
+from collections import Counter
 from dataclasses import replace
-from itertools import dropwhile, pairwise
+from itertools import dropwhile, groupby, pairwise
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.table_headers import is_table_header, mark_capitalized_headers
-from saygist.analysis.imports.patterns import SENTENCE_END, starts_entry
+from saygist.analysis.imports.patterns import SENTENCE_END, SEPARATORS, starts_entry
 
 _FIELD_LABEL = re.compile(
-    r"(?:(?P<term>Term|Word|Front)|Definition|Meaning|Back|(?P<annotation>Examples?|Ex|Synonyms?"
-    r"|Antonyms?|(?:Example s|S)entence|Usage|Explanation|Rationale"
-    r"|Pronunciation|Part of speech|See also)):\s*"
+    r"(?:(?P<term>Term|Word|Front)|Definition|Meaning|Back"
+    r"|(?P<annotation>Synonyms?|Antonyms?|Sentence|Usage|Pronunciation|Part of speech)"
+    r"|(?P<remark>Examples?|Ex|Example sentence|Explanation|Rationale|See also)):\s*"
 )
 _LONE_LABEL = re.compile(
-    r"(?:(?P<question>Question|Problem)|Answer|Solution) (?P<number>\d{1,3})[.:]?"
+    r"(?:(?P<question>Question|Problem)|Answer|Solution) (?P<number>\d{1,3})(?:(?: of |/)\d+)?[.:]?"
     r"(?:\s\(?\d+ \w+\)?)?",
     re.I,
 )
@@ -22,20 +23,31 @@ _FORM_FIELD = re.compile(
     r"(?:Name|Date|Class|Period|Teacher|Course|Author|Subject|Topic) ?:"
     r"(?:(?: ?\S+(?: \S+){0,3})?$|.*(?:__|\w:))"
 )
+_LOGISTICS_LINE = re.compile(
+    r"(?:Reminder|Office hours|Prepared by|Last updated|Time allowed|(?:Exam|Test|Quiz|Due) date): "
+    r"|(?:Homework|Readings?|Due|Deadline|Revised|Updated|Version|Total): .{0,25}\d"
+)
+_EMPTY_BLANK = re.compile(r"_{2,}+ ?(?P<marker>\d{1,3}[.)]) (?P<text>[^\t]+)")
 _FILLED_BLANK = re.compile(
     r"_++ ?(?P<answer>[^\W_][^_]{0,30}?) ?_++ ?(?P<marker>\d{1,3}[.)]) (?P<text>.+)"
 )
 _TRAILING_VERDICT = re.compile(r"(.+[a-z\d]{2}(?<!Ans)\.)[\s:–—(-]+((?i:true|false)|[TF])\)?\.?")
-_MARKS = re.compile(r" [(\[]\d{1,2} (?:marks?|points?|pts?)[)\]][ ._…]*+$", re.I)
+_MARK_COUNT = r"[(\[]\d{1,2} (?:marks?|points?|pts?\.?)[)\]]"
+_MARKS = re.compile(rf"^{_MARK_COUNT} | {_MARK_COUNT}[ ._…]*+$", re.I)
+_CLUE = re.compile(r"(?P<clue>(?:[^\s()]+ ){4,})\((?P<answer>[^\d(),]{2,30})\)\.?")
+_CAPITAL_OPTION = re.compile(r"[A-E]\. \S")
 _INDEX_LETTER = re.compile("[A-Z]")
 _MAX_FORM_LINE_COUNT = 6
+_MIN_ITEM_COUNT = 4
 
 
 def resolve_labels(blocks: list[Block]) -> list[Block]:
-    blocks = mark_capitalized_headers(_remove_form_fields(blocks))
-    blocks = _remove_repeated_questions(_remove_index_letters(blocks))
+    blocks = [_remove_empty_blank(b) for b in blocks if not _LOGISTICS_LINE.match(b.marked_text)]
+    blocks = mark_capitalized_headers(_remove_blank_copy(_remove_form_fields(blocks)))
+    blocks = _mark_options(_remove_repeated_questions(_remove_index_letters(blocks)))
     blocks = [replace(block, text=_MARKS.sub("", block.text) or block.text) for block in blocks]
-    return [_label_short_answer(b) for b in _join_lone_labels(_resolve_field_labels(blocks))]
+    blocks = _label_clue_answers(_join_lone_labels(_resolve_field_labels(blocks)))
+    return [_label_short_answer(block) for block in blocks]
 
 
 def _remove_form_fields(blocks: list[Block]) -> list[Block]:
@@ -49,6 +61,21 @@ def _remove_form_fields(blocks: list[Block]) -> list[Block]:
         if not block.level and (block.is_row or starts_entry(block.text)):
             break
     return blocks
+
+
+def _remove_empty_blank(block: Block) -> Block:
+    blank = _EMPTY_BLANK.fullmatch(block.text)
+    return Block(blank["text"], marker=blank["marker"]) if blank else block
+
+
+def _remove_blank_copy(blocks: list[Block]) -> list[Block]:
+    """A teacher's sheet is followed by a copy of itself that has the answers."""
+    indexes = [index for index, block in enumerate(blocks) if block.number]
+    half = len(indexes) // 2
+    items = [blocks[index].marked_text for index in indexes]
+    if half < _MIN_ITEM_COUNT or items[:half] != items[half:]:
+        return blocks
+    return blocks[: indexes[0]] + blocks[indexes[half] :]
 
 
 def _remove_index_letters(blocks: list[Block]) -> list[Block]:
@@ -75,14 +102,28 @@ def _remove_repeated_questions(blocks: list[Block]) -> list[Block]:
     return [block for index, block in enumerate(blocks) if index not in removed]
 
 
+def _mark_options(blocks: list[Block]) -> list[Block]:
+    """Makes list items of the lines "A. …" and "B. …". Alone, "A." is the label of an answer."""
+    marked: list[Block] = []
+    for is_lettered, run in groupby(
+        blocks, key=lambda b: bool(_CAPITAL_OPTION.match(b.marked_text))
+    ):
+        lines = list(run)
+        are_options = is_lettered and len({line.text[0] for line in lines}) > 1
+        marked += [Block(b.text[3:], marker=b.text[:2]) if are_options else b for b in lines]
+    return marked
+
+
 def _resolve_field_labels(blocks: list[Block]) -> list[Block]:
     """Reduces an entry with labelled fields to its term and its definition."""
+    labels = [_FIELD_LABEL.match(block.text) for block in blocks]
+    counts = Counter(label[0] for label in labels if label)
     resolved = []
-    for block in blocks:
-        label = _FIELD_LABEL.match(block.text)
-        if not label or is_table_header(block):
+    for block, label in zip(blocks, labels, strict=True):
+        # A label that occurs once, such as "Synonym:", is a term of the glossary.
+        if not label or is_table_header(block) or not (label["remark"] or counts[label[0]] > 1):
             resolved.append(block)
-        elif text := "" if label["annotation"] else block.text[label.end() :]:
+        elif text := "" if label["remark"] or label["annotation"] else block.text[label.end() :]:
             resolved.append(Block(text, level=1 if label["term"] else 0))
     return resolved
 
@@ -97,6 +138,25 @@ def _join_lone_labels(blocks: list[Block]) -> list[Block]:
         else:
             joined.append(block)
     return joined
+
+
+def _label_clue_answers(blocks: list[Block]) -> list[Block]:
+    """Labels the answers of a numbered list in which every clue ends in a different one."""
+    items = [block for block in blocks if block.number]
+    clues = {
+        block: clue
+        for block in items
+        if (clue := _CLUE.fullmatch(block.text))
+        and not any(separator.search(block.text) for separator in SEPARATORS.values())
+    }
+    if len({clue["answer"] for clue in clues.values()}) < max(_MIN_ITEM_COUNT, 0.8 * len(items)):
+        return blocks
+    return [
+        replace(block, text=clues[block].expand(r"\g<clue>Answer: \g<answer>"))
+        if block in clues
+        else block
+        for block in blocks
+    ]
 
 
 def _label_short_answer(block: Block) -> Block:

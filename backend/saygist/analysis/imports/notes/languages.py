@@ -86,6 +86,14 @@ def estimate_english_probability(texts: list[str]) -> float:
     return 1 if is_english_prose(sample) else _rank_latin_languages(sample)["en"]
 
 
+def measure_language_contrast(terms: list[str], meanings: list[str]) -> float:
+    """Returns 0 when both sides are in one language, up to 1 when they clearly are not."""
+    scripts = [{detect_script(text) for text in side} for side in (terms, meanings)]
+    if scripts != [{LATIN}, {LATIN}]:
+        return float(scripts[0].isdisjoint(scripts[1]))
+    return abs(estimate_english_probability(terms) - estimate_english_probability(meanings))
+
+
 def _rank_latin_languages(sample: str) -> dict[str, float]:
     weights: dict[str, float] = dict(_load_identifier().rank(sample))
     weights["en"] *= _ENGLISH_PRIOR

@@ -22,7 +22,7 @@ _TRAILING_EXAMPLE = re.compile(r"(?<=\w)\.? \([A-Z][^()]{20,}[.!?]\)$|\s(?:Examp
 _PAGE_REFERENCE = re.compile(r" \((?:pp?\.|pages?|ch\.|chapter) ?\d[\d ,–-]*\)\.?$", re.I)
 _NUMBERED_SENSE = re.compile(r"(?:^|\s)\d[.)]\s")
 _FOOTNOTE_MARK = re.compile(r"(?<=[\w?.)])\s?[*†‡]{1,3}$")
-_ANSWER_BLANK = re.compile(r"(?<=[.?]) ?_{3,}$|^_{2,} ?\d+[.)] ")
+_ANSWER_BLANK = re.compile(r"(?<=[.?]) ?_{3,}$")
 # A romanization goes in parentheses, which makes it optional in an answer.
 _ROMANIZED_TERM = re.compile(rf"([{CJK}\uac00-\ud7af ]+) \[?([a-zà-ǜ][a-zà-ǜ' -]+)\]?")
 _QUOTED = re.compile(r"[‘'“\"]([^‘’“”\"]+)[’'”\"]")

@@ -12,6 +12,7 @@ from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.entry_pairs import extract_entry_pairs
 from saygist.analysis.imports.notes.labels import resolve_labels
 from saygist.analysis.imports.notes.memorization import merge_duplicates
+from saygist.analysis.imports.notes.packed_entries import split_run_in_lists, transpose_tables
 from saygist.analysis.imports.notes.pair import Pair, PairKind
 from saygist.analysis.imports.notes.question_pairs import extract_question_pairs
 from saygist.analysis.imports.notes.readings import split_reading_entries
@@ -26,6 +27,7 @@ from saygist.analysis.imports.patterns import count_words
 
 _MIN_LIST_LENGTH = 5
 _MAX_FRONT_MATTER_LENGTH = 6
+_MAX_REMARK_WORD_COUNT = 14
 
 
 @dataclass(frozen=True)
@@ -39,7 +41,8 @@ class PairSet:
 
 
 def collect_pairs(blocks: list[Block]) -> PairSet:
-    blocks = resolve_matching_rows(split_reading_entries(resolve_labels(blocks)))
+    blocks = resolve_labels(transpose_tables(split_run_in_lists(blocks)))
+    blocks = resolve_matching_rows(split_reading_entries(blocks))
     questions = list(extract_question_pairs(blocks))
     entries = _extract_lists(blocks, used=set())
     # Phrase lists contain questions, and answers contain colons: the larger reading goes first.
@@ -53,11 +56,11 @@ def collect_pairs(blocks: list[Block]) -> PairSet:
     pairs = max(pairs, extract_alternating_pairs(blocks), key=partial(_measure_coverage, blocks))
     kinds = Counter(pair.kind for pair in pairs)
     kind = kinds.most_common(1)[0][0] if kinds else PairKind.ENTRY
-    coverage = _measure_coverage(blocks, pairs)
+    pairs.sort(key=lambda pair: pair.block_indexes[0])
+    coverage = _measure_coverage(blocks, pairs, _count_remarks(blocks, pairs))
     if kind is PairKind.QUESTION and kinds[kind] >= 0.8 * len(pairs):
         pairs = [pair for pair in pairs if pair.kind is kind]  # The rest are parts of answers.
-    pairs.sort(key=lambda pair: pair.block_indexes[0])
-    pairs = _remove_outliers(pairs)
+    pairs = _remove_last_outlier(_remove_front_matter(blocks, pairs))
     if pairs and pairs[0].kind is PairKind.ENTRY and _is_header_entry(pairs[0]):
         pairs = pairs[1:]
     answer_lengths = [count_words(pair.answer) for pair in pairs] or [0]
@@ -65,19 +68,54 @@ def collect_pairs(blocks: list[Block]) -> PairSet:
     return PairSet(items, kind, coverage, median(answer_lengths))
 
 
-def _remove_outliers(pairs: list[Pair]) -> list[Pair]:
-    """Drops a first or last pair that stands apart in a layout of its own, such as a byline."""
-    if len(pairs) < _MIN_LIST_LENGTH:
+def _count_remarks(blocks: list[Block], pairs: list[Pair]) -> int:
+    """Counts the short lines between the entries of a glossary, if nothing else is between them."""
+    gaps = [
+        [block for block in blocks[a.block_indexes[-1] + 1 : b.block_indexes[0]] if not block.level]
+        for a, b in pairwise(pairs)
+    ]
+    are_remarks = all(
+        len(gap) <= 2 and all(count_words(block.text) <= _MAX_REMARK_WORD_COUNT for block in gap)
+        for gap in gaps
+    )
+    return sum(map(len, gaps)) if are_remarks and len(pairs) > _MIN_LIST_LENGTH else 0
+
+
+def _remove_front_matter(blocks: list[Block], pairs: list[Pair]) -> list[Pair]:
+    """Drops the opening lines that resemble entries, such as a byline or "Level: A2".
+
+    They stand apart from the list, and have another layout or far shorter answers.
+    """
+    if len(pairs) < _MIN_LIST_LENGTH or pairs[0].block_indexes[0] > _MAX_FRONT_MATTER_LENGTH:
         return pairs
-    layout_counts = Counter((pair.kind, pair.separator) for pair in pairs)
+    count = next((i for i in range(1, len(pairs)) if _stand_apart(pairs[i - 1], pairs[i])), 0)
+    if pairs[0].block_indexes == [0] and _has_own_layout(pairs[:1], pairs[1:]):
+        return pairs[1:]  # The title.
+    if not 0 < count <= min(_MAX_FRONT_MATTER_LENGTH, len(pairs) / 4):
+        return pairs
+    levels = [block.level for block in blocks[: pairs[0].block_indexes[0]] if block.level]
+    if count > 1 and levels and sum(block.level == levels[-1] for block in blocks) > 1:
+        return pairs  # They are the first of several sections.
+    opening, others = pairs[:count], pairs[count:]
+    longest = max(count_words(pair.answer) for pair in opening)
+    is_short = 3 * longest <= median(count_words(pair.answer) for pair in others)
+    return others if is_short or _has_own_layout(opening, others) else pairs
 
-    def is_outlier(pair: Pair, gap: int) -> bool:
-        return gap > 1 and layout_counts[pair.kind, pair.separator] == 1
 
-    gaps = [lower.block_indexes[0] - upper.block_indexes[-1] for upper, lower in pairwise(pairs)]
-    start = 1 if is_outlier(pairs[0], gaps[0]) else 0
-    end = -1 if is_outlier(pairs[-1], gaps[-1]) else None
-    return pairs[start:end]
+def _remove_last_outlier(pairs: list[Pair]) -> list[Pair]:
+    """Drops a closing line that resembles an entry, such as "Homework: page 12"."""
+    is_list = len(pairs) >= _MIN_LIST_LENGTH
+    is_outlier = is_list and _stand_apart(*pairs[-2:]) and _has_own_layout(pairs[-1:], pairs[:-1])
+    return pairs[:-1] if is_outlier else pairs
+
+
+def _stand_apart(upper: Pair, lower: Pair) -> bool:
+    return lower.block_indexes[0] - upper.block_indexes[-1] > 1
+
+
+def _has_own_layout(pairs: list[Pair], others: list[Pair]) -> bool:
+    layouts = {(pair.kind, pair.separator) for pair in pairs}
+    return all((pair.kind, pair.separator) not in layouts for pair in others)
 
 
 def _is_header_entry(pair: Pair) -> bool:
@@ -101,7 +139,7 @@ def _collect_indexes(pairs: list[Pair]) -> set[int]:
     return {index for pair in pairs for index in pair.block_indexes}
 
 
-def _measure_coverage(blocks: list[Block], pairs: list[Pair]) -> float:
+def _measure_coverage(blocks: list[Block], pairs: list[Pair], remark_count: int = 0) -> float:
     used = _collect_indexes(pairs)
     start = min(used, default=0)
     # A few short lines above the first pair are the student's name, the date and the title.
@@ -116,4 +154,4 @@ def _measure_coverage(blocks: list[Block], pairs: list[Pair]) -> float:
     if not body:
         return 0
     by_character = sum(length for is_used, length in body if is_used) / sum(n for _, n in body)
-    return (by_character + len(used) / len(body)) / 2
+    return (by_character + len(used) / max(len(body) - remark_count, 1)) / 2

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from itertools import pairwise, takewhile
 
-from saygist.analysis.imports.notes.answer_keys import find_answer_key
+from saygist.analysis.imports.notes.answer_keys import find_answer_key, read_lettered_meanings
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.pair import Pair, PairKind, create_pair
 from saygist.analysis.imports.patterns import (
@@ -29,14 +29,17 @@ _ANSWER_AFTER_BLANK = re.compile(r"(.*___(?!_)[^.?_]*+[.?]) ([^_]+)")
 _TRAILING_LEAD_IN = re.compile(r"(?<=[.!]) [^.!]{1,60}:$")
 _TEST_BANK_FIELDS = re.compile(r"\s(?:PTS|DIF|REF|OBJ|TOP|MSC|NAT|KEY):.*")
 _REFERS_TO_OPTIONS = re.compile(r"\bof (?:the following|these)\b|\bwhich statement\b", re.I)
-_OPTION_REFERENCE = re.compile(r"\(?([a-eA-E])(?:[.)].*| [-–—] .*)?")
+_OPTION_REFERENCE = re.compile(
+    r"(?i:(?:the )?(?:correct )?answer(?: is|:) )?\(?([a-eA-E])(?:[.):,].*| [-–—(].*)?"
+)
+_OPTION_LETTER = re.compile(r"\(?[a-eA-E][.)]?")
 _CORRECT_MARK = re.compile(r"^[*✓✔]\s?|\s?(?:[*✓✔]|\(correct\))$")
 
 
 def extract_question_pairs(blocks: list[Block]) -> Iterator[Pair]:
     key = find_answer_key(blocks)
     blocks = [Block("") if i in key.block_indexes else block for i, block in enumerate(blocks)]
-    starts = _find_questions(blocks, has_key=bool(key.answers))
+    starts = _find_questions(blocks, has_key=bool(key.parts))
     spans = list(pairwise([*starts, len(blocks)] if starts else []))
     answers = [
         _take_answer_blocks([b for b in blocks[i + 1 : stop] if b.text]) for i, stop in spans
@@ -44,18 +47,27 @@ def extract_question_pairs(blocks: list[Block]) -> Iterator[Pair]:
     if len(answers) >= _MIN_REGULAR_COUNT and {len(answer) for answer in answers[:-1]} == {1}:
         # After one-line answers, further unmarked lines are the closing text of the sheet.
         answers[-1][1:] = takewhile(_is_marked, answers[-1][1:])
-    for (start, _), following in zip(spans, answers, strict=True):
+    has_options = sum(bool(_parse_options(answer)) for answer in answers) >= 2
+    key_answers = key.match_answers([_get_question_number(blocks[start]) for start in starts])
+    for start, following, key_answer in zip(starts, answers, key_answers, strict=True):
         label = QUESTION_LABEL.match(blocks[start].text)
         question = blocks[start].text[label.end() if label else 0 :]
-        question, answer = _read_answer(question, following)
-        if entries := key.answers.get(_get_question_number(blocks[start])):
-            answer = _resolve_option(entries.pop(0), following)
+        if key_answer:
+            answer = _resolve_option(key_answer, following)
+            if answer == key_answer:
+                answer = read_lettered_meanings(blocks, start).get(answer.lower(), answer)
+        elif key.parts and not any(ANSWER_LABEL.match(block.text) for block in following):
+            continue
+        else:
+            question, answer = _read_answer(question, following)
+        if has_options and _OPTION_LETTER.fullmatch(answer) and not _parse_options(following):
+            continue  # The options were not read, and the letter alone is no answer.
         if _REFERS_TO_OPTIONS.search(question) and (options := _parse_options(following)):
             choices = (_CORRECT_MARK.sub("", option) for _, option in sorted(options.items()))
             question += f" ({'; '.join(choices)})"
         indexes = [*range(start, start + 1 + len(following))]
         if start == starts[0]:
-            indexes += key.block_indexes  # The key counts as read, once.
+            indexes += sorted(key.block_indexes)  # The key counts as read, once.
         if pair := create_pair(question, answer, PairKind.QUESTION, indexes):
             yield pair
 
@@ -70,7 +82,9 @@ def _find_questions(blocks: list[Block], has_key: bool) -> list[int]:
     answered = [
         index - 1
         for index, block in enumerate(blocks)
-        if index and not block.level and not block.marker and ANSWER_LABEL.match(block.text)
+        if index
+        and not (block.level or block.marker or OPTION_MARKER.match(blocks[index - 1].marker))
+        and ANSWER_LABEL.match(block.text)
     ]
     if len(labelled) >= 3:
         # OCR can lose a label, and the answer's label then shows where the question is.
@@ -131,9 +145,11 @@ def _asks_question(block: Block) -> bool:
 def _take_answer_blocks(blocks: list[Block]) -> list[Block]:
     """Stops at a heading, or at the first unmarked line after a list of answers."""
     taken: list[Block] = []
-    for block in blocks[:_MAX_ANSWER_BLOCK_COUNT]:
+    blocks = blocks[:_MAX_ANSWER_BLOCK_COUNT]
+    label_index = next((i for i, block in enumerate(blocks) if ANSWER_LABEL.match(block.text)), 0)
+    for index, block in enumerate(blocks):
         is_labelled = ANSWER_LABEL.match(block.text) is not None
-        ends_list = taken and taken[0].marker and not block.marker
+        ends_list = taken and taken[0].marker and not block.marker and index > label_index
         is_label_line = taken and count_words(block.text) <= 5 and block is blocks[-1]
         is_subheading = is_label_line and not _is_marked(block) and block.text[-1].isalnum()
         if not is_labelled and (ends_list or is_subheading or (block.level and taken)):

@@ -9,11 +9,12 @@ from saygist.analysis.imports.notes.titles import (
     DATE,
     MAX_TITLE_LENGTH,
     UNIT_LABEL,
+    WEEKDAY,
     is_administrative,
 )
 from saygist.analysis.imports.patterns import count_words
 
-_UNIT_HEADER = re.compile(r"(?:week|wk|unit|module|lecture|lesson|session|class|day)", re.I)
+_UNIT_HEADER = re.compile(r"week|wk|unit|module|lec|lesson|session|class|day|meeting|no\.?$", re.I)
 _TIME_HEADER = re.compile(r"dates?|weeks?|wk|term|semester", re.I)
 _SEASON = re.compile(r"(?:spring|summer|autumn|fall|winter|term) ?\d", re.I)
 _TOPIC_HEADER = re.compile(r"topics?|themes?|subjects?|titles?|content|material", re.I)
@@ -23,13 +24,14 @@ _TOPIC_LIST_HEADING = re.compile(
     re.I,
 )
 _SKIPPED_HEADER = re.compile(r"reading|due|homework|assignment|date", re.I)
+_TEST_HEADER = re.compile(r"definition|meaning|translation|english|answer", re.I)
 _SCHEDULE_NAME = re.compile(
     r"\b(?:schedule|timetable|calendar|syllabus|(?:study|revision) plan(?:ner)?)\b", re.I
 )
 _OUTLINE_TITLE = re.compile(r"\b(?:course outline|syllabus|curriculum|study plan|roadmap)\b", re.I)
 _COURSE_CODE = re.compile(r"\b[A-Z]{2,4} ?\d{3}")
 _MIN_DATED_ROW_COUNT = 3
-_WEEKDAY = re.compile(r"(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b", re.I)
+_WEEKDAY = re.compile(WEEKDAY, re.I)
 
 
 def read_schedule(blocks: list[Block]) -> list[Section]:
@@ -43,7 +45,8 @@ def read_schedule(blocks: list[Block]) -> list[Section]:
     header = [] if _is_unit_cell(rows[start][0]) else rows[start]
     sections = []
     for cells in rows[start + bool(header) :]:
-        is_unit = _is_unit_cell(cells[0]) or cells[0][:1].isdecimal()
+        unit = next(filter(None, cells))  # A week's cell can span the rows of its classes.
+        is_unit = _is_unit_cell(unit) or unit[0].isdecimal()
         labelled = [
             (header[index] if index < len(header) else "", cell)
             for index, cell in enumerate(cells)
@@ -116,8 +119,11 @@ def _is_unit_cell(cell: str) -> bool:
 
 
 def _is_schedule_start(cells: list[str]) -> bool:
+    if any(map(_TEST_HEADER.match, cells)):
+        return False
+    first = cells[0].replace(" ", "")  # A narrow column breaks its label: "Wee k".
     has_topic = any(_TOPIC_HEADER.search(cell) for cell in cells if count_words(cell) <= 3)
     # Beside a column of dates or weeks, a column such as "Lecture" holds the topics.
-    has_topic |= bool(_TIME_HEADER.fullmatch(cells[0])) and any(map(_UNIT_HEADER.match, cells[1:]))
-    has_unit = _UNIT_HEADER.match(cells[0]) or _TIME_HEADER.fullmatch(cells[0]) or cells[0] == "#"
+    has_topic |= bool(_TIME_HEADER.fullmatch(first)) and any(map(_UNIT_HEADER.match, cells[1:]))
+    has_unit = _UNIT_HEADER.match(first) or _TIME_HEADER.fullmatch(first) or first == "#"
     return bool(has_unit and has_topic) or (len(cells) > 2 and bool(UNIT_LABEL.match(cells[0])))

@@ -36,9 +36,11 @@ class Division(Enum):
 
 def divide_notes(blocks: list[Block]) -> tuple[list[Section], Division]:
     by_heading = _divide_by_headings(blocks)
-    if len(units := _divide_by_unit_labels(blocks)) >= _MIN_UNIT_COUNT:
+    units, schedule = _divide_by_unit_labels(blocks), read_schedule(blocks)
+    # A few labelled parts may only group the rows of the schedule.
+    if len(units) >= max(_MIN_UNIT_COUNT, len(schedule) / 2):
         return _limit_count(units), Division.UNITS
-    if len(schedule := read_schedule(blocks)) >= _MIN_UNIT_COUNT:
+    if len(schedule) >= _MIN_UNIT_COUNT:
         # A syllabus often expands each row of its schedule under a heading.
         titles = {str(section.title).casefold() for section in schedule}
         match_count = sum(str(section.title).casefold() in titles for section in by_heading)
@@ -79,14 +81,8 @@ def _divide_by_unit_labels(blocks: list[Block]) -> list[Section]:
 
 
 def _create_unit(heading: Block, following: list[Block]) -> Section:
-    end = next(
-        (
-            index
-            for index, block in enumerate(following)
-            if index and 0 < block.level <= (heading.level or 9) and is_administrative(block.text)
-        ),
-        len(following),
-    )
+    ends = (i for i, block in enumerate(following) if i and _ends_unit(block, heading))
+    end = next(ends, len(following))
     body, title = following[:end], clean_heading(heading.text)
     if (UNIT_LABEL.fullmatch(title) or DATE.fullmatch(title)) and body:
         return create_titled_section(re.sub(r"^Topics?: ", "", body[0].text), body[1:])
@@ -94,6 +90,11 @@ def _create_unit(heading: Block, following: list[Block]) -> Section:
         return Section(title, body)
     label = UNIT_LABEL.match(heading.text)
     return create_titled_section(heading.text[label.end() if label else 0 :], body)
+
+
+def _ends_unit(block: Block, heading: Block) -> bool:
+    is_sibling = 0 < block.level <= (heading.level or 9)
+    return 0 < block.level < heading.level or (is_sibling and is_administrative(block.text))
 
 
 def _divide_by_headings(blocks: list[Block]) -> list[Section]:

@@ -11,7 +11,9 @@ from saygist.analysis.imports.patterns import SENTENCE_END, count_words
 _MAX_SENTENCE_WORD_COUNT = 70
 _MIN_PROSE_WORD_COUNT = 70
 _ASSIGNMENT = re.compile(
-    r"(?:read(?:ings?)?|due|homework|hw|assignments?|name|date):|read (?:ch|pp?\b|pages?)", re.I
+    r"(?:read(?:ings?)?|due|homework|hw|assignments?|name|date):|read (?:ch|pp?\b|pages?)"
+    r"|.{0,40}\bdue\b(?! to| process| diligence).{0,30}$",
+    re.I,
 )
 _FORMULA_CONTINUATION = re.compile(r"(?:where|with|or|and|for|then|which|such that) ")
 _YEAR = re.compile(r"\d{4}")

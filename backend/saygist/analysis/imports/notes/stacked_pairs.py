@@ -5,11 +5,7 @@ from statistics import median
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.entry_lines import NOT_A_TERM, is_example
-from saygist.analysis.imports.notes.languages import (
-    LATIN,
-    detect_script,
-    estimate_english_probability,
-)
+from saygist.analysis.imports.notes.languages import measure_language_contrast
 from saygist.analysis.imports.notes.pair import Pair, PairKind, clean_term, create_pair
 from saygist.analysis.imports.patterns import OPTION_MARKER, SENTENCE_END, count_words, starts_entry
 
@@ -83,7 +79,7 @@ def extract_unseparated_pairs(blocks: list[Block]) -> Iterator[Pair]:
     layouts = [(indexes[::2], indexes[1::2]), (indexes[:half], indexes[half:])]
 
     def measure_contrast(layout: tuple[list[int], list[int]]) -> float:
-        return _measure_language_contrast(*([blocks[i].text for i in side] for side in layout))
+        return measure_language_contrast(*([blocks[i].text for i in side] for side in layout))
 
     layout = max(layouts, key=measure_contrast)
     if measure_contrast(layout) < _MIN_LANGUAGE_CONTRAST:
@@ -92,14 +88,6 @@ def extract_unseparated_pairs(blocks: list[Block]) -> Iterator[Pair]:
         question, answer = blocks[term].text, blocks[meaning].text
         if pair := create_pair(question, answer, PairKind.ENTRY, [term, meaning]):
             yield pair
-
-
-def _measure_language_contrast(terms: list[str], meanings: list[str]) -> float:
-    """Returns 0 when both sides are in one language, up to 1 when they clearly are not."""
-    scripts = [{detect_script(text) for text in side} for side in (terms, meanings)]
-    if scripts != [{LATIN}, {LATIN}]:
-        return float(scripts[0].isdisjoint(scripts[1]))
-    return abs(estimate_english_probability(terms) - estimate_english_probability(meanings))
 
 
 def _has_example(blocks: list[Block], term_index: int) -> bool:
@@ -114,7 +102,7 @@ def _starts_bullet_list(blocks: list[Block]) -> bool:
 
 def _is_term(block: Block) -> bool:
     is_entry = starts_entry(block.text) and block.text[-1] not in ":)"
-    if count_words(block.text) > 6 or OPTION_MARKER.match(block.text):
+    if count_words(block.text) > 6 or OPTION_MARKER.match(block.marked_text):
         return False
     is_sentence = SENTENCE_END.search(clean_term(block.text))
     is_label = not (block.is_row or is_entry or is_sentence)

@@ -19,17 +19,25 @@ UNIT_LABEL = re.compile(
     r"(?:\d{1,2}(?:[-–&]\d{1,2})?|[IVX]{1,4}|one|two|three|four|five|six|seven|eight|nine|ten)\b",
     re.I,
 )
-_MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?"
-DATE = re.compile(
-    rf"\(?(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? )?(?:{_MONTH} \d{{1,4}}(?:st|nd|rd|th)?"
-    rf"(?: ?[-–&,] ?\d{{1,4}})?|\d{{1,2}} {_MONTH}(?: \d{{4}})?|\d{{1,2}}/\d{{1,2}}"
-    r"(?:/\d{2,4})?)\b\)?",
-    re.I,
+_MONTH = (
+    r"(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?"
+    r"|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b\.?"
 )
+WEEKDAY = r"(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b"
+_DAY_NUMBER = r"\d{1,2}(?:st|nd|rd|th)?"
+_DAY = (
+    rf"(?:{WEEKDAY}\.?,? )?(?:{_MONTH} (?:\d{{4}}|{_DAY_NUMBER})"
+    rf"|(?:\d{{1,2}} ?[-–] ?)?{_DAY_NUMBER} {_MONTH}(?: \d{{4}})?"
+    r"|\d{1,2}/\d{1,2}(?:/\d{2,4})?)"
+)
+# One day, or a range of days.
+DATE = re.compile(rf"\(?{_DAY}(?: ?[-–&,] ?(?:{_DAY}|\d{{1,4}}))?\b\)?", re.I)
+_TRAILING_DATE = re.compile(rf" (?=\()(?!.*\d{{4}}){DATE.pattern}$", re.I)
 _FULL_DATE = re.compile(rf"{DATE.pattern}(?:,? \d{{4}})?", re.I)
 _DATED_PREFIX = re.compile(r"(?:\w+ ){1,2}\d{1,2}/\d{1,2}(?:/\d{2,4})? ?[-–—:] (?=\w)")
 _DURATION = re.compile(r" [(\[]\d+ ?(?:hours?|hrs?|lectures?|weeks?|periods?)\.?[)\]]$", re.I)
 _WORKSHEET_LABEL = re.compile(r"vocab\w*|word list|key terms|glossary|test bank|worksheet", re.I)
+_NUMBERED_TITLE = re.compile(r"[^\W\d]{4,} \d{1,2}: ")
 _FORM_LINE = re.compile(r"(?:name|date):.*(?:date|period|class):", re.I)
 _SECTION_NUMBER = re.compile(r"(?:\d{1,2}(?:\.\d{1,2})*\.?|[IVX]{1,4}\.?(?= [A-Z])|[A-H][.:])\s+")
 _DOCUMENT_LABEL = re.compile(
@@ -60,21 +68,23 @@ _ADMINISTRATIVE = re.compile(
     r"|preface|about the authors?|wrap(?:ping)?[ -]up|evaluation|exams?|quizzes|projects?)\W*"
     r"|(?:grading|late|attendance|course|class|university|make-?up|collaboration|honou?r) "
     r"(?:polic\w+|work|scale|code).*|academic (?:integrity|honesty).*|.*\baccommodations?\b.*"
-    r"|what you(?: will|['’]ll) learn|no class.*|reading week",
+    r"|announcements|reminders|students with disabilities|(?:use of )?(?:generative )?ai policy"
+    r"|use of (?:generative )?ai|mental health and well(?:ness|-?being)|title ix"
+    r"|.*\bdue|what you(?: will|['’]ll) learn|no class.*|reading week",
     re.I,
 )
-# A heading that has an event word, and otherwise only these modifiers, is a week without teaching.
+# A heading that has an event word, and otherwise only these modifiers, teaches no subject.
 _EVENT_WORDS = parse_words(
     """
     exam exams examination midterm midterms final finals quiz review revision break recess holiday
-    holidays presentations no rest mock past
+    holidays presentations no rest mock past syllabus welcome course catch
     """
 )
 _EVENT_MODIFIERS = parse_words(
     """
-    and for in of the class classes lecture day week session term half mid unit course student group
+    and for in of the class classes lecture day week session term half mid unit student group
     project projects paper papers practice test due spring summer fall autumn winter reading study
-    thanksgiving easter christmas i ii iii
+    thanksgiving easter christmas i ii iii up to intro introduction introductions overview
     """
 )
 
@@ -101,7 +111,7 @@ def clean_heading(heading: str) -> str:
             is_one_phrase = prefix is not _SECTION_NUMBER and rest[0].islower()
             needs_label = prefix is UNIT_LABEL and _WORKSHEET_LABEL.fullmatch(rest)
             text = text if needs_label or (is_one_phrase and text[match.end()] == " ") else rest
-    text = " ".join(text.split()).rstrip(" :.–—-")
+    text = " ".join(_TRAILING_DATE.sub("", text).split()).rstrip(" :.–—-")
     if len(text) > MAX_TITLE_LENGTH:
         text = text.partition(" (")[0]
     if len(text) > MAX_TITLE_LENGTH:
@@ -127,7 +137,8 @@ def find_title_index(blocks: list[Block]) -> int | None:
             index <= 1
             and count_words(block.text) <= 10
             and block.text[0].isalnum()
-            and not (SENTENCE_END.search(block.text) or starts_entry(block.text))
+            and not SENTENCE_END.search(block.text)
+            and (_NUMBERED_TITLE.match(block.text) or not starts_entry(block.text))
         )
         has_word = re.search(r"[^\W\d]\w", block.text) and not DATE.fullmatch(block.text)
         if (block.level or is_plain_title) and has_word and not is_label:
