@@ -115,6 +115,20 @@ describe('email sign-in', () => {
 
     expect(server.requests.filter(({ route }) => route === 'POST /auth/code')).toHaveLength(2);
   });
+
+  test('returns a user whose token expired to the previous screen', async () => {
+    const { server, user } = await renderApp({
+      arrange: (_, device) => void device.services.tokenStorage.deleteToken(),
+    });
+    server.handle('POST /auth/verify', () => ({ body: { token: 'new', user, isNewUser: false } }));
+    await pressButton('Settings');
+    await pressButton('Sign in');
+    await pressButton('Send code');
+
+    await enterCode();
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
 });
 
 describe('social sign-in', () => {

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 
 /** The navigation actions of Android's back button and of iOS's swipe. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
@@ -10,4 +10,15 @@ export function useSystemBack(onBack: () => void): void {
     if (BACK_ACTION_TYPES.includes(action.type)) onBack();
     else navigation.dispatch(action);
   });
+}
+
+/** Returns a function that closes the screen, where `useSystemBack` would intercept `goBack`. */
+export function useCloseScreen(): () => void {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  return () =>
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter((route) => route.key !== key);
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
 }
