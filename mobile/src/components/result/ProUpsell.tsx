@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsStoreAvailable } from '../../hooks/useIsStoreAvailable';
 import { t } from '../../locales/i18n';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -7,8 +6,6 @@ import { ListRow } from '../ui/ListRow';
 
 export function ProUpsell() {
   const navigation = useNavigation();
-  const isStoreAvailable = useIsStoreAvailable();
-  if (!isStoreAvailable) return null;
   return (
     <Card variant="list">
       <ListRow
