@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Benefit } from '../components/onboarding/Benefit';
-import { LegalLinks } from '../components/settings/LegalLinks';
 import { SocialSignInButtons } from '../components/social/SocialSignInButtons';
 import { AppText } from '../components/ui/AppText';
 import { BrandMark } from '../components/ui/BrandMark';
 import { Button } from '../components/ui/Button';
+import { LegalLinks } from '../components/ui/LegalLinks';
 import { Screen } from '../components/ui/Screen';
 import { useIsShort } from '../hooks/useIsShort';
 import { t } from '../locales/i18n';

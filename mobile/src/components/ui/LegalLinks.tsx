@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { t } from '../../locales/i18n';
-import { useStyles } from '../../styles/settings/LegalLinks.styles';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { useStyles } from '../../styles/ui/LegalLinks.styles';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
 
