@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { buildSummary } from '../../test/factories';
 import { buildBook, buildProgram, buildUserTopic, STEP_TOPICS } from '../../test/planFactories';
@@ -144,6 +145,14 @@ describe('the form', () => {
 
     expect(screen.getByDisplayValue('how vaccines work')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Import notes instead' })).toBeOnTheScreen();
+  });
+
+  test('tells a screen reader that a goal is not covered', async () => {
+    await openPreview(NOT_COVERED_REPLY);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Our library doesn’t cover this yet',
+    );
   });
 
   test('plans a nearest subject on a tap', async () => {

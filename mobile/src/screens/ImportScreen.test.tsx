@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildTopic } from '../../test/factories';
 import {
   buildImport,
@@ -177,6 +178,14 @@ describe('analysis', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('Working on your notes')).toBeOnTheScreen();
+  });
+
+  test('tells a screen reader why an import failed', async () => {
+    const error = { code: 'unreadable_pages', message: 'We couldn’t read page 3.' };
+
+    await openImport({ ...ANALYZING, status: 'failed', error });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(error.message);
   });
 
   test('replaces a failed PDF in one tap', async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
@@ -68,6 +69,7 @@ interface NotCoveredCardProps {
 export function NotCoveredCard({ nearestSubjects, onChoose }: NotCoveredCardProps) {
   const navigation = useNavigation();
   const hasSubjects = nearestSubjects.length > 0;
+  useAnnouncement(t('goal.notCovered.title'));
   return (
     <Card>
       <View role="alert" style={layout.tightStack}>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useDiscardImport, useRebuild } from '../../hooks/imports/useImportCommands';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useApp';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -28,6 +29,8 @@ export function ImportFailure({ job, onPickPdf }: ImportFailureProps) {
   const rebuild = useRebuild();
   const retry = useAsyncAction(() => retryImport(account));
   const isBusy = retry.isRunning || rebuild.isRunning;
+  const reason = job.error?.message ?? t('common.errors.unexpected');
+  useAnnouncement(reason);
 
   /** Photos are kept, because only some of them may need replacing. */
   function changeNotes(): void {
@@ -72,7 +75,7 @@ export function ImportFailure({ job, onPickPdf }: ImportFailureProps) {
         <AppText role="heading" variant="heading">
           {t('imports.failure.heading')}
         </AppText>
-        <AppText role="alert">{job.error?.message ?? t('common.errors.unexpected')}</AppText>
+        <AppText role="alert">{reason}</AppText>
       </Card>
       {job.extractedText !== null && (
         <>
