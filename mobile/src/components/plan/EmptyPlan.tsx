@@ -1,17 +1,12 @@
-import { useStore } from 'zustand';
-import { useAccount } from '../../hooks/useAccount';
+import { useIsAwaitingFirstPull } from '../../hooks/sync/useIsAwaitingFirstPull';
 import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 import { EmptyPlanPrompt } from './AddToPlan';
 
 const PROGRAM_CARD_HEIGHT = 280;
 const ROW_CARD_HEIGHT = 76;
 
-/** A new phone shows skeletons until its first pull succeeds or fails. */
 export function EmptyPlan() {
-  const isLoading = useStore(
-    useAccount().sync,
-    ({ hasPulled, isServerReachable }) => !hasPulled && isServerReachable === null,
-  );
+  const isLoading = useIsAwaitingFirstPull();
   if (!isLoading) return <EmptyPlanPrompt />;
   return (
     <SkeletonGroup>

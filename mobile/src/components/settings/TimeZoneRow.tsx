@@ -1,5 +1,5 @@
 import { useAccount, useUser } from '../../hooks/useAccount';
-import { useClockValue } from '../../hooks/useClockValue';
+import { useDeviceTimeZone } from '../../hooks/useDeviceTimeZone';
 import { formatTimeZone } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { switchTimeZone } from '../../store/profileActions';
@@ -7,15 +7,10 @@ import { ListRow } from '../ui/ListRow';
 import { RowIcon } from '../ui/RowIcon';
 import { RowNotice } from '../ui/RowNotice';
 
-const TIME_ZONE_CHECK_INTERVAL_MS = 60_000;
-
 export function TimeZoneRow() {
   const account = useAccount();
   const { timezone } = useUser();
-  const deviceTimeZone = useClockValue(
-    () => account.services.clock.getTimeZone(),
-    TIME_ZONE_CHECK_INTERVAL_MS,
-  );
+  const deviceTimeZone = useDeviceTimeZone();
   const zone = formatTimeZone(deviceTimeZone);
   return (
     <>

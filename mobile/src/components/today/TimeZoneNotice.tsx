@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useUser } from '../../hooks/useAccount';
-import { useForeground } from '../../hooks/useForeground';
+import { useDeviceTimeZone } from '../../hooks/useDeviceTimeZone';
 import { formatTimeZone } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { switchTimeZone } from '../../store/profileActions';
@@ -9,11 +8,9 @@ import { Notice } from '../ui/Notice';
 
 export function TimeZoneNotice() {
   const account = useAccount();
-  const { clock } = account.services;
   const { timezone } = useUser();
   const declinedTimeZone = useStore(account.profile, (state) => state.declinedTimeZone);
-  const [deviceTimeZone, setDeviceTimeZone] = useState(timezone);
-  useForeground(() => setDeviceTimeZone(clock.getTimeZone()));
+  const deviceTimeZone = useDeviceTimeZone();
 
   if (deviceTimeZone === timezone || deviceTimeZone === declinedTimeZone) return null;
   const device = formatTimeZone(deviceTimeZone);

@@ -1,6 +1,10 @@
 import { useRef, useState } from 'react';
 import { logWarning } from '../../services/logging';
-import type { PermissionStatus, TranscriptionSupport } from '../../services/speech/speechRecorder';
+import {
+  canRecognizeSpeech,
+  type PermissionStatus,
+  type TranscriptionSupport,
+} from '../../services/speech/speechRecorder';
 import { useIsOnline, useServerConfig, useServices } from '../useApp';
 import { useForeground } from '../useForeground';
 
@@ -35,8 +39,7 @@ export function useRecorderAvailability() {
     });
   });
 
-  const canPhoneTranscribe =
-    status?.support === 'onDevice' || (status?.support !== 'none' && isOnline);
+  const canPhoneTranscribe = status !== null && canRecognizeSpeech(status.support, isOnline);
 
   function findBlocker(): RecorderBlocker | null {
     if (!status) return null;

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { listDayResults } from '../../domain/progress/dayResults';
 import { getAssignedTopicId, MAX_REROLL_COUNT } from '../../domain/topics/dailyTopic';
 import { ensureDailyTopic } from '../../store/dailyTopicActions';
+import { useIsAwaitingFirstPull } from '../sync/useIsAwaitingFirstPull';
 import { useAccount, useIsPro, useSessions, useToday, useTopic } from '../useAccount';
 
 export function useDailyTopic() {
@@ -13,10 +14,7 @@ export function useDailyTopic() {
   const assignment = useStore(account.practice, (state) => state.assignment);
   const category = useStore(account.practice, (state) => (isPro ? state.category : null));
   // On a new phone the choice waits for the history, so that it can exclude recent topics.
-  const canChoose = useStore(
-    account.sync,
-    (state) => state.hasPulled || state.isServerReachable !== null,
-  );
+  const canChoose = !useIsAwaitingFirstPull();
   const topic = useTopic(getAssignedTopicId(assignment, category));
 
   useLayoutEffect(() => {

@@ -15,7 +15,7 @@ import {
   type RecognizerSupport,
   requestSpeechPermissions,
 } from './deviceRecognizerSupport';
-import type { CaptureOptions, SpeechRecorder } from './speechRecorder';
+import { canRecognizeSpeech, type CaptureOptions, type SpeechRecorder } from './speechRecorder';
 
 /** Switching to plain audio later than this would silently drop part of the explanation. */
 const FALLBACK_WINDOW_MS = 2000;
@@ -70,7 +70,7 @@ async function openMicrophone(
   listener: CaptureListener,
 ): Promise<CaptureSource> {
   const { support, locale } = await getRecognizerSupport();
-  const canRecognize = support === 'onDevice' || (support !== 'none' && isOnline);
+  const canRecognize = canRecognizeSpeech(support, isOnline);
   try {
     const source = await (canRecognize
       ? openRecognizerWithFallback(dependencies, { support, locale, vocabulary }, listener)

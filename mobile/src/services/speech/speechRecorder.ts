@@ -8,6 +8,10 @@ export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
  */
 export type TranscriptionSupport = 'onDevice' | 'downloadable' | 'network' | 'none';
 
+export function canRecognizeSpeech(support: TranscriptionSupport, isOnline: boolean): boolean {
+  return support === 'onDevice' || (support !== 'none' && isOnline);
+}
+
 export interface CaptureOptions {
   /** Technical terms that bias the recognizer. */
   vocabulary: string[];
