@@ -26,7 +26,7 @@ export function ProgramPreview({ steps, books, onChange }: ProgramPreviewProps) 
     <>
       <Section
         title={t('imports.preview.heading')}
-        detail={t('imports.preview.stepCount', { count: steps.length })}
+        detail={t('plan.program.stepCount', { count: steps.length })}
       >
         <ListCard>
           {steps.map(({ topicIndex, title }, index) => (

@@ -19,9 +19,9 @@ function listImportDetails(record: ImportSummary, timeZone: string): (string | n
   const pageCountText = pageCount > 0 ? t('settings.saved.pageCount', { count: pageCount }) : null;
   return [
     status === 'accepted'
-      ? classification && t(`settings.saved.classification.${classification}`)
+      ? classification && t(`imports.preview.type.${classification}`)
       : t(`settings.saved.status.${status}`),
-    record.kind === 'photos' ? t('settings.saved.photoCount', { count: fileCount }) : pageCountText,
+    record.kind === 'photos' ? t('imports.photoCount', { count: fileCount }) : pageCountText,
     formatLocalDate(getLocalDate(Date.parse(record.createdAt), timeZone), DATE_PATTERN),
   ];
 }
@@ -32,8 +32,8 @@ function listDetails({ kind, record }: SavedItem, timeZone: string): (string | n
       return listImportDetails(record, timeZone);
     case 'program':
       return [
-        t('settings.saved.stepCount', { count: record.steps.length }),
-        t(`settings.saved.origin.${record.origin}`),
+        t('plan.program.stepCount', { count: record.steps.length }),
+        t(`plan.program.origin.${record.origin}`),
       ];
     case 'topic':
       return [t(`common.category.${record.category}`), formatDifficulty(record.difficulty)];
