@@ -30,6 +30,12 @@ def test_a_misconception_is_quoted_and_corrected():
     assert mistake.certainty is MistakeCertainty.ERROR
 
 
+def test_the_quote_of_a_mistake_excludes_the_next_clause():
+    [mistake] = score_with_claim(f"{MISCONCEPTION} and doctors give it to babies").misconceptions
+
+    assert mistake.quote == MISCONCEPTION
+
+
 def test_a_misconception_costs_four_points_of_accuracy():
     assert score_with_claim(MISCONCEPTION).accuracy == score_transcript().accuracy - 4
 
