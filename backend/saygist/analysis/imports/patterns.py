@@ -12,6 +12,8 @@ RIGHT_TO_LEFT = "\u0590-\u08ff"
 CJK_CHARACTER = re.compile(f"[{CJK}]")
 WORD = re.compile(rf"[^\W\d_]{{3}}|[{CJK}]")
 TRANSCRIPTION = rf"[/\[](?=[^/\]]{{0,30}}[{PHONETIC_LETTERS}])[^/\]]{{1,40}}[/\]]"
+# The marks that an exam question is worth.
+MARK_COUNT = re.compile(r"[(\[]\d{1,2} (?i:marks?|points?|pts?\.?)[)\]]|\[\d{1,2}\]")
 OPTION_MARKER = re.compile(r"\(?[a-eA-E][.)]\s*")
 _NUMBER = r"\(?\d{1,3}[.)]|\(?[a-hA-H]\)|[a-h]\.|\(?[ivx]{1,4}[.)]"
 LIST_MARKER = re.compile(

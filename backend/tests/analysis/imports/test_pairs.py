@@ -302,7 +302,14 @@ def test_keeps_a_short_first_section_in_a_layout_of_its_own():
     assert len(extract_pairs(f"## Verbs\n{verbs}\n## Nouns\n{nouns}")) == len(VOCABULARY) + 2
 
 
-@pytest.mark.parametrize("line", ["Reminder: bring a pencil", "Homework: pages 7 and 8"])
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Reminder: bring a pencil",
+        "Homework: pages 7 and 8",
+        "© 2025 Gene Press: all rights reserved",
+    ],
+)
 def test_makes_no_pair_of_class_logistics(line):
     assert extract_pairs(f"{format_lines('{}: {}', GLOSSARY)}\n{line}") == GLOSSARY
 
@@ -339,3 +346,13 @@ def test_splits_an_unseparated_definition_that_opens_with_a_participle():
     rows = [("Diploid", "Having two sets of chromosomes."), *GLOSSARY[1:]]
 
     assert extract_pairs(format_lines("{} {}", rows)) == rows
+
+
+def test_makes_no_pair_of_a_tip_directly_below_a_table():
+    text = format_lines("{}\t{}", VOCABULARY) + "\nConsejo: learn the article too"
+
+    assert extract_pairs(text) == VOCABULARY
+
+
+def test_removes_the_chapter_number_after_a_definition():
+    assert extract_pairs(format_lines("{0}: {1} ({n})", GLOSSARY)) == GLOSSARY

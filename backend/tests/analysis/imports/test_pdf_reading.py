@@ -318,3 +318,19 @@ def test_joins_a_table_row_that_a_page_break_splits(read_lines):
     lines = read_lines([first, PageBreak(), second])
 
     assert lines[2] == "Stem cell\tA cell that can turn into other kinds."
+
+
+def test_removes_the_marks_in_the_margin_of_an_exam(read_lines):
+    rows = [(f"{n}. What is a {term}?", f"[{n}]") for n, (term, _) in enumerate(GLOSSARY, start=1)]
+
+    assert read_lines([create_table(rows, [420, 40])]) == [question for question, _ in rows]
+
+
+def test_removes_a_page_number_far_above_the_edge(tmp_path, read_files):
+    canvas = Canvas(str(tmp_path / "notes.pdf"))
+    for index, (term, meaning) in enumerate(VOCABULARY):
+        canvas.drawString(72, 400 - 16 * index, f"{term}: {meaning}")
+    canvas.drawString(300, 145, "7")
+    canvas.save()
+
+    assert "7" not in read_files(tmp_path / "notes.pdf").text

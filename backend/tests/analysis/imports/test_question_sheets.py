@@ -232,3 +232,9 @@ def test_reads_clues_with_their_answers_in_parentheses():
     rows = [(f"Clue for {meaning[:-1].lower()}", term) for term, meaning in GLOSSARY]
 
     assert extract_pairs(format_lines("{n}. {} ({})", rows)) == rows
+
+
+def test_reads_only_the_answer_column_of_a_key_table():
+    key = "# Answers\nItem\tAnswer\tPage\n" + format_lines("{n}\tb\t10{n}", QUESTIONS)
+
+    assert extract_pairs(f"{format_lines(OPTIONS, QUESTIONS)}\n{key}") == QUESTIONS

@@ -1,7 +1,7 @@
 import pytest
 
 from saygist.analysis.imports.contracts import Classification
-from tests.analysis.imports.documents import VOCABULARY
+from tests.analysis.imports.documents import GLOSSARY, VOCABULARY
 from tests.analysis.imports.notes import analyze_text, format_lines, list_step_titles
 
 TITLES = ["Scarcity", "Elasticity", "Monopoly", "Oligopoly", "Tariffs", "The crash of October 1929"]
@@ -82,3 +82,16 @@ def test_keeps_a_word_list_with_week_and_topic_columns_a_test():
     text = "Week\tTopic\tSpanish\tEnglish\n" + format_lines("{n}\tHome\t{}\t{}", VOCABULARY)
 
     assert analyze_text(text).classification is Classification.TEST
+
+
+@pytest.mark.parametrize("day", ["Tu 1/{n}", "W Feb {n}", "L{n}"])
+def test_reads_a_schedule_whose_days_are_abbreviated(day):
+    rows = format_lines(day + "\t{}", ROWS)
+
+    assert list_step_titles(f"{OPENING}Date\tTopic\n{rows}") == TITLES
+
+
+def test_keeps_a_syllabus_whose_policies_resemble_entries_a_program():
+    policies, rows = format_lines("{}: {}", GLOSSARY), format_lines("1/{n}\t{}", ROWS[:3])
+
+    assert list_step_titles(f"{policies}\n## Class schedule\nDate\tTopic\n{rows}") == TITLES[:3]

@@ -10,6 +10,7 @@ from saygist.analysis.imports.patterns import (
     ANSWER_LABEL,
     CJK,
     LIST_MARKER,
+    MARK_COUNT,
     QUESTION_LABEL,
     RIGHT_TO_LEFT,
 )
@@ -27,7 +28,11 @@ _UNSPACED_PAIR = re.compile(f"[{CJK}][{CJK}(]|[)][{CJK}]")
 def build_rows(page: PageLayout) -> list[Row]:
     groups = _split_at_tab_stops(_group_adjacent_words(page))
     fragments = [_create_fragment(words, index) for index, words in enumerate(groups)]
-    return [_attach_list_markers(row) for row in group_rows(fragments)]
+    # Marks in the right margin would make the questions of an exam a table.
+    rows = (
+        row[:-1] if MARK_COUNT.fullmatch(row[-1].text) else row for row in group_rows(fragments)
+    )
+    return [_attach_list_markers(row) for row in rows if row]
 
 
 def group_rows(fragments: list[Fragment]) -> list[Row]:

@@ -9,6 +9,7 @@ from statistics import median
 from saygist.analysis.imports.layout.geometry import PageLayout, Row
 
 _MARGIN_SHARE = 0.16
+_PAGE_NUMBER_MARGIN_SHARE = 0.2  # LaTeX sets it far above the edge of an A4 page.
 _MAX_MARGIN_ROW_COUNT = 3
 _FOOTER_SHARE = 0.075
 # The default header of a browser or a spreadsheet program.
@@ -92,7 +93,9 @@ def _find_margin_rows(page: PageLayout, rows: list[Row]) -> list[int]:
         for count, index in enumerate(indexes[:_MAX_MARGIN_ROW_COUNT], start=1):
             fragment = rows[index][0]
             edge_distance = min(fragment.baseline, page.height - fragment.baseline) / page.height
-            if edge_distance > _MARGIN_SHARE and not (page.is_recognized and count == 1):
+            is_page_number = _get_text(rows[index]).isdecimal() and page.height > page.width
+            margin_share = _PAGE_NUMBER_MARGIN_SHARE if is_page_number else _MARGIN_SHARE
+            if edge_distance > margin_share and not (page.is_recognized and count == 1):
                 break
             inner = rows[indexes[count]][0].baseline if count < len(rows) else page.height / 2
             is_at_edge = edge_distance < 0.05 and not page.is_recognized  # OCR crops the page.

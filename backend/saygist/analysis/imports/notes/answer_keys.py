@@ -129,7 +129,13 @@ def _parse_entries(blocks: list[Block]) -> Iterator[tuple[int, str]]:
         if _is_number_row(previous):
             yield from zip(map(int, previous.cells), block.cells, strict=False)
         elif not _is_number_row(block):
-            yield from _split_entries(block.marked_text)
+            yield from ((n, _choose_cell(text)) for n, text in _split_entries(block.marked_text))
+
+
+def _choose_cell(text: str) -> str:
+    """The other cells in a row of the key are marks, page numbers or explanations."""
+    cells = text.strip().split("\t")
+    return next((cell for cell in cells if len(cell) == 1 and cell.isalpha()), cells[0])
 
 
 def _is_number_row(block: Block) -> bool:

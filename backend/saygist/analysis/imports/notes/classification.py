@@ -21,7 +21,9 @@ _CURRICULUM_TITLE = re.compile(
     re.I,
 )
 _SYLLABUS_HEADING = re.compile(
-    r"(?:(?:course|weekly) (?:outline|schedule|contents?|description)|syllabus|grading):?", re.I
+    r"(?:(?:course|class|weekly|tentative) (?:outline|schedule|contents?|description)|syllabus"
+    r"|grading):?",
+    re.I,
 )
 _ABSTRACT = re.compile(r"abstract(?:$|\s?[.:—–-])", re.I)
 _PAPER_HEADING = re.compile(
@@ -44,6 +46,9 @@ def classify_notes(
         and pairs.coverage >= _MIN_PAIR_COVERAGE + 1 / len(pairs.items)
         and pairs.median_answer_word_count <= _MAX_TEST_ANSWER_WORD_COUNT
     )
+    is_syllabus = any(_SYLLABUS_HEADING.fullmatch(block.text) for block in blocks)
+    if division is Division.UNITS and is_syllabus:
+        return Classification.PROGRAM
     if division is Division.UNITS:
         # The lessons of a vocabulary book are still a test; a schedule's rows are not.
         has_many_pairs = len(pairs.items) >= 3 * len(sections) and pairs.coverage >= 0.8
@@ -51,8 +56,7 @@ def classify_notes(
     if is_test:
         return Classification.TEST
     is_curriculum = len(sections) >= 4 and (
-        _CURRICULUM_TITLE.search(title or "") is not None
-        or any(_SYLLABUS_HEADING.fullmatch(block.text) for block in blocks)
+        _CURRICULUM_TITLE.search(title or "") is not None or is_syllabus
     )
     has_chapters = _has_chapters(blocks, sections) and not _is_paper(blocks, sections)
     is_program = division is Division.HEADINGS and (is_curriculum or has_chapters)

@@ -7,7 +7,7 @@ from itertools import dropwhile, groupby, pairwise
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.table_headers import is_table_header, mark_capitalized_headers
-from saygist.analysis.imports.patterns import SENTENCE_END, SEPARATORS, starts_entry
+from saygist.analysis.imports.patterns import MARK_COUNT, SENTENCE_END, SEPARATORS, starts_entry
 
 _FIELD_LABEL = re.compile(
     r"(?:(?P<term>Term|Word|Front)|Definition|Meaning|Back"
@@ -26,14 +26,14 @@ _FORM_FIELD = re.compile(
 _LOGISTICS_LINE = re.compile(
     r"(?:Reminder|Office hours|Prepared by|Last updated|Time allowed|(?:Exam|Test|Quiz|Due) date): "
     r"|(?:Homework|Readings?|Due|Deadline|Revised|Updated|Version|Total): .{0,25}\d"
+    r"|(?:Copyright )?© ?\w"
 )
 _EMPTY_BLANK = re.compile(r"_{2,}+ ?(?P<marker>\d{1,3}[.)]) (?P<text>[^\t]+)")
 _FILLED_BLANK = re.compile(
     r"_++ ?(?P<answer>[^\W_][^_]{0,30}?) ?_++ ?(?P<marker>\d{1,3}[.)]) (?P<text>.+)"
 )
 _TRAILING_VERDICT = re.compile(r"(.+[a-z\d]{2}(?<!Ans)\.)[\s:–—(-]+((?i:true|false)|[TF])\)?\.?")
-_MARK_COUNT = r"[(\[]\d{1,2} (?:marks?|points?|pts?\.?)[)\]]"
-_MARKS = re.compile(rf"^{_MARK_COUNT} | {_MARK_COUNT}[ ._…]*+$", re.I)
+_MARKS = re.compile(rf"^(?:{MARK_COUNT.pattern}) |\s(?:{MARK_COUNT.pattern})[ ._…]*+$")
 _CLUE = re.compile(r"(?P<clue>(?:[^\s()]+ ){4,})\((?P<answer>[^\d(),]{2,30})\)\.?")
 _CAPITAL_OPTION = re.compile(r"[A-E]\. \S")
 _INDEX_LETTER = re.compile("[A-Z]")

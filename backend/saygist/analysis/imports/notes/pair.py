@@ -19,7 +19,9 @@ _LEADING_TRANSCRIPTION = re.compile(rf"^{TRANSCRIPTION}[\s:–-]*")
 _TRAILING_TRANSCRIPTION = re.compile(rf"\s{TRANSCRIPTION}(?:\s\S+){{0,2}}$")
 _SOURCE_LINK = re.compile(r"\s?[;.] ?\(?(?:Sources?|Link|Read more)\)?\.?$|\s\(?https?://\S+$")
 _TRAILING_EXAMPLE = re.compile(r"(?<=\w)\.? \([A-Z][^()]{20,}[.!?]\)$|\s(?:Example|Ex): .*")
-_PAGE_REFERENCE = re.compile(r" \((?:pp?\.|pages?|ch\.|chapter) ?\d[\d ,–-]*\)\.?$", re.I)
+_PAGE_REFERENCE = re.compile(
+    r" \((?:pp?\.|pages?|ch\.|chapter) ?\d[\d ,–-]*\)\.?$|(?<=\.) \(\d{1,2}\)$", re.I
+)
 _NUMBERED_SENSE = re.compile(r"(?:^|\s)\d[.)]\s")
 _FOOTNOTE_MARK = re.compile(r"(?<=[\w?.)])\s?[*†‡]{1,3}$")
 _ANSWER_BLANK = re.compile(r"(?<=[.?]) ?_{3,}$")

@@ -104,9 +104,10 @@ def _remove_front_matter(blocks: list[Block], pairs: list[Pair]) -> list[Pair]:
 
 def _remove_last_outlier(pairs: list[Pair]) -> list[Pair]:
     """Drops a closing line that resembles an entry, such as "Homework: page 12"."""
-    is_list = len(pairs) >= _MIN_LIST_LENGTH
-    is_outlier = is_list and _stand_apart(*pairs[-2:]) and _has_own_layout(pairs[-1:], pairs[:-1])
-    return pairs[:-1] if is_outlier else pairs
+    if len(pairs) < _MIN_LIST_LENGTH:
+        return pairs
+    is_apart = _stand_apart(*pairs[-2:]) or pairs[-2].kind is PairKind.ROW
+    return pairs[:-1] if is_apart and _has_own_layout(pairs[-1:], pairs[:-1]) else pairs
 
 
 def _stand_apart(upper: Pair, lower: Pair) -> bool:

@@ -31,6 +31,7 @@ _SCHEDULE_NAME = re.compile(
 _OUTLINE_TITLE = re.compile(r"\b(?:course outline|syllabus|curriculum|study plan|roadmap)\b", re.I)
 _COURSE_CODE = re.compile(r"\b[A-Z]{2,4} ?\d{3}")
 _MIN_DATED_ROW_COUNT = 3
+_MAX_UNIT_PREFIX_LENGTH = 5  # As in "L1" or "TTh 3".
 _WEEKDAY = re.compile(WEEKDAY, re.I)
 
 
@@ -46,7 +47,7 @@ def read_schedule(blocks: list[Block]) -> list[Section]:
     sections = []
     for cells in rows[start + bool(header) :]:
         unit = next(filter(None, cells))  # A week's cell can span the rows of its classes.
-        is_unit = _is_unit_cell(unit) or unit[0].isdecimal()
+        is_unit = _is_unit_cell(unit) or any(map(str.isdecimal, unit[:_MAX_UNIT_PREFIX_LENGTH]))
         labelled = [
             (header[index] if index < len(header) else "", cell)
             for index, cell in enumerate(cells)

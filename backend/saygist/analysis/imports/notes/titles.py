@@ -26,7 +26,7 @@ _MONTH = (
 WEEKDAY = r"(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b"
 _DAY_NUMBER = r"\d{1,2}(?:st|nd|rd|th)?"
 _DAY = (
-    rf"(?:{WEEKDAY}\.?,? )?(?:{_MONTH} (?:\d{{4}}|{_DAY_NUMBER})"
+    rf"(?:(?:{WEEKDAY}|tu|th|[mtwrf])\.?,? )?(?:{_MONTH} (?:\d{{4}}|{_DAY_NUMBER})"
     rf"|(?:\d{{1,2}} ?[-–] ?)?{_DAY_NUMBER} {_MONTH}(?: \d{{4}})?"
     r"|\d{1,2}/\d{1,2}(?:/\d{2,4})?)"
 )
