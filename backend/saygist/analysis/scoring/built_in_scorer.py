@@ -30,11 +30,7 @@ from saygist.analysis.scoring.findings import Finding, get_certainty, is_quoted_
 from saygist.analysis.scoring.key_points import KeyPointMatch, match_key_point
 from saygist.analysis.scoring.misconceptions import find_misconceptions
 from saygist.analysis.scoring.passage import Passage, Term, build_passage
-from saygist.analysis.scoring.quotes import (
-    KEY_POINT_COST_PER_TOKEN,
-    MISTAKE_COST_PER_TOKEN,
-    QuoteExtractor,
-)
+from saygist.analysis.scoring.quotes import QuoteExtractor
 from saygist.analysis.scoring.reference_coverage import measure_reference_coverage
 from saygist.analysis.scoring.speech import (
     find_unoriginal_indexes,
@@ -153,16 +149,14 @@ def _select_credited_terms(
 
 def _describe_mistake(topic: ScoringTopic, quotes: QuoteExtractor, finding: Finding) -> Mistake:
     return Mistake(
-        quote=quotes.extract_quote(finding.first_index, finding.last_index, MISTAKE_COST_PER_TOKEN),
+        quote=quotes.extract_clause(finding.first_index, finding.last_index),
         correction=finding.correction,
         certainty=get_certainty(topic),
     )
 
 
 def _describe_key_point(quotes: QuoteExtractor, match: KeyPointMatch) -> KeyPointResult:
-    if not match.is_conveyed:
-        return KeyPointResult(label=match.key_point.label, quote=None)
-    quote = quotes.extract_quote(match.first_index, match.last_index, KEY_POINT_COST_PER_TOKEN)
+    quote = quotes.extract_quote(match.first_index, match.last_index) if match.is_conveyed else None
     return KeyPointResult(label=match.key_point.label, quote=quote)
 
 

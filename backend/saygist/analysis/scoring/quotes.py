@@ -7,9 +7,8 @@ from saygist.analysis.text.stop_words import HESITATIONS, parse_words
 TARGET_QUOTE_TOKEN_COUNT = 20
 MIN_EXTENSION_TOKEN_COUNT = 4
 # These are in the log odds of `WordOrderModel.rate_gaps`.
-KEY_POINT_COST_PER_TOKEN = 0.3
-# A mistake's quote stays narrower, because every word in it is presented as wrong.
-MISTAKE_COST_PER_TOKEN = 0.6
+EXTENSION_COST_PER_TOKEN = 0.3
+CLAUSE_EXTENSION_COST_PER_TOKEN = 0.6
 SENTENCE_RATING = 6.0
 PUNCTUATION_RATING = 3.0
 HESITATION_RATING_BONUS = 1.5
@@ -22,29 +21,39 @@ class QuoteExtractor:
         self._speech = speech
         self.boundary_ratings = _rate_boundaries(speech, word_order)
 
-    def extract_quote(self, first_index: int, last_index: int, cost_per_token: float) -> str:
-        """Returns the exact text of the clauses around the tokens `first_index` to `last_index`."""
+    def extract_quote(self, first_index: int, last_index: int) -> str:
+        """Returns the exact text around the tokens at the indexes, preferably a whole sentence."""
+        return self._widen_span(
+            first_index, last_index, self.boundary_ratings, EXTENSION_COST_PER_TOKEN
+        )
+
+    def extract_clause(self, first_index: int, last_index: int) -> str:
+        """Like `extract_quote`, but ends at the nearest clause boundaries."""
+        ratings = [min(rating, PUNCTUATION_RATING) for rating in self.boundary_ratings]
+        return self._widen_span(first_index, last_index, ratings, CLAUSE_EXTENSION_COST_PER_TOKEN)
+
+    def _widen_span(
+        self,
+        first_index: int,
+        last_index: int,
+        boundary_ratings: list[float],
+        cost_per_token: float,
+    ) -> str:
+        def choose_boundary(indexes: range, quoted_token_count: int) -> int:
+            """`indexes` leads away from the matched words."""
+            limit = max(MIN_EXTENSION_TOKEN_COUNT, TARGET_QUOTE_TOKEN_COUNT - quoted_token_count)
+            ratings = [
+                boundary_ratings[index] - cost_per_token * distance
+                for distance, index in enumerate(indexes[: limit + 1])
+            ]
+            return indexes[ratings.index(max(ratings))]
+
         tokens = self._speech.tokens
-        start = self._choose_boundary(
-            range(first_index, -1, -1), last_index - first_index, cost_per_token
-        )
-        end = self._choose_boundary(
-            range(last_index + 1, len(tokens) + 1), last_index - start, cost_per_token
-        )
+        start = choose_boundary(range(first_index, -1, -1), last_index - first_index)
+        end = choose_boundary(range(last_index + 1, len(tokens) + 1), last_index - start)
         while start < first_index and tokens[start].word in _LEADING_WORDS:
             start += 1
         return self._speech.text[tokens[start].start : tokens[end - 1].end]
-
-    def _choose_boundary(
-        self, indexes: range, quoted_token_count: int, cost_per_token: float
-    ) -> int:
-        """`indexes` leads away from the matched words."""
-        limit = max(MIN_EXTENSION_TOKEN_COUNT, TARGET_QUOTE_TOKEN_COUNT - quoted_token_count)
-        ratings = [
-            self.boundary_ratings[index] - cost_per_token * distance
-            for distance, index in enumerate(indexes[: limit + 1])
-        ]
-        return indexes[ratings.index(max(ratings))]
 
 
 def _rate_boundaries(speech: Passage, word_order: WordOrderModel) -> list[float]:

@@ -31,9 +31,11 @@ def test_a_misconception_is_quoted_and_corrected():
 
 
 def test_the_quote_of_a_mistake_excludes_the_next_clause():
-    [mistake] = score_with_claim(f"{MISCONCEPTION} and doctors give it to babies").misconceptions
+    claim = "the vaccine kills the virus when it arrives"
 
-    assert mistake.quote == MISCONCEPTION
+    [mistake] = score_with_claim(f"{claim} and doctors give it to babies").misconceptions
+
+    assert mistake.quote == claim
 
 
 def test_a_misconception_costs_four_points_of_accuracy():
