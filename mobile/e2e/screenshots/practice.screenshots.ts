@@ -13,7 +13,7 @@ import {
 } from '../support';
 
 const dailyTopic = VACCINES_TOPIC;
-const MISTAKEN_TRANSCRIPT = `${VACCINES_TRANSCRIPT} The vaccine gives you the disease, and mRNA vaccines change your DNA.`;
+const MISTAKEN_TRANSCRIPT = `${VACCINES_TRANSCRIPT} Also, mRNA vaccines change your DNA.`;
 
 function findLongestTopic(getText: (topic: Topic) => string): Topic {
   return BUNDLED_TOPICS.reduce((longest, topic) =>

@@ -11,15 +11,17 @@ import { SessionComparison } from '../review/SessionComparison';
 import { StorageNotice } from '../sync/StorageNotice';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
-import { Achievement } from './Achievement';
+import { EarnedMedalCard } from './EarnedMedalCard';
 import { ExplanationReview } from './ExplanationReview';
 import { FallbackNotice } from './FallbackNotice';
-import { InDepthFeedback } from './InDepthFeedback';
+import { FurtherTips } from './FurtherTips';
 import { InDepthOffer } from './InDepthOffer';
 import { InDepthScoreCard } from './InDepthScoreCard';
+import { KeyPoints } from './KeyPoints';
 import { KeywordLists } from './KeywordLists';
 import { KeywordScoreCard } from './KeywordScoreCard';
 import { PriorityFeedback } from './PriorityFeedback';
+import { ProgressCard } from './ProgressCard';
 import { ProUpsell } from './ProUpsell';
 import { FeedbackSkeleton } from './ResultSkeleton';
 
@@ -74,9 +76,11 @@ export function ScoredResult({ entry, keywordScore, isNew }: ScoredResultProps) 
       )}
       {inDepthScore && <PriorityFeedback score={inDepthScore} />}
       <ProgramsFinishedBy sessionId={session.id} />
-      <Achievement session={session} isNew={isNew} />
+      <EarnedMedalCard session={session} />
+      {inDepthScore && <KeyPoints keyPoints={inDepthScore.keyPoints} />}
+      {isNew && <ProgressCard session={session} />}
       <SessionComparison session={session} />
-      {inDepthScore && <InDepthFeedback score={inDepthScore} />}
+      {inDepthScore && <FurtherTips score={inDepthScore} />}
       <KeywordLists keywordScore={keywordScore} />
       {isNew && topic && !session.isPassed && (
         <Notice icon="refresh-outline" message={t('result.reviewHint')} />
