@@ -127,6 +127,15 @@ describe('export', () => {
     expect(services.fileSharer.shareDownload).not.toHaveBeenCalled();
   });
 
+  test('shares without the unsent work when the user chooses to', async () => {
+    const { services } = await openSettings({ arrange: arrangeUnsentSession });
+    await pressButton(/^Export everything/);
+
+    await pressButton('Export anyway');
+
+    expect(services.fileSharer.shareDownload).toHaveBeenCalled();
+  });
+
   test('shows a failed download', async () => {
     const { services } = await openSettings();
     jest.mocked(services.fileSharer.shareDownload).mockRejectedValue(new Error('Timeout.'));

@@ -1,8 +1,8 @@
 import { useDeletion, useSignOut } from '../../hooks/settings/useAccountActions';
 import { t } from '../../locales/i18n';
+import { ActionRow } from '../ui/ActionRow';
 import { ListCard } from '../ui/ListCard';
 import { Section } from '../ui/Section';
-import { ActionRow } from '../ui/ActionRow';
 
 export function AccountSection() {
   const signingOut = useSignOut();

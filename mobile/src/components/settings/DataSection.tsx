@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDataExport } from '../../hooks/settings/useAccountActions';
 import { t } from '../../locales/i18n';
+import { ActionRow } from '../ui/ActionRow';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
-import { Section } from '../ui/Section';
-import { ActionRow } from '../ui/ActionRow';
 import { RowIcon } from '../ui/RowIcon';
+import { RowNotice } from '../ui/RowNotice';
+import { Section } from '../ui/Section';
 
 export function DataSection() {
   const navigation = useNavigation();
@@ -25,6 +26,15 @@ export function DataSection() {
           subtitle={t(`settings.data.${exporting.isRunning ? 'exporting' : 'exportDetail'}`)}
           action={exporting}
         />
+        {exporting.unsentCount > 0 && (
+          <RowNotice
+            tone="warning"
+            message={t('settings.data.unsentMessage', { count: exporting.unsentCount })}
+            actions={[
+              { label: t('settings.data.unsentConfirm'), onPress: () => exporting.run(true) },
+            ]}
+          />
+        )}
         <ListRow
           title={t('legal.privacy.title')}
           leading={<RowIcon icon="lock-closed-outline" />}

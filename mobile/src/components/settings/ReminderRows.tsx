@@ -9,9 +9,9 @@ import { Badge } from '../ui/Badge';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
-import { SheetButton } from '../ui/SheetButton';
 import { RowIcon } from '../ui/RowIcon';
 import { RowNotice } from '../ui/RowNotice';
+import { SheetButton } from '../ui/SheetButton';
 import { SwitchRow } from './SwitchRow';
 
 function ReminderTimeRow({ time, onSave }: { time: string; onSave: (time: string) => void }) {

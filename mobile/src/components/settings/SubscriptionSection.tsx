@@ -1,9 +1,9 @@
 import { useSubscription } from '../../hooks/pro/useSubscription';
 import { useIsStoreAvailable } from '../../hooks/useIsStoreAvailable';
 import { t } from '../../locales/i18n';
+import { ActionRow } from '../ui/ActionRow';
 import { ListCard } from '../ui/ListCard';
 import { Section } from '../ui/Section';
-import { ActionRow } from '../ui/ActionRow';
 
 export function SubscriptionSection() {
   const { isPro, managing, restoring } = useSubscription();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { t } from '../../locales/i18n';
 import { getErrorMessage } from '../../services/api/apiError';
 import { showToast } from '../../services/feedback/toast';
@@ -18,27 +19,23 @@ function useErrorDescriber(describeOtherError: (error: unknown) => string = getE
       : describeOtherError(error);
 }
 
+/** Unsent work gets a notice, because iOS could not show a dialog over a sheet opened meanwhile. */
 export function useDataExport() {
   const account = useAccount();
-  const confirm = useConfirm();
+  const [unsentCount, setUnsentCount] = useState(0);
 
-  async function exportData(): Promise<void> {
-    await account.sync.run();
-    const count = countUnsentItems(account.outbox);
-    const isConfirmed =
-      count === 0 ||
-      (await confirm({
-        title: t('settings.data.unsentTitle'),
-        message: t('settings.data.unsentMessage', { count }),
-        confirmLabel: t('settings.data.unsentConfirm'),
-      }));
-    if (isConfirmed) await shareDataExport(account);
+  async function exportData(canOmitUnsent = false): Promise<void> {
+    setUnsentCount(0);
+    if (!canOmitUnsent) {
+      await account.sync.run();
+      const count = countUnsentItems(account.outbox);
+      if (count > 0) return setUnsentCount(count);
+    }
+    await shareDataExport(account);
   }
 
-  return useAsyncAction(
-    exportData,
-    useErrorDescriber(() => t('settings.data.exportFailed')),
-  );
+  const describeError = useErrorDescriber(() => t('settings.data.exportFailed'));
+  return { ...useAsyncAction(exportData, describeError), unsentCount };
 }
 
 export function useSignOut() {
