@@ -55,7 +55,7 @@ export function createFakeSpeechRecorder({
       return script.permission;
     },
     getTranscriptionSupport: async () => recorder.script.support,
-    async downloadLanguageModel() {
+    async downloadSpeechModel() {
       if (recorder.script.support === 'downloadable') recorder.script.support = 'onDevice';
     },
     startCapture: (options) =>

@@ -115,7 +115,7 @@ export function createBrowserSpeechRecorder(dependencies: RecorderDependencies):
     requestPermission,
     getTranscriptionSupport: async () =>
       (await canRecognizeOnDevice(BROWSER_LANGUAGE)) ? 'onDevice' : 'none',
-    downloadLanguageModel: () => Promise.reject(new Error('Support is never "downloadable".')),
+    downloadSpeechModel: () => Promise.reject(new Error('Support is never "downloadable".')),
     startCapture: (options) =>
       trackCapture(dependencies.clock, options, (listener) =>
         openMicrophone(dependencies, listener),

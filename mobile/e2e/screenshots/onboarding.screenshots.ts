@@ -31,7 +31,7 @@ test('Welcome, Sign-in and Setup', async ({ page, phone, takeScreenshot }) => {
   await expect(phone.getButton('Allow microphone')).toBeVisible();
   await takeScreenshot('setup-microphone');
   await phone.pressButton('Allow microphone');
-  await takeScreenshot('setup-language-model');
+  await takeScreenshot('setup-speech-model');
   await phone.pressButton('Download English');
   await takeScreenshot('setup-reminder');
   await phone.pressButton('Remind me');

@@ -25,15 +25,15 @@ export function SetupScreen() {
           <Benefit icon="lock-closed-outline" text={t('onboarding.microphone.private')} />
         </SetupStep>
       );
-    case 'languageModel':
+    case 'speechModel':
       return (
         <SetupStep
           number={1}
           icon="cloud-download-outline"
-          title={t('onboarding.languageModel.title')}
-          message={t('onboarding.languageModel.message')}
-          actionLabel={t('onboarding.languageModel.download')}
-          action={{ run: setup.downloadLanguageModel }}
+          title={t('onboarding.speechModel.title')}
+          message={t('onboarding.speechModel.message')}
+          actionLabel={t('onboarding.speechModel.download')}
+          action={{ run: setup.downloadSpeechModel }}
           skipLabel={t('common.notNow')}
           onSkip={setup.skipToReminder}
         />

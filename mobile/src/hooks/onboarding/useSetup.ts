@@ -6,7 +6,7 @@ import { updateUser } from '../../store/profileActions';
 import { useAccount, useUser } from '../useAccount';
 import { useAsyncAction } from '../useAsyncAction';
 
-type SetupStep = 'microphone' | 'languageModel' | 'reminder';
+type SetupStep = 'microphone' | 'speechModel' | 'reminder';
 
 export function useSetup() {
   const account = useAccount();
@@ -22,13 +22,13 @@ export function useSetup() {
   const allowMicrophone = useAsyncAction(async () => {
     const isGranted = (await recorder.requestPermission()) === 'granted';
     const canDownload = isGranted && (await recorder.getTranscriptionSupport()) === 'downloadable';
-    setStep(canDownload ? 'languageModel' : 'reminder');
+    setStep(canDownload ? 'speechModel' : 'reminder');
   });
 
-  function downloadLanguageModel(): void {
-    recorder.downloadLanguageModel().catch((error: unknown) => {
+  function downloadSpeechModel(): void {
+    recorder.downloadSpeechModel().catch((error: unknown) => {
       logWarning('Downloading the speech model failed.', error);
-      showToast(t('onboarding.languageModel.failed'));
+      showToast(t('onboarding.speechModel.failed'));
     });
     setStep('reminder');
   }
@@ -44,7 +44,7 @@ export function useSetup() {
     reminderTime,
     setReminderTime,
     allowMicrophone,
-    downloadLanguageModel,
+    downloadSpeechModel,
     skipToReminder: () => setStep('reminder'),
     enableReminders,
     skipReminders: () => finishSetup(false),

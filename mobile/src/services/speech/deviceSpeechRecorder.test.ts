@@ -71,7 +71,7 @@ describe('transcription support', () => {
 
   it('downloads the missing English model', async () => {
     setLocales(['en-US'], []);
-    await recorder.downloadLanguageModel();
+    await recorder.downloadSpeechModel();
     expect(recognizer.androidTriggerOfflineModelDownload).toHaveBeenCalledWith({ locale: 'en-US' });
   });
 

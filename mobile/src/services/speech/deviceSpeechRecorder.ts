@@ -91,7 +91,7 @@ export function createDeviceSpeechRecorder(dependencies: RecorderDependencies): 
     getPermission: getMicrophonePermission,
     requestPermission: requestSpeechPermissions,
     getTranscriptionSupport: async () => (await getRecognizerSupport()).support,
-    async downloadLanguageModel() {
+    async downloadSpeechModel() {
       const { support, locale } = await getRecognizerSupport();
       if (support !== 'downloadable') return;
       await recognizer.androidTriggerOfflineModelDownload({ locale });

@@ -4,7 +4,7 @@ export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 /**
  * How this phone turns speech into text: `onDevice` works offline, `network` needs a connection,
- * and `downloadable` needs one until `downloadLanguageModel` has finished.
+ * and `downloadable` needs one until `downloadSpeechModel` has finished.
  */
 export type TranscriptionSupport = 'onDevice' | 'downloadable' | 'network' | 'none';
 
@@ -33,7 +33,7 @@ export interface SpeechRecorder {
   /** Asks for the microphone, and for speech recognition where the platform requires it. */
   requestPermission(): Promise<PermissionStatus>;
   getTranscriptionSupport(): Promise<TranscriptionSupport>;
-  downloadLanguageModel(): Promise<void>;
+  downloadSpeechModel(): Promise<void>;
   /** Resolves once the microphone is open, and rejects when it cannot be opened. */
   startCapture(options: CaptureOptions): Promise<ActiveCapture>;
 }
