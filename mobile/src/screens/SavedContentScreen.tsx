@@ -5,27 +5,25 @@ import { Button } from '../components/ui/Button';
 import { Divider } from '../components/ui/Divider';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Notice } from '../components/ui/Notice';
+import { RowSkeletons } from '../components/ui/RowSkeletons';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Section } from '../components/ui/Section';
-import { Skeleton, SkeletonGroup } from '../components/ui/Skeleton';
+import { SkeletonGroup } from '../components/ui/Skeleton';
 import { useResumeImport } from '../hooks/imports/useResumeImport';
 import type { useImportList } from '../hooks/settings/useImportList';
 import { useSavedContent } from '../hooks/settings/useSavedContent';
 import { t } from '../locales/i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
-import { radii, spacing } from '../styles/theme';
-
-const ROW_HEIGHT = 56;
+import { spacing } from '../styles/theme';
 
 function ImportListStatus({ importList }: { importList: ReturnType<typeof useImportList> }) {
   return (
     <Section title={t('settings.saved.sections.imports')}>
       {importList.error === null ? (
         <SkeletonGroup>
-          <Skeleton height={ROW_HEIGHT} radius={radii.md} />
-          <Skeleton height={ROW_HEIGHT} radius={radii.md} />
+          <RowSkeletons rowCount={2} />
         </SkeletonGroup>
       ) : (
         <Notice

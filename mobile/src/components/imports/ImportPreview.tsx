@@ -8,12 +8,12 @@ import { t } from '../../locales/i18n';
 import type { Import, ImportProposal } from '../../services/api/generated';
 import { useStyles } from '../../styles/imports/Preview.styles';
 import { layout } from '../../styles/layout';
-import { FooterActions } from '../ui/FooterActions';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { FooterActions } from '../ui/FooterActions';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import { Skeleton } from '../ui/Skeleton';
+import { RowSkeletons } from '../ui/RowSkeletons';
 import { TextField } from '../ui/TextField';
 import { CorrectionRow } from './CorrectionRow';
 import { ImportFrame } from './ImportFrame';
@@ -23,7 +23,6 @@ import { TestPreview } from './TestPreview';
 import { TopicPreview } from './TopicPreview';
 import { TypePicker } from './TypePicker';
 
-const SKELETON_HEIGHT = 240;
 const MAX_SINGLE_LINE_LENGTH = 30;
 
 function ReadingSummary({ job }: { job: Import }) {
@@ -124,7 +123,7 @@ export function ImportPreview({ job, proposal }: { job: Import; proposal: Import
           style={layout.stack}
         >
           <AppText variant="section">{t('imports.preview.rebuilding')}</AppText>
-          <Skeleton height={SKELETON_HEIGHT} />
+          <RowSkeletons rowCount={4} />
         </View>
       );
     }

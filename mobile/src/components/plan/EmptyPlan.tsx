@@ -1,17 +1,21 @@
 import { useIsAwaitingFirstPull } from '../../hooks/sync/useIsAwaitingFirstPull';
-import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
+import { layout } from '../../styles/layout';
+import { Card } from '../ui/Card';
+import { RowSkeletons } from '../ui/RowSkeletons';
+import { SkeletonGroup } from '../ui/Skeleton';
 import { EmptyPlanPrompt } from './AddToPlan';
-
-const PROGRAM_CARD_HEIGHT = 280;
-const ROW_CARD_HEIGHT = 76;
 
 export function EmptyPlan() {
   const isLoading = useIsAwaitingFirstPull();
   if (!isLoading) return <EmptyPlanPrompt />;
   return (
     <SkeletonGroup>
-      <Skeleton height={PROGRAM_CARD_HEIGHT} />
-      <Skeleton height={ROW_CARD_HEIGHT} />
+      <Card style={layout.stack}>
+        <RowSkeletons rowCount={4} />
+      </Card>
+      <Card>
+        <RowSkeletons rowCount={1} />
+      </Card>
     </SkeletonGroup>
   );
 }

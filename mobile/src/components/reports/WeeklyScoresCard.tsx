@@ -5,8 +5,8 @@ import { t } from '../../locales/i18n';
 import { layout } from '../../styles/layout';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Notice } from '../ui/Notice';
 import { ChangeBadge } from '../ui/ChangeBadge';
+import { Notice } from '../ui/Notice';
 import { ScoreChart } from './ScoreChart';
 
 export function WeeklyScoresCard({ weeks }: { weeks: readonly WeekReport[] }) {

@@ -1,8 +1,8 @@
 import type { MemorizationTest } from '../../domain/types';
 import { useSpokenLanguage } from '../../hooks/tests/useSpokenLanguage';
 import { t } from '../../locales/i18n';
-import { RowIcon } from '../ui/RowIcon';
 import { ListRow } from '../ui/ListRow';
+import { RowIcon } from '../ui/RowIcon';
 
 interface LanguageRowProps {
   test: MemorizationTest;

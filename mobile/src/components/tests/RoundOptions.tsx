@@ -3,11 +3,11 @@ import type { MemorizationTest } from '../../domain/types';
 import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
 import { endRound } from '../../store/testRunActions';
-import { RowIcon } from '../ui/RowIcon';
 import { BottomSheet } from '../ui/BottomSheet';
 import { IconButton } from '../ui/IconButton';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
+import { RowIcon } from '../ui/RowIcon';
 import { LanguagePicker } from './LanguagePicker';
 import { LanguageRow } from './LanguageRow';
 

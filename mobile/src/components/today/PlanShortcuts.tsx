@@ -5,10 +5,10 @@ import { useStartStep } from '../../hooks/plan/useStartStep';
 import { useReviewQueue } from '../../hooks/review/useReviewQueue';
 import { useActiveSession, useSessions } from '../../hooks/useAccount';
 import { t } from '../../locales/i18n';
+import { StepIcon } from '../plan/StepIcon';
 import { ReviewRow } from '../review/ReviewCard';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
-import { StepIcon } from '../plan/StepIcon';
 
 /** The current Plan step and the most urgent review. No topic on Today appears twice. */
 export function PlanShortcuts() {

@@ -1,9 +1,9 @@
 import { useDailyTopic } from '../../hooks/today/useDailyTopic';
 import { useActiveSession } from '../../hooks/useAccount';
-import { PlanShortcuts } from './PlanShortcuts';
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { DailyTopicCard } from './DailyTopicCard';
 import { EarlierResults } from './EarlierResults';
+import { PlanShortcuts } from './PlanShortcuts';
 import { StreakCard } from './StreakCard';
 import { TodaySkeleton } from './TodaySkeleton';
 
