@@ -58,6 +58,7 @@ def format_multiple_choice(template):
     [
         "# Revolution quiz - ANSWERS\n1. B\n2. B\n3. B\n4. B\n5. B",
         "# Mark scheme\n1. B\n2. B\n3. B\n4. B\n5. B",
+        "# Teacher answers\n1. B\n2. B\n3. B\n4. B\n5. B",
         "Answers: 1-B, 2-B, 3-B, 4-B, 5-B",
         "Answer key\n1\t2\t3\t4\t5\nB\tB\tB\tB\tB",
         "Key\nQuestion\tAnswer\n1\tB\n2\tB\n3\tB\n4\tB\n5\tB",

@@ -13,7 +13,8 @@ _MIN_ENTRY_COUNT = 3
 _MAX_INLINE_WORD_COUNT = 6
 _MAX_UNANSWERED_LIST_COUNT = 20
 _HEADING = re.compile(
-    r"(?:.{0,60}[-–—:(] ?)?(?:answers?(?: sheet)?|solutions?|key|mark scheme)"
+    r"(?:.{0,60}[-–—:(] ?)?(?:(?:teacher(?:['’]?s)?|model|correct|suggested|quiz|test) )?"
+    r"(?:answers?(?: sheet)?|solutions?|key|mark scheme)"
     r"(?: (?:to|for|and|&|with) .{0,40}| explanations)?[:)]?"
     r"|.{0,60}\banswer key\b.{0,40}",
     re.I,
