@@ -77,7 +77,7 @@ test('a Pro session', async ({ page, phone, createUser, takeScreenshot }) => {
     await route.continue();
   });
   await phone.pressButton('Submit');
-  await expect(phone.getText('Key points')).toBeVisible({ timeout: 30_000 });
+  await expect(phone.getText('Fix this first')).toBeVisible({ timeout: 30_000 });
   await takeScreenshot('result-pro');
   await phone.pressButton('Close');
   await takeScreenshot('today-pro-done');

@@ -19,6 +19,8 @@ NEGATION_MARGIN_TOKEN_COUNT = 3
 HEDGE_MARGIN_TOKEN_COUNT = 2
 
 _CONJUNCTIONS = parse_words("and but while whereas so")
+# These hedge a claim from within it ("is like a"), and not from before it ("and also").
+_CLAUSE_OPENERS = parse_words("also like")
 _HEDGE = re.compile(
     r"\b(can(?! not| never)|may|might|could(?! not| never)|some|sometimes|often|usually|partly|also"
     r"|like|seems?)\b"
@@ -132,7 +134,9 @@ def _has_opposite_term(speech: Passage, wording: Wording, span: Span) -> bool:
 
 
 def _is_hedged(speech: Passage, wording: Wording, span: Span) -> bool:
-    text = speech.join_words(span.first_index - HEDGE_MARGIN_TOKEN_COUNT, span.last_index + 1)
+    margin = speech.words[max(0, span.first_index - HEDGE_MARGIN_TOKEN_COUNT) : span.first_index]
+    leading_words = [word for word in margin if word not in _CLAUSE_OPENERS]
+    text = " ".join([*leading_words, *speech.words[span.first_index : span.last_index + 1]])
     return any(hedge not in wording.passage.words for hedge in _HEDGE.findall(text))
 
 

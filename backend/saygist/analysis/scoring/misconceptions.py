@@ -26,6 +26,8 @@ from saygist.analysis.scoring.passage import (
 from saygist.analysis.scoring.topic_profile import TopicProfile
 
 CORRECTION_WEIGHT_SMOOTHING = 0.5
+# A wording said in full is a mistake even when the transcript has the truth elsewhere.
+COMPLETE_SPAN_CORRECTION_FACTOR = 0.3
 
 
 class Evidence(NamedTuple):
@@ -84,15 +86,17 @@ def _measure_evidence(
     term_pairs = collect_term_pairs(terms) - claim.term_pairs
     other_concepts = collect_concepts(terms).difference(span.concepts)
     true_weight = profile.statements.measure_best_match(terms, profile.get_weight)
+    is_span_complete = is_complete(wording, span)
+    correction_factor = COMPLETE_SPAN_CORRECTION_FACTOR if is_span_complete else 1
     return Evidence(
         recall=wording.measure_recall(span.concepts),
-        is_complete=is_complete(wording, span),
+        is_complete=is_span_complete,
         lacks_last_term=wording.passage.terms[-1].concept not in span.concepts,
         false_word_pairs=sqrt(len(word_pairs & claim.false_word_pairs)),
         false_concept_weight=sqrt(profile.sum_weights(other_concepts & claim.false_concepts)),
         true_term_pairs=sqrt(sum(profile.statements.has_term_pair(*pair) for pair in term_pairs)),
         true_statement_lead=true_weight - profile.sum_weights(span.concepts),
-        correction_recall=_measure_correction_recall(profile, speech, claim),
+        correction_recall=correction_factor * _measure_correction_recall(profile, speech, claim),
     )
 
 

@@ -35,6 +35,14 @@ def test_the_spoken_reference_summary_passes_without_mistakes():
     assert [key for key, score in scores.items() if score.misconceptions] == []
 
 
+def test_a_misconception_said_in_full_is_flagged_beside_its_correction():
+    topic = load_library_profiles()["How vaccines work"].topic
+
+    score = score_transcript(f"{topic.reference_summary} The vaccine gives you the disease.", topic)
+
+    assert [item.quote for item in score.misconceptions] == ["The vaccine gives you the disease"]
+
+
 def test_no_misconception_wording_differs_from_a_true_statement_only_by_stop_words():
     def join_terms(passage):
         return "".join(f"<{term.concept} {term.is_negated}>" for term in passage.terms)

@@ -38,6 +38,13 @@ def test_the_quote_of_a_mistake_excludes_the_next_clause():
     assert mistake.quote == claim
 
 
+@pytest.mark.parametrize("opener", ["also", "like"])
+def test_a_word_that_opens_a_misconception_does_not_hedge_it(opener):
+    score = score_with_claim(f"{opener} vaccines are a medicine that destroys the infection")
+
+    assert [mistake.correction for mistake in score.misconceptions] == [CORRECTION]
+
+
 def test_a_misconception_costs_four_points_of_accuracy():
     assert score_with_claim(MISCONCEPTION).accuracy == score_transcript().accuracy - 4
 
