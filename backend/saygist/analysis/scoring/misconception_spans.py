@@ -23,7 +23,7 @@ _CONJUNCTIONS = parse_words("and but while whereas so")
 _CLAUSE_OPENERS = parse_words("also like")
 _HEDGE = re.compile(
     r"\b(can(?! not| never)|may|might|could(?! not| never)|some|sometimes|often|usually|partly|also"
-    r"|like|seems?)\b"
+    r"|like(?= an?\b)|seems?)\b"
 )
 
 

@@ -45,6 +45,12 @@ def test_a_word_that_opens_a_misconception_does_not_hedge_it(opener):
     assert [mistake.correction for mistake in score.misconceptions] == [CORRECTION]
 
 
+def test_like_as_a_filler_does_not_hedge_a_misconception():
+    score = score_with_claim("the vaccine like kills the virus when it arrives")
+
+    assert [mistake.correction for mistake in score.misconceptions] == [CORRECTION]
+
+
 def test_a_misconception_costs_four_points_of_accuracy():
     assert score_with_claim(MISCONCEPTION).accuracy == score_transcript().accuracy - 4
 
