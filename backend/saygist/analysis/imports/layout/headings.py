@@ -7,6 +7,8 @@ from saygist.analysis.imports.layout.geometry import PageLayout
 from saygist.analysis.imports.layout.paragraphs import Paragraph
 from saygist.analysis.imports.patterns import CORRECT_MARK, LIST_MARKER, WORD, count_words
 
+# The font size of a typed heading, relative to that of the body text.
+MIN_HEADING_SCALE = 1.14
 _MAX_HEADING_LEVEL = 6
 _MAX_HEADING_WORD_COUNT = 16
 _MAX_SLIDE_WORD_COUNT = 110
@@ -72,7 +74,7 @@ def _rank_headings(paragraphs: list[Paragraph], body_sizes: list[float]) -> dict
 def _get_heading_style(paragraph: Paragraph, body_size: float) -> _Style | None:
     line = paragraph.lines[0]
     scale = line.size / body_size
-    is_large = scale >= (1.3 if paragraph.is_recognized else 1.14)
+    is_large = scale >= (1.3 if paragraph.is_recognized else MIN_HEADING_SCALE)
     is_bold = scale > 0.95 and all(line.is_bold for line in paragraph.lines)
     if not (is_large or is_bold) or not _can_be_heading(paragraph):
         return None

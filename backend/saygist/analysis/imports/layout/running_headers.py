@@ -7,6 +7,7 @@ from itertools import pairwise
 from statistics import median
 
 from saygist.analysis.imports.layout.geometry import PageLayout, Row
+from saygist.analysis.imports.layout.headings import MIN_HEADING_SCALE
 
 _MARGIN_SHARE = 0.16
 _PAGE_NUMBER_MARGIN_SHARE = 0.2  # LaTeX sets it far above the edge of an A4 page.
@@ -111,7 +112,9 @@ def _create_signatures(
     position = round(row[0].baseline / page.height * (4 if page.is_recognized else 50))
     text = _get_text(row)
     # Headings such as "Chapter 2" and "Chapter 3" differ only in their digits.
-    is_heading = len(row) == 1 and row[0].size >= 1.14 * body_size and not page.is_recognized
+    is_heading = (
+        len(row) == 1 and row[0].size >= MIN_HEADING_SCALE * body_size and not page.is_recognized
+    )
     signatures: set[Hashable] = {(position, text if is_heading else re.sub(r"\d+", "0", text))}
     if 1 < len(row) <= 3:
         signatures |= {(position, fragment.text) for fragment in row if len(fragment.words) >= 3}

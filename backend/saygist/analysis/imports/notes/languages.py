@@ -44,6 +44,8 @@ _NAMED_TAGS = """
 """
 LANGUAGE_NAMES = dict(entry.split(":") for entry in _NAMED_TAGS.split())
 _LATIN_LANGUAGES = parse_words("en es fr de it pt nl sv da no fi pl cs ro hu tr id vi la hr")
+# From this contrast on, two sides count as being in different languages.
+MIN_LANGUAGE_CONTRAST = 0.7
 _SAMPLE_LENGTH = 3000
 _MIN_PROBABILITY = 0.4
 # Most notes are in English, and its technical terms resemble Latin.

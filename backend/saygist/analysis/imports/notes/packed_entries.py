@@ -4,14 +4,16 @@ import re
 from itertools import chain, groupby
 
 from saygist.analysis.imports.notes.blocks import MAX_LINE_LENGTH, Block
-from saygist.analysis.imports.notes.languages import measure_language_contrast
+from saygist.analysis.imports.notes.languages import (
+    MIN_LANGUAGE_CONTRAST,
+    measure_language_contrast,
+)
 from saygist.analysis.imports.notes.table_headers import are_column_labels
 from saygist.analysis.imports.patterns import SEPARATORS, count_words
 
 _MIN_ENTRY_COUNT = 3
 _MIN_COLUMN_COUNT = 3
 _MIN_TERM_COUNT = 5
-_MIN_LANGUAGE_CONTRAST = 0.7
 _ENTRY_DELIMITER = re.compile(r" ?[;•·](?: |$)")
 _SEPARATOR = re.compile("|".join(SEPARATORS[name].pattern for name in ("equals", "dash", "colon")))
 
@@ -84,5 +86,5 @@ def _is_horizontal(term_rows: list[list[str]], meaning_rows: list[list[str]]) ->
     row_contrasts = map(measure_language_contrast, term_rows, meaning_rows)
     return all(contrast > 0.5 for contrast in row_contrasts) and (
         measure_language_contrast(terms, meanings)
-        > max(_MIN_LANGUAGE_CONTRAST, measure_language_contrast(*columns))
+        > max(MIN_LANGUAGE_CONTRAST, measure_language_contrast(*columns))
     )

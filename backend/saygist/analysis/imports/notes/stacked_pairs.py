@@ -5,13 +5,15 @@ from statistics import median
 
 from saygist.analysis.imports.notes.blocks import Block
 from saygist.analysis.imports.notes.entry_lines import NOT_A_TERM, is_example
-from saygist.analysis.imports.notes.languages import measure_language_contrast
+from saygist.analysis.imports.notes.languages import (
+    MIN_LANGUAGE_CONTRAST,
+    measure_language_contrast,
+)
 from saygist.analysis.imports.notes.pair import Pair, PairKind, clean_term, create_pair
 from saygist.analysis.imports.patterns import OPTION_MARKER, SENTENCE_END, count_words, starts_entry
 
 _MAX_DEFINITION_WORD_COUNT = 90
 _MIN_STACKED_COUNT = 5
-_MIN_LANGUAGE_CONTRAST = 0.7
 _MIN_LENGTH_RATIO = 2.5
 
 
@@ -82,7 +84,7 @@ def extract_unseparated_pairs(blocks: list[Block]) -> Iterator[Pair]:
         return measure_language_contrast(*([blocks[i].text for i in side] for side in layout))
 
     layout = max(layouts, key=measure_contrast)
-    if measure_contrast(layout) < _MIN_LANGUAGE_CONTRAST:
+    if measure_contrast(layout) < MIN_LANGUAGE_CONTRAST:
         return
     for term, meaning in zip(*layout, strict=True):
         question, answer = blocks[term].text, blocks[meaning].text
