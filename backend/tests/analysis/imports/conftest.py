@@ -2,6 +2,7 @@ import pytest
 
 from saygist.analysis.imports.contracts import ImportFile
 from saygist.analysis.imports.reader import FileNotesReader
+from tests.analysis.imports.documents import write_pdf
 
 
 @pytest.fixture
@@ -20,3 +21,12 @@ def save_image(tmp_path):
         return tmp_path / name
 
     return save
+
+
+@pytest.fixture
+def read_lines(tmp_path, read_files):
+    def read(flowables, **options):
+        text = read_files(write_pdf(tmp_path / "notes.pdf", flowables, **options)).text
+        return [line for line in text.splitlines() if line]
+
+    return read

@@ -49,6 +49,10 @@ def create_paragraph(text, style="BodyText"):
     return Paragraph(text, STYLES[style])
 
 
+def map_paragraphs(texts):
+    return [create_paragraph(text) for text in texts]
+
+
 def create_pages(page_count):
     return [part for _ in range(page_count) for part in (create_paragraph(PROSE), PageBreak())]
 
