@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { GivenAnswer } from '../../domain/tests/testRun';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { t } from '../../locales/i18n';
 import { playHaptic } from '../../services/feedback/haptics';
 import { layout } from '../../styles/layout';
@@ -25,8 +26,8 @@ export function AnswerFeedback({ given, expectedText }: AnswerFeedbackProps) {
 
   useEffect(() => {
     playHaptic(isCorrect ? 'success' : 'tick');
-    AccessibilityInfo.announceForAccessibility(`${verdictLabel}. ${expectedText}`);
-  }, [expectedText, isCorrect, verdictLabel]);
+  }, [isCorrect]);
+  useAnnouncement(`${verdictLabel}. ${expectedText}`);
 
   return (
     <Animated.View

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useState } from 'react';
 import { getFlashcard, type TestRun } from '../../domain/tests/testRun';
 import type { MemorizationTest } from '../../domain/types';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../locales/i18n';
@@ -29,11 +29,9 @@ export function TestQuestion({ test, run }: { test: MemorizationTest; run: TestR
   const isAnswered = given !== undefined;
   const canOverride = given?.verdict === 'incorrect' && given.text !== '';
 
-  useEffect(() => {
-    if (isAnswered) return;
-    const announcement = t('tests.question.announcement', { number, total, question });
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [isAnswered, number, question, total]);
+  useAnnouncement(
+    isAnswered ? null : t('tests.question.announcement', { number, total, question }),
+  );
 
   const header = (
     <ScreenHeader
