@@ -1,6 +1,7 @@
+import { MS_PER_DAY } from '../time/localDate';
 import type { User } from '../types';
 
-const RECENT_EXPIRY_MS = 3 * 24 * 60 * 60 * 1000;
+const RECENT_EXPIRY_MS = 3 * MS_PER_DAY;
 
 export function hasProExpiredRecently({ proExpiresAt }: User, nowMs: number): boolean {
   if (proExpiresAt === null) return false;
