@@ -60,6 +60,15 @@ describe('email sign-in', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
   });
 
+  test('returns from the code to the address on the back button', async () => {
+    await openWelcome();
+    await sendCode();
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+
   test('refuses a malformed address', async () => {
     await openWelcome();
 

@@ -65,7 +65,7 @@ function CodeStep({ form }: { form: EmailCodeForm }) {
   useSystemBack(form.editEmail);
   return (
     <Screen
-      header={<ScreenHeader onLeave={form.editEmail} />}
+      header={<ScreenHeader />}
       footer={
         <>
           <RequestErrorNotice form={form} />

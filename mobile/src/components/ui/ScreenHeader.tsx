@@ -10,17 +10,10 @@ import { IconButton } from './IconButton';
 interface ScreenHeaderProps {
   title?: string;
   leaveAction?: 'back' | 'close' | 'none';
-  /** Defaults to going back one screen. */
-  onLeave?: () => void;
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({
-  title,
-  leaveAction = 'back',
-  onLeave,
-  trailing,
-}: ScreenHeaderProps) {
+export function ScreenHeader({ title, leaveAction = 'back', trailing }: ScreenHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -30,7 +23,7 @@ export function ScreenHeader({
           <IconButton
             icon={leaveAction === 'back' ? 'chevron-back' : 'close'}
             label={t(`common.${leaveAction}`)}
-            onPress={onLeave ?? (() => navigation.goBack())}
+            onPress={() => navigation.goBack()}
           />
         )}
       </View>
