@@ -49,6 +49,17 @@ test('settings with problems', async ({ phone, createUser, takeScreenshot }) => 
   await takeScreenshot('saved-offline');
 });
 
+test('export with unsent work', async ({ page, phone, createUser, takeScreenshot }) => {
+  await phone.open({ user: await createUser() });
+  await page.route('**/sessions/*', (route) => route.abort());
+  await phone.completePractice();
+  await phone.pressButton('Close');
+  await phone.pressButton('Settings');
+  await phone.pressButton(/^Export everything/);
+  await phone.getButton('Export anyway').scrollIntoViewIfNeeded();
+  await takeScreenshot('settings-export-unsent');
+});
+
 test('saved content', async ({ browser, page, phone, createUser, takeScreenshot }) => {
   const user = await createUser();
   await seedAcceptedImport(browser, user, { title: 'Spanish food words' });

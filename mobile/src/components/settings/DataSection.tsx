@@ -20,21 +20,23 @@ export function DataSection() {
           leading={<RowIcon icon="albums-outline" />}
           onPress={() => navigation.navigate('SavedContent')}
         />
-        <ActionRow
-          icon="download-outline"
-          title={t('settings.data.export')}
-          subtitle={t(`settings.data.${exporting.isRunning ? 'exporting' : 'exportDetail'}`)}
-          action={exporting}
-        />
-        {exporting.unsentCount > 0 && (
-          <RowNotice
-            tone="warning"
-            message={t('settings.data.unsentMessage', { count: exporting.unsentCount })}
-            actions={[
-              { label: t('settings.data.unsentConfirm'), onPress: () => exporting.run(true) },
-            ]}
+        <>
+          <ActionRow
+            icon="download-outline"
+            title={t('settings.data.export')}
+            subtitle={t(`settings.data.${exporting.isRunning ? 'exporting' : 'exportDetail'}`)}
+            action={exporting}
           />
-        )}
+          {exporting.unsentCount > 0 && (
+            <RowNotice
+              tone="warning"
+              message={t('settings.data.unsentMessage', { count: exporting.unsentCount })}
+              actions={[
+                { label: t('settings.data.unsentConfirm'), onPress: () => exporting.run(true) },
+              ]}
+            />
+          )}
+        </>
         <ListRow
           title={t('legal.privacy.title')}
           leading={<RowIcon icon="lock-closed-outline" />}
