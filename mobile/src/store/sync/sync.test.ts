@@ -1,20 +1,10 @@
 import { AxiosError } from 'axios';
-import { buildSession, buildSummary } from '../../../test/factories';
-import { buildMemorizationTest } from '../../../test/importFactories';
-import { PASSING_TRANSCRIPT, submitExplanation } from '../../../test/practiceSteps';
+import { arrangeAccount } from '../../../test/arrangeAccount';
+import { submitExplanation } from '../../../test/practiceSteps';
 import { buildErrorReply } from '../../../test/stubServer';
-import { createTestDevice, type TestDevice } from '../../../test/testDevice';
-import { summarizeSession } from '../../domain/progress/sessionSummary';
+import type { TestDevice } from '../../../test/testDevice';
 import { updateUser } from '../profileActions';
-import { discardRejectedWork, fetchSession, transcribeSession } from '../sessionActions';
-import { startRound } from '../testRunActions';
-import { applyChanges, removeLocalRecords } from './applyChanges';
 import { countUnsentItems, findRejection } from './outbox';
-
-async function arrangeAccount() {
-  const device = createTestDevice();
-  return { device, server: device.server, account: await device.openAccount() };
-}
 
 function listWrites({ server }: TestDevice) {
   return server.requests.map(({ route }) => route).filter((route) => !route.startsWith('GET'));
@@ -179,26 +169,6 @@ test('keeps the request for an in-depth score when its connection is lost', asyn
   expect(account.outbox.scores.findEntry(id)).toMatchObject({ rejection: null });
 });
 
-test('pulls from the cursor of the previous pull', async () => {
-  const { server, account } = await arrangeAccount();
-  server.changes = { cursor: 7 };
-  await account.sync.run();
-  const getChanges = jest.spyOn(account.api, 'getChanges');
-
-  await account.sync.run();
-
-  expect(getChanges).toHaveBeenCalledWith({ query: { cursor: 7 } });
-});
-
-test('pulls every page of changes', async () => {
-  const { server, account } = await arrangeAccount();
-  server.changes = { hasMore: true };
-
-  await account.sync.run();
-
-  expect(server.requests.map(({ route }) => route)).toEqual(['GET /changes', 'GET /changes']);
-});
-
 test('keeps a new token when the server refuses the previous one', async () => {
   const { server, account } = await arrangeAccount();
   server.handle('GET /changes', () => {
@@ -245,115 +215,4 @@ test('sends a session while an earlier recording is still uploading', async () =
   await account.outbox.records.drain();
 
   expect(listWrites(device)).toContain(`PUT /sessions/${id}`);
-});
-
-test('scores a session from the transcript of the server', async () => {
-  const { device, server, account } = await arrangeAccount();
-  server.handle('POST /sessions/*/transcription', () => ({
-    body: { transcript: PASSING_TRANSCRIPT },
-  }));
-  await submitExplanation(account, device, null);
-
-  await account.sync.run();
-
-  expect(account.history.getState().sessions).toMatchObject([
-    { state: 'scored', keywordScore: 60 },
-  ]);
-});
-
-test('scores a session that another phone left without a transcript', async () => {
-  const { server, account } = await arrangeAccount();
-  const session = buildSession({ state: 'submitted', keywordScore: null, hasRecording: true });
-  account.history.mergeSessions([summarizeSession(session)]);
-  server.handle('GET /sessions/*', () => ({ body: session }));
-  server.handle('POST /sessions/*/transcription', () => ({
-    body: { transcript: PASSING_TRANSCRIPT },
-  }));
-
-  await fetchSession(account, session.id);
-  await account.sync.run();
-
-  expect(account.history.getState().sessions).toMatchObject([{ keywordScore: 60 }]);
-});
-
-test('fails a session without a transcript when its rejected recording is discarded', async () => {
-  const { device, server, account } = await arrangeAccount();
-  server.handle('PUT /sessions/*/recording', () => buildErrorReply(422, 'recording_unreadable'));
-  await submitExplanation(account, device, null);
-  await account.sync.run();
-
-  discardRejectedWork(account);
-
-  expect(account.history.getState().sessions).toMatchObject([{ state: 'failed' }]);
-});
-
-test('does not replace a scored session with its earlier version', async () => {
-  const { device, server, account } = await arrangeAccount();
-  const id = await submitExplanation(account, device);
-  server.changes = { sessions: [buildSummary({ id, state: 'submitted', keywordScore: null })] };
-
-  await account.sync.run();
-
-  expect(account.history.getState().sessions).toMatchObject([{ state: 'scored' }]);
-});
-
-test('removes a deleted session and its recording from the phone', async () => {
-  const { device, server, account } = await arrangeAccount();
-  const id = await submitExplanation(account, device);
-  server.changes = { deletions: [{ kind: 'session', id }] };
-
-  await account.sync.run();
-
-  expect(account.history.getState().sessions).toEqual([]);
-  expect(device.services.files.bytesByName.size).toBe(0);
-});
-
-test('does not restore a deleted session from a late response', async () => {
-  const { server, account } = await arrangeAccount();
-  const session = buildSession();
-  account.history.mergeSessions([summarizeSession(session)]);
-  server.handle('GET /sessions/*', () => {
-    removeLocalRecords(account, new Set([session.id]));
-    return { body: session };
-  });
-
-  await fetchSession(account, session.id);
-
-  expect(account.history.getState().sessions).toEqual([]);
-});
-
-test('does not restore a deleted session from a late transcript', async () => {
-  const { server, account } = await arrangeAccount();
-  const session = buildSession({ state: 'submitted', keywordScore: null });
-  server.handle('GET /sessions/*', () => ({ body: session }));
-  server.handle('POST /sessions/*/transcription', () => {
-    removeLocalRecords(account, new Set([session.id]));
-    return { body: { transcript: PASSING_TRANSCRIPT } };
-  });
-  account.history.mergeSessions([summarizeSession(session)]);
-
-  await transcribeSession(account, session.id, []);
-
-  expect(account.history.getState().sessions).toEqual([]);
-});
-
-test('removes the unfinished round of a deleted test', async () => {
-  const { server, account } = await arrangeAccount();
-  const deletedTest = buildMemorizationTest();
-  startRound(account, deletedTest, false);
-  server.changes = { deletions: [{ kind: 'test', id: deletedTest.id }] };
-
-  await account.sync.run();
-
-  expect(account.drafts.testRuns.getState().runByTestId).toEqual({});
-});
-
-test('keeps an unsent setting when older data is pulled', async () => {
-  const { account } = await arrangeAccount();
-  const { data: olderChanges } = await account.api.getChanges();
-  updateUser(account, { reminderTime: '07:30' });
-
-  applyChanges(account, olderChanges);
-
-  expect(account.profile.getState().user.reminderTime).toBe('07:30');
 });
