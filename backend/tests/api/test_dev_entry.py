@@ -36,14 +36,24 @@ def dev_server():
             process.wait()
 
 
-def test_sigterm_after_a_job_leaves_no_worker_or_database(dev_server):
-    process, base_url = dev_server
+def score_new_session(base_url):
     path = f"/sessions/{create_id()}"
     with httpx.Client(base_url=base_url, timeout=30) as client:
         result = client.post("/dev/login", json={"email": "a@example.com", "proDays": 1}).json()
         client.headers["Authorization"] = f"Bearer {result['token']}"
         client.put(path, json=build_session())
-        wait_until(lambda: client.post(f"{path}/score").json()["inDepthScore"], 90)
+        return wait_until(lambda: client.post(f"{path}/score").json()["inDepthScore"], 90)
+
+
+def test_disposable_instance_scores_a_session(dev_server):
+    _, base_url = dev_server
+
+    assert score_new_session(base_url)["keyPoints"]
+
+
+def test_sigterm_after_a_job_leaves_no_worker_or_database(dev_server):
+    process, base_url = dev_server
+    score_new_session(base_url)
     workers = process.children(recursive=True)
     database_url = process.children()[0].environ()["DATABASE_URL"]
 
